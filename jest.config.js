@@ -1,1 +1,31 @@
-module.exports = { preset: '@react-native/jest-preset' };
+// Packages that publish ES modules or untransformed React Native source.
+const TRANSFORMED_PACKAGES = [
+  '@dicebear',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'immer',
+  'lucide-react-native',
+  'react-native',
+  'react-redux',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/__tests__', '<rootDir>/src'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+  ],
+  // The first render in a file also loads and transforms React Native.
+  testTimeout: 30_000,
+};
