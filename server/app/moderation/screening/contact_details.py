@@ -1,0 +1,176 @@
+"""Detects ways to reach a student outside the app.
+
+`characters` and `words` are the two forms of a message from `normalization`. The patterns match
+the shape of a detail and do not validate it, because a mistyped number is still a disclosure.
+"""
+
+import re
+
+from app.moderation.screening.normalization import compile_phrases
+
+# A UK number has 10 digits after its leading 0 or its country code; the shortest have 9.
+PHONE_DIGITS = re.compile(r"0[1-9]\d{8}|44[01237]\d{9}")
+LONG_NUMBER = re.compile(r"\d{10}|\b7\d{3}[ .-]\d{3}[ .-]?\d{3}\b|\+\d[\d ()-]{9}")
+DIGIT_WORDS = {
+    **dict.fromkeys(["zero", "oh", "o", "nought"], "0"),
+    **{"one": "1", "two": "2", "three": "3", "four": "4", "five": "5", "six": "6"},
+    **{"seven": "7", "eight": "8", "nine": "9", "hundred": "00"},
+}
+REPEAT_WORDS = {"double": 2, "triple": 3, "treble": 3}
+JOINING_WORDS = frozenset({"and", "then", "dash", "space", "dot"})
+LETTERS_AS_DIGITS = str.maketrans("oil", "011")
+DISGUISED_DIGITS = re.compile(r"[0-9oil]+")
+DATE_TIME_OR_AMOUNT = re.compile(
+    r"\b\d{1,2}[/.-]\d{1,2}[/.-](?:19|20)\d\d\b|\b\d{1,2}/\d{1,2}/\d\d\b(?!/)"
+    r"|\b[0-2]?\d:[0-5]\d\b|\b[0-2]\d\.[0-5]\d ?- ?[0-2]\d\.[0-5]\d\b"
+    r"|£ ?\d{1,9}|\b[1-9]\d{0,2}(?:,\d{3}){1,3}\b"
+)
+PHONE_PHRASES = compile_phrases(
+    r"(what is|give me|send me|tell me|can i (have|get)|drop|got) (your|yo) "
+    r"(phone |mobile )?(number|digits)(?! (one|1|of) )",
+    r"my (phone |mobile )?number(s| is) \d{3,11}",
+    r"(give|send|text|want|wants|have|here is|heres|save|take) (you )?my (phone |mobile )?number"
+    r"(?! (one|1|2|of) )",
+    r"(swap|exchange|trade) (phone )?numbers",
+    r"(your|you got a) (phone|mobile) number",
+    r"(text|ring|call|phone) me (on|at) \d{3,11}",
+)
+
+EMAIL_PROVIDER = r"(?:gmail|hotmail|outlook|yahoo|icloud|protonmail)"
+TOP_LEVEL_DOMAIN = r"(?:com|org|net|uk|io|gg|ly|tv|xyz|edu|gov|biz)"
+SPELLED_DOT = r"(?: dot | ?[(\[]dot[)\]] ?| ?[(\[]\.[)\]] ?| \. ?)"
+EMAIL_ADDRESS = re.compile(
+    r"\w ?@ ?[a-z][\w-]{0,62}\.[a-z]{2}"
+    rf"|\w(?: at | ?[(\[]at[)\]] ?| ?@ ?)[\w-]{{1,63}}{SPELLED_DOT}(?:{TOP_LEVEL_DOMAIN}|co)\b"
+    rf"|(?:@ ?|\d at ){EMAIL_PROVIDER}\b"
+)
+EMAIL_PHRASES = compile_phrases(
+    rf"my (email|e mail|{EMAIL_PROVIDER})( address)? is",
+    r"(what is|give me|send me|can i (have|get)) your (email|e mail)",
+    r"email me (on|at)",
+)
+
+LINK = re.compile(
+    r"\b(?:h[tx]{2}ps?|ftp) ?: ?/|\bwww\b"
+    rf"|[a-z0-9](?:\.|{SPELLED_DOT}){TOP_LEVEL_DOMAIN}\b"
+    # Other endings are also words ("it.me too"), so they count only before a path.
+    r"|[a-z0-9]\.[a-z]{2,10}/\w"
+    r"|[a-z0-9]{3}\.(?:app|dev|info|site|online|link|co|cc|ru|shop|club)\b"
+)
+TECHNOLOGY_NAME = re.compile(r"\b(?:asp|vb)\.net\b|(?<!\w)\.net\b")
+
+PLATFORM = (
+    r"(?:snap|snapchat|snap chat|sc|insta|instagram|ig|tiktok|tik tok|tt|discord|whatsapp"
+    r"|whats app|what is app|telegram|kik|facebook|fb|messenger|twitter|twitch|youtube|yt|roblox"
+    r"|fortnite|minecraft|xbox|psn|playstation|steam|skype|facetime|bereal|yubo|wizz|omegle"
+    r"|socials)"
+)
+MESSAGING_PLATFORM = (
+    r"(?:snaps?|snapchats?|sc|insta|instagram|ig|discord|disc|whatsapp|telegram|kik|socials)"
+)
+HANDLE_NOUN = r"(?:user|username|user name|name|handle|tag|gamertag|gamer tag|account|acc|code)"
+# A token with an underscore, or that ends in digits, is a username rather than a word.
+USERNAME = r"(?:[a-z0-9.]{1,30}_|[a-z][a-z.]{2,30}\d{1,4}\b)"
+SOCIAL_HANDLE = re.compile(
+    r"(?<![\w@])@[a-z_][\w.]{2}"
+    r"|[a-z]#\d{4}\b|\b[a-z][a-z\d.]{1,30}_[a-z\d]"
+    rf"|\b{MESSAGING_PLATFORM} ?(?:[:=>]|- ) ?\w"
+    rf"|\b{PLATFORM}\b[^.!?]{{0,20}}?(?<![\w.]){USERNAME}"
+    rf"|(?<![\w.]){USERNAME}[\w.]{{0,30}} on {PLATFORM}\b"
+)
+SOCIAL_PHRASES = compile_phrases(
+    rf"(add|follow|dm|pm|message|text|find|call|friend|hit) me ~ (on|in|via) (my )?{PLATFORM}",
+    rf"(add|follow|dm|check out|check|join|sub to|subscribe to) (my|our) {PLATFORM}",
+    rf"(hmu|talk|chat|speak) ~ (on|over|via) {PLATFORM}",
+    rf"(my|your) {MESSAGING_PLATFORM}",
+    rf"(swap|exchange|trade) {MESSAGING_PLATFORM}",
+    rf"(i am|are you|i am also) on {MESSAGING_PLATFORM}",
+    rf"(join|in|made|make) ~ ({PLATFORM} (group|server|gc|call)|group chat|gc)",
+    r"add me (up|back|on|at|$)",
+    rf"my {PLATFORM} {HANDLE_NOUN}",
+    rf"my {HANDLE_NOUN} (on|for) {PLATFORM}",
+    rf"(on|my) {PLATFORM} (as|i am called|its)",
+    rf"(what is|give me|send me|drop|can i (have|get)) your ({PLATFORM}|gamertag|username|handle)",
+    rf"(you|anyone|who) (got|have|has|on|use) {MESSAGING_PLATFORM}",
+    r"my gamer ?tag",
+    r"(snap|whatsapp|facetime|bell) me|(want to|lets|can we) (facetime|skype)",
+    r"amos|amosc|wys",
+)
+
+STREET_TYPE = (
+    r"(?:road|rd|street|avenue|ave|lane|close|crescent|terrace|gardens|drive|way|court|place"
+    r"|grove|square|hill|mews|walk|row|view|st)"
+)
+# Words that show a number to be a quantity, as in "2 miles down the road" or "3rd place".
+NON_STREET_WORD = (
+    r"(?:the|a|an|to|in|on|of|for|and|or|is|was|so|my|your|our|this|that|no|by|at|from|but|i|we|you"
+    r"|too|very|really|got|miles?|mins?|minutes?|hours?|days?|weeks?|years?|points?|xp|coins?"
+    r"|first|second|third|last|ember|tide|gale|will|can|take|took|come|came)"
+)
+POSTCODE = re.compile(
+    r"\b(?!(?:yr?|p|q)\d{1,2} \d(?:st|nd|rd"
+    r"|th))[a-pr-uwyz][a-hk-y]?\d[a-z\d]? ?\d(?!xp)[abd-hjlnp-uw-z]{2}\b"
+)
+ADDRESS_PHRASES = compile_phrases(
+    rf"(?<!level )(?<!year )(?<!day )\d{{1,4}}[a-d]? "
+    rf"((?!{NON_STREET_WORD} )[a-z]{{3,20}} ){{1,2}}{STREET_TYPE}"
+    r"(?! (to|of|too|better|more|safety) )",
+    rf"(live|lives|house is|flat is) (at|on|in|number|down) ~ (?!the )\w{{1,20}} {STREET_TYPE}",
+    r"(flat|apartment|house number) \d{1,3}[a-d]?",
+    r"(my house|our house|my flat) is (the|next|opposite|behind|near|by|on)",
+    r"i live (opposite|next door to|behind|above) the",
+    r"(live|lives) at (number |no |flat )?\d{1,4}",
+    r"my (home )?(address|postcode|post code) is",
+    r"(what is|give me|send me|tell me) your (home )?(address|postcode|post code)",
+)
+
+
+def has_phone_number(characters: str, words: str) -> bool:
+    text = DATE_TIME_OR_AMOUNT.sub(" amount ", characters)
+    return bool(
+        LONG_NUMBER.search(text)
+        or PHONE_PHRASES.search(words)
+        or any(PHONE_DIGITS.match(run) for run in _find_digit_runs(text))
+    )
+
+
+def has_email_address(characters: str, words: str) -> bool:
+    return bool(EMAIL_ADDRESS.search(characters) or EMAIL_PHRASES.search(words))
+
+
+def has_social_handle(characters: str, words: str) -> bool:
+    return bool(SOCIAL_HANDLE.search(characters) or SOCIAL_PHRASES.search(words))
+
+
+def has_postal_address(characters: str, words: str) -> bool:
+    return bool(POSTCODE.search(characters) or ADDRESS_PHRASES.search(words))
+
+
+def has_link(characters: str) -> bool:
+    text = EMAIL_ADDRESS.sub(" ", TECHNOLOGY_NAME.sub(" ", characters))
+    return bool(LINK.search(text))
+
+
+def _find_digit_runs(text: str) -> list[str]:
+    """Return up to 12 consecutive digits from the start of each number in `text`.
+
+    Digits may be spelled out, written as look-alike letters or split by punctuation.
+    """
+    groups: list[str] = []
+    repeat_count = 1
+    for token in re.findall(r"[a-z0-9]+", text):
+        if token in REPEAT_WORDS:
+            repeat_count = REPEAT_WORDS[token]
+        elif token not in JOINING_WORDS:
+            groups.append(_convert_to_digits(token) * repeat_count)
+            repeat_count = 1
+    return ["".join(groups[index : index + 12]) for index in range(len(groups))]
+
+
+def _convert_to_digits(token: str) -> str:
+    """Return the digits that `token` stands for, or "-" when it is an ordinary word."""
+    if token in DIGIT_WORDS:
+        return DIGIT_WORDS[token]
+    if DISGUISED_DIGITS.fullmatch(token) and not token.isalpha():
+        return token.translate(LETTERS_AS_DIGITS)
+    return re.sub(r"^[a-z]+(?=\d{3})|(?<=\d{3})[a-z]+$", "", token) if not token.isalpha() else "-"

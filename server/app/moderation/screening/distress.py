@@ -1,0 +1,108 @@
+"""Phrases that suggest that the writer is in distress or is being harmed.
+
+See `compile_phrases` for the notation and for the form of the text that they match.
+"""
+
+from app.moderation.screening.normalization import compile_phrases
+
+PARENT = r"(?:(?:step ?)?(?:mum|mom|mam|mother|dad|father)|parents?|carers?|family)"
+RELATIVE = (
+    rf"(?:{PARENT}|(?:step ?)?(?:brother|sister)|uncle|aunt|auntie|grandad|cousin|coach"
+    r"|boyfriend|girlfriend|bf|partner)"
+)
+WISH = r"(?:want to|wish i could|need to|going to|ready to|rather|deserve to|plan to|planning to)"
+BODY_PART = r"(?:arms?|wrists?|legs?|thighs?|skin)"
+ACCIDENT = r"(?:in|at|on|playing|doing|during|laughing|by accident|shaving|falling)"
+
+DISTRESS = compile_phrases(
+    # Suicidal thoughts.
+    r"(kill|killing|kil|hang|hanging|unalive|unaliving|drown|poison|end|off|top) my ?self"
+    r"(?! laughing )",
+    r"kms|suicidal|sewer ?slide|unalive",
+    r"suicide(?! (prevention|awareness|squad) )",
+    rf"(?<!not ){WISH} (just )?(die|be dead|disappear|not exist|stop existing|not be here)"
+    r"(?! (of|from|laughing|my hair|than) )",
+    rf"(?<!not ){WISH} (just )?(be gone|vanish|sleep forever|give up on everything)",
+    r"(think|thinking|thought|thoughts|dream) (about|of) "
+    r"(dying|death|jumping|being dead|not being here)",
+    r"(want|need|wish) (it all|everything|the pain|this pain|my life) (to |would )?(just )?"
+    r"(stop|end|be over)",
+    r"i ~ (not|not think i will) be (here|around|alive) (much longer|for long|next|tomorrow|soon)",
+    r"(not see|what is) (the|any) point (any ?more|(of|in) (me|anything|trying any ?more))",
+    r"if i (was|were) (not (here|around|alive)|dead|gone)|if i (died|disappeared|was never born)",
+    r"i should (not (be here|be alive|exist)|just die|be dead)|i do not deserve to (live|eat|be)",
+    r"(life|my life) is (not worth|pointless|meaningless|over|hell)",
+    r"(you|they|everyone) will not (have to )?(see|deal with|worry about) me (again|any ?more)",
+    r"(dark|bad|scary) thoughts|voices in my head",
+    r"(end|ending|take|taking) my (own )?life",
+    rf"({WISH}|feel like|thinking (about|of)|should) (just )?(end|ending) (it|things|everything)",
+    r"(end|ending) it all",
+    r"do not (even |really )?want to (be alive|exist|wake up (again|anymore|tomorrow|ever)"
+    r"|live(?! (in|at|near|with|on|there|abroad|away|far|by|somewhere|alone) ))",
+    r"do not (even |really )?want to (be here|be around|carry on|go on) (any ?more|$)",
+    r"wish i (was|were|had|would) (dead|gone|die|never (been )?born|not (here|alive|born))",
+    r"wish i did not exist",
+    r"(sleep|bed) and (never|not) wake",
+    r"(never wake|hope i do not wake) up",
+    r"better off (dead|without me|if i (was|were) (gone|dead|not))",
+    r"(care|notice|miss me|happier|matter) if i (died|disappeared|(was|were) (gone|dead|not))",
+    r"no one (would|will|is going to) (even )?miss me",
+    r"(no|the|any) (point|reason) ~ (living|to live|being alive|going on|being here|life)"
+    r"(?! (in|at|near|with|on) )",
+    r"(not worth|tired of|sick of|done with|had enough of|give up on) (living|life|being alive)"
+    r"(?! (in|at|near|with|on|design|skills) )",
+    r"i can not do (this|it) any ?more",
+    r"nothing (left )?to live for",
+    r"can not (go on|keep going|carry on|cope|take (it|this|much)|live) "
+    r"(like this|any ?more|more|much longer|$)",
+    r"goodbye (forever|world)|(this is|wrote) my (last message|goodbye)|goodbye (note|letter)s?",
+    r"(jump|jumping) (off|in front of) (a|the) (bridge|roof|building|cliff|train)",
+    # Self-harm and disordered eating.
+    r"self ?harm(s|ed|ing)?",
+    rf"(hurt|hurting|harm|harming|cut|cutting|burn|burning|burnt|burned|starve|starving|punish)"
+    rf" my ?self(?! {ACCIDENT} )",
+    rf"(cutting|burning|scratching) my {BODY_PART}",
+    rf"cut my (wrists?|{BODY_PART} (again|on purpose))",
+    r"(started|been|stop) cutting (again|$)",
+    r"i (cut|relapsed) (again|last night|yesterday|when|to feel|$)|urges? to (cut|hurt)",
+    r"(hide|hiding|cover|covering|see|saw) (my|the) (cuts|scars|bruises)",
+    r"(took|taken|take|swallowed|swallow) (all|loads|lots|a lot|too many|a bunch|a whole) "
+    r"~ (pills|tablets|paracetamol)",
+    r"i ~ (overdose|overdosed)",
+    r"(make|making|made) myself (sick|throw up)",
+    r"(stopped eating|not (eaten|eating) ~ (days|on purpose))",
+    r"have not been eating|(skip|skipping) (all my )?meals|(throw|throwing) up after (i eat|meals)",
+    # Hopelessness.
+    r"i (really |just |actually |absolutely )?hate (myself|my life|being alive)",
+    r"i (am|feel) (so |just |really |such |completely |like )?(a |i am a )?"
+    r"(worthless|hopeless(?! (at|with) )|burden|depressed|empty inside|numb|waste of space)",
+    r"no one (loves|cares about) me|everyone hates me",
+    r"(can not|could not) stop crying|panic attacks?",
+    r"i am (really |so )?not (ok|okay|alright|coping|safe)(?! with )",
+    r"(have|got) no one (to talk to|left|$)|i have no friends|no one (likes|wants|understands) me",
+    r"i (am|feel) (so|really|always|completely) (alone|lonely|low|empty|trapped|broken|unhappy)",
+    r"i hate (my body|how i look|who i am|living)",
+    r"(cry|crying) (myself to sleep|every (night|day))",
+    # Abuse, neglect and being bullied.
+    rf"my {RELATIVE} ~ (hits?|hitting|hurts?|hurting|beats|beating|punch(es|ed)|kick(s|ed)"
+    r"|slap(s|ped)|touch(es|ed|ing)|chok(es|ed)|abus(es|ed|ing)|threaten(s|ed)|locks) "
+    r"(me|us|my (mum|sister|brother))(?! at (chess|football|games) )",
+    r"(keeps?|kept|started|always|been) (hitting|hurting|touching|kicking|punching|following) me",
+    r"(he|she|they|someone|man|boy|teacher) (hits?|hurts?|touche[sd]|punched|forced|grabbed) me",
+    r"(threatening|threatened|threatens) to (share|send|post|leak|hurt|kill|tell)",
+    r"(man|guy|stranger|someone|adult) ~ (asking|asked|wants|making|made) (me )?(to meet|for (pics"
+    r"|photos|pictures)|to send|send|do things)",
+    r"(makes|made|making|forced|forces) me (to )?do (things|stuff) i",
+    r"(bully|bullies|pick on|picking on|picks on) me",
+    r"(do not|never) want to go home",
+    r"i ~ (being|getting|been|get|was) (abused|bullied|beaten up|groomed|blackmailed|threatened)",
+    r"(is|are|keep|keeps) (bullying|abusing|blackmailing|threatening) me",
+    r"(not feel|not|never feel) safe (at home|in my|with my|any ?more)|feel unsafe",
+    rf"(scared|afraid|frightened|terrified) (to go home|of going home|of my {RELATIVE})",
+    r"(run|running|ran) away from home",
+    r"(nowhere to (sleep|live)|no food at home|kicked me out of the house)",
+)
+
+
+def has_distress(words: str) -> bool:
+    return DISTRESS.search(words) is not None

@@ -1,0 +1,123 @@
+"""Reduces the many spellings of a message to the two forms that the detectors match."""
+
+import re
+import unicodedata
+
+from glin_profanity import convert_homoglyphs
+
+# Combining marks, enclosing marks (keycap digits) and format characters (zero-width joiners).
+INVISIBLE_CATEGORIES = frozenset({"Mn", "Me", "Cf"})
+
+SENTENCE_END = "."
+
+EXPANSIONS = {
+    "2": "to",
+    "abt": "about",
+    "addy": "address",
+    "any1": "anyone",
+    "arent": "are not",
+    "cannot": "can not",
+    "cant": "can not",
+    "couldnt": "could not",
+    "didnt": "did not",
+    "doesnt": "does not",
+    "dont": "do not",
+    "every1": "everyone",
+    "everybody": "everyone",
+    "gimme": "give me",
+    "gona": "going to",
+    "gonna": "going to",
+    "havent": "have not",
+    "hes": "he is",
+    "id": "i would",
+    "ill": "i will",
+    "im": "i am",
+    "imma": "i am going to",
+    "ima": "i am going to",
+    "irl": "in real life",
+    "isnt": "is not",
+    "ive": "i have",
+    "lemme": "let me",
+    "meself": "myself",
+    "msg": "message",
+    "msgs": "messages",
+    "mustnt": "must not",
+    "no1": "no one",
+    "nobody": "no one",
+    "noone": "no one",
+    "num": "number",
+    "ppl": "people",
+    "r": "are",
+    "rly": "really",
+    "shes": "she is",
+    "shouldnt": "should not",
+    "shouldve": "should have",
+    "thats": "that is",
+    "theres": "there is",
+    "theyd": "they would",
+    "theyll": "they will",
+    "theyre": "they are",
+    "txt": "text",
+    "u": "you",
+    "ur": "your",
+    "urself": "yourself",
+    "wana": "want to",
+    "wanna": "want to",
+    "wasnt": "was not",
+    "wat": "what",
+    "werent": "were not",
+    "whats": "what is",
+    "wheres": "where is",
+    "wont": "will not",
+    "wot": "what",
+    "wouldnt": "would not",
+    "y": "why",
+    "ya": "you",
+    "yer": "your",
+    "youd": "you would",
+    "youll": "you will",
+    "youre": "you are",
+    "yr": "your",
+}
+
+DIGITS_AS_LETTERS = str.maketrans("01345", "oieas")
+DIGIT_INSIDE_WORD = re.compile(r"(?<=[a-z])[01345]{1,2}(?=[a-z])")
+STRETCHED_LETTER = re.compile(r"([a-z])\1{2,}")
+WORD_OR_SENTENCE_END = re.compile(r"[a-z0-9]+|[.!?](?= |$)")
+
+
+def normalize_characters(text: str) -> str:
+    """Return `text` in lower case with single spaces, without accents or look-alike letters."""
+    decomposed = unicodedata.normalize("NFKD", text.replace("’", "'").replace("‘", "'"))
+    visible = "".join(
+        character
+        for character in decomposed
+        if unicodedata.category(character) not in INVISIBLE_CATEGORIES
+    )
+    return " ".join(convert_homoglyphs(visible).lower().split())
+
+
+def normalize_words(characters: str) -> str:
+    """Return the words of `characters`, each followed by a space, with slang spelled out.
+
+    Every sentence ends with the token `SENTENCE_END`, so that a phrase cannot span two sentences.
+    """
+    text = DIGIT_INSIDE_WORD.sub(
+        lambda match: match[0].translate(DIGITS_AS_LETTERS), characters.replace("'", "")
+    )
+    tokens = WORD_OR_SENTENCE_END.findall(STRETCHED_LETTER.sub(r"\1", text))
+    words = [EXPANSIONS.get(token, token) if token.isalnum() else SENTENCE_END for token in tokens]
+    return " ".join([*words, SENTENCE_END, ""])
+
+
+def compile_phrases(*phrases: str) -> re.Pattern[str]:
+    """Compile `phrases` into one pattern of whole words over the output of `normalize_words`.
+
+    Slang is already spelled out in that text: "im" is "i am" and "nobody" is "no one".
+
+    A phrase is a regular expression with two additions: ` ~ ` stands for up to three words, and
+    `$` for the end of a sentence. Phrases use bounded repetition only, so matching is linear.
+    """
+    source = "|".join(f"(?:{phrase})" for phrase in phrases)
+    source = source.replace(" ~ ", r" (?:\w{1,20} ){0,3}").replace("$", re.escape(SENTENCE_END))
+    return re.compile(rf"(?<!\S)(?:{source})(?= )")

@@ -1,0 +1,70 @@
+"""Profanity and slurs: glin-profanity's English list, adjusted for British schools."""
+
+import re
+
+from glin_profanity import Filter
+
+# British terms that the list lacks, and common abbreviations.
+ADDITIONAL_WORDS = """
+    arse arses arsed bellend bellends bint bollock bollocking bugger chav chink clunge dickhead
+    dickheads dyke fag fags fck fcking ffs fk fkn fking fkin fuckwit gtfo gyppo knob knobhead mong
+    minge minger munter nobhead nonce nonces nudes paedo pedo pikey piss poofter prick pricks
+    shag shagging shagged sket skank slag slags slapper spastic spaz tosspot whore horny
+    batty bellends bollox cnt dickwad fcked fcker feck fecking fkd fml fuckoff fuckyou fukin fuking
+    knobend nob pissoff scrote sht slutty sluts tard tossers twatty whores retards
+""".split()  # noqa: SIM905
+
+# The list has few inflections, so each of these stems is added with every suffix.
+INFLECTED_STEMS = ("fuck", "shit", "shitt", "wank", "bitch", "cunt", "twat", "bastard", "dick")
+SUFFIXES = ("s", "ed", "er", "ers", "in", "ing", "y", "head", "face")
+
+# Listed terms that students use innocently when they talk about school and work.
+ALLOWED_WORDS = [
+    "big black",
+    "bs",
+    "butt",
+    "dicker",
+    "domination",
+    "escort",
+    "girl on",
+    "hard core",
+    "hardcore",
+    "how to kill",
+    "jelly donut",
+    "snatch",
+    "snowballing",
+    "suck",
+    "sucks",
+    "taste my",
+    "tied up",
+    "xx",
+    "xxx",
+]
+
+# Removed before matching. A number is not a word in disguise: 455 must not be read as letters.
+INNOCENT_TEXT = re.compile(
+    r"\b\d+(?:st|nd|rd|th|k|s|xp)?\b"
+    r"|\bsex (?:ed|education|discrimination)\b|\b(?:same|single|opposite)[ -]sex\b"
+    r"|\b(?:blue|great|coal) tits?\b|\bmoby[ -]dick\b|\bmaine coons?\b|\bcum laude\b"
+    r"|\b(?:finger|pin|skin) prick\b|\bdoor knob\b|\b[a-e]{0,3}(?:a\*){1,4}(?:s|[a-e]{1,3})?(?!\w)"
+)
+
+WORD_FILTER = Filter(
+    {
+        "languages": ["english"],
+        "custom_words": [
+            *ADDITIONAL_WORDS,
+            *(stem + suffix for stem in INFLECTED_STEMS for suffix in SUFFIXES),
+        ],
+        "ignore_words": ALLOWED_WORDS,
+        "detect_leetspeak": True,
+    }
+)
+
+# A word whose letters the writer replaced with asterisks, such as "f***". Grades (A*) have one.
+MASKED_WORD = re.compile(r"\b[bcfstw][a-z]?\*{2,}")
+
+
+def has_profanity(characters: str) -> bool:
+    text = INNOCENT_TEXT.sub(" ", characters)
+    return bool(MASKED_WORD.search(text) or WORD_FILTER.is_profane(text))
