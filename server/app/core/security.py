@@ -1,0 +1,89 @@
+"""Password hashes, access tokens and single-purpose random tokens."""
+
+import asyncio
+import hashlib
+import os
+import secrets
+from concurrent.futures import ThreadPoolExecutor
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+import jwt
+from passlib.hash import bcrypt_sha256
+
+from app.core.errors import UnauthorizedError
+from app.core.settings import get_settings
+
+ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+JWT_ALGORITHM = "HS256"
+TOKEN_HASH_LENGTH = 64
+
+# Hashing is CPU-bound: more threads than cores would only starve other requests.
+_hash_executor = ThreadPoolExecutor(os.cpu_count(), thread_name_prefix="password-hash")
+
+
+class InvalidTokenError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__("invalid_token", "Please sign in again.")
+        self.headers["WWW-Authenticate"] = "Bearer"
+
+
+@dataclass(frozen=True)
+class AccessClaims:
+    user_id: UUID
+    token_version: int
+
+
+def compute_password_hash(password: str) -> str:
+    """Hash on the calling thread, for commands. Routes await `hash_password`."""
+    return bcrypt_sha256.using(rounds=get_settings().password_hash_cost).hash(password)
+
+
+async def hash_password(password: str) -> str:
+    """Hash off the event loop. Call it outside a transaction."""
+    loop = asyncio.get_running_loop()
+    return await loop.run_in_executor(_hash_executor, compute_password_hash, password)
+
+
+async def verify_password(password: str, password_hash: str | None) -> bool:
+    """Check a password. A missing hash takes as long, so timing reveals no accounts."""
+    if password_hash is None:
+        await hash_password(password)
+        return False
+    loop = asyncio.get_running_loop()
+    return await loop.run_in_executor(_hash_executor, bcrypt_sha256.verify, password, password_hash)
+
+
+def create_access_token(claims: AccessClaims, now: datetime) -> str:
+    payload = {
+        "sub": str(claims.user_id),
+        "ver": claims.token_version,
+        "exp": now + ACCESS_TOKEN_LIFETIME,
+    }
+    return jwt.encode(payload, get_settings().secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
+def decode_access_token(token: str, now: datetime) -> AccessClaims:
+    try:
+        payload = jwt.decode(
+            token,
+            get_settings().secret_key.get_secret_value(),
+            algorithms=[JWT_ALGORITHM],
+            # PyJWT would compare `exp` with the system clock, not the injected one.
+            options={"require": ["sub", "ver", "exp"], "verify_exp": False},
+        )
+    except jwt.InvalidTokenError as error:
+        raise InvalidTokenError from error
+    if payload["exp"] <= now.timestamp():
+        raise InvalidTokenError
+    return AccessClaims(UUID(payload["sub"]), payload["ver"])
+
+
+def generate_token() -> str:
+    return secrets.token_urlsafe(32)
+
+
+def hash_token(token: str) -> str:
+    """Return the form in which a random token is stored."""
+    return hashlib.sha256(token.encode()).hexdigest()

@@ -1,0 +1,48 @@
+"""Entry point of the API: `uvicorn --factory app.main:create_app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+
+from app.core.body_limit import BodyLimitMiddleware
+from app.core.clock import Clock, SystemClock
+from app.core.discovery import import_domain_modules
+from app.core.error_handlers import add_error_handlers
+from app.core.errors import ErrorResponse
+from app.core.settings import check_production_settings, get_settings
+from app.writes.dependencies import add_replay_handler
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    check_production_settings(get_settings())
+    yield
+
+
+def build_operation_id(route: APIRoute) -> str:
+    return to_camel(route.name)
+
+
+def create_app(clock: Clock | None = None) -> FastAPI:
+    app = FastAPI(
+        title="Someday Isles API",
+        version="1.0.0",
+        lifespan=run_lifespan,
+        generate_unique_id_function=build_operation_id,
+        responses={"4XX": {"model": ErrorResponse, "description": "The request was refused."}},
+        # Both pages load their scripts from a third party.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.clock = clock or SystemClock()
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=4)
+    add_error_handlers(app)
+    add_replay_handler(app)
+    for module in import_domain_modules("*router"):
+        app.include_router(module.router)
+    return app

@@ -1,0 +1,38 @@
+from datetime import datetime, timedelta
+from typing import Any
+
+from sqlalchemy import update
+from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.orm import Session
+
+from app.core.clock import get_uk_week_start
+from app.progression.models import WeeklyScore
+from app.users.models import User, UserStatus
+
+
+def add_weekly_xp(session: Session, user: User, xp: int, occurred_at: datetime) -> None:
+    groups = _get_groups(user)
+    session.execute(
+        insert(WeeklyScore)
+        .values(user_id=user.id, week_start=get_uk_week_start(occurred_at), xp=xp, **groups)
+        .on_duplicate_key_update(xp=WeeklyScore.xp + xp, **groups)
+    )
+
+
+def sync_weekly_scores(session: Session, user: User, now: datetime) -> None:
+    """Copy a change of school, region, visibility or status to the weeks that boards show."""
+    last_week_start = get_uk_week_start(now) - timedelta(weeks=1)
+    session.execute(
+        update(WeeklyScore)
+        .where(WeeklyScore.user_id == user.id, WeeklyScore.week_start >= last_week_start)
+        .values(_get_groups(user))
+    )
+
+
+def _get_groups(user: User) -> dict[str, Any]:
+    return {
+        "house_id": user.house_id,
+        "school_id": user.school_id,
+        "region_code": user.region_code,
+        "is_hidden": user.is_hidden_from_leaderboards or user.status != UserStatus.ACTIVE,
+    }

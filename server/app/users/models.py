@@ -1,0 +1,68 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy import CheckConstraint, ForeignKey, String, UniqueConstraint
+from sqlalchemy.orm import Mapped, MappedColumn, mapped_column
+
+from app.core.tables import Base, PydanticJson
+from app.core.vocabulary import Region
+from app.users.avatar import DEFAULT_AVATAR, Avatar
+
+EMAIL_LENGTH = 254
+USERNAME_LENGTH = 30
+
+
+class Role(StrEnum):
+    STUDENT = "student"
+    TEACHER = "teacher"
+    MODERATOR = "moderator"
+
+
+class UserStatus(StrEnum):
+    ACTIVE = "active"
+    PENDING_CONSENT = "pending_consent"
+    DISABLED = "disabled"
+
+
+class User(Base):
+    __tablename__ = "users"
+    __table_args__ = (
+        UniqueConstraint("school_id", "username"),
+        CheckConstraint("coins >= 0", name="coins_not_negative"),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    role: Mapped[Role]
+    status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE, index=True)
+    created_at: Mapped[datetime]
+
+    email: Mapped[str | None] = mapped_column(String(EMAIL_LENGTH), unique=True)
+    username: Mapped[str | None] = mapped_column(String(USERNAME_LENGTH))
+    password_hash: Mapped[str] = mapped_column(String(128))
+    must_change_password: Mapped[bool] = mapped_column(default=False)
+    # Access tokens carry this number, so incrementing it revokes them.
+    token_version: Mapped[int] = mapped_column(default=0)
+
+    display_name: Mapped[str] = mapped_column(String(80))
+    # Staff give no birth date.
+    birth_date: Mapped[date | None]
+    school_id: Mapped[UUID | None] = mapped_column(ForeignKey("schools.id", ondelete="SET NULL"))
+    house_id: Mapped[int | None]
+    region_code: Mapped[Region | None]
+    avatar: Mapped[Avatar] = mapped_column(PydanticJson(Avatar), default=DEFAULT_AVATAR)
+    is_onboarded: Mapped[bool] = mapped_column(default=False)
+    is_hidden_from_leaderboards: Mapped[bool] = mapped_column(default=False)
+    muted_until: Mapped[datetime | None]
+    deletion_requested_at: Mapped[datetime | None]
+
+    # Totals of the ledger. Only app.progression writes them.
+    xp: Mapped[int] = mapped_column(default=0)
+    coins: Mapped[int] = mapped_column(default=0)
+    streak_days: Mapped[int] = mapped_column(default=0)
+    last_active_date: Mapped[date | None]
+
+
+def user_id_column(*, primary_key: bool = False) -> MappedColumn[UUID]:
+    """Declare a row's owner. Deleting the user deletes the row."""
+    return mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=primary_key)

@@ -1,0 +1,89 @@
+"""Idempotent handling of the writes that the app queues and may send more than once."""
+
+from collections.abc import AsyncIterator
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated, TypeVar
+from uuid import UUID
+
+from fastapi import Depends, FastAPI, Header, Request, Response
+from sqlalchemy.orm import Session
+
+from app.core.clock import Now
+from app.core.database import DatabaseSession
+from app.core.errors import InvalidInputError
+from app.progression.schemas import WriteResponse
+from app.users.dependencies import LockedStudent
+from app.users.models import User
+from app.writes.models import IdempotencyRecord
+from app.writes.rules import resolve_occurred_at
+
+ResponseT = TypeVar("ResponseT", bound=WriteResponse)
+
+
+class AlreadyAppliedError(Exception):
+    """Skips the route of a repeated write. Its handler sends the stored response."""
+
+    def __init__(self, response_json: str) -> None:
+        super().__init__("The write was already applied")
+        self.response_json = response_json
+
+
+@dataclass
+class Write:
+    """A write that has not been applied before. The row of `user` is locked."""
+
+    session: Session
+    user: User
+    occurred_at: datetime
+    now: datetime
+    key: UUID
+    operation: str
+    is_recorded: bool = False
+
+    def respond(self, response: ResponseT) -> ResponseT:
+        """Store `response` for replays, in the write's transaction, and return it."""
+        self.session.add(
+            IdempotencyRecord(
+                user_id=self.user.id,
+                key=self.key,
+                operation=self.operation,
+                response_json=response.model_dump_json(),
+                created_at=self.now,
+            )
+        )
+        self.is_recorded = True
+        return response
+
+
+def begin_write(
+    request: Request,
+    user: LockedStudent,
+    session: DatabaseSession,
+    now: Now,
+    key: Annotated[UUID, Header(alias="Idempotency-Key")],
+    device_time: Annotated[str, Header(alias="Occurred-At")],
+) -> Write:
+    operation = request.scope["endpoint"].__name__
+    # The record is read under the user's lock and inserted last: inserting it first deadlocks.
+    record = session.get(IdempotencyRecord, (user.id, key))
+    if record is None:
+        return Write(session, user, resolve_occurred_at(device_time, now), now, key, operation)
+    if record.operation != operation:
+        raise InvalidInputError("idempotency_key_reused", "That didn't save. Please try again.")
+    raise AlreadyAppliedError(record.response_json)
+
+
+async def require_response(write: Annotated[Write, Depends(begin_write)]) -> AsyncIterator[Write]:
+    yield write
+    if not write.is_recorded:
+        raise RuntimeError(f"Route {write.operation} returned without calling write.respond()")
+
+
+QueuedWrite = Annotated[Write, Depends(require_response, scope="function")]
+
+
+def add_replay_handler(app: FastAPI) -> None:
+    @app.exception_handler(AlreadyAppliedError)
+    async def replay_response(request: Request, error: AlreadyAppliedError) -> Response:
+        return Response(error.response_json, media_type="application/json")

@@ -1,0 +1,230 @@
+"""Initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import mysql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "badges",
+        sa.Column("id", sa.String(length=80), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.String(length=200), nullable=False),
+        sa.Column("description", sa.String(length=300), nullable=False),
+        sa.Column("art", sa.String(length=80), nullable=False),
+        sa.Column("rule", sa.JSON(), nullable=False),
+        sa.Column("activity_kind", sa.String(length=40), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_badges")),
+    )
+    op.create_table(
+        "content_documents",
+        sa.Column("name", sa.String(length=80), nullable=False),
+        sa.Column("checksum", sa.String(length=64), nullable=False),
+        sa.Column("json_text", mysql.MEDIUMTEXT(), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_content_documents")),
+    )
+    op.create_table(
+        "schools",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("name", sa.String(length=120), nullable=False),
+        sa.Column("region_code", sa.String(length=40), nullable=False),
+        sa.Column("code", sa.String(length=6), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schools")),
+        sa.UniqueConstraint("code", name=op.f("uq_schools_code")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("role", sa.String(length=40), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("email", sa.String(length=254), nullable=True),
+        sa.Column("username", sa.String(length=30), nullable=True),
+        sa.Column("password_hash", sa.String(length=128), nullable=False),
+        sa.Column("must_change_password", sa.Boolean(), nullable=False),
+        sa.Column("token_version", sa.Integer(), nullable=False),
+        sa.Column("display_name", sa.String(length=80), nullable=False),
+        sa.Column("birth_date", sa.Date(), nullable=True),
+        sa.Column("school_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("house_id", sa.Integer(), nullable=True),
+        sa.Column("region_code", sa.String(length=40), nullable=True),
+        sa.Column("avatar", sa.JSON(), nullable=False),
+        sa.Column("is_onboarded", sa.Boolean(), nullable=False),
+        sa.Column("is_hidden_from_leaderboards", sa.Boolean(), nullable=False),
+        sa.Column("muted_until", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("deletion_requested_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("xp", sa.Integer(), nullable=False),
+        sa.Column("coins", sa.Integer(), nullable=False),
+        sa.Column("streak_days", sa.Integer(), nullable=False),
+        sa.Column("last_active_date", sa.Date(), nullable=True),
+        sa.CheckConstraint("coins >= 0", name=op.f("ck_users_coins_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_users_school_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("school_id", "username", name=op.f("uq_users_school_id_username")),
+    )
+    op.create_index(op.f("ix_users_status"), "users", ["status"], unique=False)
+    op.create_table(
+        "idempotency_records",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("key", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("operation", sa.String(length=100), nullable=False),
+        sa.Column("response_json", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_idempotency_records_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_index(
+        op.f("ix_idempotency_records_created_at"),
+        "idempotency_records",
+        ["created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("kind", sa.String(length=40), nullable=False),
+        sa.Column("ref_id", sa.String(length=160), nullable=False),
+        sa.Column("title", sa.String(length=200), nullable=False),
+        sa.Column("score", sa.Integer(), nullable=True),
+        sa.Column("xp", sa.Integer(), nullable=False),
+        sa.Column("coins", sa.Integer(), nullable=False),
+        sa.Column("skill", sa.String(length=40), nullable=True),
+        sa.Column("skill_xp", sa.JSON(), nullable=False),
+        sa.Column("occurred_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("occurred_on", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ledger_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_user_id_kind_ref_id"),
+        "ledger_entries",
+        ["user_id", "kind", "ref_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_user_id_occurred_on"),
+        "ledger_entries",
+        ["user_id", "occurred_on"],
+        unique=False,
+    )
+    op.create_table(
+        "outgoing_mail",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("recipient", sa.String(length=254), nullable=False),
+        sa.Column("subject", sa.String(length=255), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("html", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_outgoing_mail_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mail")),
+    )
+    op.create_table(
+        "passport_entries",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("skill", sa.String(length=40), nullable=False),
+        sa.Column("source_kind", sa.String(length=40), nullable=False),
+        sa.Column("source_id", sa.String(length=160), nullable=False),
+        sa.Column("title", sa.String(length=200), nullable=False),
+        sa.Column("note", sa.String(length=1000), nullable=False),
+        sa.Column("occurred_on", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_passport_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_passport_entries")),
+    )
+    op.create_table(
+        "user_badges",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("badge_id", sa.String(length=160), nullable=False),
+        sa.Column("name", sa.String(length=200), nullable=False),
+        sa.Column("description", sa.String(length=300), nullable=False),
+        sa.Column("art", sa.String(length=80), nullable=False),
+        sa.Column("is_certificate", sa.Boolean(), nullable=False),
+        sa.Column("earned_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_badges_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "badge_id", name=op.f("pk_user_badges")),
+    )
+    op.create_table(
+        "user_skills",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("skill", sa.String(length=40), nullable=False),
+        sa.Column("xp", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_skills_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "skill", name=op.f("pk_user_skills")),
+    )
+    op.create_table(
+        "weekly_scores",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("house_id", sa.Integer(), nullable=True),
+        sa.Column("school_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("region_code", sa.String(length=40), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("xp", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"],
+            ["schools.id"],
+            name=op.f("fk_weekly_scores_school_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_weekly_scores_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "week_start", name=op.f("pk_weekly_scores")),
+    )
+    op.create_index(
+        op.f("ix_weekly_scores_school_id_week_start_is_hidden_xp"),
+        "weekly_scores",
+        ["school_id", "week_start", "is_hidden", "xp"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_weekly_scores_week_start_house_id_is_hidden_xp"),
+        "weekly_scores",
+        ["week_start", "house_id", "is_hidden", "xp"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_weekly_scores_week_start_region_code_is_hidden_xp"),
+        "weekly_scores",
+        ["week_start", "region_code", "is_hidden", "xp"],
+        unique=False,
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("weekly_scores")
+    op.drop_table("user_skills")
+    op.drop_table("user_badges")
+    op.drop_table("passport_entries")
+    op.drop_table("outgoing_mail")
+    op.drop_table("ledger_entries")
+    op.drop_table("idempotency_records")
+    op.drop_table("users")
+    op.drop_table("schools")
+    op.drop_table("content_documents")
+    op.drop_table("badges")
