@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   'react-native',
   'react-redux',
   'uuid',
+  'yaml',
 ];
 
 module.exports = {
