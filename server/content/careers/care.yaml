@@ -127,7 +127,7 @@
       detail: You need an approved social work degree, or a master’s after another subject.
     - kind: apprenticeship
       detail: Councils offer a three-year social worker degree apprenticeship.
-  similar_career_ids: [family-support-worker, youth-worker]
+  similar_career_ids: [family-support-worker, probation-officer, youth-worker]
   interests:
     realistic: 1.7
     investigative: 3.32
@@ -174,7 +174,7 @@
       detail: Start as a youth support worker apprentice, then go on to the degree-level one.
     - kind: university
       detail: A youth and community work degree gives you professional status.
-  similar_career_ids: [social-worker]
+  similar_career_ids: [social-worker, sports-coach, careers-adviser]
   interests:
     realistic: 1.28
     investigative: 2.8
@@ -317,7 +317,7 @@
       detail: The early years educator apprenticeship trains you in a nursery from 16.
     - kind: college
       detail: A T Level in education and early years includes a long placement.
-  similar_career_ids: [nanny]
+  similar_career_ids: [early-years-teacher, nanny, teaching-assistant]
   interests:
     realistic: 3.08
     investigative: 1.48
@@ -327,7 +327,7 @@
     conventional: 3.44
     onet_code: '39-9011.00'
   course_subject_codes: [CAH15-04-02]
-  apprenticeship_references: [ST0135, ST0867]
+  apprenticeship_references: [ST0135, ST0888]
 
 - id: nanny
   title: Nanny
@@ -360,7 +360,7 @@
       detail: A childcare diploma and a children’s first aid certificate are what families look for.
     - kind: work
       detail: Nursery work or regular babysitting gives you the references that you need.
-  similar_career_ids: [nursery-worker, childrens-nurse]
+  similar_career_ids: [nursery-worker, early-years-teacher, childrens-nurse]
   interests:
     realistic: 2.91
     investigative: 2.19
@@ -407,7 +407,7 @@
       detail: You need a related degree, experience with children and then a postgraduate course.
     - kind: work
       detail: Most play therapists first worked in teaching, nursing or social work.
-  similar_career_ids: [counsellor, clinical-psychologist]
+  similar_career_ids: [counsellor, clinical-psychologist, special-needs-teacher]
   interests:
     realistic: 2.99
     investigative: 3.67
@@ -454,7 +454,7 @@
       detail: The level 3 funeral director apprenticeship is taken while you work in a funeral home.
     - kind: work
       detail: Many start as a driver or a funeral arranger.
-  similar_career_ids: [counsellor]
+  similar_career_ids: [counsellor, events-manager, florist]
   interests:
     realistic: 3.55
     investigative: 1.4

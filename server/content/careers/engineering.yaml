@@ -34,7 +34,7 @@
       detail: An accredited civil engineering degree is the usual start towards becoming chartered.
     - kind: apprenticeship
       detail: Begin as a civil engineering technician apprentice and study further while you earn.
-  similar_career_ids: [mechanical-engineer, electrical-engineer]
+  similar_career_ids: [structural-engineer, construction-manager, town-planner]
   interests:
     realistic: 6.43
     investigative: 5.15
@@ -44,7 +44,7 @@
     conventional: 4.61
     onet_code: '17-2051.00'
   course_subject_codes: [CAH10-01-07]
-  apprenticeship_references: [ST0091]
+  apprenticeship_references: [ST0091, ST0417]
 
 - id: mechanical-engineer
   title: Mechanical engineer
@@ -81,7 +81,7 @@
       detail: Mechanical engineering degrees usually ask for maths and physics.
     - kind: apprenticeship
       detail: Manufacturers offer degree apprenticeships in product design and development.
-  similar_career_ids: [aerospace-engineer, robotics-engineer]
+  similar_career_ids: [aerospace-engineer, robotics-engineer, product-designer]
   interests:
     realistic: 6.39
     investigative: 5.12
@@ -128,7 +128,7 @@
       detail: Take a degree in electrical and electronic engineering.
     - kind: apprenticeship
       detail: Power and rail companies run higher and degree apprenticeships.
-  similar_career_ids: [electronics-engineer]
+  similar_career_ids: [electronics-engineer, renewable-energy-engineer, electrician]
   interests:
     realistic: 6.02
     investigative: 5.45
@@ -222,7 +222,7 @@
       detail: Study aerospace or mechanical engineering, ideally with a year in industry.
     - kind: apprenticeship
       detail: Aircraft and engine makers offer technician and degree apprenticeships.
-  similar_career_ids: [space-engineer]
+  similar_career_ids: [space-engineer, aircraft-engineer, pilot]
   interests:
     realistic: 5.65
     investigative: 6.05
@@ -269,7 +269,7 @@
       detail: Chemical engineering degrees need maths, and usually chemistry.
     - kind: apprenticeship
       detail: The science industry process engineer apprenticeship includes a degree.
-  similar_career_ids: [civil-engineer, mechanical-engineer]
+  similar_career_ids: [chemist, nuclear-engineer, food-scientist]
   interests:
     realistic: 6.27
     investigative: 5.75
@@ -355,7 +355,7 @@
       detail: Take mechanical or motorsport engineering and join the university’s student racing team.
     - kind: apprenticeship
       detail: Teams and their suppliers take apprentices. Helping at club races builds contacts.
-  similar_career_ids: [mechanical-engineer, aerospace-engineer]
+  similar_career_ids: [mechanical-engineer, aerospace-engineer, motor-mechanic]
   interests:
     realistic: 6.17
     investigative: 5.67
@@ -449,7 +449,7 @@
       detail: Shipyards and boatbuilders offer marine engineering apprenticeships.
     - kind: training
       detail: A sponsored Merchant Navy cadetship pays for college and gives you time at sea.
-  similar_career_ids: [mechanical-engineer]
+  similar_career_ids: [deck-officer, royal-navy-officer, mechanical-engineer]
   interests:
     realistic: 5.74
     investigative: 5.71
@@ -492,7 +492,7 @@
       detail: Aerospace, electronics and physics degrees are all wanted by space companies.
     - kind: apprenticeship
       detail: The space systems engineer apprenticeship is at degree level.
-  similar_career_ids: [aerospace-engineer, electronics-engineer]
+  similar_career_ids: [aerospace-engineer, astronomer, electronics-engineer]
   interests:
     realistic: 5.65
     investigative: 6.05
@@ -539,7 +539,7 @@
       detail: Maintenance apprenticeships teach mechanical and electrical skills together.
     - kind: college
       detail: An engineering T Level or diploma can lead to a trainee post.
-  similar_career_ids: [cnc-machinist]
+  similar_career_ids: [wind-turbine-technician, electrician, cnc-machinist]
   interests:
     realistic: 7.0
     investigative: 3.01
@@ -586,7 +586,7 @@
       detail: The level 2 welder apprenticeship can lead to specialist pipe or plate work.
     - kind: college
       detail: Colleges teach fabrication and welding, and employers test your welds.
-  similar_career_ids: [cnc-machinist, marine-engineer]
+  similar_career_ids: [cnc-machinist, marine-engineer, plumber]
   interests:
     realistic: 7.0
     investigative: 2.08
@@ -596,7 +596,7 @@
     conventional: 3.65
     onet_code: '51-4121.00'
   course_subject_codes: []
-  apprenticeship_references: [ST0349, ST0162]
+  apprenticeship_references: [ST0349, ST0851, ST0607]
 
 - id: cnc-machinist
   title: CNC machinist
@@ -680,7 +680,7 @@
       detail: Try the engineering design or digital engineering technician apprenticeships.
     - kind: college
       detail: Colleges offer computer-aided design courses and a design and development T Level.
-  similar_career_ids: [cnc-machinist, mechanical-engineer]
+  similar_career_ids: [cnc-machinist, architect, mechanical-engineer]
   interests:
     realistic: 5.96
     investigative: 3.79

@@ -363,7 +363,7 @@
       detail: A paramedic science degree takes three years, with shifts on real ambulances.
     - kind: apprenticeship
       detail: Ambulance services take on support workers, who can move up through the paramedic degree apprenticeship.
-  similar_career_ids: [emergency-call-handler, nurse]
+  similar_career_ids: [emergency-call-handler, nurse, firefighter]
   interests:
     realistic: 5.2
     investigative: 5.03
@@ -504,7 +504,7 @@
       detail: The Master of Pharmacy degree takes four years, and chemistry is the key subject.
     - kind: training
       detail: After a paid training year, you sit the registration exam.
-  similar_career_ids: [pharmacy-technician, gp]
+  similar_career_ids: [pharmacy-technician, pharmacologist, gp]
   interests:
     realistic: 2.82
     investigative: 5.67
@@ -551,7 +551,7 @@
       detail: The pharmacy technician apprenticeship takes about two years and lets you register.
     - kind: work
       detail: Many begin on the counter as a pharmacy assistant and train from there.
-  similar_career_ids: [pharmacist, dental-nurse]
+  similar_career_ids: [pharmacist, dental-nurse, laboratory-technician]
   interests:
     realistic: 4.21
     investigative: 2.99
@@ -598,7 +598,7 @@
       detail: A physiotherapy degree includes around 1,000 hours on placement.
     - kind: apprenticeship
       detail: Therapy assistants can qualify through the physiotherapist degree apprenticeship.
-  similar_career_ids: [occupational-therapist]
+  similar_career_ids: [occupational-therapist, sports-scientist, personal-trainer]
   interests:
     realistic: 4.33
     investigative: 4.87
@@ -692,7 +692,7 @@
       detail: Take a speech and language therapy degree, or a two-year master’s after another subject.
     - kind: apprenticeship
       detail: A smaller number qualify through a paid degree apprenticeship in the NHS.
-  similar_career_ids: [audiologist, occupational-therapist]
+  similar_career_ids: [audiologist, occupational-therapist, special-needs-teacher]
   interests:
     realistic: 2.62
     investigative: 5.57
@@ -786,7 +786,7 @@
       detail: You need an approved dietetics degree, which usually asks for biology.
     - kind: apprenticeship
       detail: Dietetic assistants can train on the job through a degree apprenticeship.
-  similar_career_ids: [nurse]
+  similar_career_ids: [food-scientist, sports-scientist, nurse]
   interests:
     realistic: 3.03
     investigative: 4.8
@@ -880,7 +880,7 @@
       detail: Begin with an accredited psychology degree, then gain experience as an assistant.
     - kind: training
       detail: The final step is a paid three-year doctorate, and places are very competitive.
-  similar_career_ids: [psychiatrist, counsellor]
+  similar_career_ids: [psychiatrist, counsellor, sport-psychologist]
   interests:
     realistic: 1.05
     investigative: 5.58
@@ -984,7 +984,7 @@
     conventional: 4.24
     onet_code: '31-1131.00'
   course_subject_codes: [CAH15-04-03]
-  apprenticeship_references: [ST0217, FA0007]
+  apprenticeship_references: [ST0216, ST0217, FA0007]
 
 - id: operating-department-practitioner
   title: Operating department practitioner
@@ -1068,7 +1068,7 @@
       detail: Look for an audiology or healthcare science degree with clinic placements.
     - kind: apprenticeship
       detail: There are apprenticeships for hearing aid dispensers and healthcare science practitioners.
-  similar_career_ids: [speech-and-language-therapist, optometrist]
+  similar_career_ids: [speech-and-language-therapist, optometrist, sound-engineer]
   interests:
     realistic: 3.98
     investigative: 5.93
@@ -1115,7 +1115,7 @@
       detail: Ambulance services recruit from age 18 and test your typing and listening.
     - kind: apprenticeship
       detail: The emergency contact handler apprenticeship covers police, fire and ambulance control rooms.
-  similar_career_ids: [paramedic]
+  similar_career_ids: [paramedic, coastguard-officer, police-officer]
   interests:
     realistic: 4.33
     investigative: 2.91

@@ -83,7 +83,7 @@
       detail: Study computer science or games programming, and finish small games of your own.
     - kind: apprenticeship
       detail: A few studios take software apprentices. Game jams are a good way to get noticed.
-  similar_career_ids: [games-tester, software-developer]
+  similar_career_ids: [games-tester, software-developer, animator]
   interests:
     realistic: 2.77
     investigative: 4.15
@@ -136,7 +136,7 @@
     conventional: 5.67
     onet_code: '15-1253.00'
   course_subject_codes: [CAH11-01-06]
-  apprenticeship_references: []
+  apprenticeship_references: [ST0129]
 
 - id: web-developer
   title: Web developer
@@ -173,7 +173,7 @@
       detail: A software developer apprenticeship at a web agency gives you live projects.
     - kind: college
       detail: Take a digital T Level or computing course and put your own sites online.
-  similar_career_ids: [software-developer, ux-designer]
+  similar_career_ids: [software-developer, ux-designer, e-commerce-manager]
   interests:
     realistic: 2.98
     investigative: 5.01
@@ -265,10 +265,10 @@
   school_subjects: [Computer science, Maths]
   routes:
     - kind: apprenticeship
-      detail: A cyber security degree apprenticeship combines paid work with university study.
+      detail: Cyber security apprenticeships run from level 3 up to a full degree.
     - kind: university
       detail: Take a computing degree, or move across after a few years in IT support.
-  similar_career_ids: [digital-forensics-analyst, network-engineer]
+  similar_career_ids: [digital-forensics-analyst, network-engineer, intelligence-analyst]
   interests:
     realistic: 3.56
     investigative: 5.4
@@ -315,7 +315,7 @@
       detail: Maths, statistics, physics and computing degrees all lead here.
     - kind: apprenticeship
       detail: The data scientist degree apprenticeship takes about three years.
-  similar_career_ids: [data-analyst, ai-engineer]
+  similar_career_ids: [data-analyst, ai-engineer, actuary]
   interests:
     realistic: 2.17
     investigative: 6.98
@@ -362,7 +362,7 @@
       detail: Begin as a level 3 data technician or a level 4 data analyst apprentice.
     - kind: university
       detail: Any degree with plenty of statistics is useful, including geography and psychology.
-  similar_career_ids: [data-scientist]
+  similar_career_ids: [data-scientist, business-analyst, economist]
   interests:
     realistic: 1.24
     investigative: 5.41
@@ -452,8 +452,8 @@
     - kind: university
       detail: Design, psychology and computing degrees all fit. Your portfolio matters most.
     - kind: apprenticeship
-      detail: The creative digital design degree apprenticeship includes user experience work.
-  similar_career_ids: [web-developer, product-manager]
+      detail: There is a degree apprenticeship in digital user experience.
+  similar_career_ids: [graphic-designer, web-developer, product-manager]
   interests:
     realistic: 2.59
     investigative: 4.88
@@ -463,7 +463,7 @@
     conventional: 4.4
     onet_code: '15-1255.00'
   course_subject_codes: [CAH25-01-03]
-  apprenticeship_references: [ST0625, ST0894]
+  apprenticeship_references: [ST0470, ST0625]
 
 - id: it-support-technician
   title: IT support technician
@@ -591,7 +591,7 @@
       detail: Most move in from development, design or customer support.
     - kind: apprenticeship
       detail: The digital product manager apprenticeship is at level 4.
-  similar_career_ids: [ux-designer]
+  similar_career_ids: [ux-designer, project-manager, entrepreneur]
   interests:
     realistic: 1.73
     investigative: 3.87
@@ -639,7 +639,7 @@
       detail: Look for degrees in digital forensics, cyber security or computer science.
     - kind: work
       detail: Police forces hire trainee technicians, who must pass security checks.
-  similar_career_ids: [cyber-security-analyst]
+  similar_career_ids: [cyber-security-analyst, forensic-scientist, detective]
   interests:
     realistic: 3.2
     investigative: 6.11
@@ -649,7 +649,7 @@
     conventional: 6.03
     onet_code: '15-1299.06'
   course_subject_codes: [CAH11-01]
-  apprenticeship_references: [ST0409, ST1409]
+  apprenticeship_references: [ST1343, ST0409]
 
 - id: telecoms-engineer
   title: Telecoms engineer
@@ -687,7 +687,7 @@
       detail: Network companies recruit telecoms field apprentices every year.
     - kind: work
       detail: Trainee jobs usually ask for a driving licence and a head for heights.
-  similar_career_ids: [network-engineer]
+  similar_career_ids: [network-engineer, electrician, overhead-line-worker]
   interests:
     realistic: 6.43
     investigative: 2.42
