@@ -1,6 +1,7 @@
 // Packages that publish ES modules or untransformed React Native source.
 const TRANSFORMED_PACKAGES = [
   '@dicebear',
+  '@notifee',
   '@react-native',
   '@react-navigation',
   '@reduxjs',
