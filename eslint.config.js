@@ -59,6 +59,7 @@ const iconBarrelImport = {
 module.exports = [
   {
     ignores: [
+      '.dev',
       'android',
       'build',
       'ios',

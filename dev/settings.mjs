@@ -11,4 +11,5 @@ export const settings = {
   apiPort: Number(process.env.API_PORT ?? 8000),
   previewPort: Number(process.env.PREVIEW_PORT ?? 5173),
   smtpPort: Number(process.env.SMTP_PORT ?? 2525),
+  mailDirectory: '.dev/mail',
 };

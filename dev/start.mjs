@@ -1,0 +1,17 @@
+// `npm run dev`: prepares the database, then runs the server and the preview.
+import { prepareDatabase, runServers } from './servers.mjs';
+import { settings } from './settings.mjs';
+
+prepareDatabase(settings);
+
+console.log(`
+Preview   http://127.0.0.1:${settings.previewPort}
+API       http://127.0.0.1:${settings.apiPort}
+Mail      ${settings.mailDirectory}
+Accounts  dev/accounts.json
+`);
+
+runServers(settings, {
+  previewCommand: 'npx vite --clearScreen false',
+  workerOptions: '--beat --schedule ../.dev/celery-schedule',
+});
