@@ -123,6 +123,40 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "moderation_items",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("source", sa.String(length=40), nullable=False),
+        sa.Column("author_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("school_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("reasons", sa.JSON(), nullable=False),
+        sa.Column("is_urgent", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("resolved_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["users.id"],
+            name=op.f("fk_moderation_items_author_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"],
+            ["schools.id"],
+            name=op.f("fk_moderation_items_school_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_items")),
+    )
+    op.create_index(
+        op.f("ix_moderation_items_resolved_at"), "moderation_items", ["resolved_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_moderation_items_school_id_resolved_at"),
+        "moderation_items",
+        ["school_id", "resolved_at"],
+        unique=False,
+    )
+    op.create_table(
         "outgoing_mail",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=True),
@@ -214,14 +248,58 @@ def upgrade() -> None:
         ["week_start", "region_code", "is_hidden", "xp"],
         unique=False,
     )
+    op.create_table(
+        "moderation_log_entries",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("action", sa.String(length=40), nullable=False),
+        sa.Column("staff_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("student_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("school_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("item_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("muted_until", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"],
+            ["moderation_items.id"],
+            name=op.f("fk_moderation_log_entries_item_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"],
+            ["schools.id"],
+            name=op.f("fk_moderation_log_entries_school_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_id"],
+            ["users.id"],
+            name=op.f("fk_moderation_log_entries_staff_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"],
+            ["users.id"],
+            name=op.f("fk_moderation_log_entries_student_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_log_entries")),
+    )
+    op.create_index(
+        op.f("ix_moderation_log_entries_created_at"),
+        "moderation_log_entries",
+        ["created_at"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("moderation_log_entries")
     op.drop_table("weekly_scores")
     op.drop_table("user_skills")
     op.drop_table("user_badges")
     op.drop_table("passport_entries")
     op.drop_table("outgoing_mail")
+    op.drop_table("moderation_items")
     op.drop_table("ledger_entries")
     op.drop_table("idempotency_records")
     op.drop_table("users")
