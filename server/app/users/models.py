@@ -48,6 +48,8 @@ class User(Base):
     # Staff give no birth date.
     birth_date: Mapped[date | None]
     school_id: Mapped[UUID | None] = mapped_column(ForeignKey("schools.id", ondelete="SET NULL"))
+    # Null until a teacher confirms the student as a member of the school.
+    school_confirmed_at: Mapped[datetime | None]
     house_id: Mapped[int | None]
     region_code: Mapped[Region | None]
     avatar: Mapped[Avatar] = mapped_column(PydanticJson(Avatar), default=DEFAULT_AVATAR)
