@@ -50,6 +50,7 @@ def upgrade() -> None:
         sa.Column("display_name", sa.String(length=80), nullable=False),
         sa.Column("birth_date", sa.Date(), nullable=True),
         sa.Column("school_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("school_confirmed_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("house_id", sa.Integer(), nullable=True),
         sa.Column("region_code", sa.String(length=40), nullable=True),
         sa.Column("avatar", sa.JSON(), nullable=False),
