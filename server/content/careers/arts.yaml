@@ -82,7 +82,7 @@
   sector: arts
   art: headphone
   summary: Take a rough song and turn it into a finished record.
-  soc_code: '3415'
+  soc_code: '3416'
   pay:
     measure: varies
   hours:

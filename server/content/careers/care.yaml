@@ -239,14 +239,14 @@
   sector: care
   art: houses
   summary: Give parents practical help before small problems turn into big ones.
-  soc_code: '3229'
+  soc_code: '3221'
   pay:
     measure: middle_half
-    low: 26107
-    high: 34682
+    low: 27248
+    high: 37934
     source: ONS Annual Survey of Hours and Earnings
     year: 2025
-    occupation_group: Welfare and housing associate professionals n.e.c.
+    occupation_group: Youth and community workers
   hours:
     low: 36
     high: 38

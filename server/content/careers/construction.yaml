@@ -428,7 +428,7 @@
   sector: construction
   art: woman_construction_worker_medium_dark_skin_tone
   summary: Run a building site, so that hundreds of jobs happen safely and in the right order.
-  soc_code: '2455'
+  soc_code: '1122'
   pay:
     measure: starter_to_experienced
     low: 27000

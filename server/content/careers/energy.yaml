@@ -4,14 +4,14 @@
   sector: energy
   art: wind_face
   summary: Service giant turbines, high above the land or sea.
-  soc_code: '5249'
+  soc_code: '3113'
   pay:
     measure: middle_half
-    low: 38252
-    high: 59799
+    low: 35086
+    high: 55963
     source: ONS Annual Survey of Hours and Earnings
     year: 2025
-    occupation_group: Electrical and electronic trades n.e.c.
+    occupation_group: Engineering technicians
   hours:
     low: 37
     high: 40

@@ -420,7 +420,7 @@
   sector: engineering
   art: ship
   summary: Design and maintain the engines and systems of ships and submarines.
-  soc_code: '2129'
+  soc_code: '2122'
   pay:
     measure: starter_to_experienced
     low: 27000

@@ -232,14 +232,9 @@
   sector: law
   art: open_file_folder
   summary: Decide whether there is enough evidence to charge someone, and present the case.
-  soc_code: '2412'
+  soc_code: '2411'
   pay:
-    measure: middle_half
-    low: 42015
-    high: 77509
-    source: ONS Annual Survey of Hours and Earnings
-    year: 2025
-    occupation_group: Solicitors and lawyers
+    measure: varies
   hours:
     low: 36
     high: 38

@@ -558,13 +558,13 @@
   sector: media
   art: blue_book
   summary: Discover books worth publishing and help their authors to make them better.
-  soc_code: '2491'
+  soc_code: '3412'
   pay:
     measure: median
-    median: 42451
+    median: 39459
     source: ONS Annual Survey of Hours and Earnings
     year: 2025
-    occupation_group: Newspaper, periodical and broadcast editors
+    occupation_group: Authors, writers and translators
   hours:
     low: 37
     high: 39

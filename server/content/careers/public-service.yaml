@@ -483,14 +483,14 @@
   sector: public-service
   art: eye
   summary: Join up scraps of information to warn of crimes and threats before they happen.
-  soc_code: '3319'
+  soc_code: '2434'
   pay:
     measure: middle_half
-    low: 35435
-    high: 54944
+    low: 34995
+    high: 49985
     source: ONS Annual Survey of Hours and Earnings
     year: 2025
-    occupation_group: Protective service associate professionals n.e.c.
+    occupation_group: Business and related research professionals
   hours:
     low: 37
     high: 40

@@ -98,7 +98,7 @@
   sector: science
   art: dna
   summary: Examine tiny traces from a crime and report only what they prove.
-  soc_code: '3119'
+  soc_code: '2112'
   pay:
     measure: starter_to_experienced
     low: 27000
@@ -278,7 +278,7 @@
   sector: science
   art: man_scientist_medium_skin_tone
   summary: Read the instructions inside living things to explain and treat disease.
-  soc_code: '2112'
+  soc_code: '2113'
   pay:
     measure: starter_to_experienced
     low: 35000
@@ -372,7 +372,7 @@
   sector: science
   art: petri_dish
   summary: Discover how medicines act on the body, and help to invent better ones.
-  soc_code: '2113'
+  soc_code: '2112'
   pay:
     measure: starter_to_experienced
     low: 27000

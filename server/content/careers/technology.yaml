@@ -101,7 +101,7 @@
   sector: technology
   art: joystick
   summary: Break games on purpose, so that players never meet the bugs.
-  soc_code: '2136'
+  soc_code: '3131'
   pay:
     measure: varies
   hours:
@@ -561,14 +561,14 @@
   sector: technology
   art: compass
   summary: Decide what a tech team should build next, and what it should leave out.
-  soc_code: '2131'
+  soc_code: '2132'
   pay:
     measure: middle_half
-    low: 41423
-    high: 74823
+    low: 44372
+    high: 73901
     source: ONS Annual Survey of Hours and Earnings
     year: 2025
-    occupation_group: IT project managers
+    occupation_group: IT managers
   hours:
     low: 37
     high: 39
