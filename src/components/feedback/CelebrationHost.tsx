@@ -1,0 +1,56 @@
+import { type ReactElement, useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { type Celebration, celebrationDismissed, selectVisibleCelebration } from '../../store/celebrationsSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { colors, sizes } from '../../theme/tokens';
+import { Art } from '../common/Art';
+import { Button } from '../common/Button';
+import { Glim } from '../common/Glim';
+import { DialogPanel } from '../layout/DialogPanel';
+import { Row } from '../layout/Row';
+import { Confetti } from './Confetti';
+
+function CelebrationDialog({ celebration }: { celebration: Celebration }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const playFeedback = useFeedback();
+  const dismissCelebration = useCallback(() => dispatch(celebrationDismissed()), [dispatch]);
+
+  useEffect(() => playFeedback('levelUp'), [playFeedback]);
+  useAnnouncement(celebration.title);
+  useHardwareBack(dismissCelebration);
+
+  // A native Modal cannot be presented over an open sheet on iOS, so this is a plain overlay.
+  return (
+    <View role="dialog" aria-modal aria-label={celebration.title} style={styles.overlay}>
+      <DialogPanel
+        title={celebration.title}
+        message={celebration.message}
+        picture={
+          <Row gap={0} style={styles.picture}>
+            <Glim pose="cheer" size={88} />
+            <Art name={celebration.art} size={sizes.artLarge} />
+          </Row>
+        }
+      >
+        <Button label={t('rewards.dismiss')} onPress={dismissCelebration} />
+      </DialogPanel>
+      <Confetti />
+    </View>
+  );
+}
+
+/** Shows queued celebrations one at a time. */
+export function CelebrationHost(): ReactElement | null {
+  const celebration = useAppSelector(selectVisibleCelebration);
+  return celebration ? <CelebrationDialog key={celebration.id} celebration={celebration} /> : null;
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
+  picture: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,42 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { selectIsOffline } from '../../store/connectionSlice';
+import { useAppSelector } from '../../store/hooks';
+import { selectUnsyncedWriteCount } from '../../store/writeQueue/writeQueueSlice';
+import { colors, radii, sizes, spacing } from '../../theme/tokens';
+import { ThemedText } from '../common/ThemedText';
+
+export function OfflineBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const isVisible = useAppSelector(state => selectIsOffline(state) && state.session.profile !== null);
+  const writeCount = useAppSelector(selectUnsyncedWriteCount);
+  if (!isVisible) {
+    return null;
+  }
+
+  return (
+    <View accessible role="status" aria-live="polite" style={styles.banner}>
+      <CloudOff color={colors.textOnAccent} size={sizes.iconSmall} strokeWidth={2.5} />
+      <ThemedText variant="captionStrong" color={colors.textOnAccent} style={styles.text}>
+        {writeCount === 0 ? t('states.offline') : t('states.offlineWithChanges', { count: writeCount })}
+      </ThemedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs + 2,
+    borderRadius: radii.control,
+    backgroundColor: colors.warning,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,45 @@
+import i18next from 'i18next';
+import type { Reward } from '../api/generated/careersApi';
+import { worldApi } from '../api/generated/worldApi';
+import { celebrationQueued } from './celebrationsSlice';
+import type { AppThunk } from './createStore';
+import { toastShown } from './toastsSlice';
+import { commitPatches, patchQuery } from './writeQueue/queryPatch';
+
+/** Shows `reward`: the new totals, a toast for XP and coins, and a celebration for a level or badge. */
+export function presentReward(reward: Reward, requestedAt: number): AppThunk {
+  return dispatch => {
+    const statsPatch = patchQuery(worldApi.endpoints.getWorld, undefined, world => {
+      world.stats = reward.stats;
+    });
+    dispatch(commitPatches([statsPatch], requestedAt));
+
+    const gains = [
+      reward.xp > 0 && i18next.t('rewards.xp', { xp: reward.xp }),
+      reward.coins > 0 && i18next.t('rewards.coins', { count: reward.coins }),
+    ].filter(Boolean);
+    if (gains.length > 0) {
+      dispatch(toastShown({ tone: 'reward', message: gains.join('  ') }));
+    }
+    if (reward.levelReached !== null) {
+      dispatch(
+        celebrationQueued({
+          id: `level-${reward.levelReached}`,
+          art: 'glowing_star',
+          title: i18next.t('rewards.levelTitle', { level: reward.levelReached }),
+          message: i18next.t('rewards.levelMessage'),
+        }),
+      );
+    }
+    for (const badge of reward.badges) {
+      dispatch(
+        celebrationQueued({
+          id: `badge-${badge.id}`,
+          art: badge.art,
+          title: i18next.t('rewards.badgeTitle', { name: badge.name }),
+          message: badge.description,
+        }),
+      );
+    }
+  };
+}
