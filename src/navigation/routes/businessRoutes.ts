@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../screenMap';
+
+export type BusinessRoutes = {
+  Business: undefined;
+};
+
+export const businessScreens: ScreenMap<BusinessRoutes> = {};

@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../screenMap';
+
+export type CvRoutes = {
+  CvWorkshop: undefined;
+};
+
+export const cvScreens: ScreenMap<CvRoutes> = {};

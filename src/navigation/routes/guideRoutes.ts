@@ -1,0 +1,6 @@
+import type { ScreenMap } from '../screenMap';
+
+export type GuideRoutes = {
+};
+
+export const guideScreens: ScreenMap<GuideRoutes> = {};

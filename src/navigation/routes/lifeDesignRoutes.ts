@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../screenMap';
+
+export type LifeDesignRoutes = {
+  LifeDesign: undefined;
+};
+
+export const lifeDesignScreens: ScreenMap<LifeDesignRoutes> = {};

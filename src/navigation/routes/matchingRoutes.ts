@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../screenMap';
+
+export type MatchingRoutes = {
+  CareerMatching: undefined;
+};
+
+export const matchingScreens: ScreenMap<MatchingRoutes> = {};

@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../screenMap';
+
+export type ModerationRoutes = {
+  ModeratorQueue: undefined;
+};
+
+export const moderationScreens: ScreenMap<ModerationRoutes> = {};

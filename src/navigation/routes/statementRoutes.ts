@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../screenMap';
+
+export type StatementRoutes = {
+  StatementStudio: undefined;
+};
+
+export const statementScreens: ScreenMap<StatementRoutes> = {};

@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../screenMap';
+
+export type TeacherRoutes = {
+  TeacherDashboard: undefined;
+};
+
+export const teacherScreens: ScreenMap<TeacherRoutes> = {};

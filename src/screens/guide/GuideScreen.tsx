@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/layout/Screen';
+
+export function GuideScreen(): ReactElement {
+  const { t } = useTranslation('world');
+  return <Screen title={t('tabs.guide')} leading="none">{null}</Screen>;
+}

@@ -1,0 +1,3 @@
+import type { WriteDefinition } from '../writeQueue/writeDefinition';
+
+export const skillsWrites: WriteDefinition[] = [];
