@@ -56,6 +56,12 @@ const iconBarrelImport = {
   message: 'Import lucide-react-native/icons/<name>: the barrel adds 2.3 MB.',
 };
 
+const dateBarrelImport = {
+  name: 'date-fns',
+  allowTypeImports: true,
+  message: 'Import date-fns/<function>: Metro bundles the whole barrel.',
+};
+
 module.exports = [
   {
     ignores: [
@@ -76,7 +82,7 @@ module.exports = [
       'no-restricted-imports': [
         'error',
         {
-          paths: [iconBarrelImport],
+          paths: [iconBarrelImport, dateBarrelImport],
           patterns: [developmentImports, phoneOnlyImports],
         },
       ],

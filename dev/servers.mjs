@@ -19,11 +19,11 @@ function createEnvironment(settings) {
   };
 }
 
-/** Creates, migrates and seeds the database. Exits the process on failure. */
-export function prepareDatabase(settings, options = []) {
+/** Runs a module of the server to completion. Exits this process if it fails. */
+export function runPythonModule(settings, moduleName) {
   const { error, status } = spawnSync(
     'poetry',
-    ['run', 'python', '-m', 'dev.prepare', ...options],
+    ['run', 'python', '-m', moduleName],
     { cwd: 'server', env: createEnvironment(settings), stdio: 'inherit' },
   );
   if (error) {

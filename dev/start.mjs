@@ -1,8 +1,8 @@
 // `npm run dev`: prepares the database, then runs the server and the preview.
-import { prepareDatabase, runServers } from './servers.mjs';
+import { runPythonModule, runServers } from './servers.mjs';
 import { settings } from './settings.mjs';
 
-prepareDatabase(settings);
+runPythonModule(settings, 'dev.prepare');
 
 console.log(`
 Preview   http://127.0.0.1:${settings.previewPort}

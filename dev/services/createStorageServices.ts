@@ -1,7 +1,7 @@
 import type { AppServices } from '../../src/services/types';
 
 const STORAGE_PREFIX = 'storage/';
-const SECRET_KEY = 'keystore/secret';
+export const SECRET_KEY = 'keystore/secret';
 
 /** The subset of `Map` that the fakes need from their backing store. */
 export interface KeyValueStore {
