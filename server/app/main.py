@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
+from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
 from app.core.body_limit import BodyLimitMiddleware
@@ -45,4 +46,5 @@ def create_app(clock: Clock | None = None) -> FastAPI:
     add_replay_handler(app)
     for module in import_domain_modules("*router"):
         app.include_router(module.router)
+    app.mount("/static", StaticFiles(packages=[("app.pages", "static")]))
     return app

@@ -7,10 +7,11 @@ import secrets
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
-from passlib.hash import bcrypt_sha256
+from passlib.context import CryptContext
 
 from app.core.errors import UnauthorizedError
 from app.core.settings import get_settings
@@ -35,9 +36,14 @@ class AccessClaims:
     token_version: int
 
 
+@cache
+def _get_password_context() -> CryptContext:
+    return CryptContext(["bcrypt_sha256"], bcrypt_sha256__rounds=get_settings().password_hash_cost)
+
+
 def compute_password_hash(password: str) -> str:
     """Hash on the calling thread, for commands. Routes await `hash_password`."""
-    return bcrypt_sha256.using(rounds=get_settings().password_hash_cost).hash(password)
+    return _get_password_context().hash(password)
 
 
 async def hash_password(password: str) -> str:
@@ -52,7 +58,9 @@ async def verify_password(password: str, password_hash: str | None) -> bool:
         await hash_password(password)
         return False
     loop = asyncio.get_running_loop()
-    return await loop.run_in_executor(_hash_executor, bcrypt_sha256.verify, password, password_hash)
+    return await loop.run_in_executor(
+        _hash_executor, _get_password_context().verify, password, password_hash
+    )
 
 
 def create_access_token(claims: AccessClaims, now: datetime) -> str:

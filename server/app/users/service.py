@@ -1,6 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from app.core.errors import ForbiddenError
@@ -40,6 +41,14 @@ def create_user(
     session.add(user)
     session.flush()
     return user
+
+
+def reroll_display_name(user: User) -> None:
+    user.display_name = generate_display_name(excluded_name=user.display_name)
+
+
+def find_user_by_email(session: Session, email: str) -> User | None:
+    return session.scalar(select(User).where(User.email == email))
 
 
 def lock_user(session: Session, user_id: UUID) -> User | None:

@@ -33,8 +33,41 @@ def upgrade() -> None:
         sa.Column("name", sa.String(length=120), nullable=False),
         sa.Column("region_code", sa.String(length=40), nullable=False),
         sa.Column("code", sa.String(length=6), nullable=False),
+        sa.Column("is_chat_open", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_schools")),
         sa.UniqueConstraint("code", name=op.f("uq_schools_code")),
+    )
+    op.create_table(
+        "sectors",
+        sa.Column("id", sa.String(length=80), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.String(length=80), nullable=False),
+        sa.Column("art", sa.String(length=80), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sectors")),
+    )
+    op.create_table(
+        "careers",
+        sa.Column("id", sa.String(length=80), nullable=False),
+        sa.Column("title", sa.String(length=80), nullable=False),
+        sa.Column("alternative_titles", sa.JSON(), nullable=False),
+        sa.Column("sector_id", sa.String(length=80), nullable=False),
+        sa.Column("art", sa.String(length=80), nullable=False),
+        sa.Column("summary", sa.String(length=300), nullable=False),
+        sa.Column("soc_code", sa.String(length=4), nullable=False),
+        sa.Column("pay", sa.JSON(), nullable=False),
+        sa.Column("hours", sa.JSON(), nullable=False),
+        sa.Column("day", sa.JSON(), nullable=False),
+        sa.Column("skills", sa.JSON(), nullable=False),
+        sa.Column("school_subjects", sa.JSON(), nullable=False),
+        sa.Column("routes", sa.JSON(), nullable=False),
+        sa.Column("similar_career_ids", sa.JSON(), nullable=False),
+        sa.Column("interests", sa.JSON(), nullable=False),
+        sa.Column("course_subject_codes", sa.JSON(), nullable=False),
+        sa.Column("apprenticeship_references", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["sector_id"], ["sectors.id"], name=op.f("fk_careers_sector_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_careers")),
     )
     op.create_table(
         "users",
@@ -71,6 +104,34 @@ def upgrade() -> None:
         sa.UniqueConstraint("school_id", "username", name=op.f("uq_users_school_id_username")),
     )
     op.create_index(op.f("ix_users_status"), "users", ["status"], unique=False)
+    op.create_table(
+        "device_sessions",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("generation", sa.Integer(), nullable=False),
+        sa.Column("device_description", sa.String(length=300), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_device_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_sessions")),
+    )
+    op.create_index(
+        op.f("ix_device_sessions_expires_at"), "device_sessions", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "grades",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("subject", sa.String(length=60), nullable=False),
+        sa.Column("qualification_id", sa.String(length=80), nullable=True),
+        sa.Column("grade", sa.String(length=30), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_grades_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "position", name=op.f("pk_grades")),
+    )
     op.create_table(
         "idempotency_records",
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
@@ -173,6 +234,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mail")),
     )
     op.create_table(
+        "parent_consents",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("parent_email", sa.String(length=254), nullable=True),
+        sa.Column("token_hash", sa.String(length=64), nullable=True),
+        sa.Column("token_expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("purge_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("granted_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("withdrawal_token_hash", sa.String(length=64), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_parent_consents_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_parent_consents")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_parent_consents_token_hash")),
+        sa.UniqueConstraint(
+            "withdrawal_token_hash", name=op.f("uq_parent_consents_withdrawal_token_hash")
+        ),
+    )
+    op.create_index(
+        op.f("ix_parent_consents_purge_at"), "parent_consents", ["purge_at"], unique=False
+    )
+    op.create_table(
         "passport_entries",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
@@ -186,6 +268,32 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_passport_entries_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_passport_entries")),
+    )
+    op.create_table(
+        "password_resets",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("token_hash", sa.String(length=64), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_password_resets_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_password_resets")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_password_resets_token_hash")),
+    )
+    op.create_table(
+        "pins",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("kind", sa.String(length=40), nullable=False),
+        sa.Column("ref_id", sa.String(length=80), nullable=True),
+        sa.Column("title", sa.String(length=300), nullable=False),
+        sa.Column("subtitle", sa.String(length=300), nullable=False),
+        sa.Column("art", sa.String(length=80), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_pins_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_pins")),
     )
     op.create_table(
         "user_badges",
@@ -298,12 +406,19 @@ def downgrade() -> None:
     op.drop_table("weekly_scores")
     op.drop_table("user_skills")
     op.drop_table("user_badges")
+    op.drop_table("pins")
+    op.drop_table("password_resets")
     op.drop_table("passport_entries")
+    op.drop_table("parent_consents")
     op.drop_table("outgoing_mail")
     op.drop_table("moderation_items")
     op.drop_table("ledger_entries")
     op.drop_table("idempotency_records")
+    op.drop_table("grades")
+    op.drop_table("device_sessions")
     op.drop_table("users")
+    op.drop_table("careers")
+    op.drop_table("sectors")
     op.drop_table("schools")
     op.drop_table("content_documents")
     op.drop_table("badges")

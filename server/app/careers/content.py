@@ -1,0 +1,75 @@
+from typing import Annotated
+
+from pydantic import Field
+from sqlalchemy.orm import Session
+
+from app.careers.models import Career, Sector
+from app.careers.schemas import (
+    DayEntry,
+    EntryRoute,
+    InterestProfile,
+    MedianPay,
+    Pay,
+    SectorSummary,
+    WorkingHours,
+)
+from app.catalogue.documents import ContentDocument
+from app.catalogue.importer import Importer, sync_rows
+from app.catalogue.reader import ContentModel, ContentReader
+from app.core.schemas import ArtName, Slug
+from app.core.vocabulary import Skill
+
+
+class CareerContent(ContentModel):
+    id: Slug
+    title: str = Field(min_length=1, max_length=80)
+    alternative_titles: list[str] = []
+    sector: Slug
+    art: ArtName
+    summary: str = Field(min_length=1, max_length=300)
+    soc_code: str = Field(pattern=r"^\d{4}$")
+    pay: Pay
+    hours: WorkingHours
+    day: list[DayEntry] = Field(min_length=4, max_length=5)
+    skills: list[Skill] = Field(min_length=1)
+    school_subjects: list[str]
+    routes: list[EntryRoute] = Field(min_length=1)
+    similar_career_ids: list[Slug] = []
+    interests: InterestProfile
+    course_subject_codes: list[Annotated[str, Field(pattern=r"^CAH\d\d(-\d\d){1,2}$")]] = []
+    apprenticeship_references: list[str] = []
+
+
+def load_sectors(reader: ContentReader) -> list[SectorSummary]:
+    return reader.read_items("sectors.yaml", SectorSummary)
+
+
+def store_sectors(session: Session, sectors: list[SectorSummary]) -> None:
+    rows = [{**dict(sector), "position": position} for position, sector in enumerate(sectors)]
+    sync_rows(session, Sector, rows)
+
+
+def load_careers(reader: ContentReader, sectors: list[SectorSummary]) -> list[CareerContent]:
+    careers = reader.read_items("careers/*.yaml", CareerContent)
+    sector_ids = {sector.id for sector in sectors}
+    for career in careers:
+        if career.sector not in sector_ids:
+            reader.report_problem(career, "sector", f"unknown sector {career.sector!r}")
+    return careers
+
+
+def store_careers(session: Session, careers: list[CareerContent]) -> None:
+    rows = [dict(career) for career in careers]
+    for row in rows:
+        row["sector_id"] = row.pop("sector")
+    sync_rows(session, Career, rows)
+
+
+def load_uk_median_pay(reader: ContentReader) -> MedianPay:
+    return reader.read_file("uk_median_pay.yaml", MedianPay)
+
+
+SECTORS = Importer("sectors", load_sectors, store_sectors)
+CAREERS = Importer("careers", load_careers, store_careers, requires=(SECTORS,))
+UK_MEDIAN_PAY = ContentDocument("uk-median-pay", MedianPay, load_uk_median_pay)
+IMPORTERS = [SECTORS, CAREERS, UK_MEDIAN_PAY.importer]

@@ -1,0 +1,38 @@
+from collections.abc import Callable
+from dataclasses import dataclass
+
+from sqlalchemy.orm import Session
+
+from app.careers.models import Sector
+from app.careers.service import get_career
+from app.core.errors import NotFoundError
+from app.pins.models import PinKind
+from app.pins.schemas import PinRequest
+
+
+@dataclass(frozen=True)
+class PinLabel:
+    ref_id: str | None
+    title: str
+    subtitle: str
+    art: str
+
+
+def build_career_label(session: Session, career_id: str) -> PinLabel:
+    career = get_career(session, career_id)
+    sector = session.get_one(Sector, career.sector_id)
+    return PinLabel(career.id, career.title, sector.name, career.art)
+
+
+# Each function raises NotFoundError for an unknown id.
+CATALOGUE_LABEL_BUILDERS: dict[PinKind, Callable[[Session, str], PinLabel]] = {
+    PinKind.CAREER: build_career_label,
+}
+
+
+def build_label(session: Session, request: PinRequest) -> PinLabel:
+    if request.kind == PinKind.NOTE:
+        return PinLabel(ref_id=None, title=request.text or "", subtitle="Note", art="memo")
+    if request.kind not in CATALOGUE_LABEL_BUILDERS:
+        raise NotFoundError("not_found", "We couldn't find that.")
+    return CATALOGUE_LABEL_BUILDERS[request.kind](session, request.ref_id or "")

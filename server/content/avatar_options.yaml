@@ -1,0 +1,65 @@
+# Values are options of DiceBear's avataaars style.
+- { category: skinColor, value: 'ffdbb4', name: Tone 1 }
+- { category: skinColor, value: 'edb98a', name: Tone 2 }
+- { category: skinColor, value: 'f8d25c', name: Tone 3 }
+- { category: skinColor, value: 'fd9841', name: Tone 4 }
+- { category: skinColor, value: 'd08b5b', name: Tone 5 }
+- { category: skinColor, value: 'ae5d29', name: Tone 6 }
+- { category: skinColor, value: '614335', name: Tone 7 }
+- { category: top, value: 'shortCurly', name: Short curls }
+- { category: top, value: 'shortFlat', name: Short and neat }
+- { category: top, value: 'shortWaved', name: Short waves }
+- { category: top, value: 'theCaesar', name: Close crop }
+- { category: top, value: 'dreads01', name: Short locs }
+- { category: top, value: 'dreads02', name: Twists }
+- { category: top, value: 'fro', name: Afro }
+- { category: top, value: 'dreads', name: Long locs }
+- { category: top, value: 'curly', name: Big curls }
+- { category: top, value: 'curvy', name: Long waves }
+- { category: top, value: 'straight01', name: Long and straight }
+- { category: top, value: 'bob', name: Bob }
+- { category: top, value: 'bun', name: Bun }
+- { category: top, value: 'hijab', name: Hijab }
+- { category: top, value: 'turban', name: Turban }
+- { category: hairColor, value: '2c1b18', name: Black }
+- { category: hairColor, value: '4a312c', name: Dark brown }
+- { category: hairColor, value: '724133', name: Brown }
+- { category: hairColor, value: 'a55728', name: Auburn }
+- { category: hairColor, value: 'c93305', name: Red }
+- { category: hairColor, value: 'b58143', name: Dark blonde }
+- { category: hairColor, value: 'd6b370', name: Blonde }
+- { category: hairColor, value: 'ecdcbf', name: Platinum }
+- { category: clothing, value: 'hoodie', name: Hoodie }
+- { category: clothing, value: 'shirtCrewNeck', name: T-shirt }
+- { category: clothing, value: 'collarAndSweater', name: Jumper }
+- { category: clothesColor, value: '5199e4', name: Blue }
+- { category: clothesColor, value: 'ff5c5c', name: Red }
+- { category: clothesColor, value: 'a7ffc4', name: Mint }
+- { category: clothesColor, value: 'ffafb9', name: Pink }
+- { category: clothesColor, value: '262e33', name: Black }
+- { category: clothesColor, value: 'ffffff', name: White }
+- { category: eyes, value: 'default', name: Open }
+- { category: eyes, value: 'happy', name: Happy }
+- { category: eyes, value: 'squint', name: Smiling }
+- { category: eyebrows, value: 'defaultNatural', name: Natural }
+- { category: eyebrows, value: 'raisedExcitedNatural', name: Raised }
+- { category: eyebrows, value: 'flatNatural', name: Straight }
+- { category: mouth, value: 'smile', name: Big smile }
+- { category: mouth, value: 'default', name: Grin }
+- { category: mouth, value: 'twinkle', name: Small smile }
+- { category: mouth, value: 'serious', name: Focused }
+- { category: accessories, value: 'prescription01', name: Light glasses }
+- { category: accessories, value: 'prescription02', name: Bold glasses }
+- { category: accessories, value: 'round', name: Round glasses }
+- { category: facialHair, value: 'beardLight', name: Short beard }
+- { category: hatColor, value: '25557c', name: Navy }
+- { category: hatColor, value: '262e33', name: Black }
+- { category: hatColor, value: 'ffffff', name: White }
+- { category: hatColor, value: 'ffafb9', name: Pink }
+- { category: hatColor, value: 'ff5c5c', name: Red }
+- { category: hatColor, value: 'a7ffc4', name: Mint }
+- { category: backgroundColor, value: 'fb923c', name: Sunset }
+- { category: backgroundColor, value: '38bdf8', name: Sky }
+- { category: backgroundColor, value: '4ade80', name: Meadow }
+- { category: backgroundColor, value: 'a78bfa', name: Violet }
+- { category: backgroundColor, value: 'f472b6', name: Blossom }
