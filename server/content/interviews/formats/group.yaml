@@ -3,12 +3,12 @@ name: Group
 summary: Join a discussion with three other candidates.
 tip: Assessors watch how you treat people. Build on what someone said, add your own idea with a reason, and move the group forward.
 art: speech_balloon
-interviewer: {name: Mr Hughes, role: Assessor, art: man_white_hair_light_skin_tone}
+interviewer: {name: Mr Hughes, role: Assessor, art: man_light_skin_tone_white_hair}
 answer_seconds: 180
 candidates:
   - {name: Zara, art: woman_with_headscarf_medium_skin_tone}
-  - {name: Callum, art: man_red_hair_light_skin_tone}
-  - {name: Femi, art: person_curly_hair_dark_skin_tone}
+  - {name: Callum, art: man_light_skin_tone_red_hair}
+  - {name: Femi, art: person_dark_skin_tone_curly_hair}
 prompts:
   - id: spend-grant
     text: Your school has £1,000 to improve break times. Agree how to spend it.

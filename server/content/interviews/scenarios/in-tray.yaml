@@ -113,7 +113,7 @@
   duration_seconds: 420
   steps:
     - id: reporter
-      speaker: {name: Owen, art: man_beard_light_skin_tone}
+      speaker: {name: Owen, art: man_light_skin_tone_beard}
       title: Quote for the paper
       text: I am writing about your open day. Could someone give me a quote by 5pm?
       skill: communication

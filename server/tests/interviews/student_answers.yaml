@@ -1,0 +1,27 @@
+# Answers in the style that students type. The labels are model-labelled.
+- {format: competency, prompt: teamwork, verdict: strong, text: "in year 8 we did a dance for the school show and our group had to make it up ourselves in 3 weeks. i was in charge of the music so i picked 4 songs and asked everyone to vote then i edited them together on my phone. one girl couldnt do the spin so i stayed behind and helped her. in the end we came second and i learnt to listen more"}
+- {format: competency, prompt: setback, verdict: strong, text: "Last summer I lost my place in the cricket team after getting out for zero three times. I wanted to win it back before the final in August. I filmed myself batting and showed it to my uncle, who spotted that my feet were stuck. I went to the nets every Tuesday. Eventually I was picked again and scored 22."}
+- {format: competency, prompt: helped-someone, verdict: developing, text: "At school my friend was struggling with maths and she was really upset about it so I helped her with it at lunch and showed her how to do it and we did it together for a bit and it went well"}
+- {format: competency, prompt: teamwork, verdict: developing, text: "In science we had to make a poster as a group. We split it up and we all did a bit and then we stuck it together and we showed it to the class and it was good and everyone liked it a lot."}
+- {format: competency, prompt: teamwork, verdict: weak, text: "I am a really good team player and I always work hard and get on with everyone."}
+- {format: competency, prompt: solved-problem, verdict: weak, text: "If there was a problem I would think about it and I would probably ask someone to help me with it."}
+- {format: competency, prompt: led-others, verdict: weak, text: "Last summer we went to Spain for two weeks. I wanted to get a tan so I sat by the pool and I read three books. My brother got sunburnt on the first Monday and had to stay inside the hotel all day. In the end we flew home and I learned that I like paella."}
+- {format: competency, prompt: mistake, verdict: weak, text: "last term my job was i fixed i asked as a result 5 6 mistake"}
+- {format: competency, prompt: deadline, verdict: unrated, text: "idk"}
+- {format: competency, prompt: deadline, verdict: unrated, text: "asdf jkl qwer sdfgh zxcv hjkl poiu asdfgh"}
+- {format: competency, prompt: deadline, verdict: unrated, text: "situation task action result specifics teamwork leadership deadline"}
+- {format: competency, prompt: deadline, verdict: unrated, text: "i did it i did it i did it i did it i did it i did it i did it i did it"}
+- {format: competency, prompt: deadline, verdict: unrated, text: "Tell me about a time you had a lot to do and not much time."}
+- {format: strengths, prompt: energy, verdict: strong, text: "i love playing football cos it clears my head after lessons. last saturday we played 2 matches and i still wanted to keep going after"}
+- {format: strengths, prompt: proud, verdict: developing, text: "I'm proud of my art because it took me ages to get good at faces and now people can tell who they are."}
+- {format: strengths, prompt: good-day, verdict: weak, text: "dunno maybe just sleeping and not going to school"}
+- {format: strengths, prompt: team-role, verdict: weak, text: "the one who does all of the work"}
+- {format: video, prompt: made-something, verdict: strong, text: "I said that in year 7 I made a cushion for my mum. I wanted it ready for her birthday. I measured the fabric and sewed it 3 times until it was straight. Now she keeps it on her chair."}
+- {format: video, prompt: nerves, verdict: weak, text: "talked about being nervous at the dentist"}
+- {format: group, prompt: spend-grant, verdict: strong, text: "i agree with zara that we need seats but we could get one goal too so that sporty people get something as well. femi what were you going to say?"}
+- {format: group, prompt: phones, verdict: developing, text: "Callum that is true for parents. I think phones should be allowed at lunch only and kept in a bag for the rest of the day."}
+- {format: group, prompt: advert, verdict: weak, text: "Zara that is stupid. I think we should use a footballer because everyone watches football and would copy him. Does everyone agree?"}
+- {format: group, prompt: mars-crew, verdict: weak, text: "it has to be the doctor and that is that"}
+- {format: technical, prompt: torch-fault, verdict: strong, text: "first id swap the batteries because they run out the most. then if it still doesnt work id look at the bulb and the switch, testing each part on its own so i know what fixed it"}
+- {format: technical, prompt: stall-profit, verdict: developing, text: "50 times 2 is 100 and then you take away the 20 for the pitch and that gives you 80 so the stall has made 80 pounds on the day"}
+- {format: technical, prompt: fair-test, verdict: weak, text: "First I would go to the garden centre because they sell plants there. Then I would buy a nice one with flowers on it. Finally I would put it on my windowsill at home."}
