@@ -14,10 +14,10 @@ import {
   planMonth,
   playMonth,
 } from '../../../src/games/business/month';
-import type { Business, Decision } from '../../../src/games/business/types';
+import type { Business, MonthDecision } from '../../../src/games/business/types';
 import { createTradingBusiness, playSensibly } from './strategies';
 
-const DECISION: Decision = {
+const DECISION: MonthDecision = {
   price: 22,
   orderCount: 80,
   marketingSpend: 300,
@@ -28,13 +28,13 @@ const business = createTradingBusiness(3);
 const wealthyBusiness = { ...business, cash: 50_000 };
 
 function play(
-  overrides: Partial<Decision>,
+  overrides: Partial<MonthDecision>,
   start: Business = wealthyBusiness,
 ): Business {
   return playMonth(start, { ...DECISION, ...overrides });
 }
 
-function listInsightKinds(overrides: Partial<Decision>, start?: Business) {
+function listInsightKinds(overrides: Partial<MonthDecision>, start?: Business) {
   return listInsights(play(overrides, start), 1).map(insight => insight.kind);
 }
 
@@ -119,7 +119,7 @@ describe('monthly turn', () => {
 });
 
 describe('insights', () => {
-  it.each<[string, Partial<Decision>]>([
+  it.each<[string, Partial<MonthDecision>]>([
     ['soldOut', { orderCount: 10 }],
     ['overCapacity', { price: 14, orderCount: 600, marketingSpend: 3000 }],
     ['idleStaff', { staffCount: 3 }],

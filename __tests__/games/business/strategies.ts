@@ -31,7 +31,7 @@ import {
 import type {
   Brand,
   Business,
-  Decision,
+  MonthDecision,
   EventChoice,
   GroupId,
   IdeaId,
@@ -124,9 +124,9 @@ export function createTradingBusiness(seed: number, ideaId?: IdeaId): Business {
 }
 
 /** Uses only what the planning screen shows: the forecast, the capacity and the costs. */
-function decideSensibly(business: Business, settings: Settings): Decision {
+function decideSensibly(business: Business, settings: Settings): MonthDecision {
   const idea = IDEAS[business.ideaId];
-  const decision: Decision = {
+  const decision: MonthDecision = {
     price: Math.round(idea.typicalPrice * settings.priceRatio),
     marketingSpend: Math.min(
       settings.marketingSpend,
@@ -165,13 +165,13 @@ function decideSensibly(business: Business, settings: Settings): Decision {
   return { ...decision, staffCount, orderCount };
 }
 
-export function decideRandomly(business: Business): Decision {
+export function decideRandomly(business: Business): MonthDecision {
   const random = createRandom(
     deriveSeed(business.seed, 'player', business.months.length),
   );
   const limits = getDecisionLimits(business);
   for (let attemptIndex = 0; attemptIndex < 200; attemptIndex += 1) {
-    const decision: Decision = {
+    const decision: MonthDecision = {
       price: pickInteger(random, limits.minPrice, limits.maxPrice),
       orderCount: pickInteger(random, 0, limits.bulkOrderCount),
       marketingSpend: pickInteger(random, 0, MAX_MARKETING_SPEND / 2),
@@ -187,7 +187,7 @@ export function decideRandomly(business: Business): Decision {
 
 export function playToEnd(
   start: Business,
-  decide: (business: Business) => Decision,
+  decide: (business: Business) => MonthDecision,
   funding: Settings['funding'],
 ): Business {
   let business = start;

@@ -12,7 +12,7 @@ from app.interviews.answer_text import (
     parse_answer,
     quote_opening,
 )
-from app.interviews.content import FormatId, InterviewFormat, Prompt
+from app.interviews.content import InterviewFormatId, InterviewFormat, InterviewPrompt
 from app.interviews.criteria import Finding, Rating
 
 MIN_WORD_COUNT = 6
@@ -24,7 +24,7 @@ STRONG_SCORE = 80
 DEVELOPING_SCORE = 50
 
 
-class Verdict(StrEnum):
+class AnswerVerdict(StrEnum):
     STRONG = "strong"
     DEVELOPING = "developing"
     WEAK = "weak"
@@ -32,8 +32,8 @@ class Verdict(StrEnum):
 
 
 @dataclass(frozen=True)
-class Feedback:
-    verdict: Verdict
+class AnswerFeedback:
+    verdict: AnswerVerdict
     score: int
     summary: str
     findings: list[Finding]
@@ -47,7 +47,7 @@ class Rubric:
     requirements: list[Finding]
 
 
-def review_interview_answer(text: str, format_: InterviewFormat, prompt: Prompt) -> Feedback:
+def review_interview_answer(text: str, format_: InterviewFormat, prompt: InterviewPrompt) -> AnswerFeedback:
     return _review_answer(
         text,
         [prompt.model_answer, " ".join([prompt.text, *prompt.remarks])],
@@ -55,14 +55,14 @@ def review_interview_answer(text: str, format_: InterviewFormat, prompt: Prompt)
     )
 
 
-def review_recommendation(text: str, question: str, model_answer: str) -> Feedback:
+def review_recommendation(text: str, question: str, model_answer: str) -> AnswerFeedback:
     """Review the reply to the question that follows a presentation."""
     return _review_answer(text, [model_answer, question], _apply_recommendation_rubric)
 
 
 def _review_answer(
     text: str, sources: Sequence[str], apply_rubric: Callable[[AnswerText], Rubric]
-) -> Feedback:
+) -> AnswerFeedback:
     answer = parse_answer(text)
     if len(answer.words) < MIN_WORD_COUNT:
         return _decline_rating(
@@ -83,12 +83,12 @@ def _review_answer(
     return _score_rubric(apply_rubric(answer))
 
 
-def _decline_rating(answer: AnswerText, summary: str, advice: str) -> Feedback:
+def _decline_rating(answer: AnswerText, summary: str, advice: str) -> AnswerFeedback:
     finding = Finding("Your answer", Rating.MISSING, quote_opening(answer), advice)
-    return Feedback(Verdict.UNRATED, 0, summary, [finding])
+    return AnswerFeedback(AnswerVerdict.UNRATED, 0, summary, [finding])
 
 
-def _score_rubric(rubric: Rubric) -> Feedback:
+def _score_rubric(rubric: Rubric) -> AnswerFeedback:
     findings = rubric.findings + rubric.requirements
     score = round(sum(RATING_SCORES[finding.rating] for finding in findings) / len(findings))
     failed_requirements = [item for item in rubric.requirements if item.rating is Rating.MISSING]
@@ -98,30 +98,30 @@ def _score_rubric(rubric: Rubric) -> Feedback:
     weakest = min(failed_requirements or findings, key=lambda item: RATING_SCORES[item.rating])
     focus = f"Work on “{weakest.label}” next."
     if weakest.rating is Rating.MET:
-        return Feedback(Verdict.STRONG, score, "Every part is there. Now say it aloud.", findings)
+        return AnswerFeedback(AnswerVerdict.STRONG, score, "Every part is there. Now say it aloud.", findings)
     if score >= STRONG_SCORE:
-        return Feedback(Verdict.STRONG, score, f"A well-built answer. {focus}", findings)
+        return AnswerFeedback(AnswerVerdict.STRONG, score, f"A well-built answer. {focus}", findings)
     if score >= DEVELOPING_SCORE:
-        return Feedback(Verdict.DEVELOPING, score, f"Some good parts. {focus}", findings)
-    return Feedback(Verdict.WEAK, score, f"This would not be enough yet. {focus}", findings)
+        return AnswerFeedback(AnswerVerdict.DEVELOPING, score, f"Some good parts. {focus}", findings)
+    return AnswerFeedback(AnswerVerdict.WEAK, score, f"This would not be enough yet. {focus}", findings)
 
 
-def _apply_format_rubric(answer: AnswerText, format_: InterviewFormat, prompt: Prompt) -> Rubric:
+def _apply_format_rubric(answer: AnswerText, format_: InterviewFormat, prompt: InterviewPrompt) -> Rubric:
     match format_.id:
-        case FormatId.COMPETENCY:
+        case InterviewFormatId.COMPETENCY:
             return _apply_story_rubric(answer, prompt, min_word_count=50, detail_count=2)
-        case FormatId.VIDEO:
+        case InterviewFormatId.VIDEO:
             return _apply_story_rubric(answer, prompt, min_word_count=30, detail_count=1)
-        case FormatId.STRENGTHS:
+        case InterviewFormatId.STRENGTHS:
             return _apply_strengths_rubric(answer)
-        case FormatId.GROUP:
+        case InterviewFormatId.GROUP:
             return _apply_group_rubric(answer, [person.name for person in format_.candidates])
-        case FormatId.TECHNICAL:
+        case InterviewFormatId.TECHNICAL:
             return _apply_technical_rubric(answer, prompt)
 
 
 def _apply_story_rubric(
-    answer: AnswerText, prompt: Prompt, min_word_count: int, detail_count: int
+    answer: AnswerText, prompt: InterviewPrompt, min_word_count: int, detail_count: int
 ) -> Rubric:
     return Rubric(
         findings=[
@@ -164,7 +164,7 @@ def _apply_group_rubric(answer: AnswerText, candidate_names: Sequence[str]) -> R
     )
 
 
-def _apply_technical_rubric(answer: AnswerText, prompt: Prompt) -> Rubric:
+def _apply_technical_rubric(answer: AnswerText, prompt: InterviewPrompt) -> Rubric:
     key_points = [
         criteria.rate_key_point(answer, point.label, cues.compile_terms(point.terms))
         for point in prompt.key_points

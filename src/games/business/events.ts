@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import type { ArtName } from '../../theme/art.generated';
 import { createRandom, deriveSeed, sampleItems, shuffleItems } from '../random';
 import { MONTH_COUNT } from './business';
@@ -136,7 +137,7 @@ export const EVENTS = {
 export type EventId = keyof typeof EVENTS;
 
 /** Returns the event of each month that has one, by its one-based number. */
-export function scheduleEvents(seed: number): Map<number, EventId> {
+export const scheduleEvents = lruMemoize((seed: number): Map<number, EventId> => {
   const random = createRandom(deriveSeed(seed, 'events'));
   const eventIds = shuffleItems(random, Object.keys(EVENTS) as EventId[]);
   const months = Array.from(
@@ -149,7 +150,7 @@ export function scheduleEvents(seed: number): Map<number, EventId> {
       eventIds[index],
     ]),
   );
-}
+});
 
 export function getUpcomingEventId(business: Business): EventId | undefined {
   return scheduleEvents(business.seed).get(business.months.length + 1);

@@ -4,7 +4,7 @@ import { getPosition } from './business';
 import { getEventEffect } from './events';
 import { IDEAS, type Idea } from './ideas';
 import { getInvestorBenefits } from './investors';
-import type { Business, Decision } from './types';
+import type { Business, MonthDecision } from './types';
 
 /** Actual demand differs from the expected demand by up to this fraction. */
 export const DEMAND_VARIATION = 0.18;
@@ -32,7 +32,7 @@ export function getFairPrice(business: Business): number {
 /** Awareness fades each month. Marketing wins over a fraction of those who remain, so its returns diminish. */
 export function getNextAwareness(
   business: Business,
-  decision: Decision,
+  decision: MonthDecision,
 ): number {
   const { awareness, reputation } = getPosition(business);
   const retained = awareness * AWARENESS_RETENTION;
@@ -54,7 +54,7 @@ export function getNextAwareness(
 
 export function getExpectedDemand(
   business: Business,
-  decision: Decision,
+  decision: MonthDecision,
 ): number {
   const idea = IDEAS[business.ideaId];
   const audienceId = getAudienceId(business);
@@ -72,7 +72,7 @@ export function getExpectedDemand(
   return factors.reduce((demand, factor) => demand * factor, idea.marketSize);
 }
 
-export function drawDemand(business: Business, decision: Decision): number {
+export function drawDemand(business: Business, decision: MonthDecision): number {
   const random = createRandom(
     deriveSeed(business.seed, 'demand', business.months.length),
   );

@@ -9,7 +9,7 @@ import {
   getFairPrice,
   getNextAwareness,
 } from './market';
-import type { Business, Decision, MonthReport } from './types';
+import type { Business, MonthDecision, MonthReport } from './types';
 
 export const MONTHLY_WAGE = 1100;
 export const HIRING_COST = 400;
@@ -47,7 +47,7 @@ export function getDecisionLimits(business: Business) {
 }
 
 /** Returns what the founder can know about `decision` before the month is played. */
-export function planMonth(business: Business, decision: Decision): MonthPlan {
+export function planMonth(business: Business, decision: MonthDecision): MonthPlan {
   const idea = IDEAS[business.ideaId];
   const position = getPosition(business);
   const effect = getEventEffect(business, decision.eventChoice);
@@ -82,9 +82,9 @@ export function planMonth(business: Business, decision: Decision): MonthPlan {
 }
 
 /** Starts from last month's decision, so that the founder changes only what needs changing. */
-export function getInitialDecision(business: Business): Decision {
+export function getInitialDecision(business: Business): MonthDecision {
   const idea = IDEAS[business.ideaId];
-  const decision: Decision = {
+  const decision: MonthDecision = {
     price: idea.typicalPrice,
     orderCount:
       Math.round(idea.capacityPerPerson / 2 / idea.orderStep) * idea.orderStep,
@@ -114,7 +114,7 @@ function getServiceReputationChange(
   return serviceChange + overworkChange + priceChange + reversion;
 }
 
-export function playMonth(business: Business, decision: Decision): Business {
+export function playMonth(business: Business, decision: MonthDecision): Business {
   const plan = planMonth(business, decision);
   if (getStage(business) !== 'trading') {
     throw new RangeError(`stage is ${getStage(business)}, expected trading`);

@@ -5,9 +5,20 @@ tip: You do not need to be an expert. Go step by step and say why. Your thinking
 art: gear
 interviewer: {name: Dr Rahman, role: Technical lead, art: woman_scientist_medium_dark_skin_tone}
 answer_seconds: 240
+sectors:
+  - {id: technology, name: Technology, art: laptop}
+  - {id: healthcare, name: Healthcare, art: stethoscope}
+  - {id: engineering, name: Engineering, art: gear}
+  - {id: finance, name: Finance, art: pound_banknote}
+  - {id: science, name: Science, art: microscope}
+  - {id: media, name: Media, art: clapper_board}
+  - {id: law, name: Law, art: balance_scale}
+  - {id: construction, name: Construction, art: building_construction}
+  - {id: hospitality, name: Food and travel, art: fork_and_knife_with_plate}
+  - {id: business, name: Business, art: briefcase}
 prompts:
   - id: slow-website
-    sector: technology
+    sector_id: technology
     text: A customer says that your website will not load. How do you find out why?
     hint: Work out whether it is just them or everyone.
     skill: problem_solving
@@ -17,7 +28,7 @@ prompts:
       - {label: Check what changed, terms: [chang, updat, log, server, connection, internet]}
     model_answer: First I would try the site myself, because that shows whether it is broken for everyone. Then I would ask which device they use and what error they see. Finally I would check the server logs and any recent updates.
   - id: guess-number
-    sector: technology
+    sector_id: technology
     text: A program must guess a number from 1 to 100. It is told higher or lower each time. What is its best plan?
     hint: How many numbers can one guess rule out?
     skill: problem_solving
@@ -27,7 +38,7 @@ prompts:
       - {label: Count the guesses, terms: [seven, "7"]}
     model_answer: First it should guess 50, because the middle rules out half the numbers. Then it guesses the middle of what is left, halving the range each time. That finds any number in seven guesses at most.
   - id: unwell-patient
-    sector: healthcare
+    sector_id: healthcare
     text: Someone in a waiting room says that they feel faint. You are on work experience. What do you do?
     hint: Know the limits of your role.
     skill: empathy
@@ -37,7 +48,7 @@ prompts:
       - {label: Stay and reassure, terms: [stay, reassur, calm, talk, comfort]}
     model_answer: First I would call a nurse, because I am not trained to treat anyone. Then I would ask the person to lie down or sit so that they cannot fall. I would stay and talk calmly until help arrived.
   - id: stop-infection
-    sector: healthcare
+    sector_id: healthcare
     text: How would you stop an infection spreading around a hospital ward?
     hint: Think about hands, surfaces and people.
     skill: problem_solving
@@ -47,7 +58,7 @@ prompts:
       - {label: Keep infected patients apart, terms: [isolat, separat, apart, own room, side room]}
     model_answer: First everyone should wash their hands before and after each patient, because hands carry germs. Next I would wear gloves and disinfect surfaces. Finally I would move infected patients to a separate room.
   - id: paper-bridge
-    sector: engineering
+    sector_id: engineering
     text: How would you make a bridge from paper that can hold a book?
     hint: Shape matters more than material.
     skill: creativity
@@ -57,7 +68,7 @@ prompts:
       - {label: Test and improve, terms: [test, try, prototype, improv]}
     model_answer: First I would fold the paper into a zigzag, because triangles resist bending. Then I would add rolled supports to spread the load. Finally I would test it with small weights and strengthen whichever part bends.
   - id: torch-fault
-    sector: engineering
+    sector_id: engineering
     text: A torch will not switch on. Talk me through finding the fault.
     hint: Start with the most likely cause.
     skill: problem_solving
@@ -67,7 +78,7 @@ prompts:
       - {label: Change one thing at a time, terms: [one at a time, one thing, one part, each, one by one]}
     model_answer: First I would try new batteries, because they are the most likely cause. Then I would check the contacts, the switch and the bulb. I would change one part at a time so that I know which one was faulty.
   - id: stall-profit
-    sector: finance
+    sector_id: finance
     text: A stall sells 50 drinks at £2. Each costs 80p to make, and the pitch costs £20. What is the profit?
     hint: Show your working.
     skill: problem_solving
@@ -77,7 +88,7 @@ prompts:
       - {label: Reach the profit, terms: ["profit is £40", "profit of £40", "£40 profit", "leaves £40", "= £40", "= 40", "profit is 40", "40 profit", "make £40"]}
     model_answer: First I work out sales, which are 50 times £2, or £100. Then I add the costs of £40 for drinks and £20 for the pitch, making £60. So the profit is £40, because profit is sales minus costs.
   - id: explain-interest
-    sector: finance
+    sector_id: finance
     text: Explain to a ten-year-old why borrowing money usually costs money.
     hint: Use small numbers and an everyday example.
     skill: communication
@@ -87,7 +98,7 @@ prompts:
       - {label: Give an example, terms: [example, imagine, say you, if you]}
     model_answer: Imagine you borrow £10 and pay back £11. The extra £1 is called interest. You pay it because the lender has to wait for their money, and there is a risk that they never get it back.
   - id: fair-test
-    sector: science
+    sector_id: science
     text: How would you test whether a plant food really works?
     hint: What would you compare it with?
     skill: problem_solving
@@ -97,7 +108,7 @@ prompts:
       - {label: Measure and repeat, terms: [measur, repeat, average, height, record]}
     model_answer: First I would grow ten plants with the food and ten without, as a control. I would keep the light and water the same, because otherwise they could explain any difference. Then I would measure the heights and compare the averages.
   - id: odd-result
-    sector: science
+    sector_id: science
     text: One of your results is very different from the rest. What do you do?
     hint: Good scientists do not hide surprises.
     skill: resilience
@@ -107,7 +118,7 @@ prompts:
       - {label: Report it honestly, terms: [record, report, honest, note, write]}
     model_answer: First I would check my equipment and method for an error. Then I would repeat that test, because one reading could be chance. Finally I would record the odd result in my report and explain what I did about it.
   - id: check-story
-    sector: media
+    sector_id: media
     text: A dramatic video is spreading online. How do you check it before reporting it?
     hint: Being right matters more than being first.
     skill: communication
@@ -117,7 +128,7 @@ prompts:
       - {label: Check when and where, terms: [date, location, old, edit, fake, reverse]}
     model_answer: First I would find who filmed the original. Then I would check the date and location, because old clips are often shared as new. Finally I would confirm it with a second source, such as a witness.
   - id: grow-podcast
-    sector: media
+    sector_id: media
     text: A school podcast has only 20 listeners. How would you grow it?
     hint: Start with the people, then the promotion.
     skill: creativity
@@ -127,7 +138,7 @@ prompts:
       - {label: Measure what works, terms: [measur, track, count, numbers, compar]}
     model_answer: First I would ask students what they want to hear, because promotion will not save a dull show. Then I would play short clips in assembly. Finally I would track the numbers for each episode and make more of what works.
   - id: broken-window
-    sector: law
+    sector_id: law
     text: Two people give different accounts of an accident. How do you work out what happened?
     hint: Separate what is known from what is claimed.
     skill: problem_solving
@@ -137,7 +148,7 @@ prompts:
       - {label: Stay fair, terms: [fair, bias, assum, open mind, neutral]}
     model_answer: First I would listen to each person separately and write down where they agree. Then I would look for evidence such as photos or witnesses. I would keep an open mind, because honest people can remember things differently.
   - id: write-rule
-    sector: law
+    sector_id: law
     text: A park sign says No vehicles. Should that include an ambulance or a wheelchair?
     hint: Ask why the rule was made.
     skill: communication
@@ -147,7 +158,7 @@ prompts:
       - {label: Suggest clearer words, terms: [reword, rewrit, clear, chang, should say]}
     model_answer: First I would ask what the rule is for, which is keeping people safe. Both should be allowed, because banning them would harm people instead. So I would rewrite the sign to name cars and motorbikes, with an exception for emergencies.
   - id: site-safety
-    sector: construction
+    sector_id: construction
     text: You see a loose cable across a walkway on a building site. What do you do?
     hint: Think about now, and about next time.
     skill: leadership
@@ -157,7 +168,7 @@ prompts:
       - {label: Prevent a repeat, terms: [prevent, again, cover, rerout, record, future]}
     model_answer: First I would warn people and put up a barrier without touching the cable, because it could be live. Then I would report it to the supervisor. Finally I would suggest a cable cover so that it does not happen again.
   - id: order-tiles
-    sector: construction
+    sector_id: construction
     text: A floor is 4 metres by 3 metres. One box of tiles covers 1 square metre. How many boxes do you order?
     hint: Real tiles get cut and broken.
     skill: problem_solving
@@ -167,7 +178,7 @@ prompts:
       - {label: Give a final order, terms: ["13", "14", thirteen, fourteen]}
     model_answer: First I multiply 4 by 3 to get 12 square metres. Then I add about a tenth extra, because some tiles will be cut or broken. That is just over 13, so I would order 14 boxes.
   - id: food-allergy
-    sector: hospitality
+    sector_id: hospitality
     text: A guest with a nut allergy asks whether a dish is safe. You are not sure. What do you do?
     hint: A guess could be dangerous.
     skill: empathy
@@ -177,7 +188,7 @@ prompts:
       - {label: Look after the guest, terms: [alternative, another, other dish, offer, suggest]}
     model_answer: First I would say that I am not sure, because a guess could make them seriously ill. Then I would ask the chef and check the allergen record. If there was any doubt, I would offer another dish that the chef confirms is safe.
   - id: falling-sales
-    sector: business
+    sector_id: business
     text: A shop's sales have dropped for three months. How would you find out why?
     hint: Look inside and outside the shop.
     skill: problem_solving
