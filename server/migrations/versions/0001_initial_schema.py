@@ -105,6 +105,39 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_status"), "users", ["status"], unique=False)
     op.create_table(
+        "assessment_attempts",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("report", sa.JSON(), nullable=False),
+        sa.Column("completed_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_assessment_attempts_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assessment_attempts")),
+    )
+    op.create_index(
+        op.f("ix_assessment_attempts_user_id_completed_at"),
+        "assessment_attempts",
+        ["user_id", "completed_at"],
+        unique=False,
+    )
+    op.create_table(
+        "business_portfolios",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("content", sa.JSON(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_business_portfolios_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_business_portfolios")),
+    )
+    op.create_table(
         "device_sessions",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
@@ -151,6 +184,31 @@ def upgrade() -> None:
         op.f("ix_idempotency_records_created_at"),
         "idempotency_records",
         ["created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "interview_attempts",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("format_id", sa.String(length=40), nullable=False),
+        sa.Column("prompt_id", sa.String(length=80), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("self_rating", sa.Integer(), nullable=False),
+        sa.Column("score", sa.Integer(), nullable=False),
+        sa.Column("feedback", sa.JSON(), nullable=False),
+        sa.Column("answered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_interview_attempts_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_interview_attempts")),
+    )
+    op.create_index(
+        op.f("ix_interview_attempts_user_id_answered_at"),
+        "interview_attempts",
+        ["user_id", "answered_at"],
         unique=False,
     )
     op.create_table(
@@ -413,9 +471,12 @@ def downgrade() -> None:
     op.drop_table("outgoing_mail")
     op.drop_table("moderation_items")
     op.drop_table("ledger_entries")
+    op.drop_table("interview_attempts")
     op.drop_table("idempotency_records")
     op.drop_table("grades")
     op.drop_table("device_sessions")
+    op.drop_table("business_portfolios")
+    op.drop_table("assessment_attempts")
     op.drop_table("users")
     op.drop_table("careers")
     op.drop_table("sectors")
