@@ -14,7 +14,10 @@ import {
   planMonth,
   playMonth,
 } from '../../../src/games/business/month';
-import type { Business, MonthDecision } from '../../../src/games/business/types';
+import type {
+  Business,
+  MonthDecision,
+} from '../../../src/games/business/types';
 import { createTradingBusiness, playSensibly } from './strategies';
 
 const DECISION: MonthDecision = {

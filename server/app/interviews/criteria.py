@@ -72,7 +72,9 @@ def rate_result(answer: AnswerText) -> Finding:
 def rate_specifics(answer: AnswerText, expected_count: int) -> Finding:
     label = "Specifics"
     patterns = (cues.DETAIL, cues.PROPER_NOUN)
-    details = {detail.lower() for pattern in patterns for detail in pattern.findall(answer.original)}
+    details = {
+        detail.lower() for pattern in patterns for detail in pattern.findall(answer.original)
+    }
     quote = find_quote(answer, cues.DETAIL) or find_quote(answer, cues.PROPER_NOUN)
     if len(details) >= expected_count:
         return Finding(label, Rating.MET, quote, "Details like this make you easy to believe.")

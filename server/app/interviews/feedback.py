@@ -12,7 +12,7 @@ from app.interviews.answer_text import (
     parse_answer,
     quote_opening,
 )
-from app.interviews.content import InterviewFormatId, InterviewFormat, InterviewPrompt
+from app.interviews.content import InterviewFormat, InterviewFormatId, InterviewPrompt
 from app.interviews.criteria import Finding, Rating
 
 MIN_WORD_COUNT = 6
@@ -47,7 +47,9 @@ class Rubric:
     requirements: list[Finding]
 
 
-def review_interview_answer(text: str, format_: InterviewFormat, prompt: InterviewPrompt) -> AnswerFeedback:
+def review_interview_answer(
+    text: str, format_: InterviewFormat, prompt: InterviewPrompt
+) -> AnswerFeedback:
     return _review_answer(
         text,
         [prompt.model_answer, " ".join([prompt.text, *prompt.remarks])],
@@ -98,15 +100,25 @@ def _score_rubric(rubric: Rubric) -> AnswerFeedback:
     weakest = min(failed_requirements or findings, key=lambda item: RATING_SCORES[item.rating])
     focus = f"Work on “{weakest.label}” next."
     if weakest.rating is Rating.MET:
-        return AnswerFeedback(AnswerVerdict.STRONG, score, "Every part is there. Now say it aloud.", findings)
+        return AnswerFeedback(
+            AnswerVerdict.STRONG, score, "Every part is there. Now say it aloud.", findings
+        )
     if score >= STRONG_SCORE:
-        return AnswerFeedback(AnswerVerdict.STRONG, score, f"A well-built answer. {focus}", findings)
+        return AnswerFeedback(
+            AnswerVerdict.STRONG, score, f"A well-built answer. {focus}", findings
+        )
     if score >= DEVELOPING_SCORE:
-        return AnswerFeedback(AnswerVerdict.DEVELOPING, score, f"Some good parts. {focus}", findings)
-    return AnswerFeedback(AnswerVerdict.WEAK, score, f"This would not be enough yet. {focus}", findings)
+        return AnswerFeedback(
+            AnswerVerdict.DEVELOPING, score, f"Some good parts. {focus}", findings
+        )
+    return AnswerFeedback(
+        AnswerVerdict.WEAK, score, f"This would not be enough yet. {focus}", findings
+    )
 
 
-def _apply_format_rubric(answer: AnswerText, format_: InterviewFormat, prompt: InterviewPrompt) -> Rubric:
+def _apply_format_rubric(
+    answer: AnswerText, format_: InterviewFormat, prompt: InterviewPrompt
+) -> Rubric:
     match format_.id:
         case InterviewFormatId.COMPETENCY:
             return _apply_story_rubric(answer, prompt, min_word_count=50, detail_count=2)

@@ -137,20 +137,22 @@ export const EVENTS = {
 export type EventId = keyof typeof EVENTS;
 
 /** Returns the event of each month that has one, by its one-based number. */
-export const scheduleEvents = lruMemoize((seed: number): Map<number, EventId> => {
-  const random = createRandom(deriveSeed(seed, 'events'));
-  const eventIds = shuffleItems(random, Object.keys(EVENTS) as EventId[]);
-  const months = Array.from(
-    { length: MONTH_COUNT - FIRST_EVENT_MONTH + 1 },
-    (_, index) => FIRST_EVENT_MONTH + index,
-  );
-  return new Map(
-    sampleItems(random, months, EVENT_COUNT).map((month, index) => [
-      month,
-      eventIds[index],
-    ]),
-  );
-});
+export const scheduleEvents = lruMemoize(
+  (seed: number): Map<number, EventId> => {
+    const random = createRandom(deriveSeed(seed, 'events'));
+    const eventIds = shuffleItems(random, Object.keys(EVENTS) as EventId[]);
+    const months = Array.from(
+      { length: MONTH_COUNT - FIRST_EVENT_MONTH + 1 },
+      (_, index) => FIRST_EVENT_MONTH + index,
+    );
+    return new Map(
+      sampleItems(random, months, EVENT_COUNT).map((month, index) => [
+        month,
+        eventIds[index],
+      ]),
+    );
+  },
+);
 
 export function getUpcomingEventId(business: Business): EventId | undefined {
   return scheduleEvents(business.seed).get(business.months.length + 1);

@@ -72,7 +72,10 @@ export function getExpectedDemand(
   return factors.reduce((demand, factor) => demand * factor, idea.marketSize);
 }
 
-export function drawDemand(business: Business, decision: MonthDecision): number {
+export function drawDemand(
+  business: Business,
+  decision: MonthDecision,
+): number {
   const random = createRandom(
     deriveSeed(business.seed, 'demand', business.months.length),
   );

@@ -47,7 +47,10 @@ export function getDecisionLimits(business: Business) {
 }
 
 /** Returns what the founder can know about `decision` before the month is played. */
-export function planMonth(business: Business, decision: MonthDecision): MonthPlan {
+export function planMonth(
+  business: Business,
+  decision: MonthDecision,
+): MonthPlan {
   const idea = IDEAS[business.ideaId];
   const position = getPosition(business);
   const effect = getEventEffect(business, decision.eventChoice);
@@ -114,7 +117,10 @@ function getServiceReputationChange(
   return serviceChange + overworkChange + priceChange + reversion;
 }
 
-export function playMonth(business: Business, decision: MonthDecision): Business {
+export function playMonth(
+  business: Business,
+  decision: MonthDecision,
+): Business {
   const plan = planMonth(business, decision);
   if (getStage(business) !== 'trading') {
     throw new RangeError(`stage is ${getStage(business)}, expected trading`);

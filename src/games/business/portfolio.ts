@@ -8,7 +8,10 @@ export function getBestValue(past: PastBusiness[]): number {
 }
 
 /** Moves the current business to the front of the past ones. The oldest is dropped, unless it is the best. */
-export function archiveBusiness({ current, past }: BusinessPortfolio): BusinessPortfolio {
+export function archiveBusiness({
+  current,
+  past,
+}: BusinessPortfolio): BusinessPortfolio {
   if (!current) {
     return { current, past };
   }
@@ -21,12 +24,14 @@ export function archiveBusiness({ current, past }: BusinessPortfolio): BusinessP
     brandTestCount: current.brandTestCount,
     roundCount: current.rounds.length,
     monthCount: current.months.length,
-    founderValue: stage === 'completed' ? getValuation(current).founderValue : 0,
+    founderValue:
+      stage === 'completed' ? getValuation(current).founderValue : 0,
   };
   const businesses = [archived, ...past];
   if (businesses.length > MAX_PAST_BUSINESS_COUNT) {
     const newerBusinesses = businesses.slice(0, -1);
-    const isOldestBest = getBestValue(businesses) > getBestValue(newerBusinesses);
+    const isOldestBest =
+      getBestValue(businesses) > getBestValue(newerBusinesses);
     businesses.splice(isOldestBest ? -2 : -1, 1);
   }
   return { current: null, past: businesses };

@@ -1,7 +1,20 @@
-import type { Brand, Business, Deal, MonthDecision } from '../../api/generated/businessApi';
+import type {
+  Brand,
+  Business,
+  Deal,
+  MonthDecision,
+} from '../../api/generated/businessApi';
 
 // The saved types come from the API, so that the rules cannot produce what the server refuses.
-export type { Brand, Business, BusinessPortfolio, Deal, MonthDecision, MonthReport, PastBusiness } from '../../api/generated/businessApi';
+export type {
+  Brand,
+  Business,
+  BusinessPortfolio,
+  Deal,
+  MonthDecision,
+  MonthReport,
+  PastBusiness,
+} from '../../api/generated/businessApi';
 
 export type IdeaId = Business['ideaId'];
 export type GroupId = Brand['audienceId'];
