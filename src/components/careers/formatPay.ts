@@ -1,0 +1,15 @@
+import i18next from 'i18next';
+import type { CareerDetail } from '../../api/generated/careersApi';
+import { formatPounds } from '../../utils/format';
+
+/** Returns `pay` as one short line. */
+export function formatPay(pay: CareerDetail['pay']): string {
+  switch (pay.measure) {
+    case 'varies':
+      return i18next.t('careers:pay.varies');
+    case 'median':
+      return i18next.t('careers:pay.around', { median: formatPounds(pay.median) });
+    default:
+      return i18next.t('careers:pay.range', { low: formatPounds(pay.low), high: formatPounds(pay.high) });
+  }
+}

@@ -1,0 +1,42 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+import { careersApi } from '../../api/generated/careersApi';
+import { CareerDetails } from '../../components/careers/CareerDetails';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { Screen } from '../../components/layout/Screen';
+import { PinButton } from '../../components/pins/PinButton';
+import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useWrite } from '../../hooks/useWrite';
+import type { ScreenProps } from '../../navigation/types';
+import { exploreCareerWrite } from '../../store/writes/careersWrites';
+
+/** How long a profile is on screen before it counts as explored. */
+export const READING_TIME_MS = 3000;
+
+export function CareerProfileScreen({ route }: ScreenProps<'CareerProfile'>): ReactElement {
+  const { careerId } = route.params;
+  const query = useCachedQuery(careersApi.endpoints.getCareer, { careerId });
+  const exploreCareer = useWrite(exploreCareerWrite);
+  const career = query.data;
+  const isFirstReading = useIsFocused() && career?.isExplored === false;
+
+  useEffect(() => {
+    if (!isFirstReading) {
+      return;
+    }
+    const timer = setTimeout(() => exploreCareer({ careerId }), READING_TIME_MS);
+    return () => clearTimeout(timer);
+  }, [careerId, exploreCareer, isFirstReading]);
+
+  return (
+    <Screen
+      backdrop="careers"
+      headerRight={career && <PinButton kind="career" refId={career.id} title={career.title} subtitle={career.sectorName} art={career.art} />}
+    >
+      <QueryContent query={query} skeleton={<Skeleton blockHeights={[112, 150, 260]} />}>
+        {data => <CareerDetails career={data} />}
+      </QueryContent>
+    </Screen>
+  );
+}
