@@ -1,0 +1,39 @@
+import '../../src/i18n';
+import { createFakeApi } from '../../dev/fakeApi/createFakeApi';
+import { createProfile } from '../../dev/fakeApi/records';
+import { createMemoryServices } from '../../dev/services/createMemoryServices';
+import { createStore } from '../../src/store/createStore';
+import { restoreSession, startSession } from '../../src/store/sessionThunks';
+import { startConnectionMonitor } from '../../src/store/startConnectionMonitor';
+
+const cleanups = [];
+
+afterEach(() => cleanups.splice(0).forEach(runCleanup => runCleanup()));
+
+/** Creates in-memory services and installs a fake API as `fetch`. */
+export function createTestDevice() {
+  const services = createMemoryServices();
+  const { api, records } = createFakeApi(services.apiBaseUrl);
+  globalThis.fetch = api.fetch;
+
+  function setOnline(isOnline) {
+    api.isReachable = isOnline;
+    services.setOnline(isOnline);
+  }
+
+  return { services, api, records, setOnline };
+}
+
+/** Starts the store as the app does at launch, without any screen. */
+export async function launchStore({ services }) {
+  const store = createStore(services);
+  const stopMonitor = startConnectionMonitor(store, services);
+  cleanups.push(stopMonitor);
+  await store.dispatch(restoreSession());
+  return Object.assign(store, { stopMonitor });
+}
+
+export async function signIn(store, userId = 'user-a') {
+  const tokens = { accessToken: `access-${userId}`, refreshToken: `refresh-${userId}` };
+  await store.dispatch(startSession({ ...tokens, user: createProfile({ id: userId }) }));
+}

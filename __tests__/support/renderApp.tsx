@@ -1,0 +1,14 @@
+import { render } from '@testing-library/react-native';
+import App from '../../App';
+import { createTestDevice } from './createTestDevice';
+
+/** Renders the app with `device.records.profile` signed in, on `screen` if one is given. */
+export async function renderApp({ device = createTestDevice(), screen, params, isSignedIn = true } = {}) {
+  if (isSignedIn) {
+    const secret = { accessToken: 'access', refreshToken: 'refresh', userId: device.records.profile.id };
+    await device.services.keystore.writeSecret(JSON.stringify(secret));
+  }
+  const navigationState = screen && { routes: [{ name: screen, params }] };
+  const { unmount } = render(<App services={device.services} initialNavigationState={navigationState} />);
+  return { ...device, unmount };
+}
