@@ -10,7 +10,7 @@ export function useCareerSearch(query: string, sectorId: string | undefined): Qu
   const search = useLiveQuery(careersApi.endpoints.listCareers, { ...ALL_CAREERS_ARGUMENT, query }, { isSkipped: query === '' });
 
   const careers = catalogue.data?.items;
-  const titleMatches = careers?.filter(career => career.title.toLowerCase().includes(query.toLowerCase()));
+  const titleMatches = careers?.filter(career => [career.title, ...career.alternativeTitles].some(title => title.toLowerCase().includes(query.toLowerCase())));
   const isAwaitingSearch = search.isFetching && !search.isOffline && titleMatches?.length === 0;
   const matches = search.data?.items ?? (isAwaitingSearch ? undefined : titleMatches);
 

@@ -21,7 +21,7 @@ const TABS = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation('world');
-  const questCount = useWorld().data?.questCount ?? 0;
+  const questCount = useWorld().data?.questCounts.total ?? 0;
 
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.sm) }]}>

@@ -77,7 +77,7 @@ export function signOut(): AppThunk {
     const { tokens } = getState().session;
     dispatch(signedOut({ reason: 'requested' }));
     if (tokens) {
-      dispatch(authApi.endpoints.logOut.initiate({ body: { refreshToken: tokens.refreshToken } }, { track: false }));
+      dispatch(authApi.endpoints.signOut.initiate({ body: { refreshToken: tokens.refreshToken } }, { track: false }));
     }
   };
 }

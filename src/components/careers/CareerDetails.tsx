@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CareerDetail } from '../../api/generated/careersApi';
+import type { CareerProfile } from '../../api/generated/careersApi';
 import { SKILL_APPEARANCE } from '../../config/skills';
 import type { ArtName } from '../../theme/art.generated';
 import { colors } from '../../theme/tokens';
@@ -14,7 +14,7 @@ import { DayTimeline } from './DayTimeline';
 import { HoursCard } from './HoursCard';
 import { PayCard } from './PayCard';
 
-const ROUTE_ART: Record<CareerDetail['routes'][number]['kind'], ArtName> = {
+const ROUTE_ART: Record<CareerProfile['routes'][number]['kind'], ArtName> = {
   university: 'graduation_cap',
   apprenticeship: 'hammer_and_wrench',
   college: 'school',
@@ -22,7 +22,7 @@ const ROUTE_ART: Record<CareerDetail['routes'][number]['kind'], ArtName> = {
   training: 'sports_medal',
 };
 
-export function CareerDetails({ career }: { career: CareerDetail }): ReactElement {
+export function CareerDetails({ career }: { career: CareerProfile }): ReactElement {
   const { t } = useTranslation(['careers', 'common']);
   return (
     <>

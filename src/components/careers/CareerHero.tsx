@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { CareerDetail } from '../../api/generated/careersApi';
+import type { CareerProfile } from '../../api/generated/careersApi';
 import { useContentLayout } from '../../hooks/useContentLayout';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import { Art } from '../common/Art';
@@ -11,7 +11,7 @@ import { Row } from '../layout/Row';
 /** A longer word does not fit beside the picture at title size. */
 const MAX_TITLE_WORD_LENGTH = 11;
 
-export function CareerHero({ career }: { career: CareerDetail }): ReactElement {
+export function CareerHero({ career }: { career: CareerProfile }): ReactElement {
   const artSize = Math.min(sizes.artLarge, useContentLayout().contentWidth * 0.29);
   const hasLongWord = career.title.split(' ').some(word => word.length > MAX_TITLE_WORD_LENGTH);
 

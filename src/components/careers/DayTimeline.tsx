@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { CareerDetail } from '../../api/generated/careersApi';
+import type { CareerProfile } from '../../api/generated/careersApi';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { ThemedText } from '../common/ThemedText';
 
-export function DayTimeline({ day }: Pick<CareerDetail, 'day'>): ReactElement {
+export function DayTimeline({ day }: Pick<CareerProfile, 'day'>): ReactElement {
   return (
     <Card style={styles.card}>
       {day.map(({ time, text }, index) => {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CareerDetail } from '../../api/generated/careersApi';
+import type { CareerProfile } from '../../api/generated/careersApi';
 import { RowCard } from '../common/RowCard';
 
-export function HoursCard({ hours }: Pick<CareerDetail, 'hours'>): ReactElement {
+export function HoursCard({ hours }: Pick<CareerProfile, 'hours'>): ReactElement {
   const { t } = useTranslation('careers');
   const { low, high, pattern, source, year } = hours;
   if (low === null) {

@@ -12,7 +12,7 @@ const MARKER_LABEL_WIDTH = 160;
 interface PayBarProps {
   low: number;
   high: number;
-  ukMedian: number | undefined;
+  ukMedian: number;
 }
 
 export function PayBar({ low, high, ukMedian }: PayBarProps): ReactElement {
@@ -30,13 +30,11 @@ export function PayBar({ low, high, ukMedian }: PayBarProps): ReactElement {
           end={{ x: 1, y: 0 }}
           style={[styles.range, { left: toPercent(low), width: toPercent(high - low) }]}
         />
-        {ukMedian !== undefined && <View style={[styles.marker, { left: toPercent(ukMedian) }]} />}
+        <View style={[styles.marker, { left: toPercent(ukMedian) }]} />
       </View>
-      {ukMedian !== undefined && (
-        <ThemedText variant="caption" color={colors.textMuted} align="center" style={[styles.markerLabel, { left: toPercent(ukMedian) }]}>
+              <ThemedText variant="caption" color={colors.textMuted} align="center" style={[styles.markerLabel, { left: toPercent(ukMedian) }]}>
           {t('pay.ukAverage')}
         </ThemedText>
-      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { CareerDetail } from '../../api/generated/careersApi';
+import type { CareerProfile } from '../../api/generated/careersApi';
 import { colors } from '../../theme/tokens';
 import { formatPounds } from '../../utils/format';
 import { Card } from '../common/Card';
@@ -29,7 +29,7 @@ function PayFigure({ label, pounds, align = 'left' }: PayFigureProps): ReactElem
   );
 }
 
-export function PayCard({ pay, ukMedianPay }: Pick<CareerDetail, 'pay' | 'ukMedianPay'>): ReactElement {
+export function PayCard({ pay, ukMedianPay }: Pick<CareerProfile, 'pay' | 'ukMedianPay'>): ReactElement {
   const { t } = useTranslation('careers');
   if (pay.measure === 'varies') {
     return <RowCard art="money_bag" title={t('pay.varies')} subtitle={t('pay.variesDetail')} />;
@@ -40,7 +40,7 @@ export function PayCard({ pay, ukMedianPay }: Pick<CareerDetail, 'pay' | 'ukMedi
     pay.measure === 'starter_to_experienced'
       ? t('pay.source', { source: pay.source, year: pay.year })
       : t('pay.groupSource', { group: pay.occupationGroup, source: pay.source, year: pay.year }),
-    ukMedianPay && t('pay.ukAverageSource', { amount: formatPounds(ukMedianPay.median), source: ukMedianPay.source, year: ukMedianPay.year }),
+    t('pay.ukAverageSource', { amount: formatPounds(ukMedianPay.median), source: ukMedianPay.source, year: ukMedianPay.year }),
   ];
 
   return (
@@ -54,9 +54,9 @@ export function PayCard({ pay, ukMedianPay }: Pick<CareerDetail, 'pay' | 'ukMedi
           <PayFigure label={t(isQuartileRange ? 'pay.to' : 'pay.experienced')} pounds={high} align="right" />
         </Row>
       )}
-      <PayBar low={low} high={high} ukMedian={ukMedianPay?.median} />
+      <PayBar low={low} high={high} ukMedian={ukMedianPay.median} />
       <ThemedText variant="caption" color={colors.textMuted}>
-        {sources.filter(Boolean).join(' ')}
+        {sources.join(' ')}
       </ThemedText>
     </Card>
   );

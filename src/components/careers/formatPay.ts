@@ -1,9 +1,9 @@
 import i18next from 'i18next';
-import type { CareerDetail } from '../../api/generated/careersApi';
+import type { CareerProfile } from '../../api/generated/careersApi';
 import { formatPounds } from '../../utils/format';
 
 /** Returns `pay` as one short line. */
-export function formatPay(pay: CareerDetail['pay']): string {
+export function formatPay(pay: CareerProfile['pay']): string {
   switch (pay.measure) {
     case 'varies':
       return i18next.t('careers:pay.varies');

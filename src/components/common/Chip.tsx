@@ -46,6 +46,8 @@ export function Chip({
 const styles = StyleSheet.create({
   chip: {
     minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    justifyContent: 'center',
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,11 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { Backdrop, type BackdropStyle } from './Backdrop';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+/** On Android, MainActivity already resizes the window for the keyboard. */
+const KEYBOARD_BEHAVIOR = Platform.OS === 'ios' ? 'padding' : undefined;
 
 interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -40,7 +43,7 @@ export function Screen({
         <ScreenHeader {...headerProps} />
         <OfflineBanner />
       </View>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView behavior={KEYBOARD_BEHAVIOR} style={styles.fill}>
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSignUpMutation } from '../../api/generated/authApi';
+import { useCreateAccountMutation } from '../../api/generated/authApi';
 import { EMAIL_INPUT, NEW_PASSWORD_INPUT, PARENT_EMAIL_INPUT } from '../../components/account/credentialInputs';
 import { GlimPrompt } from '../../components/common/GlimPrompt';
 import { FormTextField } from '../../components/forms/FormTextField';
@@ -14,9 +14,9 @@ type EmailSignUpValues = Record<'email' | 'parentEmail' | 'password', string>;
 export function EmailSignUpScreen({ route }: ScreenProps<'EmailSignUp'>): ReactElement {
   const { t } = useTranslation('account');
   const { birthDate, needsConsent } = route.params;
-  const [signUp] = useSignUpMutation();
+  const [createAccount] = useCreateAccountMutation();
   const { form, submitForm } = useSessionForm<EmailSignUpValues>({ email: '', parentEmail: '', password: '' }, values =>
-    signUp({ body: { ...values, birthDate, parentEmail: needsConsent ? values.parentEmail : undefined } }),
+    createAccount({ body: { ...values, birthDate, parentEmail: needsConsent ? values.parentEmail : undefined } }),
   );
   const { control } = form;
   const emailRules = { required: t('fields.emailRequired') };

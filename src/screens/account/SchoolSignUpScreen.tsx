@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSignUpMutation } from '../../api/generated/authApi';
+import { useCreateAccountMutation } from '../../api/generated/authApi';
 import { NEW_PASSWORD_INPUT, SCHOOL_CODE_INPUT, USERNAME_INPUT } from '../../components/account/credentialInputs';
 import { SchoolPreview } from '../../components/account/SchoolPreview';
 import { GlimPrompt } from '../../components/common/GlimPrompt';
@@ -15,9 +15,9 @@ type SchoolSignUpValues = Record<'schoolCode' | 'username' | 'password', string>
 
 export function SchoolSignUpScreen({ route }: ScreenProps<'SchoolSignUp'>): ReactElement {
   const { t } = useTranslation('account');
-  const [signUp] = useSignUpMutation();
+  const [createAccount] = useCreateAccountMutation();
   const { form, submitForm } = useSessionForm<SchoolSignUpValues>({ schoolCode: '', username: '', password: '' }, values =>
-    signUp({ body: { ...values, birthDate: route.params.birthDate } }),
+    createAccount({ body: { ...values, birthDate: route.params.birthDate } }),
   );
   const { control } = form;
   const typedCode = useWatch({ control, name: 'schoolCode' });

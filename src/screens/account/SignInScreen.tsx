@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLogInMutation, useLogInWithSchoolCodeMutation } from '../../api/generated/authApi';
+import { useSignInWithEmailMutation, useSignInWithSchoolCodeMutation } from '../../api/generated/authApi';
 import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT, SCHOOL_CODE_INPUT, USERNAME_INPUT } from '../../components/account/credentialInputs';
 import { Button } from '../../components/common/Button';
 import { GlimPrompt } from '../../components/common/GlimPrompt';
@@ -17,16 +17,16 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const { t } = useTranslation('account');
   const services = useServices();
   const [method, setMethod] = useState<'email' | 'school'>('email');
-  const [logIn] = useLogInMutation();
-  const [logInWithSchoolCode] = useLogInWithSchoolCodeMutation();
+  const [signInWithEmail] = useSignInWithEmailMutation();
+  const [signInWithSchoolCode] = useSignInWithSchoolCodeMutation();
 
   const { form, submitForm } = useSessionForm(
     { email: '', schoolCode: '', username: '', password: '' },
     ({ email, schoolCode, username, password }: Record<'email' | 'schoolCode' | 'username' | 'password', string>) => {
       const device = services.device.getDetails();
       return method === 'email'
-        ? logIn({ body: { email, password, device } })
-        : logInWithSchoolCode({ body: { schoolCode, username, password, device } });
+        ? signInWithEmail({ body: { email, password, device } })
+        : signInWithSchoolCode({ body: { schoolCode, username, password, device } });
     },
   );
   const { control } = form;

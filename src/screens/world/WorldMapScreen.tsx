@@ -19,7 +19,7 @@ export function WorldMapScreen(): ReactElement {
       footer={nextUp && <NextUpCard nextUp={nextUp} />}
     >
       <QueryContent query={query} skeleton={<IslandMap questCounts={{}} />}>
-        {world => <IslandMap questCounts={world.districtQuestCounts} />}
+        {world => <IslandMap questCounts={world.questCounts} />}
       </QueryContent>
     </Screen>
   );

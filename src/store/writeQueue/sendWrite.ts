@@ -33,10 +33,10 @@ function invalidateTags(tags: string[]): ReturnType<typeof baseApi.util.invalida
 
 function completeWrite(write: QueuedWrite, result: WriteResult, sentAt: number): AppThunk {
   return dispatch => {
-    const { endpointName, getPatches, invalidatedTags = [] } = getWriteDefinition(write.endpointName);
+    const { endpointName, getPatches, invalidatedTags = [], isDocument } = getWriteDefinition(write.endpointName);
     dispatch(commitPatches(getPatches?.(write.argument, result) ?? [], sentAt));
     dispatch(writeRemoved(write.id));
-    if (getWriteDefinition(endpointName).isDocument && result.revision !== undefined) {
+    if (isDocument && result.revision !== undefined) {
       dispatch(documentRebased({ endpointName, revision: result.revision }));
     }
     if (result.reward) {
@@ -53,8 +53,9 @@ function rejectWrite(write: QueuedWrite, error: ApiError): AppThunk {
     if (isDocument) {
       dispatch(documentRefused({ endpointName, status: isConflict ? 'conflict' : 'rejected' }));
     } else {
-      if (getDraft) {
-        dispatch(draftSaved(getDraft(write.argument)));
+      const draft = getDraft?.(write.argument);
+      if (draft) {
+        dispatch(draftSaved(draft));
       }
       dispatch(writeRemoved(write.id));
     }

@@ -22,7 +22,7 @@ export interface WriteDefinition<Argument = unknown, Result = unknown> {
    */
   getPatches?(argument: Argument, result: Result | undefined): QueryPatch[];
   /** Returns the typed input to restore as a draft if the server rejects the write. */
-  getDraft?(argument: Argument): { key: string; value: unknown };
+  getDraft?(argument: Argument): { key: string; value: unknown } | undefined;
   /** Tags to refetch on success, besides the endpoint's own. */
   invalidatedTags?: string[];
   isDocument?: boolean;
