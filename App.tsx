@@ -14,7 +14,10 @@ interface AppProps {
   initialNavigationState?: InitialState;
 }
 
-export default function App({ services, initialNavigationState }: AppProps): ReactElement {
+export default function App({
+  services,
+  initialNavigationState,
+}: AppProps): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

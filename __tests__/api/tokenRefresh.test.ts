@@ -2,7 +2,11 @@ import { createErrorResponse } from '../../dev/fakeApi/FakeApi';
 import { createCareer } from '../../dev/fakeApi/records';
 import { careersApi } from '../../src/api/generated/careersApi';
 import { signOut } from '../../src/store/sessionThunks';
-import { createTestDevice, launchStore, signIn } from '../support/createTestDevice';
+import {
+  createTestDevice,
+  launchStore,
+  signIn,
+} from '../support/createTestDevice';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -12,13 +16,17 @@ async function setUpExpiredSession() {
   const store = await launchStore(device);
   await signIn(store);
   device.api.addRoute('GET /careers/{id}', (request, id) =>
-    request.headers.get('Authorization') === 'Bearer access-user-a' ? createErrorResponse(401, 'token_expired') : { body: createCareer({ id }) },
+    request.headers.get('Authorization') === 'Bearer access-user-a'
+      ? createErrorResponse(401, 'token_expired')
+      : { body: createCareer({ id }) },
   );
   return { ...device, store };
 }
 
 async function fetchCareers(store, careerIds) {
-  const requests = careerIds.map(careerId => store.dispatch(careersApi.endpoints.getCareer.initiate({ careerId })));
+  const requests = careerIds.map(careerId =>
+    store.dispatch(careersApi.endpoints.getCareer.initiate({ careerId })),
+  );
   await jest.advanceTimersByTimeAsync(100);
   return Promise.all(requests);
 }
@@ -29,7 +37,9 @@ test('five requests that get 401 together share one refresh and all succeed', as
   const results = await fetchCareers(store, ['a', 'b', 'c', 'd', 'e']);
 
   expect(api.findRequests('POST', '/auth/refresh')).toHaveLength(1);
-  expect(results.map(result => result.status)).toEqual(Array(5).fill('fulfilled'));
+  expect(results.map(result => result.status)).toEqual(
+    Array(5).fill('fulfilled'),
+  );
   expect(store.getState().session.profile).not.toBeNull();
 });
 
@@ -38,7 +48,9 @@ test('refreshed tokens are saved in the keystore', async () => {
 
   await fetchCareers(store, ['a']);
 
-  expect(JSON.parse(await services.keystore.readSecret()).refreshToken).toBe('refresh-renewed');
+  expect(JSON.parse(await services.keystore.readSecret()).refreshToken).toBe(
+    'refresh-renewed',
+  );
 });
 
 test('tokens are never written to ordinary storage', async () => {
@@ -46,7 +58,9 @@ test('tokens are never written to ordinary storage', async () => {
 
   await fetchCareers(store, ['a']);
 
-  const storedValues = await services.storage.getMany(await services.storage.getAllKeys());
+  const storedValues = await services.storage.getMany(
+    await services.storage.getAllKeys(),
+  );
   expect(JSON.stringify(storedValues)).not.toMatch(/access-|refresh-/);
 });
 

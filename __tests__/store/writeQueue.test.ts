@@ -1,8 +1,15 @@
 import fc from 'fast-check';
 import { createErrorResponse } from '../../dev/fakeApi/FakeApi';
 import { signOut } from '../../src/store/sessionThunks';
-import { selectUnsyncedWriteCount, writeQueued } from '../../src/store/writeQueue/writeQueueSlice';
-import { createTestDevice, launchStore, signIn } from '../support/createTestDevice';
+import {
+  selectUnsyncedWriteCount,
+  writeQueued,
+} from '../../src/store/writeQueue/writeQueueSlice';
+import {
+  createTestDevice,
+  launchStore,
+  signIn,
+} from '../support/createTestDevice';
 
 const ROUTE = 'POST /careers/{id}/exploration';
 const HOUR_MS = 3_600_000;
@@ -20,12 +27,21 @@ async function setUpSignedInStore() {
 function queueExplorations(store, careerIds) {
   for (const careerId of careerIds) {
     const occurredAt = new Date().toISOString();
-    store.dispatch(writeQueued({ id: `key-${careerId}`, endpointName: 'exploreCareer', argument: { careerId }, occurredAt }));
+    store.dispatch(
+      writeQueued({
+        id: `key-${careerId}`,
+        endpointName: 'exploreCareer',
+        argument: { careerId },
+        occurredAt,
+      }),
+    );
   }
 }
 
 function listSentCareerIds(api) {
-  return api.findRequests('POST', '/careers').map(request => request.path.split('/')[2]);
+  return api
+    .findRequests('POST', '/careers')
+    .map(request => request.path.split('/')[2]);
 }
 
 function countWrites(store) {
@@ -40,8 +56,16 @@ async function restartApp(device, store) {
 
 test('three writes that meet a 401 and a 429 apply once each, in order', async () => {
   const { device, store, api } = await setUpSignedInStore();
-  api.addRoute('POST /careers/a/exploration', createErrorResponse(401, 'token_expired'), 1);
-  api.addRoute('POST /careers/b/exploration', { status: 429, headers: { 'Retry-After': '30' } }, 1);
+  api.addRoute(
+    'POST /careers/a/exploration',
+    createErrorResponse(401, 'token_expired'),
+    1,
+  );
+  api.addRoute(
+    'POST /careers/b/exploration',
+    { status: 429, headers: { 'Retry-After': '30' } },
+    1,
+  );
 
   queueExplorations(store, ['a', 'b', 'c']);
   await jest.advanceTimersByTimeAsync(31_000);
@@ -68,7 +92,9 @@ test('a retry after a 5xx carries the same idempotency key and time', async () =
 
   const [first, second] = api.findRequests('POST', '/careers');
   expect(second.headers.get('Idempotency-Key')).toBe('key-a');
-  expect(second.headers.get('Occurred-At')).toBe(first.headers.get('Occurred-At'));
+  expect(second.headers.get('Occurred-At')).toBe(
+    first.headers.get('Occurred-At'),
+  );
 });
 
 test('a write with no response for 10 seconds is sent again', async () => {
@@ -83,7 +109,11 @@ test('a write with no response for 10 seconds is sent again', async () => {
 
 test('a 4xx drops the write with its message and the next write is sent', async () => {
   const { device, store, api } = await setUpSignedInStore();
-  api.addRoute(ROUTE, createErrorResponse(404, 'career_not_found', 'That career has gone.'), 1);
+  api.addRoute(
+    ROUTE,
+    createErrorResponse(404, 'career_not_found', 'That career has gone.'),
+    1,
+  );
 
   queueExplorations(store, ['a', 'b']);
   await jest.advanceTimersByTimeAsync(100);
@@ -105,7 +135,10 @@ test('a write survives an account that is waiting for consent', async () => {
 
 test('200 writes queued offline survive a killed app and are sent in order', async () => {
   const { device, store } = await setUpSignedInStore();
-  const careerIds = Array.from({ length: 200 }, (_, index) => `career-${index}`);
+  const careerIds = Array.from(
+    { length: 200 },
+    (_, index) => `career-${index}`,
+  );
   device.setOnline(false);
   queueExplorations(store, careerIds);
 
@@ -126,7 +159,9 @@ test('a write that waited offline for a week keeps the time at which it happened
   device.setOnline(true);
   await jest.advanceTimersByTimeAsync(100);
 
-  expect(api.findRequests('POST', '/careers')[0].headers.get('Occurred-At')).toBe(expectedTime);
+  expect(
+    api.findRequests('POST', '/careers')[0].headers.get('Occurred-At'),
+  ).toBe(expectedTime);
 });
 
 test('one corrupt stored value loses no other write', async () => {
@@ -134,7 +169,10 @@ test('one corrupt stored value loses no other write', async () => {
   device.setOnline(false);
   queueExplorations(store, ['a', 'b', 'c']);
   await jest.advanceTimersByTimeAsync(0);
-  await device.services.storage.setItem('v1/user-a/writeQueue/key-b', '{"id":"ke');
+  await device.services.storage.setItem(
+    'v1/user-a/writeQueue/key-b',
+    '{"id":"ke',
+  );
 
   await restartApp(device, store);
   device.setOnline(true);
@@ -148,7 +186,9 @@ test('when storage is full, cached reads give way to a write', async () => {
   const { storage } = device.services;
   await jest.advanceTimersByTimeAsync(0);
   await storage.setItem('v1/user-a/readCache/large', '{}');
-  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  jest
+    .spyOn(storage, 'setItem')
+    .mockRejectedValueOnce(new Error('SQLITE_FULL'));
   device.setOnline(false);
 
   queueExplorations(store, ['a']);
@@ -161,7 +201,9 @@ test('when storage is full, cached reads give way to a write', async () => {
 test('when storage stays full, the user is told and the write is still sent', async () => {
   const { device, store } = await setUpSignedInStore();
   await jest.advanceTimersByTimeAsync(0);
-  jest.spyOn(device.services.storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+  jest
+    .spyOn(device.services.storage, 'setItem')
+    .mockRejectedValue(new Error('SQLITE_FULL'));
 
   queueExplorations(store, ['a']);
   await jest.advanceTimersByTimeAsync(100);
@@ -196,12 +238,17 @@ describe('on a shared device', () => {
     await signIn(store, 'user-a');
     await jest.advanceTimersByTimeAsync(100);
 
-    expect(api.findRequests('POST', '/careers')[0].headers.get('Authorization')).toBe('Bearer access-user-a');
+    expect(
+      api.findRequests('POST', '/careers')[0].headers.get('Authorization'),
+    ).toBe('Bearer access-user-a');
   });
 });
 
 test('any sequence of temporary failures ends with every write applied once, in order', async () => {
-  const failureStatuses = fc.array(fc.constantFrom(200, 401, 408, 429, 500, 503), { maxLength: 8 });
+  const failureStatuses = fc.array(
+    fc.constantFrom(200, 401, 408, 429, 500, 503),
+    { maxLength: 8 },
+  );
 
   await fc.assert(
     fc.asyncProperty(failureStatuses, async statuses => {
@@ -209,7 +256,11 @@ test('any sequence of temporary failures ends with every write applied once, in 
       const careerIds = ['a', 'b', 'c', 'd'];
       statuses.forEach((status, index) => {
         if (status !== 200) {
-          api.addRoute(`POST /careers/${careerIds[index % 4]}/exploration`, createErrorResponse(status, 'temporary'), 1);
+          api.addRoute(
+            `POST /careers/${careerIds[index % 4]}/exploration`,
+            createErrorResponse(status, 'temporary'),
+            1,
+          );
         }
       });
 

@@ -34,6 +34,11 @@ export async function launchStore({ services }) {
 }
 
 export async function signIn(store, userId = 'user-a') {
-  const tokens = { accessToken: `access-${userId}`, refreshToken: `refresh-${userId}` };
-  await store.dispatch(startSession({ ...tokens, user: createProfile({ id: userId }) }));
+  const tokens = {
+    accessToken: `access-${userId}`,
+    refreshToken: `refresh-${userId}`,
+  };
+  await store.dispatch(
+    startSession({ ...tokens, user: createProfile({ id: userId }) }),
+  );
 }

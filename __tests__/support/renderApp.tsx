@@ -3,12 +3,23 @@ import App from '../../App';
 import { createTestDevice } from './createTestDevice';
 
 /** Renders the app with `device.records.profile` signed in, on `screen` if one is given. */
-export async function renderApp({ device = createTestDevice(), screen, params, isSignedIn = true } = {}) {
+export async function renderApp({
+  device = createTestDevice(),
+  screen,
+  params,
+  isSignedIn = true,
+} = {}) {
   if (isSignedIn) {
-    const secret = { accessToken: 'access', refreshToken: 'refresh', userId: device.records.profile.id };
+    const secret = {
+      accessToken: 'access',
+      refreshToken: 'refresh',
+      userId: device.records.profile.id,
+    };
     await device.services.keystore.writeSecret(JSON.stringify(secret));
   }
   const navigationState = screen && { routes: [{ name: screen, params }] };
-  const { unmount } = render(<App services={device.services} initialNavigationState={navigationState} />);
+  const { unmount } = render(
+    <App services={device.services} initialNavigationState={navigationState} />,
+  );
   return { ...device, unmount };
 }

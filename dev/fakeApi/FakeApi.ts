@@ -14,7 +14,10 @@ export interface FakeResponse {
 }
 
 /** `parameters` holds the values of the route's `{name}` segments, in order. */
-export type RouteHandler = (request: FakeRequest, ...parameters: string[]) => FakeResponse | Promise<FakeResponse>;
+export type RouteHandler = (
+  request: FakeRequest,
+  ...parameters: string[]
+) => FakeResponse | Promise<FakeResponse>;
 
 interface Route {
   method: string;
@@ -23,7 +26,12 @@ interface Route {
   remainingCount: number;
 }
 
-export function createErrorResponse(status: number, code: string, message = code, fields = {}): FakeResponse {
+export function createErrorResponse(
+  status: number,
+  code: string,
+  message = code,
+  fields = {},
+): FakeResponse {
   return { status, body: { code, message, fields } };
 }
 
@@ -36,7 +44,11 @@ export class FakeApi {
   constructor(private readonly baseUrl: AppServices['apiBaseUrl']) {}
 
   /** Answers `route`, for example `PUT /pins/{id}`, at most `count` times. */
-  addRoute(route: string, handler: RouteHandler | FakeResponse, count = Infinity): void {
+  addRoute(
+    route: string,
+    handler: RouteHandler | FakeResponse,
+    count = Infinity,
+  ): void {
     const [method, path] = route.split(' ');
     this.routes.unshift({
       method,
@@ -48,7 +60,10 @@ export class FakeApi {
 
   /** Returns the requests with `method` whose path starts with `pathPrefix`. */
   findRequests(method: string, pathPrefix: string): FakeRequest[] {
-    return this.requests.filter(request => request.method === method && request.path.startsWith(pathPrefix));
+    return this.requests.filter(
+      request =>
+        request.method === method && request.path.startsWith(pathPrefix),
+    );
   }
 
   readonly fetch = async (input: Request): Promise<Response> => {
@@ -64,19 +79,33 @@ export class FakeApi {
     };
     this.requests.push(request);
 
-    const abortion = new Promise<never>((_, reject) => input.signal?.addEventListener('abort', () => reject(new Error('Aborted'))));
-    const { status = 200, body = null, headers } = await Promise.race([this.routeRequest(request), abortion]);
+    const abortion = new Promise<never>((_, reject) =>
+      input.signal?.addEventListener('abort', () =>
+        reject(new Error('Aborted')),
+      ),
+    );
+    const {
+      status = 200,
+      body = null,
+      headers,
+    } = await Promise.race([this.routeRequest(request), abortion]);
     return new Response(JSON.stringify(body), { status, headers });
   };
 
   private routeRequest(request: FakeRequest): ReturnType<RouteHandler> {
     const route = this.routes.find(
-      ({ method, pattern, remainingCount }) => remainingCount > 0 && method === request.method && pattern.test(request.path),
+      ({ method, pattern, remainingCount }) =>
+        remainingCount > 0 &&
+        method === request.method &&
+        pattern.test(request.path),
     );
     if (!route) {
       return createErrorResponse(404, 'not_found');
     }
     route.remainingCount -= 1;
-    return route.handler(request, ...(route.pattern.exec(request.path)?.slice(1) ?? []));
+    return route.handler(
+      request,
+      ...(route.pattern.exec(request.path)?.slice(1) ?? []),
+    );
   }
 }

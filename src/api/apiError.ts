@@ -13,14 +13,29 @@ export interface ApiError {
   retryAfterMs?: number;
 }
 
-function isServerErrorBody(body: unknown): body is Pick<ApiError, 'code' | 'message'> & Partial<ApiError> {
-  return typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
+function isServerErrorBody(
+  body: unknown,
+): body is Pick<ApiError, 'code' | 'message'> & Partial<ApiError> {
+  return (
+    typeof body === 'object' &&
+    body !== null &&
+    'code' in body &&
+    'message' in body
+  );
 }
 
-export function createApiError(error: FetchBaseQueryError, response: Response | undefined): ApiError {
+export function createApiError(
+  error: FetchBaseQueryError,
+  response: Response | undefined,
+): ApiError {
   // A body that is not JSON comes from a captive portal or a proxy, not from the API.
   if (typeof error.status !== 'number') {
-    return { status: NO_RESPONSE_STATUS, code: 'no_response', message: i18next.t('errors.noResponse'), fields: {} };
+    return {
+      status: NO_RESPONSE_STATUS,
+      code: 'no_response',
+      message: i18next.t('errors.noResponse'),
+      fields: {},
+    };
   }
   const retryAfterSeconds = Number(response?.headers.get('Retry-After'));
   const body = isServerErrorBody(error.data) ? error.data : undefined;
@@ -38,5 +53,10 @@ export function toApiError(error: unknown): ApiError {
   if (isServerErrorBody(error) && 'status' in error) {
     return error as ApiError;
   }
-  return { status: 500, code: 'unexpected', message: i18next.t('errors.unexpected'), fields: {} };
+  return {
+    status: 500,
+    code: 'unexpected',
+    message: i18next.t('errors.unexpected'),
+    fields: {},
+  };
 }

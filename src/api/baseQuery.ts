@@ -1,19 +1,34 @@
-import { type BaseQueryApi, type BaseQueryFn, type FetchArgs, fetchBaseQuery } from '@reduxjs/toolkit/query';
+import {
+  type BaseQueryApi,
+  type BaseQueryFn,
+  type FetchArgs,
+  fetchBaseQuery,
+} from '@reduxjs/toolkit/query';
 import { serverReachabilityChanged } from '../store/connectionSlice';
-import { type SessionState, signedOut, type Tokens, tokensRefreshed } from '../store/sessionSlice';
+import {
+  type SessionState,
+  signedOut,
+  type Tokens,
+  tokensRefreshed,
+} from '../store/sessionSlice';
 import type { StoreContext } from '../store/storeContext';
 import { type ApiError, createApiError, NO_RESPONSE_STATUS } from './apiError';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
-type RequestResult = { data: unknown; error?: undefined } | { error: ApiError; data?: undefined };
+type RequestResult =
+  { data: unknown; error?: undefined } | { error: ApiError; data?: undefined };
 type RequestContext = Pick<BaseQueryApi, 'dispatch' | 'getState' | 'extra'>;
 
 function getSession(context: RequestContext): SessionState {
   return (context.getState() as { session: SessionState }).session;
 }
 
-async function sendRequest(request: FetchArgs, api: BaseQueryApi, accessToken?: string): Promise<RequestResult> {
+async function sendRequest(
+  request: FetchArgs,
+  api: BaseQueryApi,
+  accessToken?: string,
+): Promise<RequestResult> {
   const { services } = api.extra as StoreContext;
   const { data, error, meta } = await fetchBaseQuery({
     baseUrl: services.apiBaseUrl,
@@ -27,15 +42,23 @@ async function sendRequest(request: FetchArgs, api: BaseQueryApi, accessToken?: 
 
   const apiError = error && createApiError(error, meta?.response);
   if (!api.signal.aborted) {
-    api.dispatch(serverReachabilityChanged(apiError?.status !== NO_RESPONSE_STATUS));
+    api.dispatch(
+      serverReachabilityChanged(apiError?.status !== NO_RESPONSE_STATUS),
+    );
   }
   return apiError ? { error: apiError } : { data };
 }
 
-async function requestNewTokens(api: BaseQueryApi, refreshToken: string): Promise<ApiError | undefined> {
+async function requestNewTokens(
+  api: BaseQueryApi,
+  refreshToken: string,
+): Promise<ApiError | undefined> {
   // The refresh is shared, so it must outlive the request that started it.
   const sharedApi = { ...api, signal: new AbortController().signal };
-  const { data, error } = await sendRequest({ url: '/auth/refresh', method: 'POST', body: { refreshToken } }, sharedApi);
+  const { data, error } = await sendRequest(
+    { url: '/auth/refresh', method: 'POST', body: { refreshToken } },
+    sharedApi,
+  );
   if (getSession(api).tokens?.refreshToken !== refreshToken) {
     return error;
   }
@@ -48,7 +71,10 @@ async function requestNewTokens(api: BaseQueryApi, refreshToken: string): Promis
 }
 
 /** Starts a token refresh, or joins the one in progress. */
-function refreshTokens(api: BaseQueryApi, refreshToken: string): Promise<ApiError | undefined> {
+function refreshTokens(
+  api: BaseQueryApi,
+  refreshToken: string,
+): Promise<ApiError | undefined> {
   const context = api.extra as StoreContext;
   context.tokenRefresh ??= requestNewTokens(api, refreshToken).finally(() => {
     context.tokenRefresh = undefined;
@@ -57,10 +83,14 @@ function refreshTokens(api: BaseQueryApi, refreshToken: string): Promise<ApiErro
 }
 
 /** Sends `request` with the access token. After a 401 it refreshes the tokens and retries once. */
-export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (request, api) => {
+export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (
+  request,
+  api,
+) => {
   const { tokens, generation } = getSession(api);
   const result = await sendRequest(request, api, tokens?.accessToken);
-  const isSameSession = (): boolean => getSession(api).generation === generation;
+  const isSameSession = (): boolean =>
+    getSession(api).generation === generation;
   if (!tokens || result.error?.status !== 401 || !isSameSession()) {
     return result;
   }
@@ -71,5 +101,7 @@ export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (reque
       return { error: refreshError };
     }
   }
-  return isSameSession() ? sendRequest(request, api, getSession(api).tokens?.accessToken) : result;
+  return isSameSession()
+    ? sendRequest(request, api, getSession(api).tokens?.accessToken)
+    : result;
 };

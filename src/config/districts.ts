@@ -2,7 +2,13 @@ import type { ArtName } from '../theme/art.generated';
 import { colors } from '../theme/tokens';
 import type worldText from '../i18n/locales/en-GB/world.json';
 
-export const DISTRICT_IDS = ['careers', 'university', 'startup', 'skills', 'arcade'] as const;
+export const DISTRICT_IDS = [
+  'careers',
+  'university',
+  'startup',
+  'skills',
+  'arcade',
+] as const;
 
 export type DistrictId = (typeof DISTRICT_IDS)[number];
 
@@ -32,7 +38,12 @@ export const DISTRICTS: Record<DistrictId, District> = {
       { art: 'office_building', x: 112, y: 34, size: 90 },
       { art: 'deciduous_tree', x: 27, y: 42, size: 34 },
       { art: 'deciduous_tree', x: 196, y: 44, size: 30 },
-      { art: 'woman_construction_worker_medium_light_skin_tone', x: 70, y: 56, size: 34 },
+      {
+        art: 'woman_construction_worker_medium_light_skin_tone',
+        x: 70,
+        y: 56,
+        size: 34,
+      },
       { art: 'man_technologist_medium_skin_tone', x: 144, y: 58, size: 34 },
     ],
     buildings: [

@@ -1,7 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
-import { type Endpoint, type EndpointArgument, type EndpointResult, getCacheKey } from '../api/endpointTypes';
+import {
+  type Endpoint,
+  type EndpointArgument,
+  type EndpointResult,
+  getCacheKey,
+} from '../api/endpointTypes';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { responseCached } from '../store/readCacheSlice';
 import { selectPendingPatches } from '../store/writeQueue/pendingPatches';
@@ -20,18 +25,41 @@ export function useCachedQuery<Target extends Endpoint>(
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const key = getCacheKey(endpoint, argument);
-  const { data: response, requestedAt, error, isOffline, isFetching, refetch } = useEndpointQuery(endpoint, argument, isSkipped || !isFocused);
+  const {
+    data: response,
+    requestedAt,
+    error,
+    isOffline,
+    isFetching,
+    refetch,
+  } = useEndpointQuery(endpoint, argument, isSkipped || !isFocused);
 
   useEffect(() => {
     if (requestedAt !== undefined && response !== undefined) {
-      dispatch(responseCached({ key, data: response, requestedAt, receivedAt: Date.now() }));
+      dispatch(
+        responseCached({
+          key,
+          data: response,
+          requestedAt,
+          receivedAt: Date.now(),
+        }),
+      );
     }
   }, [dispatch, key, requestedAt, response]);
 
   const cachedData = useAppSelector(state => state.readCache[key]?.data);
-  const patches = useAppSelector(state => selectPendingPatches(state, key), shallowEqual);
+  const patches = useAppSelector(
+    state => selectPendingPatches(state, key),
+    shallowEqual,
+  );
   const data = useMemo(
-    () => (cachedData === undefined ? undefined : patches.reduce<unknown>((result, patch) => patch.apply(result), cachedData)),
+    () =>
+      cachedData === undefined
+        ? undefined
+        : patches.reduce<unknown>(
+            (result, patch) => patch.apply(result),
+            cachedData,
+          ),
     [cachedData, patches],
   );
 

@@ -3,9 +3,13 @@ import { draftCleared, draftSaved } from '../store/draftsSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 
 /** State that is stored on the device under `key` until it is cleared. `initialValue` must keep its identity. */
-export function useDraft<Value>(key: string, initialValue: Value): [value: Value, setValue: (value: Value) => void, clearValue: () => void] {
+export function useDraft<Value>(
+  key: string,
+  initialValue: Value,
+): [value: Value, setValue: (value: Value) => void, clearValue: () => void] {
   const dispatch = useAppDispatch();
-  const storedValue = useAppSelector(state => state.drafts[key]) as Value | undefined;
+  const storedValue = useAppSelector(state => state.drafts[key]) as
+    Value | undefined;
   const setValue = useCallback(
     (value: Value) => {
       dispatch(draftSaved({ key, value }));

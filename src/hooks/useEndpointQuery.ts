@@ -14,12 +14,21 @@ interface EndpointQueryState extends QueryState<unknown> {
 }
 
 /** The RTK Query subscription under `useCachedQuery` and `useLiveQuery`. */
-export function useEndpointQuery(endpoint: Endpoint, argument: unknown, isSkipped: boolean): EndpointQueryState {
-  const { useQuery } = endpoint as Endpoint & { useQuery: TypedUseQuery<unknown, unknown, typeof baseQuery> };
+export function useEndpointQuery(
+  endpoint: Endpoint,
+  argument: unknown,
+  isSkipped: boolean,
+): EndpointQueryState {
+  const { useQuery } = endpoint as Endpoint & {
+    useQuery: TypedUseQuery<unknown, unknown, typeof baseQuery>;
+  };
   const query = useQuery(argument, { skip: isSkipped });
-  const isNetworkAvailable = useAppSelector(state => state.connection.isNetworkAvailable);
+  const isNetworkAvailable = useAppSelector(
+    state => state.connection.isNetworkAvailable,
+  );
   const { isUninitialized, refetch: refetchQuery } = query;
-  const error = query.error && !query.isFetching ? toApiError(query.error) : undefined;
+  const error =
+    query.error && !query.isFetching ? toApiError(query.error) : undefined;
 
   const refetch = useCallback(() => {
     if (!isUninitialized) {
@@ -30,7 +39,8 @@ export function useEndpointQuery(endpoint: Endpoint, argument: unknown, isSkippe
   return {
     data: query.currentData,
     previousData: query.data,
-    requestedAt: query.status === 'fulfilled' ? query.startedTimeStamp : undefined,
+    requestedAt:
+      query.status === 'fulfilled' ? query.startedTimeStamp : undefined,
     error,
     isOffline: !isNetworkAvailable || error?.status === NO_RESPONSE_STATUS,
     isFetching: query.isFetching,

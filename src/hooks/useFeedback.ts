@@ -7,7 +7,9 @@ export type FeedbackKind = 'tap' | 'correct' | 'mistake' | 'reward' | 'levelUp';
 /** Returns a function that plays the sound and haptic of `kind`, as the preferences allow. */
 export function useFeedback(): (kind: FeedbackKind) => void {
   const { sound, haptics } = useServices();
-  const { isSoundEnabled, isHapticsEnabled } = useAppSelector(state => state.preferences);
+  const { isSoundEnabled, isHapticsEnabled } = useAppSelector(
+    state => state.preferences,
+  );
 
   return useCallback(
     kind => {

@@ -7,10 +7,13 @@ export function useHardwareBack(onBack: (() => void) | undefined): void {
     if (!onBack || Platform.OS !== 'android') {
       return;
     }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onBack();
+        return true;
+      },
+    );
     return () => subscription.remove();
   }, [onBack]);
 }

@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import type { Endpoint, EndpointArgument, EndpointResult } from '../api/endpointTypes';
+import type {
+  Endpoint,
+  EndpointArgument,
+  EndpointResult,
+} from '../api/endpointTypes';
 import type { QueryState } from './queryState';
 import { useEndpointQuery } from './useEndpointQuery';
 
@@ -14,9 +18,20 @@ export function useLiveQuery<Target extends Endpoint>(
   { isSkipped = false, keepsPreviousData = false } = {},
 ): QueryState<EndpointResult<Target>> {
   const navigation = useNavigation();
-  const { data, previousData, error, isOffline, isFetching, refetch } = useEndpointQuery(endpoint, argument, isSkipped);
-  useEffect(() => navigation.addListener('focus', refetch), [navigation, refetch]);
+  const { data, previousData, error, isOffline, isFetching, refetch } =
+    useEndpointQuery(endpoint, argument, isSkipped);
+  useEffect(
+    () => navigation.addListener('focus', refetch),
+    [navigation, refetch],
+  );
 
-  const visibleData = keepsPreviousData && isFetching ? (data ?? previousData) : data;
-  return { data: isOffline ? undefined : visibleData, error, isOffline, isFetching, refetch };
+  const visibleData =
+    keepsPreviousData && isFetching ? (data ?? previousData) : data;
+  return {
+    data: isOffline ? undefined : visibleData,
+    error,
+    isOffline,
+    isFetching,
+    refetch,
+  };
 }

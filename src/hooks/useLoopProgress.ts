@@ -25,7 +25,11 @@ export function useLoopProgress(durationMs: number): SharedValue<number> {
     }
     const easing = Easing.inOut(Easing.sin);
     progress.value = 0;
-    progress.value = withRepeat(withTiming(1, { duration: durationMs, easing }), -1, true);
+    progress.value = withRepeat(
+      withTiming(1, { duration: durationMs, easing }),
+      -1,
+      true,
+    );
     return () => cancelAnimation(progress);
   }, [durationMs, isFocused, isMotionReduced, progress]);
 

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import type { Profile } from '../api/generated/usersApi';
+import type { Profile } from '../api/generated/profileApi';
 import { useAppSelector } from '../store/hooks';
 
 /** Returns the signed-in user's profile. A screen that is unmounting after sign-out keeps the last one. */

@@ -1,4 +1,9 @@
-import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import {
+  type DefaultValues,
+  type FieldValues,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { toApiError } from '../api/apiError';
 import type { SignInResponse } from '../api/generated/authApi';
 import { showFieldErrors } from '../components/forms/showFieldErrors';

@@ -27,4 +27,32 @@ import teacher from './locales/en-GB/teacher.json';
 import world from './locales/en-GB/world.json';
 
 /** One namespace per area. */
-export const namespaces = {account,apprenticeships,arcade,business,careers,chat,common,courses,cv,dorm,games,grades,guide,interviews,leaderboards,lifeDesign,matching,membership,moderation,onboarding,quests,settings,skills,statement,tasks,teacher,world};
+export const namespaces = {
+  account,
+  apprenticeships,
+  arcade,
+  business,
+  careers,
+  chat,
+  common,
+  courses,
+  cv,
+  dorm,
+  games,
+  grades,
+  guide,
+  interviews,
+  leaderboards,
+  lifeDesign,
+  matching,
+  membership,
+  moderation,
+  onboarding,
+  quests,
+  settings,
+  skills,
+  statement,
+  tasks,
+  teacher,
+  world,
+};

@@ -1,4 +1,8 @@
-import { DarkTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  type InitialState,
+  NavigationContainer,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, type ReactNode, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,11 +20,20 @@ const Stack = createNativeStackNavigator();
 
 const navigationTheme = {
   ...DarkTheme,
-  colors: { ...DarkTheme.colors, background: colors.background, card: colors.tabBar, primary: colors.primary },
+  colors: {
+    ...DarkTheme.colors,
+    background: colors.background,
+    card: colors.tabBar,
+    primary: colors.primary,
+  },
 };
 
 /** Shows a skeleton while a lazily imported screen loads. */
-function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
+function renderScreenLayout({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
   const fallback = (
     <Screen leading="none">
       <Skeleton />
@@ -29,7 +42,11 @@ function renderScreenLayout({ children }: { children: ReactNode }): ReactElement
   return <Suspense fallback={fallback}>{children}</Suspense>;
 }
 
-export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
+export function RootNavigator({
+  initialState,
+}: {
+  initialState?: InitialState;
+}): ReactElement {
   const isRestored = useAppSelector(state => state.session.isRestored);
   const screens = useAppSelector(state => selectScreens(state.session.profile));
   const isMotionReduced = useReducedMotion();
@@ -39,10 +56,17 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
 
   return (
     <View style={styles.root}>
-      <NavigationContainer theme={navigationTheme} initialState={initialState} documentTitle={{ enabled: false }}>
+      <NavigationContainer
+        theme={navigationTheme}
+        initialState={initialState}
+        documentTitle={{ enabled: false }}
+      >
         <Stack.Navigator
           screenLayout={renderScreenLayout}
-          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+          screenOptions={{
+            headerShown: false,
+            animation: isMotionReduced ? 'none' : 'default',
+          }}
         >
           {Object.entries(screens).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />

@@ -1,4 +1,7 @@
-import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { DormScreen } from '../screens/dorm/DormScreen';
 import { GuideScreen } from '../screens/guide/GuideScreen';

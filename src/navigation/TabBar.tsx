@@ -12,19 +12,40 @@ import { colors, radii, sizes, spacing } from '../theme/tokens';
 import type { TabRoutes } from './StudentTabs';
 
 const TABS = {
-  World: { labelKey: 'world', icon: <Art name="world_map" size={sizes.artSmall} /> },
-  Quests: { labelKey: 'quests', icon: <Art name="bullseye" size={sizes.artSmall} /> },
-  Guide: { labelKey: 'guide', icon: <Glim size={sizes.artSmall + spacing.xs} /> },
-  House: { labelKey: 'house', icon: <Art name="trophy" size={sizes.artSmall} /> },
+  World: {
+    labelKey: 'world',
+    icon: <Art name="world_map" size={sizes.artSmall} />,
+  },
+  Quests: {
+    labelKey: 'quests',
+    icon: <Art name="bullseye" size={sizes.artSmall} />,
+  },
+  Guide: {
+    labelKey: 'guide',
+    icon: <Glim size={sizes.artSmall + spacing.xs} />,
+  },
+  House: {
+    labelKey: 'house',
+    icon: <Art name="trophy" size={sizes.artSmall} />,
+  },
   Dorm: { labelKey: 'dorm', icon: <Art name="house" size={sizes.artSmall} /> },
 } as const satisfies Record<keyof TabRoutes, unknown>;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const { t } = useTranslation('world');
   const questCount = useWorld().data?.questCounts.total ?? 0;
 
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.sm) }]}>
+    <View
+      style={[
+        styles.bar,
+        { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.sm) },
+      ]}
+    >
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const { labelKey, icon } = TABS[route.name as keyof TabRoutes];
@@ -36,7 +57,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               key={route.key}
               role="tab"
               aria-selected={isSelected}
-              aria-label={badgeCount > 0 ? `${label}, ${t('questCount', { count: badgeCount })}` : label}
+              aria-label={
+                badgeCount > 0
+                  ? `${label}, ${t('questCount', { count: badgeCount })}`
+                  : label
+              }
               onPress={() => navigation.navigate(route.name)}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
@@ -44,7 +69,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 {icon}
                 <CountBadge count={badgeCount} style={styles.badge} />
               </View>
-              <ThemedText variant="captionStrong" maxFontSizeMultiplier={1.2} color={isSelected ? colors.text : colors.textMuted}>
+              <ThemedText
+                variant="captionStrong"
+                maxFontSizeMultiplier={1.2}
+                color={isSelected ? colors.text : colors.textMuted}
+              >
                 {label}
               </ThemedText>
             </SpringPressable>
@@ -56,10 +85,30 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  bar: { alignItems: 'center', paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.surface, backgroundColor: colors.tabBar },
-  tabs: { width: '100%', maxWidth: sizes.maxContentWidth, flexDirection: 'row', paddingHorizontal: spacing.sm },
-  tab: { flex: 1, alignItems: 'center', paddingVertical: spacing.xs, borderRadius: radii.control },
+  bar: {
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.surface,
+    backgroundColor: colors.tabBar,
+  },
+  tabs: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.sm,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+  },
   selectedTab: { backgroundColor: colors.glass },
   icon: { height: sizes.artSmall, justifyContent: 'center' },
-  badge: { position: 'absolute', top: -spacing.sm, left: spacing.xl - spacing.xs },
+  badge: {
+    position: 'absolute',
+    top: -spacing.sm,
+    left: spacing.xl - spacing.xs,
+  },
 });

@@ -23,9 +23,13 @@ const ID_PARAMETER_NAMES: Record<string, string | undefined> = {
 } satisfies Partial<Record<keyof RootRoutes | 'House' | 'Quests', string>>;
 
 /** Returns the action that opens `target`, for `navigation.dispatch`. */
-export function createTargetAction({ screen, id }: NavigationTarget): NavigationAction {
+export function createTargetAction({
+  screen,
+  id,
+}: NavigationTarget): NavigationAction {
   const parameterName = ID_PARAMETER_NAMES[screen];
-  const params = parameterName && id !== null ? { [parameterName]: id } : undefined;
+  const params =
+    parameterName && id !== null ? { [parameterName]: id } : undefined;
   return TAB_NAMES.includes(screen)
     ? CommonActions.navigate('Tabs', { screen, params }, { pop: true })
     : CommonActions.navigate(screen, params);

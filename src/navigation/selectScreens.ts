@@ -1,5 +1,9 @@
-import type { Profile } from '../api/generated/usersApi';
-import { consentScreens, passwordChangeScreens, signedOutScreens } from './routes/accountRoutes';
+import type { Profile } from '../api/generated/profileApi';
+import {
+  consentScreens,
+  passwordChangeScreens,
+  signedOutScreens,
+} from './routes/accountRoutes';
 import { apprenticeshipsScreens } from './routes/apprenticeshipsRoutes';
 import { arcadeScreens } from './routes/arcadeRoutes';
 import { businessScreens } from './routes/businessRoutes';
@@ -27,25 +31,26 @@ import type { RootRoutes } from './types';
 type Screens = ScreenMap<RootRoutes>;
 
 const SCREENS_BY_ROLE: Record<Profile['role'], Screens> = {
-  student: {...worldScreens,
-...careersScreens,
-...matchingScreens,
-...apprenticeshipsScreens,
-...lifeDesignScreens,
-...tasksScreens,
-...coursesScreens,
-...statementScreens,
-...arcadeScreens,
-...chatScreens,
-...interviewsScreens,
-...businessScreens,
-...dormScreens,
-...skillsScreens,
-...guideScreens,
-...cvScreens,
-...membershipScreens,
-...settingsScreens,
-},
+  student: {
+    ...worldScreens,
+    ...careersScreens,
+    ...matchingScreens,
+    ...apprenticeshipsScreens,
+    ...lifeDesignScreens,
+    ...tasksScreens,
+    ...coursesScreens,
+    ...statementScreens,
+    ...arcadeScreens,
+    ...chatScreens,
+    ...interviewsScreens,
+    ...businessScreens,
+    ...dormScreens,
+    ...skillsScreens,
+    ...guideScreens,
+    ...cvScreens,
+    ...membershipScreens,
+    ...settingsScreens,
+  },
   teacher: { ...teacherScreens, ...settingsScreens },
   moderator: { ...moderationScreens, ...settingsScreens },
 };

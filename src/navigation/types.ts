@@ -22,9 +22,33 @@ import type { TasksRoutes } from './routes/tasksRoutes';
 import type { TeacherRoutes } from './routes/teacherRoutes';
 import type { WorldRoutes } from './routes/worldRoutes';
 
-export type RootRoutes = AccountRoutes & ApprenticeshipsRoutes & ArcadeRoutes & BusinessRoutes & CareersRoutes & ChatRoutes & CoursesRoutes & CvRoutes & DormRoutes & GuideRoutes & InterviewsRoutes & LifeDesignRoutes & MatchingRoutes & MembershipRoutes & ModerationRoutes & OnboardingRoutes & SettingsRoutes & SkillsRoutes & StatementRoutes & TasksRoutes & TeacherRoutes & WorldRoutes;
+export type RootRoutes = AccountRoutes &
+  ApprenticeshipsRoutes &
+  ArcadeRoutes &
+  BusinessRoutes &
+  CareersRoutes &
+  ChatRoutes &
+  CoursesRoutes &
+  CvRoutes &
+  DormRoutes &
+  GuideRoutes &
+  InterviewsRoutes &
+  LifeDesignRoutes &
+  MatchingRoutes &
+  MembershipRoutes &
+  ModerationRoutes &
+  OnboardingRoutes &
+  SettingsRoutes &
+  SkillsRoutes &
+  StatementRoutes &
+  TasksRoutes &
+  TeacherRoutes &
+  WorldRoutes;
 
-export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
+export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
+  RootRoutes,
+  Name
+>;
 
 declare global {
   namespace ReactNavigation {

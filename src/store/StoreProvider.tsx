@@ -8,7 +8,11 @@ import { restoreSession } from './sessionThunks';
 import { startConnectionMonitor } from './startConnectionMonitor';
 
 /** Owns the store. It sits above the error boundary, so that a crash keeps the write queue. */
-export function StoreProvider({ children }: { children: ReactNode }): ReactElement {
+export function StoreProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
   const services = useServices();
   const [store] = useState(() => createStore(services));
 
@@ -20,7 +24,9 @@ export function StoreProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <Provider store={store}>
-      <ErrorBoundary onReset={() => store.dispatch(readCacheCleared())}>{children}</ErrorBoundary>
+      <ErrorBoundary onReset={() => store.dispatch(readCacheCleared())}>
+        {children}
+      </ErrorBoundary>
     </Provider>
   );
 }

@@ -24,9 +24,11 @@ export const celebrationsSlice = createSlice({
     },
   },
   selectors: {
-    selectVisibleCelebration: state => (state.isPaused ? undefined : state.queue.at(0)),
+    selectVisibleCelebration: state =>
+      state.isPaused ? undefined : state.queue.at(0),
   },
 });
 
-export const { celebrationQueued, celebrationDismissed, celebrationsPaused } = celebrationsSlice.actions;
+export const { celebrationQueued, celebrationDismissed, celebrationsPaused } =
+  celebrationsSlice.actions;
 export const { selectVisibleCelebration } = celebrationsSlice.selectors;

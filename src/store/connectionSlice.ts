@@ -4,15 +4,20 @@ export const connectionSlice = createSlice({
   name: 'connection',
   initialState: { isNetworkAvailable: true, isServerReachable: true },
   reducers: {
-    networkChanged: (_, { payload }: PayloadAction<boolean>) => ({ isNetworkAvailable: payload, isServerReachable: true }),
+    networkChanged: (_, { payload }: PayloadAction<boolean>) => ({
+      isNetworkAvailable: payload,
+      isServerReachable: true,
+    }),
     serverReachabilityChanged(state, { payload }: PayloadAction<boolean>) {
       state.isServerReachable = payload;
     },
   },
   selectors: {
-    selectIsOffline: state => !state.isNetworkAvailable || !state.isServerReachable,
+    selectIsOffline: state =>
+      !state.isNetworkAvailable || !state.isServerReachable,
   },
 });
 
-export const { networkChanged, serverReachabilityChanged } = connectionSlice.actions;
+export const { networkChanged, serverReachabilityChanged } =
+  connectionSlice.actions;
 export const { selectIsOffline } = connectionSlice.selectors;

@@ -36,21 +36,40 @@ const combinedReducer = combineSlices(
 
 export type RootState = ReturnType<typeof combinedReducer>;
 export type AppDispatch = ThunkDispatch<RootState, StoreContext, UnknownAction>;
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreContext, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  StoreContext,
+  UnknownAction
+>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
-export type StartAppListening = TypedStartListening<RootState, AppDispatch, StoreContext>;
+export type StartAppListening = TypedStartListening<
+  RootState,
+  AppDispatch,
+  StoreContext
+>;
 
 /** Resets every slice that holds a user's data when the user signs out. */
-function reduceRootState(state: RootState | undefined, action: UnknownAction): RootState {
+function reduceRootState(
+  state: RootState | undefined,
+  action: UnknownAction,
+): RootState {
   if (state && signedOut.match(action)) {
-    return combinedReducer({ api: state.api, connection: state.connection, session: state.session }, action);
+    return combinedReducer(
+      { api: state.api, connection: state.connection, session: state.session },
+      action,
+    );
   }
   return combinedReducer(state, action);
 }
 
 export function createStore(services: AppServices): AppStore {
   const context: StoreContext = { services, storageQueue: Promise.resolve() };
-  const listeners = createListenerMiddleware<RootState, AppDispatch, StoreContext>({ extra: context });
+  const listeners = createListenerMiddleware<
+    RootState,
+    AppDispatch,
+    StoreContext
+  >({ extra: context });
 
   startPersistence(listeners.startListening);
   startWriteSender(listeners.startListening);
@@ -65,7 +84,11 @@ export function createStore(services: AppServices): AppStore {
     reducer: reduceRootState,
     middleware: getDefaultMiddleware =>
       // Both checks walk the whole read cache on every action.
-      getDefaultMiddleware({ thunk: { extraArgument: context }, immutableCheck: false, serializableCheck: false })
+      getDefaultMiddleware({
+        thunk: { extraArgument: context },
+        immutableCheck: false,
+        serializableCheck: false,
+      })
         .prepend(listeners.middleware)
         .concat(baseApi.middleware),
   });

@@ -8,14 +8,18 @@ export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
   reducers: {
-    draftSaved(state, { payload }: PayloadAction<{ key: string; value: unknown }>) {
+    draftSaved(
+      state,
+      { payload }: PayloadAction<{ key: string; value: unknown }>,
+    ) {
       state[payload.key] = payload.value;
     },
     draftCleared(state, { payload }: PayloadAction<string>) {
       delete state[payload];
     },
   },
-  extraReducers: builder => builder.addCase(userDataLoaded, (_, { payload }) => payload.drafts),
+  extraReducers: builder =>
+    builder.addCase(userDataLoaded, (_, { payload }) => payload.drafts),
 });
 
 export const { draftSaved, draftCleared } = draftsSlice.actions;

@@ -15,10 +15,16 @@ export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState,
   reducers: {
-    preferencesChanged: (state, { payload }: PayloadAction<Partial<Preferences>>) => ({ ...state, ...payload }),
+    preferencesChanged: (
+      state,
+      { payload }: PayloadAction<Partial<Preferences>>,
+    ) => ({ ...state, ...payload }),
   },
   extraReducers: builder =>
-    builder.addCase(userDataLoaded, (_, { payload }) => ({ ...initialState, ...payload.preferences })),
+    builder.addCase(userDataLoaded, (_, { payload }) => ({
+      ...initialState,
+      ...payload.preferences,
+    })),
 });
 
 export const { preferencesChanged } = preferencesSlice.actions;

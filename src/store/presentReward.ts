@@ -9,9 +9,13 @@ import { commitPatches, patchQuery } from './writeQueue/queryPatch';
 /** Shows `reward`: the new totals, a toast for XP and coins, and a celebration for a level or badge. */
 export function presentReward(reward: Reward, requestedAt: number): AppThunk {
   return dispatch => {
-    const statsPatch = patchQuery(worldApi.endpoints.getWorld, undefined, world => {
-      world.stats = reward.stats;
-    });
+    const statsPatch = patchQuery(
+      worldApi.endpoints.getWorld,
+      undefined,
+      world => {
+        world.stats = reward.stats;
+      },
+    );
     dispatch(commitPatches([statsPatch], requestedAt));
 
     const gains = [
@@ -26,7 +30,9 @@ export function presentReward(reward: Reward, requestedAt: number): AppThunk {
         celebrationQueued({
           id: `level-${reward.levelReached}`,
           art: 'glowing_star',
-          title: i18next.t('rewards.levelTitle', { level: reward.levelReached }),
+          title: i18next.t('rewards.levelTitle', {
+            level: reward.levelReached,
+          }),
           message: i18next.t('rewards.levelMessage'),
         }),
       );

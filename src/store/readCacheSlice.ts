@@ -17,7 +17,9 @@ const initialState: ReadCache = {};
 function evictOldestEntry(cache: ReadCache): void {
   const keys = Object.keys(cache);
   if (keys.length > MAX_CACHE_ENTRY_COUNT) {
-    const oldestKey = keys.reduce((left, right) => (cache[left].requestedAt <= cache[right].requestedAt ? left : right));
+    const oldestKey = keys.reduce((left, right) =>
+      cache[left].requestedAt <= cache[right].requestedAt ? left : right,
+    );
     delete cache[oldestKey];
   }
 }
@@ -27,18 +29,33 @@ export const readCacheSlice = createSlice({
   name: 'readCache',
   initialState,
   reducers: {
-    responseCached(state, { payload }: PayloadAction<CacheEntry & { key: string; receivedAt: number }>) {
+    responseCached(
+      state,
+      {
+        payload,
+      }: PayloadAction<CacheEntry & { key: string; receivedAt: number }>,
+    ) {
       const previous = original(state)?.[payload.key];
       // An entry from the future was stored before the device clock was corrected.
-      const isOutdated = previous && previous.requestedAt > payload.requestedAt && previous.requestedAt <= payload.receivedAt;
+      const isOutdated =
+        previous &&
+        previous.requestedAt > payload.requestedAt &&
+        previous.requestedAt <= payload.receivedAt;
       if (!isOutdated) {
-        state[payload.key] = { data: copyWithStructuralSharing(previous?.data, payload.data), requestedAt: payload.requestedAt };
+        state[payload.key] = {
+          data: copyWithStructuralSharing(previous?.data, payload.data),
+          requestedAt: payload.requestedAt,
+        };
         evictOldestEntry(state);
       }
     },
     readCacheCleared: () => initialState,
   },
-  extraReducers: builder => builder.addCase(userDataLoaded, (_, { payload }) => payload.readCache as ReadCache),
+  extraReducers: builder =>
+    builder.addCase(
+      userDataLoaded,
+      (_, { payload }) => payload.readCache as ReadCache,
+    ),
 });
 
 export const { responseCached, readCacheCleared } = readCacheSlice.actions;

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Profile } from '../api/generated/usersApi';
+import type { Profile } from '../api/generated/profileApi';
 
 export interface Tokens {
   accessToken: string;
@@ -18,7 +18,13 @@ export interface SessionState {
   signOutReason: SignOutReason | null;
 }
 
-const initialState: SessionState = { isRestored: false, generation: 0, tokens: null, profile: null, signOutReason: null };
+const initialState: SessionState = {
+  isRestored: false,
+  generation: 0,
+  tokens: null,
+  profile: null,
+  signOutReason: null,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -26,10 +32,16 @@ export const sessionSlice = createSlice({
   reducers: {
     tokensLoaded(state, { payload }: PayloadAction<Tokens>) {
       state.generation += 1;
-      state.tokens = { accessToken: payload.accessToken, refreshToken: payload.refreshToken };
+      state.tokens = {
+        accessToken: payload.accessToken,
+        refreshToken: payload.refreshToken,
+      };
     },
     tokensRefreshed(state, { payload }: PayloadAction<Tokens>) {
-      state.tokens = { accessToken: payload.accessToken, refreshToken: payload.refreshToken };
+      state.tokens = {
+        accessToken: payload.accessToken,
+        refreshToken: payload.refreshToken,
+      };
     },
     restorationFinished(state) {
       state.isRestored = true;
@@ -43,7 +55,10 @@ export const sessionSlice = createSlice({
         state.profile = payload;
       }
     },
-    signedOut: (state, { payload }: PayloadAction<{ reason: SignOutReason }>) => ({
+    signedOut: (
+      state,
+      { payload }: PayloadAction<{ reason: SignOutReason }>,
+    ) => ({
       ...initialState,
       isRestored: true,
       generation: state.generation + 1,
@@ -52,4 +67,11 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { tokensLoaded, tokensRefreshed, restorationFinished, signedIn, profileUpdated, signedOut } = sessionSlice.actions;
+export const {
+  tokensLoaded,
+  tokensRefreshed,
+  restorationFinished,
+  signedIn,
+  profileUpdated,
+  signedOut,
+} = sessionSlice.actions;

@@ -1,9 +1,20 @@
 import { authApi } from '../api/generated/authApi';
-import { type Profile, usersApi } from '../api/generated/usersApi';
+import { type Profile, profileApi } from '../api/generated/profileApi';
 import type { AppThunk } from './createStore';
-import { profileUpdated, restorationFinished, signedIn, signedOut, type Tokens, tokensLoaded } from './sessionSlice';
+import {
+  profileUpdated,
+  restorationFinished,
+  signedIn,
+  signedOut,
+  type Tokens,
+  tokensLoaded,
+} from './sessionSlice';
 import { userDataLoaded } from './userData';
-import { parseStoredValue, readStoredProfile, readUserData } from './userStorage';
+import {
+  parseStoredValue,
+  readStoredProfile,
+  readUserData,
+} from './userStorage';
 
 type StoredSecret = Tokens & { userId: string };
 
@@ -26,7 +37,12 @@ export function refreshProfile(): AppThunk<Promise<void>> {
     if (!tokens) {
       return;
     }
-    const { data, isSuccess } = await dispatch(usersApi.endpoints.getProfile.initiate(undefined, { forceRefetch: true, subscribe: false }));
+    const { data, isSuccess } = await dispatch(
+      profileApi.endpoints.getProfile.initiate(undefined, {
+        forceRefetch: true,
+        subscribe: false,
+      }),
+    );
     const { session } = getState();
     if (!isSuccess || session.generation !== generation) {
       return;
@@ -43,7 +59,8 @@ export function refreshProfile(): AppThunk<Promise<void>> {
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _, { services }) => {
     try {
-      const secret = parseStoredValue(await services.keystore.readSecret()) as StoredSecret | undefined;
+      const secret = parseStoredValue(await services.keystore.readSecret()) as
+        StoredSecret | undefined;
       if (!secret) {
         return;
       }
@@ -64,7 +81,9 @@ export function restoreSession(): AppThunk<Promise<void>> {
 }
 
 /** Starts the session that a sign-in or sign-up response describes. */
-export function startSession(response: Tokens & { user: Profile }): AppThunk<Promise<void>> {
+export function startSession(
+  response: Tokens & { user: Profile },
+): AppThunk<Promise<void>> {
   return async dispatch => {
     dispatch(tokensLoaded(response));
     await dispatch(openProfile(response.user));
@@ -77,7 +96,12 @@ export function signOut(): AppThunk {
     const { tokens } = getState().session;
     dispatch(signedOut({ reason: 'requested' }));
     if (tokens) {
-      dispatch(authApi.endpoints.signOut.initiate({ body: { refreshToken: tokens.refreshToken } }, { track: false }));
+      dispatch(
+        authApi.endpoints.signOut.initiate(
+          { body: { refreshToken: tokens.refreshToken } },
+          { track: false },
+        ),
+      );
     }
   };
 }

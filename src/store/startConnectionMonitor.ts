@@ -8,7 +8,10 @@ import { refreshProfile } from './sessionThunks';
 const REACHABILITY_CHECK_INTERVAL_MS = 15_000;
 
 /** Refetches visible data when the app returns to the foreground or the connection returns. Returns the function that stops it. */
-export function startConnectionMonitor(store: AppStore, services: AppServices): () => void {
+export function startConnectionMonitor(
+  store: AppStore,
+  services: AppServices,
+): () => void {
   const { onFocus, onOnline } = baseApi.internalActions;
   let wasOffline = false;
 
@@ -20,7 +23,9 @@ export function startConnectionMonitor(store: AppStore, services: AppServices): 
       store.dispatch(onOnline());
     }
   });
-  const unsubscribeNetwork = services.network.subscribe(isAvailable => store.dispatch(networkChanged(isAvailable)));
+  const unsubscribeNetwork = services.network.subscribe(isAvailable =>
+    store.dispatch(networkChanged(isAvailable)),
+  );
   const appStateSubscription = AppState.addEventListener('change', status => {
     if (status === 'active') {
       store.dispatch(onFocus());
@@ -28,8 +33,13 @@ export function startConnectionMonitor(store: AppStore, services: AppServices): 
     }
   });
   const reachabilityTimer = setInterval(() => {
-    const { isNetworkAvailable, isServerReachable } = store.getState().connection;
-    if (isNetworkAvailable && !isServerReachable && AppState.currentState === 'active') {
+    const { isNetworkAvailable, isServerReachable } =
+      store.getState().connection;
+    if (
+      isNetworkAvailable &&
+      !isServerReachable &&
+      AppState.currentState === 'active'
+    ) {
       store.dispatch(refreshProfile());
     }
   }, REACHABILITY_CHECK_INTERVAL_MS);

@@ -13,15 +13,23 @@ export const toastsSlice = createSlice({
   initialState: [] as Toast[],
   reducers: {
     toastShown: {
-      prepare: (toast: Omit<Toast, 'id'>) => ({ payload: { ...toast, id: nanoid() } }),
+      prepare: (toast: Omit<Toast, 'id'>) => ({
+        payload: { ...toast, id: nanoid() },
+      }),
       reducer(state, { payload }: PayloadAction<Toast>) {
-        const isRepeated = state.some(toast => toast.message === payload.message);
-        if (!isRepeated && (state.length < MAX_TOAST_COUNT || payload.tone === 'error')) {
+        const isRepeated = state.some(
+          toast => toast.message === payload.message,
+        );
+        if (
+          !isRepeated &&
+          (state.length < MAX_TOAST_COUNT || payload.tone === 'error')
+        ) {
           state.push(payload);
         }
       },
     },
-    toastExpired: (state, { payload }: PayloadAction<string>) => state.filter(toast => toast.id !== payload),
+    toastExpired: (state, { payload }: PayloadAction<string>) =>
+      state.filter(toast => toast.id !== payload),
   },
 });
 

@@ -1,4 +1,4 @@
-import type { Profile } from '../api/generated/usersApi';
+import type { Profile } from '../api/generated/profileApi';
 import type { AppServices } from '../services/types';
 import { STORED_SLICE_NAMES, type UserData } from './userData';
 
@@ -8,7 +8,10 @@ const FORMAT_VERSION = 1;
 type Storage = AppServices['storage'];
 export type StorageSection = (typeof STORED_SLICE_NAMES)[number] | 'session';
 
-export function getStoragePrefix(userId: string, section?: StorageSection): string {
+export function getStoragePrefix(
+  userId: string,
+  section?: StorageSection,
+): string {
   return `v${FORMAT_VERSION}/${userId}/${section ? `${section}/` : ''}`;
 }
 
@@ -25,7 +28,11 @@ async function listKeys(storage: Storage, prefix: string): Promise<string[]> {
   return (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
 }
 
-async function readSection(storage: Storage, userId: string, section: StorageSection): Promise<Record<string, unknown>> {
+async function readSection(
+  storage: Storage,
+  userId: string,
+  section: StorageSection,
+): Promise<Record<string, unknown>> {
   const prefix = getStoragePrefix(userId, section);
   const values = await storage.getMany(await listKeys(storage, prefix));
   return Object.fromEntries(
@@ -35,18 +42,34 @@ async function readSection(storage: Storage, userId: string, section: StorageSec
   );
 }
 
-export async function readUserData(storage: Storage, userId: string): Promise<UserData> {
+export async function readUserData(
+  storage: Storage,
+  userId: string,
+): Promise<UserData> {
   const sections = await Promise.all(
-    STORED_SLICE_NAMES.map(async name => [name, await readSection(storage, userId, name)]),
+    STORED_SLICE_NAMES.map(async name => [
+      name,
+      await readSection(storage, userId, name),
+    ]),
   );
   return Object.fromEntries(sections);
 }
 
-export async function readStoredProfile(storage: Storage, userId: string): Promise<Profile | undefined> {
-  return (await readSection(storage, userId, 'session')).profile as Profile | undefined;
+export async function readStoredProfile(
+  storage: Storage,
+  userId: string,
+): Promise<Profile | undefined> {
+  return (await readSection(storage, userId, 'session')).profile as
+    Profile | undefined;
 }
 
 /** Removes one `section` of a user's data, or all of it. */
-export async function removeUserData(storage: Storage, userId: string, section?: StorageSection): Promise<void> {
-  await storage.removeMany(await listKeys(storage, getStoragePrefix(userId, section)));
+export async function removeUserData(
+  storage: Storage,
+  userId: string,
+  section?: StorageSection,
+): Promise<void> {
+  await storage.removeMany(
+    await listKeys(storage, getStoragePrefix(userId, section)),
+  );
 }

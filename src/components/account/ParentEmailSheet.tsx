@@ -15,7 +15,12 @@ interface ParentEmailSheetProps {
   onClose: () => void;
 }
 
-export function ParentEmailSheet({ initialEmail, isOpen, onSend, onClose }: ParentEmailSheetProps): ReactElement {
+export function ParentEmailSheet({
+  initialEmail,
+  isOpen,
+  onSend,
+  onClose,
+}: ParentEmailSheetProps): ReactElement {
   const { t } = useTranslation('account');
   const form = useForm({ defaultValues: { parentEmail: initialEmail } });
 
@@ -29,8 +34,25 @@ export function ParentEmailSheet({ initialEmail, isOpen, onSend, onClose }: Pare
   });
 
   return (
-    <Sheet title={t('consent.askTitle')} isOpen={isOpen} onClose={onClose} footer={<SubmitButton control={form.control} label={t('consent.send')} onPress={submitForm} />}>
-      <FormTextField control={form.control} name="parentEmail" label={t('fields.parentEmail')} rules={{ required: t('fields.emailRequired') }} {...PARENT_EMAIL_INPUT} />
+    <Sheet
+      title={t('consent.askTitle')}
+      isOpen={isOpen}
+      onClose={onClose}
+      footer={
+        <SubmitButton
+          control={form.control}
+          label={t('consent.send')}
+          onPress={submitForm}
+        />
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="parentEmail"
+        label={t('fields.parentEmail')}
+        rules={{ required: t('fields.emailRequired') }}
+        {...PARENT_EMAIL_INPUT}
+      />
     </Sheet>
   );
 }

@@ -6,7 +6,11 @@ import { Notice } from '../feedback/Notice';
 const SCHOOL_CODE_LENGTH = 6;
 
 /** Names the school of a complete `typedCode`. An unknown code is reported when the form is sent. */
-export function SchoolPreview({ typedCode }: { typedCode: string }): ReactElement | null {
+export function SchoolPreview({
+  typedCode,
+}: {
+  typedCode: string;
+}): ReactElement | null {
   const { t } = useTranslation('account');
   const [lookUpSchool, { data: school }] = useLookUpSchoolMutation();
   const code = typedCode.replace(/[\s-]/g, '');
@@ -21,5 +25,11 @@ export function SchoolPreview({ typedCode }: { typedCode: string }): ReactElemen
   if (!isComplete || !school) {
     return null;
   }
-  return <Notice tone="success" title={t('signUp.schoolFound', { name: school.name })} message={t('signUp.signInCode', { code: school.code })} />;
+  return (
+    <Notice
+      tone="success"
+      title={t('signUp.schoolFound', { name: school.name })}
+      message={t('signUp.signInCode', { code: school.code })}
+    />
+  );
 }

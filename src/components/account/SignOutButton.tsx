@@ -9,7 +9,11 @@ import { Glim } from '../common/Glim';
 import { ConfirmDialog } from '../feedback/ConfirmDialog';
 
 /** Signs out, after a warning if any write has not reached the server. */
-export function SignOutButton({ variant = 'secondary' }: { variant?: 'secondary' | 'link' }): ReactElement {
+export function SignOutButton({
+  variant = 'secondary',
+}: {
+  variant?: 'secondary' | 'link';
+}): ReactElement {
   const { t } = useTranslation('account');
   const dispatch = useAppDispatch();
   const writeCount = useAppSelector(selectUnsyncedWriteCount);
@@ -21,7 +25,9 @@ export function SignOutButton({ variant = 'secondary' }: { variant?: 'secondary'
         label={t('signOut.action')}
         variant={variant}
         icon={LogOut}
-        onPress={() => (writeCount > 0 ? setIsWarningOpen(true) : dispatch(signOut()))}
+        onPress={() =>
+          writeCount > 0 ? setIsWarningOpen(true) : dispatch(signOut())
+        }
       />
       <ConfirmDialog
         isOpen={isWarningOpen}

@@ -22,7 +22,11 @@ const ROUTE_ART: Record<CareerProfile['routes'][number]['kind'], ArtName> = {
   training: 'sports_medal',
 };
 
-export function CareerDetails({ career }: { career: CareerProfile }): ReactElement {
+export function CareerDetails({
+  career,
+}: {
+  career: CareerProfile;
+}): ReactElement {
   const { t } = useTranslation(['careers', 'common']);
   return (
     <>
@@ -35,7 +39,11 @@ export function CareerDetails({ career }: { career: CareerProfile }): ReactEleme
       <Section title={t('profile.skills')}>
         <Row isWrapping>
           {career.skills.map(skill => (
-            <Tag key={skill} label={t(`common:skills.${skill}`)} {...SKILL_APPEARANCE[skill]} />
+            <Tag
+              key={skill}
+              label={t(`common:skills.${skill}`)}
+              {...SKILL_APPEARANCE[skill]}
+            />
           ))}
         </Row>
       </Section>
@@ -48,7 +56,13 @@ export function CareerDetails({ career }: { career: CareerProfile }): ReactEleme
       </Section>
       <Section title={t('profile.routes')}>
         {career.routes.map(({ kind, detail }) => (
-          <RowCard key={detail} art={ROUTE_ART[kind]} accentColor={colors.lilac} title={t(`routes.${kind}`)} subtitle={detail} />
+          <RowCard
+            key={detail}
+            art={ROUTE_ART[kind]}
+            accentColor={colors.lilac}
+            title={t(`routes.${kind}`)}
+            subtitle={detail}
+          />
         ))}
       </Section>
       <Section title={t('profile.similar')}>

@@ -11,9 +11,18 @@ import { Row } from '../layout/Row';
 /** A longer word does not fit beside the picture at title size. */
 const MAX_TITLE_WORD_LENGTH = 11;
 
-export function CareerHero({ career }: { career: CareerProfile }): ReactElement {
-  const artSize = Math.min(sizes.artLarge, useContentLayout().contentWidth * 0.29);
-  const hasLongWord = career.title.split(' ').some(word => word.length > MAX_TITLE_WORD_LENGTH);
+export function CareerHero({
+  career,
+}: {
+  career: CareerProfile;
+}): ReactElement {
+  const artSize = Math.min(
+    sizes.artLarge,
+    useContentLayout().contentWidth * 0.29,
+  );
+  const hasLongWord = career.title
+    .split(' ')
+    .some(word => word.length > MAX_TITLE_WORD_LENGTH);
 
   return (
     <>
@@ -25,7 +34,10 @@ export function CareerHero({ career }: { career: CareerProfile }): ReactElement 
           <ThemedText variant="captionStrong" color={colors.text}>
             {career.sectorName}
           </ThemedText>
-          <ThemedText role="heading" variant={hasLongWord ? 'heading' : 'title'}>
+          <ThemedText
+            role="heading"
+            variant={hasLongWord ? 'heading' : 'title'}
+          >
             {career.title}
           </ThemedText>
         </View>

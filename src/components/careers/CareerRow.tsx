@@ -24,7 +24,11 @@ export function CareerRow({ career }: { career: CareerSummary }): ReactElement {
       title={career.title}
       subtitle={formatPay(career.pay)}
       trailing={career.isExplored ? exploredMark : undefined}
-      onPress={() => navigation.dispatch(StackActions.push('CareerProfile', { careerId: career.id }))}
+      onPress={() =>
+        navigation.dispatch(
+          StackActions.push('CareerProfile', { careerId: career.id }),
+        )
+      }
     />
   );
 }

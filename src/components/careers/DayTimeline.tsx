@@ -18,7 +18,9 @@ export function DayTimeline({ day }: Pick<CareerProfile, 'day'>): ReactElement {
               </ThemedText>
               {!isLast && <View style={styles.line} />}
             </View>
-            <ThemedText style={[styles.text, !isLast && styles.spacedText]}>{text}</ThemedText>
+            <ThemedText style={[styles.text, !isLast && styles.spacedText]}>
+              {text}
+            </ThemedText>
           </View>
         );
       })}
@@ -30,7 +32,13 @@ const styles = StyleSheet.create({
   card: { gap: 0 },
   entry: { flexDirection: 'row', gap: spacing.md },
   rail: { minWidth: 48, alignItems: 'center' },
-  line: { flex: 1, width: 2, marginVertical: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.border },
+  line: {
+    flex: 1,
+    width: 2,
+    marginVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
   text: { flex: 1 },
   spacedText: { paddingBottom: spacing.lg },
 });

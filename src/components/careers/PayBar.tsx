@@ -19,7 +19,8 @@ export function PayBar({ low, high, ukMedian }: PayBarProps): ReactElement {
   const { t } = useTranslation('careers');
   const { Gradient } = useServices();
   const scale = Math.max(DEFAULT_SCALE_POUNDS, high * 1.05);
-  const toPercent = (pounds: number): `${number}%` => `${(100 * pounds) / scale}%`;
+  const toPercent = (pounds: number): `${number}%` =>
+    `${(100 * pounds) / scale}%`;
 
   return (
     <View aria-hidden style={styles.chart}>
@@ -28,21 +29,43 @@ export function PayBar({ low, high, ukMedian }: PayBarProps): ReactElement {
           colors={[colors.blue, colors.green]}
           start={{ x: 0, y: 0 }}
           end={{ x: 1, y: 0 }}
-          style={[styles.range, { left: toPercent(low), width: toPercent(high - low) }]}
+          style={[
+            styles.range,
+            { left: toPercent(low), width: toPercent(high - low) },
+          ]}
         />
         <View style={[styles.marker, { left: toPercent(ukMedian) }]} />
       </View>
-              <ThemedText variant="caption" color={colors.textMuted} align="center" style={[styles.markerLabel, { left: toPercent(ukMedian) }]}>
-          {t('pay.ukAverage')}
-        </ThemedText>
+      <ThemedText
+        variant="caption"
+        color={colors.textMuted}
+        align="center"
+        style={[styles.markerLabel, { left: toPercent(ukMedian) }]}
+      >
+        {t('pay.ukAverage')}
+      </ThemedText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   chart: { gap: spacing.xs },
-  track: { height: spacing.md, justifyContent: 'center', borderRadius: radii.pill, backgroundColor: colors.tabBar },
+  track: {
+    height: spacing.md,
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.tabBar,
+  },
   range: { minWidth: spacing.md, height: spacing.md, borderRadius: radii.pill },
-  marker: { position: 'absolute', width: 3, height: spacing.xl - spacing.xs, borderRadius: radii.pill, backgroundColor: colors.white },
-  markerLabel: { width: MARKER_LABEL_WIDTH, marginLeft: -MARKER_LABEL_WIDTH / 2 },
+  marker: {
+    position: 'absolute',
+    width: 3,
+    height: spacing.xl - spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.white,
+  },
+  markerLabel: {
+    width: MARKER_LABEL_WIDTH,
+    marginLeft: -MARKER_LABEL_WIDTH / 2,
+  },
 });

@@ -16,7 +16,11 @@ interface PayFigureProps {
   align?: 'left' | 'right';
 }
 
-function PayFigure({ label, pounds, align = 'left' }: PayFigureProps): ReactElement {
+function PayFigure({
+  label,
+  pounds,
+  align = 'left',
+}: PayFigureProps): ReactElement {
   return (
     <View accessible style={styles.figure}>
       <ThemedText variant="caption" color={colors.textMuted} align={align}>
@@ -29,29 +33,56 @@ function PayFigure({ label, pounds, align = 'left' }: PayFigureProps): ReactElem
   );
 }
 
-export function PayCard({ pay, ukMedianPay }: Pick<CareerProfile, 'pay' | 'ukMedianPay'>): ReactElement {
+export function PayCard({
+  pay,
+  ukMedianPay,
+}: Pick<CareerProfile, 'pay' | 'ukMedianPay'>): ReactElement {
   const { t } = useTranslation('careers');
   if (pay.measure === 'varies') {
-    return <RowCard art="money_bag" title={t('pay.varies')} subtitle={t('pay.variesDetail')} />;
+    return (
+      <RowCard
+        art="money_bag"
+        title={t('pay.varies')}
+        subtitle={t('pay.variesDetail')}
+      />
+    );
   }
   const isQuartileRange = pay.measure === 'middle_half';
-  const { low, high } = pay.measure === 'median' ? { low: pay.median, high: pay.median } : pay;
+  const { low, high } =
+    pay.measure === 'median' ? { low: pay.median, high: pay.median } : pay;
   const sources = [
     pay.measure === 'starter_to_experienced'
       ? t('pay.source', { source: pay.source, year: pay.year })
-      : t('pay.groupSource', { group: pay.occupationGroup, source: pay.source, year: pay.year }),
-    t('pay.ukAverageSource', { amount: formatPounds(ukMedianPay.median), source: ukMedianPay.source, year: ukMedianPay.year }),
+      : t('pay.groupSource', {
+          group: pay.occupationGroup,
+          source: pay.source,
+          year: pay.year,
+        }),
+    t('pay.ukAverageSource', {
+      amount: formatPounds(ukMedianPay.median),
+      source: ukMedianPay.source,
+      year: ukMedianPay.year,
+    }),
   ];
 
   return (
     <Card>
-      {isQuartileRange && <ThemedText variant="subheading">{t('pay.middleHalf')}</ThemedText>}
+      {isQuartileRange && (
+        <ThemedText variant="subheading">{t('pay.middleHalf')}</ThemedText>
+      )}
       {pay.measure === 'median' ? (
         <PayFigure label={t('pay.median')} pounds={pay.median} />
       ) : (
         <Row>
-          <PayFigure label={t(isQuartileRange ? 'pay.from' : 'pay.starter')} pounds={low} />
-          <PayFigure label={t(isQuartileRange ? 'pay.to' : 'pay.experienced')} pounds={high} align="right" />
+          <PayFigure
+            label={t(isQuartileRange ? 'pay.from' : 'pay.starter')}
+            pounds={low}
+          />
+          <PayFigure
+            label={t(isQuartileRange ? 'pay.to' : 'pay.experienced')}
+            pounds={high}
+            align="right"
+          />
         </Row>
       )}
       <PayBar low={low} high={high} ukMedian={ukMedianPay.median} />

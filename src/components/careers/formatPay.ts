@@ -8,8 +8,13 @@ export function formatPay(pay: CareerProfile['pay']): string {
     case 'varies':
       return i18next.t('careers:pay.varies');
     case 'median':
-      return i18next.t('careers:pay.around', { median: formatPounds(pay.median) });
+      return i18next.t('careers:pay.around', {
+        median: formatPounds(pay.median),
+      });
     default:
-      return i18next.t('careers:pay.range', { low: formatPounds(pay.low), high: formatPounds(pay.high) });
+      return i18next.t('careers:pay.range', {
+        low: formatPounds(pay.low),
+        high: formatPounds(pay.high),
+      });
   }
 }

@@ -9,14 +9,31 @@ interface ArtTileProps {
   color?: string;
 }
 
-export function ArtTile({ name, size = 56, color = colors.violet }: ArtTileProps): ReactElement {
+export function ArtTile({
+  name,
+  size = 56,
+  color = colors.violet,
+}: ArtTileProps): ReactElement {
   return (
-    <View style={[styles.tile, { width: size, height: size, backgroundColor: applyOpacity(color, 0.24) }]}>
+    <View
+      style={[
+        styles.tile,
+        {
+          width: size,
+          height: size,
+          backgroundColor: applyOpacity(color, 0.24),
+        },
+      ]}
+    >
       <Art name={name} size={size * 0.78} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.control },
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+  },
 });

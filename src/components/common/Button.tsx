@@ -1,18 +1,48 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { SpringPressable } from './SpringPressable';
 import { ThemedText } from './ThemedText';
 
 const VARIANT_COLORS = {
-  primary: { face: colors.primary, edge: colors.primaryEdge, text: colors.textOnAccent },
-  secondary: { face: colors.surfaceRaised, edge: colors.tabBar, text: colors.text },
-  success: { face: colors.success, edge: colors.successEdge, text: colors.textOnAccent },
-  danger: { face: colors.error, edge: colors.errorEdge, text: colors.textOnAccent },
-  link: { face: colors.transparent, edge: colors.transparent, text: colors.lilac },
+  primary: {
+    face: colors.primary,
+    edge: colors.primaryEdge,
+    text: colors.textOnAccent,
+  },
+  secondary: {
+    face: colors.surfaceRaised,
+    edge: colors.tabBar,
+    text: colors.text,
+  },
+  success: {
+    face: colors.success,
+    edge: colors.successEdge,
+    text: colors.textOnAccent,
+  },
+  danger: {
+    face: colors.error,
+    edge: colors.errorEdge,
+    text: colors.textOnAccent,
+  },
+  link: {
+    face: colors.transparent,
+    edge: colors.transparent,
+    text: colors.lilac,
+  },
 } as const;
-const DISABLED_COLORS = { face: colors.surface, edge: colors.tabBar, text: colors.textMuted };
+const DISABLED_COLORS = {
+  face: colors.surface,
+  edge: colors.tabBar,
+  text: colors.textMuted,
+};
 
 interface ButtonProps {
   label: string;
@@ -42,7 +72,9 @@ export function Button({
 }: ButtonProps): ReactElement {
   const [isPressed, setIsPressed] = useState(false);
   const { face, edge, text } =
-    isDisabled && variant !== 'link' ? DISABLED_COLORS : VARIANT_COLORS[variant];
+    isDisabled && variant !== 'link'
+      ? DISABLED_COLORS
+      : VARIANT_COLORS[variant];
 
   return (
     <SpringPressable
@@ -63,8 +95,15 @@ export function Button({
         ]}
       >
         {isLoading && <ActivityIndicator aria-hidden color={text} />}
-        {Icon && !isLoading && <Icon color={text} size={sizes.icon} strokeWidth={2.5} />}
-        <ThemedText variant="subheading" color={text} align="center" style={styles.label}>
+        {Icon && !isLoading && (
+          <Icon color={text} size={sizes.icon} strokeWidth={2.5} />
+        )}
+        <ThemedText
+          variant="subheading"
+          color={text}
+          align="center"
+          style={styles.label}
+        >
           {label}
         </ThemedText>
         {trailing}

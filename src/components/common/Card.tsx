@@ -24,14 +24,21 @@ export function Card({
   const cardStyle = [
     styles.card,
     isPaper && styles.paper,
-    outlineColor !== undefined && [styles.outlined, { borderColor: outlineColor }],
+    outlineColor !== undefined && [
+      styles.outlined,
+      { borderColor: outlineColor },
+    ],
     style,
   ];
   if (!onPress) {
     return <View style={cardStyle}>{children}</View>;
   }
   return (
-    <SpringPressable aria-label={accessibilityLabel} onPress={() => onPress()} style={cardStyle}>
+    <SpringPressable
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={cardStyle}
+    >
       {children}
     </SpringPressable>
   );

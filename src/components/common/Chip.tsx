@@ -35,10 +35,20 @@ export function Chip({
       style={[styles.chip, isSelected && { backgroundColor: selectedColor }]}
     >
       {art !== undefined && <Art name={art} size={sizes.icon} />}
-      <ThemedText variant="captionStrong" color={textColor} style={styles.label}>
+      <ThemedText
+        variant="captionStrong"
+        color={textColor}
+        style={styles.label}
+      >
         {label}
       </ThemedText>
-      {TrailingIcon && <TrailingIcon color={textColor} size={sizes.iconSmall} strokeWidth={2.5} />}
+      {TrailingIcon && (
+        <TrailingIcon
+          color={textColor}
+          size={sizes.iconSmall}
+          strokeWidth={2.5}
+        />
+      )}
     </SpringPressable>
   );
 }

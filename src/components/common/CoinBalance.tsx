@@ -11,6 +11,10 @@ export function CoinBalance(): ReactElement | null {
     return null;
   }
   return (
-    <StatPill art="coin" text={formatNumber(coinCount)} accessibilityLabel={t('coins', { count: coinCount })} />
+    <StatPill
+      art="coin"
+      text={formatNumber(coinCount)}
+      accessibilityLabel={t('coins', { count: coinCount })}
+    />
   );
 }

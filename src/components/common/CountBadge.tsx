@@ -9,13 +9,20 @@ interface CountBadgeProps {
 }
 
 /** Hidden from screen readers: the parent control's label states the count. */
-export function CountBadge({ count, style }: CountBadgeProps): ReactElement | null {
+export function CountBadge({
+  count,
+  style,
+}: CountBadgeProps): ReactElement | null {
   if (count === 0) {
     return null;
   }
   return (
     <View aria-hidden style={[styles.badge, style]}>
-      <ThemedText variant="captionStrong" color={colors.textOnAccent} maxFontSizeMultiplier={1.2}>
+      <ThemedText
+        variant="captionStrong"
+        color={colors.textOnAccent}
+        maxFontSizeMultiplier={1.2}
+      >
         {count}
       </ThemedText>
     </View>

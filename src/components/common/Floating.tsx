@@ -12,7 +12,11 @@ interface FloatingProps {
 }
 
 /** Moves decorative `children` slowly up and down. */
-export function Floating({ children, durationMs = 2600, style }: FloatingProps): ReactElement {
+export function Floating({
+  children,
+  durationMs = 2600,
+  style,
+}: FloatingProps): ReactElement {
   const progress = useLoopProgress(durationMs);
   const floatStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -FLOAT_DISTANCE * progress.value }],

@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Defs, Ellipse, G, Path, RadialGradient, Stop } from 'react-native-svg';
+import Svg, {
+  Circle,
+  Defs,
+  Ellipse,
+  G,
+  Path,
+  RadialGradient,
+  Stop,
+} from 'react-native-svg';
 import { useSvgId } from '../../hooks/useSvgId';
 import { glimPalette } from '../../theme/illustrationPalette';
 import { colors } from '../../theme/tokens';
@@ -19,13 +27,52 @@ interface PoseGeometry {
 const SMILE_PATH = 'M88 128q12 14 24 0';
 const EYE_DISTANCE = 42;
 const POSES: Record<GlimPose, PoseGeometry> = {
-  hello: { arms: [[44, 140, 25], [163, 104, -140]], eyes: { x: 79, y: 109 }, mouth: SMILE_PATH },
-  point: { arms: [[44, 140, 25], [170, 126, -90]], eyes: { x: 79, y: 109 }, mouth: SMILE_PATH },
-  think: { arms: [[44, 140, 25], [132, 150, 70]], eyes: { x: 82, y: 105 }, mouth: 'M93 133q8-4 16 0' },
-  cheer: { arms: [[37, 104, 140], [163, 104, -140]], eyes: 'M70 112q9-13 18 0M112 112q9-13 18 0' },
-  rest: { arms: [[46, 144, 20], [154, 144, -20]], eyes: 'M70 110q9 9 18 0M112 110q9 9 18 0', mouth: 'M96 131q4 4 8 0' },
+  hello: {
+    arms: [
+      [44, 140, 25],
+      [163, 104, -140],
+    ],
+    eyes: { x: 79, y: 109 },
+    mouth: SMILE_PATH,
+  },
+  point: {
+    arms: [
+      [44, 140, 25],
+      [170, 126, -90],
+    ],
+    eyes: { x: 79, y: 109 },
+    mouth: SMILE_PATH,
+  },
+  think: {
+    arms: [
+      [44, 140, 25],
+      [132, 150, 70],
+    ],
+    eyes: { x: 82, y: 105 },
+    mouth: 'M93 133q8-4 16 0',
+  },
+  cheer: {
+    arms: [
+      [37, 104, 140],
+      [163, 104, -140],
+    ],
+    eyes: 'M70 112q9-13 18 0M112 112q9-13 18 0',
+  },
+  rest: {
+    arms: [
+      [46, 144, 20],
+      [154, 144, -20],
+    ],
+    eyes: 'M70 110q9 9 18 0M112 110q9 9 18 0',
+    mouth: 'M96 131q4 4 8 0',
+  },
 };
-const FACE_STROKE = { fill: 'none', stroke: glimPalette.face, strokeWidth: 5, strokeLinecap: 'round' } as const;
+const FACE_STROKE = {
+  fill: 'none',
+  stroke: glimPalette.face,
+  strokeWidth: 5,
+  strokeLinecap: 'round',
+} as const;
 
 interface GlimProps {
   pose?: GlimPose;
@@ -46,7 +93,11 @@ export function Glim({ pose = 'hello', size = 96 }: GlimProps): ReactElement {
             <Stop offset="1" stopColor={glimPalette.shadow} />
           </RadialGradient>
           <RadialGradient id={`${id}glow`}>
-            <Stop offset="0.5" stopColor={glimPalette.body} stopOpacity={0.35} />
+            <Stop
+              offset="0.5"
+              stopColor={glimPalette.body}
+              stopOpacity={0.35}
+            />
             <Stop offset="1" stopColor={glimPalette.body} stopOpacity={0} />
           </RadialGradient>
         </Defs>
@@ -56,17 +107,50 @@ export function Glim({ pose = 'hello', size = 96 }: GlimProps): ReactElement {
           fill={`url(#${id}body)`}
         />
         {arms.map(([x, y, rotation]) => (
-          <Ellipse key={x} cx={x} cy={y} rx={9} ry={17} transform={`rotate(${rotation} ${x} ${y})`} fill={glimPalette.arm} />
+          <Ellipse
+            key={x}
+            cx={x}
+            cy={y}
+            rx={9}
+            ry={17}
+            transform={`rotate(${rotation} ${x} ${y})`}
+            fill={glimPalette.arm}
+          />
         ))}
-        <Path d="M95 40c-7 9-11 19-13 31" {...FACE_STROKE} stroke={colors.white} strokeOpacity={0.6} />
-        <Ellipse cx={64} cy={128} rx={10} ry={6.5} fill={glimPalette.cheek} opacity={0.45} />
-        <Ellipse cx={136} cy={128} rx={10} ry={6.5} fill={glimPalette.cheek} opacity={0.45} />
+        <Path
+          d="M95 40c-7 9-11 19-13 31"
+          {...FACE_STROKE}
+          stroke={colors.white}
+          strokeOpacity={0.6}
+        />
+        <Ellipse
+          cx={64}
+          cy={128}
+          rx={10}
+          ry={6.5}
+          fill={glimPalette.cheek}
+          opacity={0.45}
+        />
+        <Ellipse
+          cx={136}
+          cy={128}
+          rx={10}
+          ry={6.5}
+          fill={glimPalette.cheek}
+          opacity={0.45}
+        />
         {typeof eyes === 'string' ? (
           <Path d={eyes} {...FACE_STROKE} />
         ) : (
           [eyes.x, eyes.x + EYE_DISTANCE].map(x => (
             <G key={x}>
-              <Ellipse cx={x} cy={eyes.y} rx={8.5} ry={11} fill={glimPalette.face} />
+              <Ellipse
+                cx={x}
+                cy={eyes.y}
+                rx={8.5}
+                ry={11}
+                fill={glimPalette.face}
+              />
               <Circle cx={x + 3} cy={eyes.y - 5} r={3.4} fill={colors.white} />
             </G>
           ))
@@ -75,8 +159,14 @@ export function Glim({ pose = 'hello', size = 96 }: GlimProps): ReactElement {
           <Path d={mouth} {...FACE_STROKE} />
         ) : (
           <G>
-            <Path d="M86 124h28c0 14-6 21-14 21s-14-7-14-21Z" fill={glimPalette.face} />
-            <Path d="M91 140c4-6 14-6 18 0-4 6-14 6-18 0Z" fill={glimPalette.tongue} />
+            <Path
+              d="M86 124h28c0 14-6 21-14 21s-14-7-14-21Z"
+              fill={glimPalette.face}
+            />
+            <Path
+              d="M91 140c4-6 14-6 18 0-4 6-14 6-18 0Z"
+              fill={glimPalette.tongue}
+            />
           </G>
         )}
       </Svg>

@@ -10,7 +10,10 @@ interface GlimPromptProps {
 }
 
 /** Glim introducing the content below. */
-export function GlimPrompt({ text, pose = 'hello' }: GlimPromptProps): ReactElement {
+export function GlimPrompt({
+  text,
+  pose = 'hello',
+}: GlimPromptProps): ReactElement {
   return (
     <View style={styles.prompt}>
       <SpeechBubble portrait={<Glim pose={pose} size={80} />} text={text} />

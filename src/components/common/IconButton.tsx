@@ -27,9 +27,17 @@ export function IconButton({
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, isActive && { backgroundColor: activeColor }, isDisabled && styles.disabled]}
+      style={[
+        styles.button,
+        isActive && { backgroundColor: activeColor },
+        isDisabled && styles.disabled,
+      ]}
     >
-      <Icon color={isActive ? colors.textOnAccent : colors.text} size={sizes.icon} strokeWidth={2.4} />
+      <Icon
+        color={isActive ? colors.textOnAccent : colors.text}
+        size={sizes.icon}
+        strokeWidth={2.4}
+      />
     </SpringPressable>
   );
 }

@@ -47,7 +47,9 @@ export function OptionCard({
     >
       {art !== undefined && <Art name={art} size={40} />}
       <View style={styles.text}>
-        <ThemedText variant={description ? 'bodyStrong' : 'body'}>{label}</ThemedText>
+        <ThemedText variant={description ? 'bodyStrong' : 'body'}>
+          {label}
+        </ThemedText>
         {description !== undefined && (
           <ThemedText variant="caption" color={colors.textMuted}>
             {description}
@@ -61,7 +63,13 @@ export function OptionCard({
           isMarked && { borderColor: markColor, backgroundColor: markColor },
         ]}
       >
-        {isMarked && <MarkIcon color={colors.textOnAccent} size={sizes.iconSmall} strokeWidth={3.5} />}
+        {isMarked && (
+          <MarkIcon
+            color={colors.textOnAccent}
+            size={sizes.iconSmall}
+            strokeWidth={3.5}
+          />
+        )}
       </View>
     </SpringPressable>
   );

@@ -3,7 +3,7 @@ import { createAvatar } from '@dicebear/core';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import type { Avatar } from '../../api/generated/usersApi';
+import type { Avatar } from '../../api/generated/profileApi';
 import { colors, radii } from '../../theme/tokens';
 import { Art } from './Art';
 
@@ -35,16 +35,31 @@ interface PlayerAvatarProps {
   size?: number;
 }
 
-export function PlayerAvatar({ avatar, size = 44 }: PlayerAvatarProps): ReactElement {
+export function PlayerAvatar({
+  avatar,
+  size = 44,
+}: PlayerAvatarProps): ReactElement {
   const xml = useMemo(() => avatar && buildAvatarXml(avatar), [avatar]);
   const backgroundColor = avatar ? `#${avatar.backgroundColor}` : colors.violet;
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size, backgroundColor }]}>
-      {xml ? <SvgXml xml={xml} width={size} height={size} /> : <Art name="bust_in_silhouette" size={size * 0.8} />}
+    <View
+      aria-hidden
+      style={[styles.frame, { width: size, height: size, backgroundColor }]}
+    >
+      {xml ? (
+        <SvgXml xml={xml} width={size} height={size} />
+      ) : (
+        <Art name="bust_in_silhouette" size={size * 0.8} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'flex-end', borderRadius: radii.pill },
+  frame: {
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderRadius: radii.pill,
+  },
 });

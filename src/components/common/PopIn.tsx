@@ -1,6 +1,11 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withDelay, withSpring } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withSpring,
+} from 'react-native-reanimated';
 import { springConfig } from '../../theme/tokens';
 
 interface PopInProps {
@@ -11,7 +16,12 @@ interface PopInProps {
 }
 
 /** Fades and scales `children` in when it mounts. */
-export function PopIn({ children, delayMs = 0, initialScale = 0.85, style }: PopInProps): ReactElement {
+export function PopIn({
+  children,
+  delayMs = 0,
+  initialScale = 0.85,
+  style,
+}: PopInProps): ReactElement {
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.value = withDelay(delayMs, withSpring(1, springConfig));

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
 import { colors, radii, spacing } from '../../theme/tokens';
 
 const FILL_DURATION_MS = 350;
@@ -37,12 +40,18 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={[styles.track, { height }, style]}
     >
-      <Animated.View style={[styles.fill, { backgroundColor: color }, fillStyle]} />
+      <Animated.View
+        style={[styles.fill, { backgroundColor: color }, fillStyle]}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.tabBar },
+  track: {
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.tabBar,
+  },
   fill: { height: '100%', borderRadius: radii.pill },
 });

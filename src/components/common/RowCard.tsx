@@ -35,7 +35,8 @@ export function RowCard({
 }: RowCardProps): ReactElement {
   return (
     <Card onPress={onPress} style={[styles.card, style]}>
-      {leading ?? (art !== undefined && <ArtTile name={art} color={accentColor} />)}
+      {leading ??
+        (art !== undefined && <ArtTile name={art} color={accentColor} />)}
       <View style={styles.text}>
         <ThemedText variant="subheading">{title}</ThemedText>
         {subtitle !== undefined && (
@@ -45,12 +46,20 @@ export function RowCard({
         )}
         {children}
       </View>
-      {trailing ?? (onPress && <ChevronRight color={colors.textMuted} size={sizes.icon} />)}
+      {trailing ??
+        (onPress && (
+          <ChevronRight color={colors.textMuted} size={sizes.icon} />
+        ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
   text: { flex: 1, gap: 2 },
 });

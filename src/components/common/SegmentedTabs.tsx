@@ -10,7 +10,11 @@ interface SegmentedTabsProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedTabs<Value extends string>({ tabs, value, onChange }: SegmentedTabsProps<Value>): ReactElement {
+export function SegmentedTabs<Value extends string>({
+  tabs,
+  value,
+  onChange,
+}: SegmentedTabsProps<Value>): ReactElement {
   return (
     <View role="tablist" style={styles.track}>
       {tabs.map(tab => {
@@ -39,7 +43,12 @@ export function SegmentedTabs<Value extends string>({ tabs, value, onChange }: S
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: 2, borderRadius: radii.control, backgroundColor: colors.shade },
+  track: {
+    flexDirection: 'row',
+    padding: 2,
+    borderRadius: radii.control,
+    backgroundColor: colors.shade,
+  },
   tab: {
     flexGrow: 1,
     flexShrink: 1,

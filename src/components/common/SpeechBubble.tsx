@@ -10,7 +10,11 @@ interface SpeechBubbleProps {
   text: string;
 }
 
-export function SpeechBubble({ portrait, speakerName, text }: SpeechBubbleProps): ReactElement {
+export function SpeechBubble({
+  portrait,
+  speakerName,
+  text,
+}: SpeechBubbleProps): ReactElement {
   return (
     <View style={styles.row}>
       {portrait}

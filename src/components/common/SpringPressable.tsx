@@ -1,12 +1,24 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
 import { springConfig } from '../../theme/tokens';
 
 const PRESSED_SCALE = 0.94;
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export interface SpringPressableProps extends Omit<PressableProps, 'style' | 'children'> {
+export interface SpringPressableProps extends Omit<
+  PressableProps,
+  'style' | 'children'
+> {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -20,7 +32,9 @@ export function SpringPressable({
 }: SpringPressableProps): ReactElement {
   const isPressed = useSharedValue(false);
   const pressStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: withSpring(isPressed.value ? PRESSED_SCALE : 1, springConfig) }],
+    transform: [
+      { scale: withSpring(isPressed.value ? PRESSED_SCALE : 1, springConfig) },
+    ],
   }));
 
   return (

@@ -10,9 +10,18 @@ interface StatPillProps {
   accessibilityLabel?: string;
 }
 
-export function StatPill({ art, text, accessibilityLabel = text }: StatPillProps): ReactElement {
+export function StatPill({
+  art,
+  text,
+  accessibilityLabel = text,
+}: StatPillProps): ReactElement {
   return (
-    <View accessible role="img" aria-label={accessibilityLabel} style={styles.pill}>
+    <View
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      style={styles.pill}
+    >
       <Art name={art} size={sizes.icon} />
       <ThemedText variant="subheading" maxFontSizeMultiplier={1.3}>
         {text}

@@ -1,7 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { applyOpacity, colors, radii, sizes, spacing } from '../../theme/tokens';
+import {
+  applyOpacity,
+  colors,
+  radii,
+  sizes,
+  spacing,
+} from '../../theme/tokens';
 import { Art, type ArtReference } from './Art';
 import { ThemedText } from './ThemedText';
 
@@ -15,13 +21,32 @@ interface TagProps {
 }
 
 /** A label that is not pressable. */
-export function Tag({ label, color = colors.lilac, icon: Icon, art, isSolid = false, style }: TagProps): ReactElement {
+export function Tag({
+  label,
+  color = colors.lilac,
+  icon: Icon,
+  art,
+  isSolid = false,
+  style,
+}: TagProps): ReactElement {
   const textColor = isSolid ? colors.textOnAccent : color;
   return (
-    <View style={[styles.tag, { backgroundColor: isSolid ? color : applyOpacity(color, 0.14) }, style]}>
-      {Icon && <Icon color={textColor} size={sizes.iconSmall} strokeWidth={2.4} />}
+    <View
+      style={[
+        styles.tag,
+        { backgroundColor: isSolid ? color : applyOpacity(color, 0.14) },
+        style,
+      ]}
+    >
+      {Icon && (
+        <Icon color={textColor} size={sizes.iconSmall} strokeWidth={2.4} />
+      )}
       {art !== undefined && <Art name={art} size={sizes.icon} />}
-      <ThemedText variant="captionStrong" color={textColor} style={styles.label}>
+      <ThemedText
+        variant="captionStrong"
+        color={textColor}
+        style={styles.label}
+      >
         {label}
       </ThemedText>
     </View>

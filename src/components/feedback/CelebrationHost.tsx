@@ -4,7 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { type Celebration, celebrationDismissed, selectVisibleCelebration } from '../../store/celebrationsSlice';
+import {
+  type Celebration,
+  celebrationDismissed,
+  selectVisibleCelebration,
+} from '../../store/celebrationsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { colors, sizes } from '../../theme/tokens';
 import { Art } from '../common/Art';
@@ -14,11 +18,18 @@ import { DialogPanel } from '../layout/DialogPanel';
 import { Row } from '../layout/Row';
 import { Confetti } from './Confetti';
 
-function CelebrationDialog({ celebration }: { celebration: Celebration }): ReactElement {
+function CelebrationDialog({
+  celebration,
+}: {
+  celebration: Celebration;
+}): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const playFeedback = useFeedback();
-  const dismissCelebration = useCallback(() => dispatch(celebrationDismissed()), [dispatch]);
+  const dismissCelebration = useCallback(
+    () => dispatch(celebrationDismissed()),
+    [dispatch],
+  );
 
   useEffect(() => playFeedback('levelUp'), [playFeedback]);
   useAnnouncement(celebration.title);
@@ -26,7 +37,12 @@ function CelebrationDialog({ celebration }: { celebration: Celebration }): React
 
   // A native Modal cannot be presented over an open sheet on iOS, so this is a plain overlay.
   return (
-    <View role="dialog" aria-modal aria-label={celebration.title} style={styles.overlay}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={celebration.title}
+      style={styles.overlay}
+    >
       <DialogPanel
         title={celebration.title}
         message={celebration.message}
@@ -47,10 +63,18 @@ function CelebrationDialog({ celebration }: { celebration: Celebration }): React
 /** Shows queued celebrations one at a time. */
 export function CelebrationHost(): ReactElement | null {
   const celebration = useAppSelector(selectVisibleCelebration);
-  return celebration ? <CelebrationDialog key={celebration.id} celebration={celebration} /> : null;
+  return celebration ? (
+    <CelebrationDialog key={celebration.id} celebration={celebration} />
+  ) : null;
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.scrim,
+  },
   picture: { alignItems: 'flex-end' },
 });

@@ -12,7 +12,13 @@ import { colors, spacing } from '../../theme/tokens';
 
 const PIECE_COUNT = 28;
 const BURST_DURATION_MS = 1700;
-const PIECE_COLORS = [colors.primary, colors.blue, colors.pink, colors.green, colors.violet];
+const PIECE_COLORS = [
+  colors.primary,
+  colors.blue,
+  colors.pink,
+  colors.green,
+  colors.violet,
+];
 
 interface ConfettiPieceProps {
   index: number;
@@ -26,11 +32,23 @@ function ConfettiPiece({ index, progress }: ConfettiPieceProps): ReactElement {
     opacity: Math.min(1, 4 * (1 - progress.value)),
     transform: [
       { translateX: Math.cos(angle) * distance * progress.value },
-      { translateY: Math.sin(angle) * distance * progress.value + 140 * progress.value ** 3 },
+      {
+        translateY:
+          Math.sin(angle) * distance * progress.value +
+          140 * progress.value ** 3,
+      },
       { rotate: `${(index % 2 ? 540 : -540) * progress.value}deg` },
     ],
   }));
-  return <Animated.View style={[styles.piece, { backgroundColor: PIECE_COLORS[index % PIECE_COLORS.length] }, motionStyle]} />;
+  return (
+    <Animated.View
+      style={[
+        styles.piece,
+        { backgroundColor: PIECE_COLORS[index % PIECE_COLORS.length] },
+        motionStyle,
+      ]}
+    />
+  );
 }
 
 /** One burst over its parent, played on mount. */
@@ -38,7 +56,10 @@ export function Confetti(): ReactElement | null {
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
   useEffect(() => {
-    progress.value = withTiming(1, { duration: BURST_DURATION_MS, easing: Easing.out(Easing.cubic) });
+    progress.value = withTiming(1, {
+      duration: BURST_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+    });
   }, [progress]);
 
   if (isMotionReduced) {
@@ -54,6 +75,18 @@ export function Confetti(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-  piece: { position: 'absolute', top: '34%', left: '50%', width: spacing.sm, height: spacing.md, borderRadius: 2 },
+  layer: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  piece: {
+    position: 'absolute',
+    top: '34%',
+    left: '50%',
+    width: spacing.sm,
+    height: spacing.md,
+    borderRadius: 2,
+  },
 });

@@ -32,11 +32,25 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ModalLayer label={panelProps.title} isOpen={isOpen} onClose={onCancel} position="center">
+    <ModalLayer
+      label={panelProps.title}
+      isOpen={isOpen}
+      onClose={onCancel}
+      position="center"
+    >
       <DialogPanel {...panelProps}>
         {children}
-        <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} isLoading={isLoading} onPress={onConfirm} />
-        <Button label={cancelLabel ?? t('actions.cancel')} variant="secondary" onPress={onCancel} />
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isLoading={isLoading}
+          onPress={onConfirm}
+        />
+        <Button
+          label={cancelLabel ?? t('actions.cancel')}
+          variant="secondary"
+          onPress={onCancel}
+        />
       </DialogPanel>
     </ModalLayer>
   );

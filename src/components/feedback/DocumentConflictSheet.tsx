@@ -14,22 +14,43 @@ interface DocumentConflictSheetProps<Content> {
 }
 
 /** Offers both versions of a document. Once closed, it leaves a button that opens it again. */
-export function DocumentConflictSheet<Content>({ conflict, renderVersion }: DocumentConflictSheetProps<Content>): ReactElement {
+export function DocumentConflictSheet<Content>({
+  conflict,
+  renderVersion,
+}: DocumentConflictSheetProps<Content>): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(true);
 
   return (
     <>
-      <Button label={t('documents.chooseVersion')} variant="danger" isCompact onPress={() => setIsOpen(true)} />
-      <Sheet title={t('documents.conflictTitle')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <ThemedText color={colors.textMuted}>{t('documents.conflictMessage')}</ThemedText>
+      <Button
+        label={t('documents.chooseVersion')}
+        variant="danger"
+        isCompact
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        title={t('documents.conflictTitle')}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      >
+        <ThemedText color={colors.textMuted}>
+          {t('documents.conflictMessage')}
+        </ThemedText>
         <Section title={t('documents.localVersion')}>
           <Card>{renderVersion(conflict.localContent)}</Card>
-          <Button label={t('documents.keepLocal')} onPress={conflict.keepLocal} />
+          <Button
+            label={t('documents.keepLocal')}
+            onPress={conflict.keepLocal}
+          />
         </Section>
         <Section title={t('documents.serverVersion')}>
           <Card>{renderVersion(conflict.serverContent)}</Card>
-          <Button label={t('documents.keepServer')} variant="secondary" onPress={conflict.keepServer} />
+          <Button
+            label={t('documents.keepServer')}
+            variant="secondary"
+            onPress={conflict.keepServer}
+          />
         </Section>
       </Sheet>
     </>

@@ -15,7 +15,11 @@ const APPEARANCES = {
   notSaved: { icon: CircleAlert, color: colors.error },
 };
 
-export function DocumentStatus({ status }: { status: DocumentSaveStatus }): ReactElement {
+export function DocumentStatus({
+  status,
+}: {
+  status: DocumentSaveStatus;
+}): ReactElement {
   const { t } = useTranslation();
   return <Tag label={t(`documents.${status}`)} {...APPEARANCES[status]} />;
 }

@@ -15,7 +15,10 @@ interface ErrorBoundaryState {
   hasRetried: boolean;
 }
 
-export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<
+  ErrorBoundaryProps,
+  ErrorBoundaryState
+> {
   state: ErrorBoundaryState = { hasError: false, hasRetried: false };
 
   static getDerivedStateFromError(): Partial<ErrorBoundaryState> {
@@ -39,8 +42,13 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
       <View style={styles.screen}>
         <StateMessage
           title={i18next.t('crash.title')}
-          message={i18next.t(hasRetried ? 'crash.resetMessage' : 'crash.retryMessage')}
-          action={{ label: i18next.t(hasRetried ? 'crash.reset' : 'actions.retry'), onPress: this.retryRender }}
+          message={i18next.t(
+            hasRetried ? 'crash.resetMessage' : 'crash.retryMessage',
+          )}
+          action={{
+            label: i18next.t(hasRetried ? 'crash.reset' : 'actions.retry'),
+            onPress: this.retryRender,
+          }}
         />
       </View>
     );

@@ -10,7 +10,9 @@ import { ThemedText } from '../common/ThemedText';
 
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const isVisible = useAppSelector(state => selectIsOffline(state) && state.session.profile !== null);
+  const isVisible = useAppSelector(
+    state => selectIsOffline(state) && state.session.profile !== null,
+  );
   const writeCount = useAppSelector(selectUnsyncedWriteCount);
   if (!isVisible) {
     return null;
@@ -18,9 +20,19 @@ export function OfflineBanner(): ReactElement | null {
 
   return (
     <View accessible role="status" aria-live="polite" style={styles.banner}>
-      <CloudOff color={colors.textOnAccent} size={sizes.iconSmall} strokeWidth={2.5} />
-      <ThemedText variant="captionStrong" color={colors.textOnAccent} style={styles.text}>
-        {writeCount === 0 ? t('states.offline') : t('states.offlineWithChanges', { count: writeCount })}
+      <CloudOff
+        color={colors.textOnAccent}
+        size={sizes.iconSmall}
+        strokeWidth={2.5}
+      />
+      <ThemedText
+        variant="captionStrong"
+        color={colors.textOnAccent}
+        style={styles.text}
+      >
+        {writeCount === 0
+          ? t('states.offline')
+          : t('states.offlineWithChanges', { count: writeCount })}
       </ThemedText>
     </View>
   );

@@ -14,7 +14,12 @@ interface QueryContentProps<Data> {
 }
 
 /** Draws `children` when `query` has data, and otherwise its loading, offline or error state. */
-export function QueryContent<Data>({ query, skeleton, offlineMessage, children }: QueryContentProps<Data>): ReactElement {
+export function QueryContent<Data>({
+  query,
+  skeleton,
+  offlineMessage,
+  children,
+}: QueryContentProps<Data>): ReactElement {
   const { t } = useTranslation();
   const retryAction = { label: t('actions.retry'), onPress: query.refetch };
 
@@ -32,7 +37,13 @@ export function QueryContent<Data>({ query, skeleton, offlineMessage, children }
     );
   }
   if (query.error) {
-    return <StateMessage title={t('states.loadFailed')} message={query.error.message} action={retryAction} />;
+    return (
+      <StateMessage
+        title={t('states.loadFailed')}
+        message={query.error.message}
+        action={retryAction}
+      />
+    );
   }
   return <>{skeleton ?? <Skeleton />}</>;
 }

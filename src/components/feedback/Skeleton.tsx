@@ -13,13 +13,22 @@ interface SkeletonProps {
   blockHeights?: readonly number[];
 }
 
-export function Skeleton({ blockHeights = LIST_BLOCK_HEIGHTS }: SkeletonProps): ReactElement {
+export function Skeleton({
+  blockHeights = LIST_BLOCK_HEIGHTS,
+}: SkeletonProps): ReactElement {
   const { t } = useTranslation();
   const progress = useLoopProgress(PULSE_DURATION_MS);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: 1 - 0.45 * progress.value }));
+  const pulseStyle = useAnimatedStyle(() => ({
+    opacity: 1 - 0.45 * progress.value,
+  }));
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('states.loading')} style={[styles.stack, pulseStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('states.loading')}
+      style={[styles.stack, pulseStyle]}
+    >
       {blockHeights.map((height, index) => (
         <View key={index} style={[styles.block, { height }]}>
           <View style={styles.tile} />
@@ -43,8 +52,23 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  tile: { width: 56, height: 56, maxHeight: '100%', borderRadius: radii.control, backgroundColor: colors.surfaceRaised },
-  lines: { flex: 1, gap: spacing.md, paddingTop: spacing.sm, paddingRight: spacing.xl },
-  line: { height: spacing.md, borderRadius: radii.pill, backgroundColor: colors.surfaceRaised },
+  tile: {
+    width: 56,
+    height: 56,
+    maxHeight: '100%',
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceRaised,
+  },
+  lines: {
+    flex: 1,
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+    paddingRight: spacing.xl,
+  },
+  line: {
+    height: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceRaised,
+  },
   shortLine: { width: '55%' },
 });

@@ -17,18 +17,32 @@ interface StateMessageProps {
 }
 
 /** An empty, error or finished state: a picture, a line and at most one action. */
-export function StateMessage({ art, pose = 'think', title, message, action }: StateMessageProps): ReactElement {
+export function StateMessage({
+  art,
+  pose = 'think',
+  title,
+  message,
+  action,
+}: StateMessageProps): ReactElement {
   useAnnouncement(title);
   return (
     <View style={styles.container}>
       <View style={styles.halo}>
-        {art === undefined ? <Glim pose={pose} size={128} /> : <Art name={art} size={92} />}
+        {art === undefined ? (
+          <Glim pose={pose} size={128} />
+        ) : (
+          <Art name={art} size={92} />
+        )}
       </View>
       <ThemedText role="heading" variant="heading" align="center">
         {title}
       </ThemedText>
       {message !== undefined && (
-        <ThemedText color={colors.textMuted} align="center" style={styles.message}>
+        <ThemedText
+          color={colors.textMuted}
+          align="center"
+          style={styles.message}
+        >
           {message}
         </ThemedText>
       )}
@@ -38,7 +52,13 @@ export function StateMessage({ art, pose = 'think', title, message, action }: St
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
   halo: {
     width: 144,
     height: 144,

@@ -11,9 +11,20 @@ import { Art } from '../common/Art';
 import { PopIn } from '../common/PopIn';
 import { ThemedText } from '../common/ThemedText';
 
-const TONES: Record<Toast['tone'], { art: ArtName; backgroundColor: string; durationMs: number }> = {
-  reward: { art: 'glowing_star', backgroundColor: colors.white, durationMs: 2500 },
-  success: { art: 'check_mark_button', backgroundColor: colors.white, durationMs: 2500 },
+const TONES: Record<
+  Toast['tone'],
+  { art: ArtName; backgroundColor: string; durationMs: number }
+> = {
+  reward: {
+    art: 'glowing_star',
+    backgroundColor: colors.white,
+    durationMs: 2500,
+  },
+  success: {
+    art: 'check_mark_button',
+    backgroundColor: colors.white,
+    durationMs: 2500,
+  },
   error: { art: 'warning', backgroundColor: colors.error, durationMs: 6000 },
 };
 
@@ -27,14 +38,22 @@ function ToastPill({ toast }: { toast: Toast }): ReactElement {
     if (toast.tone === 'reward') {
       playFeedback('reward');
     }
-    const timer = setTimeout(() => dispatch(toastExpired(toast.id)), durationMs);
+    const timer = setTimeout(
+      () => dispatch(toastExpired(toast.id)),
+      durationMs,
+    );
     return () => clearTimeout(timer);
   }, [dispatch, durationMs, playFeedback, toast]);
 
   return (
     <PopIn style={[styles.pill, { backgroundColor }]}>
       <Art name={art} size={sizes.artSmall} />
-      <ThemedText role="alert" variant="bodyStrong" color={colors.textOnAccent} style={styles.message}>
+      <ThemedText
+        role="alert"
+        variant="bodyStrong"
+        color={colors.textOnAccent}
+        style={styles.message}
+      >
         {toast.message}
       </ThemedText>
     </PopIn>
@@ -53,7 +72,13 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center', pointerEvents: 'none' },
+  layer: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   pill: {
     maxWidth: '100%',
     flexDirection: 'row',

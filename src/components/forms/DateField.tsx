@@ -16,8 +16,11 @@ function splitIsoDate(isoDate: string): DateParts {
 }
 
 function joinIsoDate({ day, month, year }: DateParts): string {
-  const isValid = year.length === 4 && isExists(Number(year), Number(month) - 1, Number(day));
-  return isValid ? `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}` : '';
+  const isValid =
+    year.length === 4 && isExists(Number(year), Number(month) - 1, Number(day));
+  return isValid
+    ? `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`
+    : '';
 }
 
 interface DateFieldProps extends FieldProps {
@@ -26,7 +29,11 @@ interface DateFieldProps extends FieldProps {
   onChange: (isoDate: string) => void;
 }
 
-export function DateField({ initialDate = '', onChange, ...fieldProps }: DateFieldProps): ReactElement {
+export function DateField({
+  initialDate = '',
+  onChange,
+  ...fieldProps
+}: DateFieldProps): ReactElement {
   const { t } = useTranslation();
   const [parts, setParts] = useState(() => splitIsoDate(initialDate));
 
@@ -40,7 +47,10 @@ export function DateField({ initialDate = '', onChange, ...fieldProps }: DateFie
     <FieldFrame {...fieldProps}>
       <View style={styles.row}>
         {(['day', 'month', 'year'] as const).map(name => (
-          <View key={name} style={name === 'year' ? styles.widePart : styles.part}>
+          <View
+            key={name}
+            style={name === 'year' ? styles.widePart : styles.part}
+          >
             <TextField
               label={t(`fields.${name}`)}
               placeholder={t(`fields.${name}Format`)}

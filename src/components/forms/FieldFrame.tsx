@@ -28,7 +28,11 @@ export function FieldFrame({
       {error ? (
         <View role="alert" style={styles.error}>
           <CircleAlert color={colors.error} size={sizes.iconSmall} />
-          <ThemedText variant="captionStrong" color={colors.error} style={styles.errorText}>
+          <ThemedText
+            variant="captionStrong"
+            color={colors.error}
+            style={styles.errorText}
+          >
             {error}
           </ThemedText>
         </View>

@@ -1,9 +1,17 @@
 import type { ReactElement } from 'react';
-import { type Control, type FieldPathByValue, type FieldValues, useController, type UseControllerProps } from 'react-hook-form';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+  type UseControllerProps,
+} from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues>
-  extends Omit<TextFieldProps, 'value' | 'onChangeText' | 'error' | 'ref'> {
+interface FormTextFieldProps<Values extends FieldValues> extends Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'error' | 'ref'
+> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
   rules?: UseControllerProps<Values>['rules'];

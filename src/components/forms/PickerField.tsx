@@ -28,14 +28,23 @@ export function PickerField<Value extends string>({
 }: PickerFieldProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [isWheelOpen, setIsWheelOpen] = useState(false);
-  const selectedLabel = options.find(option => option.value === value)?.label ?? placeholder;
-  const boxStyle = [fieldStyles.box, styles.box, Boolean(fieldProps.error) && fieldStyles.invalidBox];
+  const selectedLabel =
+    options.find(option => option.value === value)?.label ?? placeholder;
+  const boxStyle = [
+    fieldStyles.box,
+    styles.box,
+    Boolean(fieldProps.error) && fieldStyles.invalidBox,
+  ];
   const items = [{ value: '', label: placeholder }, ...options].map(option => (
     <Picker.Item key={option.value} value={option.value} label={option.label} />
   ));
   const summary = (
     <>
-      <ThemedText aria-hidden color={value ? colors.text : colors.textMuted} style={styles.summary}>
+      <ThemedText
+        aria-hidden
+        color={value ? colors.text : colors.textMuted}
+        style={styles.summary}
+      >
         {selectedLabel}
       </ThemedText>
       <ChevronDown color={colors.textMuted} size={sizes.icon} />
@@ -45,16 +54,29 @@ export function PickerField<Value extends string>({
   if (Platform.OS === 'ios') {
     return (
       <FieldFrame {...fieldProps}>
-        <SpringPressable aria-label={`${fieldProps.label}: ${selectedLabel}`} onPress={() => setIsWheelOpen(true)} style={boxStyle}>
+        <SpringPressable
+          aria-label={`${fieldProps.label}: ${selectedLabel}`}
+          onPress={() => setIsWheelOpen(true)}
+          style={boxStyle}
+        >
           {summary}
         </SpringPressable>
         <Sheet
           title={fieldProps.label}
           isOpen={isWheelOpen}
           onClose={() => setIsWheelOpen(false)}
-          footer={<Button label={t('actions.done')} onPress={() => setIsWheelOpen(false)} />}
+          footer={
+            <Button
+              label={t('actions.done')}
+              onPress={() => setIsWheelOpen(false)}
+            />
+          }
         >
-          <Picker selectedValue={value} onValueChange={nextValue => onChange(nextValue)} itemStyle={styles.wheelItem}>
+          <Picker
+            selectedValue={value}
+            onValueChange={nextValue => onChange(nextValue)}
+            itemStyle={styles.wheelItem}
+          >
             {items}
           </Picker>
         </Sheet>
@@ -84,7 +106,11 @@ export function PickerField<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  box: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  box: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   summary: { flex: 1 },
   wheelItem: { color: colors.text, fontFamily: typography.body.fontFamily },
   // Android's closed picker cannot take the app's font, so it lies nearly transparent over the summary.

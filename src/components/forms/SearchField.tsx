@@ -19,7 +19,11 @@ interface SearchFieldProps {
 }
 
 /** Holds its own text, so that a keystroke re-renders nothing else. */
-export function SearchField({ label, initialText = '', onSearch }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  initialText = '',
+  onSearch,
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
   const query = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
@@ -43,7 +47,11 @@ export function SearchField({ label, initialText = '', onSearch }: SearchFieldPr
         style={styles.input}
       />
       {text !== '' && (
-        <SpringPressable aria-label={t('fields.clearSearch')} onPress={() => setText('')} style={styles.clearButton}>
+        <SpringPressable
+          aria-label={t('fields.clearSearch')}
+          onPress={() => setText('')}
+          style={styles.clearButton}
+        >
           <X color={colors.textOnAccent} size={sizes.icon} strokeWidth={2.4} />
         </SpringPressable>
       )}
@@ -70,5 +78,10 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  clearButton: { width: sizes.control, height: sizes.control, alignItems: 'center', justifyContent: 'center' },
+  clearButton: {
+    width: sizes.control,
+    height: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -11,7 +11,13 @@ interface SwitchFieldProps {
   isDisabled?: boolean;
 }
 
-export function SwitchField({ label, hint, value, onChange, isDisabled }: SwitchFieldProps): ReactElement {
+export function SwitchField({
+  label,
+  hint,
+  value,
+  onChange,
+  isDisabled,
+}: SwitchFieldProps): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.text}>
@@ -37,6 +43,11 @@ export function SwitchField({ label, hint, value, onChange, isDisabled }: Switch
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   text: { flex: 1 },
 });

@@ -28,8 +28,19 @@ export function TextField({
   const RevealIcon = isRevealed ? EyeOff : Eye;
 
   return (
-    <FieldFrame label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
-      <View style={[fieldStyles.box, isFocused && fieldStyles.focusedBox, Boolean(error) && fieldStyles.invalidBox]}>
+    <FieldFrame
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={error}
+    >
+      <View
+        style={[
+          fieldStyles.box,
+          isFocused && fieldStyles.focusedBox,
+          Boolean(error) && fieldStyles.invalidBox,
+        ]}
+      >
         <TextInput
           aria-label={label}
           keyboardAppearance="dark"
@@ -38,7 +49,11 @@ export function TextField({
           selectionColor={colors.violet}
           {...inputProps}
           secureTextEntry={secureTextEntry && !isRevealed}
-          style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            style,
+          ]}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
@@ -74,6 +89,15 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multilineInput: { minHeight: 120, lineHeight: typography.body.lineHeight, textAlignVertical: 'top' },
-  revealButton: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  multilineInput: {
+    minHeight: 120,
+    lineHeight: typography.body.lineHeight,
+    textAlignVertical: 'top',
+  },
+  revealButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

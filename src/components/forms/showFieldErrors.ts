@@ -2,9 +2,16 @@ import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import type { ApiError } from '../../api/apiError';
 
 /** Shows each of `error.fields` beside its form field, or `error.message` as the form's root error. */
-export function showFieldErrors<Values extends FieldValues>(form: UseFormReturn<Values>, error: ApiError): void {
-  const fieldNames = Object.keys(error.fields).filter(name => name in form.getValues());
-  fieldNames.forEach(name => form.setError(name as Path<Values>, { message: error.fields[name] }));
+export function showFieldErrors<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  error: ApiError,
+): void {
+  const fieldNames = Object.keys(error.fields).filter(
+    name => name in form.getValues(),
+  );
+  fieldNames.forEach(name =>
+    form.setError(name as Path<Values>, { message: error.fields[name] }),
+  );
   if (fieldNames.length === 0) {
     form.setError('root', { type: error.code, message: error.message });
   }

@@ -1,6 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { GradeEntry, QualificationCatalogue } from '../../api/generated/gradesApi';
+import type {
+  GradeEntry,
+  QualificationCatalogue,
+} from '../../api/generated/gradesApi';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { FieldFrame } from '../forms/FieldFrame';
@@ -17,13 +20,22 @@ interface GradeEntrySheetProps {
   onClose: () => void;
 }
 
-export function GradeEntrySheet({ catalogue, initialEntry, onSave, onRemove, onClose }: GradeEntrySheetProps): ReactElement {
+export function GradeEntrySheet({
+  catalogue,
+  initialEntry,
+  onSave,
+  onRemove,
+  onClose,
+}: GradeEntrySheetProps): ReactElement {
   const { t } = useTranslation(['grades', 'common']);
   const [entry, setEntry] = useState(initialEntry);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const qualification = catalogue.items.find(item => item.id === entry.qualificationId);
+  const qualification = catalogue.items.find(
+    item => item.id === entry.qualificationId,
+  );
   const subjectError = entry.subject ? undefined : t('subjectRequired');
-  const gradeError = qualification && !entry.grade ? t('gradeRequired') : undefined;
+  const gradeError =
+    qualification && !entry.grade ? t('gradeRequired') : undefined;
 
   function submitEntry(): void {
     setHasSubmitted(true);
@@ -40,14 +52,23 @@ export function GradeEntrySheet({ catalogue, initialEntry, onSave, onRemove, onC
       footer={
         <>
           <Button label={t('common:actions.save')} onPress={submitEntry} />
-          {onRemove && <Button label={t('common:actions.remove')} variant="link" onPress={onRemove} />}
+          {onRemove && (
+            <Button
+              label={t('common:actions.remove')}
+              variant="link"
+              onPress={onRemove}
+            />
+          )}
         </>
       }
     >
       <PickerField
         label={t('subject')}
         placeholder={t('chooseSubject')}
-        options={catalogue.subjects.map(subject => ({ value: subject, label: subject }))}
+        options={catalogue.subjects.map(subject => ({
+          value: subject,
+          label: subject,
+        }))}
         value={entry.subject}
         error={hasSubmitted ? subjectError : undefined}
         onChange={subject => setEntry({ ...entry, subject })}
@@ -55,15 +76,29 @@ export function GradeEntrySheet({ catalogue, initialEntry, onSave, onRemove, onC
       <PickerField
         label={t('qualification')}
         placeholder={t('noQualification')}
-        options={catalogue.items.map(({ id, name }) => ({ value: id, label: name }))}
+        options={catalogue.items.map(({ id, name }) => ({
+          value: id,
+          label: name,
+        }))}
         value={entry.qualificationId ?? ''}
-        onChange={id => setEntry({ ...entry, qualificationId: id || null, grade: null })}
+        onChange={id =>
+          setEntry({ ...entry, qualificationId: id || null, grade: null })
+        }
       />
       {qualification && (
-        <FieldFrame label={t('grade')} error={hasSubmitted ? gradeError : undefined}>
+        <FieldFrame
+          label={t('grade')}
+          error={hasSubmitted ? gradeError : undefined}
+        >
           <Row role="radiogroup" aria-label={t('grade')} isWrapping>
             {qualification.grades.map(({ grade }) => (
-              <Chip key={grade} role="radio" label={grade} isSelected={grade === entry.grade} onPress={() => setEntry({ ...entry, grade })} />
+              <Chip
+                key={grade}
+                role="radio"
+                label={grade}
+                isSelected={grade === entry.grade}
+                onPress={() => setEntry({ ...entry, grade })}
+              />
             ))}
           </Row>
         </FieldFrame>

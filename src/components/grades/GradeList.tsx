@@ -1,7 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { GradeEntry, GradeSheet, QualificationCatalogue } from '../../api/generated/gradesApi';
+import type {
+  GradeEntry,
+  GradeSheet,
+  QualificationCatalogue,
+} from '../../api/generated/gradesApi';
 import { useWrite } from '../../hooks/useWrite';
 import { saveGradesWrite } from '../../store/writes/gradesWrites';
 import { Button } from '../common/Button';
@@ -21,14 +25,28 @@ export function GradeList({ sheet, catalogue }: GradeListProps): ReactElement {
   const { t } = useTranslation('grades');
   const saveGrades = useWrite(saveGradesWrite);
   const [editedIndex, setEditedIndex] = useState<number>();
-  const entries: GradeEntry[] = sheet.grades.map(({ subject, qualificationId, grade }) => ({ subject, qualificationId, grade }));
-  const addAction = { label: t('add'), onPress: () => setEditedIndex(entries.length) };
+  const entries: GradeEntry[] = sheet.grades.map(
+    ({ subject, qualificationId, grade }) => ({
+      subject,
+      qualificationId,
+      grade,
+    }),
+  );
+  const addAction = {
+    label: t('add'),
+    onPress: () => setEditedIndex(entries.length),
+  };
 
   /** Replaces the entry at `index`, or removes it. An earlier entry for the same subject and qualification gives way. */
   function replaceEntry(index: number, entry?: GradeEntry): void {
     const isKept = (other: GradeEntry): boolean =>
-      other.subject !== entry?.subject || (other.qualificationId ?? null) !== (entry.qualificationId ?? null);
-    const grades = [...entries.slice(0, index).filter(isKept), ...(entry ? [entry] : []), ...entries.slice(index + 1).filter(isKept)];
+      other.subject !== entry?.subject ||
+      (other.qualificationId ?? null) !== (entry.qualificationId ?? null);
+    const grades = [
+      ...entries.slice(0, index).filter(isKept),
+      ...(entry ? [entry] : []),
+      ...entries.slice(index + 1).filter(isKept),
+    ];
     saveGrades({ body: { grades } });
     setEditedIndex(undefined);
   }
@@ -36,19 +54,34 @@ export function GradeList({ sheet, catalogue }: GradeListProps): ReactElement {
   return (
     <>
       {entries.length === 0 ? (
-        <StateMessage art="abacus" title={t('emptyTitle')} message={t('emptyMessage')} action={addAction} />
+        <StateMessage
+          art="abacus"
+          title={t('emptyTitle')}
+          message={t('emptyMessage')}
+          action={addAction}
+        />
       ) : (
         <>
-          {sheet.tariffPoints !== null && <TariffCard tariffPoints={sheet.tariffPoints} source={catalogue.source} />}
+          {sheet.tariffPoints !== null && (
+            <TariffCard
+              tariffPoints={sheet.tariffPoints}
+              source={catalogue.source}
+            />
+          )}
           {sheet.grades.map((entry, index) => (
             <GradeRow
               key={`${entry.subject}/${entry.qualificationId}`}
               entry={entry}
-              qualificationName={catalogue.items.find(item => item.id === entry.qualificationId)?.name}
+              qualificationName={
+                catalogue.items.find(item => item.id === entry.qualificationId)
+                  ?.name
+              }
               onPress={() => setEditedIndex(index)}
             />
           ))}
-          {entries.length < sheet.maxCount && <Button {...addAction} variant="secondary" icon={Plus} />}
+          {entries.length < sheet.maxCount && (
+            <Button {...addAction} variant="secondary" icon={Plus} />
+          )}
         </>
       )}
       {editedIndex !== undefined && (
@@ -56,7 +89,11 @@ export function GradeList({ sheet, catalogue }: GradeListProps): ReactElement {
           catalogue={catalogue}
           initialEntry={entries[editedIndex] ?? NEW_ENTRY}
           onSave={entry => replaceEntry(editedIndex, entry)}
-          onRemove={editedIndex < entries.length ? () => replaceEntry(editedIndex) : undefined}
+          onRemove={
+            editedIndex < entries.length
+              ? () => replaceEntry(editedIndex)
+              : undefined
+          }
           onClose={() => setEditedIndex(undefined)}
         />
       )}

@@ -15,7 +15,11 @@ interface GradeRowProps {
   onPress: () => void;
 }
 
-export function GradeRow({ entry, qualificationName, onPress }: GradeRowProps): ReactElement {
+export function GradeRow({
+  entry,
+  qualificationName,
+  onPress,
+}: GradeRowProps): ReactElement {
   const { t } = useTranslation('grades');
   const { subject, grade, points, isReplaced } = entry;
   const hasGradeTile = grade !== null && grade.length <= MAX_TILE_GRADE_LENGTH;
@@ -32,7 +36,15 @@ export function GradeRow({ entry, qualificationName, onPress }: GradeRowProps): 
     </View>
   );
 
-  return <RowCard art="open_book" leading={hasGradeTile ? gradeTile : undefined} title={subject} subtitle={details.filter(Boolean).join(' · ')} onPress={onPress} />;
+  return (
+    <RowCard
+      art="open_book"
+      leading={hasGradeTile ? gradeTile : undefined}
+      title={subject}
+      subtitle={details.filter(Boolean).join(' · ')}
+      onPress={onPress}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -6,10 +6,17 @@ import { GradeList } from './GradeList';
 
 export function GradesEditor(): ReactElement {
   const sheetQuery = useCachedQuery(gradesApi.endpoints.getGrades, undefined);
-  const catalogueQuery = useCachedQuery(gradesApi.endpoints.listQualifications, undefined);
+  const catalogueQuery = useCachedQuery(
+    gradesApi.endpoints.listQualifications,
+    undefined,
+  );
   return (
     <QueryContent query={sheetQuery}>
-      {sheet => <QueryContent query={catalogueQuery}>{catalogue => <GradeList sheet={sheet} catalogue={catalogue} />}</QueryContent>}
+      {sheet => (
+        <QueryContent query={catalogueQuery}>
+          {catalogue => <GradeList sheet={sheet} catalogue={catalogue} />}
+        </QueryContent>
+      )}
     </QueryContent>
   );
 }

@@ -14,7 +14,10 @@ interface TariffCardProps {
   source: string;
 }
 
-export function TariffCard({ tariffPoints, source }: TariffCardProps): ReactElement {
+export function TariffCard({
+  tariffPoints,
+  source,
+}: TariffCardProps): ReactElement {
   const { t } = useTranslation('grades');
   const isPending = useQueuedWrites(saveGradesWrite).length > 0;
 
@@ -23,10 +26,15 @@ export function TariffCard({ tariffPoints, source }: TariffCardProps): ReactElem
       <Row gap={spacing.lg}>
         <Art name="graduation_cap" size={72} />
         <View accessible style={styles.total}>
-          <ThemedText variant="display" color={isPending ? colors.textMuted : colors.primary}>
+          <ThemedText
+            variant="display"
+            color={isPending ? colors.textMuted : colors.primary}
+          >
             {tariffPoints}
           </ThemedText>
-          <ThemedText variant="bodyStrong">{t(isPending ? 'totalPending' : 'totalLabel')}</ThemedText>
+          <ThemedText variant="bodyStrong">
+            {t(isPending ? 'totalPending' : 'totalLabel')}
+          </ThemedText>
         </View>
       </Row>
       <ThemedText variant="caption" color={colors.textMuted}>

@@ -11,16 +11,32 @@ interface DialogPanelProps {
   children: ReactNode;
 }
 
-export function DialogPanel({ picture, title, message, children }: DialogPanelProps): ReactElement {
+export function DialogPanel({
+  picture,
+  title,
+  message,
+  children,
+}: DialogPanelProps): ReactElement {
   return (
     <PopIn style={styles.panel}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {picture && <PopIn delayMs={120} initialScale={0.4} style={styles.picture}>{picture}</PopIn>}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {picture && (
+          <PopIn delayMs={120} initialScale={0.4} style={styles.picture}>
+            {picture}
+          </PopIn>
+        )}
         <ThemedText role="heading" variant="heading" align="center">
           {title}
         </ThemedText>
         {message !== undefined && (
-          <ThemedText color={colors.textMuted} align="center" style={styles.message}>
+          <ThemedText
+            color={colors.textMuted}
+            align="center"
+            style={styles.message}
+          >
             {message}
           </ThemedText>
         )}

@@ -11,12 +11,22 @@ interface GridProps {
 }
 
 /** Lays out a short, fixed set of `children`. A child with `flexGrow: 1` fills its row's height. */
-export function Grid({ columnCount, gap = spacing.md, children }: GridProps): ReactElement {
+export function Grid({
+  columnCount,
+  gap = spacing.md,
+  children,
+}: GridProps): ReactElement {
   const { isTablet } = useContentLayout();
-  const cellStyle = { width: `${99.99 / (columnCount + (isTablet ? 1 : 0))}%`, padding: gap / 2 } as const;
+  const cellStyle = {
+    width: `${99.99 / (columnCount + (isTablet ? 1 : 0))}%`,
+    padding: gap / 2,
+  } as const;
   return (
     <View style={[styles.grid, { margin: -gap / 2 }]}>
-      {Children.map(children, child => child && <View style={cellStyle}>{child}</View>)}
+      {Children.map(
+        children,
+        child => child && <View style={cellStyle}>{child}</View>,
+      )}
     </View>
   );
 }

@@ -1,5 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../../theme/tokens';
 
@@ -12,7 +17,13 @@ interface ModalLayerProps {
 }
 
 /** The scrim under sheets and dialogs. A press on it, or Android's back button, calls `onClose`. */
-export function ModalLayer({ label, isOpen, onClose, position, children }: ModalLayerProps): ReactElement {
+export function ModalLayer({
+  label,
+  isOpen,
+  onClose,
+  position,
+  children,
+}: ModalLayerProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
     <Modal
@@ -25,8 +36,17 @@ export function ModalLayer({ label, isOpen, onClose, position, children }: Modal
       statusBarTranslucent
       navigationBarTranslucent
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.layer, { justifyContent: position }]}>
-        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.layer, { justifyContent: position }]}
+      >
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         {children}
       </KeyboardAvoidingView>
     </Modal>

@@ -7,8 +7,18 @@ interface RowProps extends ViewProps {
   isWrapping?: boolean;
 }
 
-export function Row({ gap = spacing.sm, isWrapping = false, style, ...viewProps }: RowProps): ReactElement {
-  return <View {...viewProps} style={[styles.row, isWrapping && styles.wrapping, { gap }, style]} />;
+export function Row({
+  gap = spacing.sm,
+  isWrapping = false,
+  style,
+  ...viewProps
+}: RowProps): ReactElement {
+  return (
+    <View
+      {...viewProps}
+      style={[styles.row, isWrapping && styles.wrapping, { gap }, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import { OfflineBanner } from '../feedback/OfflineBanner';
@@ -58,12 +66,25 @@ export function Screen({
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.column, styles.fixedContent, { paddingBottom: contentInset }, contentStyle]}>
+          <View
+            style={[
+              styles.column,
+              styles.fixedContent,
+              { paddingBottom: contentInset },
+              contentStyle,
+            ]}
+          >
             {children}
           </View>
         )}
         {footer && (
-          <View style={[styles.column, styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
+          <View
+            style={[
+              styles.column,
+              styles.footer,
+              { paddingBottom: Math.max(bottomInset, spacing.md) },
+            ]}
+          >
             {footer}
           </View>
         )}
@@ -75,7 +96,12 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   fill: { flex: 1 },
-  column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center', paddingHorizontal: spacing.lg },
+  column: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+  },
   scrollContent: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
   fixedContent: { flex: 1, gap: spacing.md, paddingTop: spacing.xs },
   footer: { gap: spacing.sm, paddingTop: spacing.sm },

@@ -44,7 +44,11 @@ export function ScreenHeader({
       <View style={styles.center}>
         {headerCenter ??
           (title !== undefined && (
-            <ThemedText role="heading" variant={leading === 'none' ? 'title' : 'heading'} numberOfLines={2}>
+            <ThemedText
+              role="heading"
+              variant={leading === 'none' ? 'title' : 'heading'}
+              numberOfLines={2}
+            >
               {title}
             </ThemedText>
           ))}

@@ -30,6 +30,12 @@ export function Section({ title, note, children }: SectionProps): ReactElement {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm + 2, marginTop: spacing.xs },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   title: { flexShrink: 1 },
 });

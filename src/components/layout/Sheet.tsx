@@ -16,20 +16,42 @@ interface SheetProps {
   footer?: ReactNode;
 }
 
-export function Sheet({ title, isOpen, onClose, children, footer }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  isOpen,
+  onClose,
+  children,
+  footer,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
   return (
-    <ModalLayer label={title} isOpen={isOpen} onClose={onClose} position="flex-end">
-      <View style={[styles.sheet, { marginTop: insets.top + spacing.lg, paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+    <ModalLayer
+      label={title}
+      isOpen={isOpen}
+      onClose={onClose}
+      position="flex-end"
+    >
+      <View
+        style={[
+          styles.sheet,
+          {
+            marginTop: insets.top + spacing.lg,
+            paddingBottom: Math.max(insets.bottom, spacing.lg),
+          },
+        ]}
+      >
         <View style={styles.header}>
           <ThemedText role="heading" variant="heading" style={styles.title}>
             {title}
           </ThemedText>
           <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
@@ -50,8 +72,17 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
   title: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+  },
 });

@@ -8,7 +8,9 @@ function ItemSeparator(): ReactElement {
 }
 
 /** The list for any long or unbounded set of rows. Its `Screen` must have `isScrollable={false}`. */
-export function VirtualList<Item>(listProps: FlashListProps<Item>): ReactElement {
+export function VirtualList<Item>(
+  listProps: FlashListProps<Item>,
+): ReactElement {
   return (
     <FlashList
       ItemSeparatorComponent={ItemSeparator}

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Avatar } from '../../api/generated/usersApi';
+import type { Avatar } from '../../api/generated/profileApi';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { PlayerAvatar } from '../common/PlayerAvatar';
 import { SpringPressable } from '../common/SpringPressable';
@@ -15,18 +15,38 @@ interface AvatarOptionRowProps {
 }
 
 /** Offers each value of `category` as a colour swatch or as a preview of `avatar`. */
-export function AvatarOptionRow({ avatar, category, options, onChange }: AvatarOptionRowProps): ReactElement {
+export function AvatarOptionRow({
+  avatar,
+  category,
+  options,
+  onChange,
+}: AvatarOptionRowProps): ReactElement {
   return (
     <Row isWrapping style={styles.options}>
       {options.map(({ value, name }) => {
         const candidate = { ...avatar, [category]: value };
         const isSelected = avatar[category] === value;
         return (
-          <SpringPressable key={name} role="radio" aria-label={name} aria-checked={isSelected} onPress={() => onChange(candidate)} style={[styles.option, isSelected && styles.selectedOption]}>
-            {category.endsWith('Color') ? <View style={[styles.swatch, { backgroundColor: `#${value}` }]} /> : <PlayerAvatar avatar={candidate} size={64} />}
+          <SpringPressable
+            key={name}
+            role="radio"
+            aria-label={name}
+            aria-checked={isSelected}
+            onPress={() => onChange(candidate)}
+            style={[styles.option, isSelected && styles.selectedOption]}
+          >
+            {category.endsWith('Color') ? (
+              <View style={[styles.swatch, { backgroundColor: `#${value}` }]} />
+            ) : (
+              <PlayerAvatar avatar={candidate} size={64} />
+            )}
             {isSelected && (
               <View style={styles.mark}>
-                <Check color={colors.textOnAccent} size={sizes.iconSmall} strokeWidth={3.5} />
+                <Check
+                  color={colors.textOnAccent}
+                  size={sizes.iconSmall}
+                  strokeWidth={3.5}
+                />
               </View>
             )}
           </SpringPressable>
@@ -38,8 +58,26 @@ export function AvatarOptionRow({ avatar, category, options, onChange }: AvatarO
 
 const styles = StyleSheet.create({
   options: { justifyContent: 'center' },
-  option: { padding: 3, borderRadius: radii.pill, borderWidth: 3, borderColor: colors.transparent },
+  option: {
+    padding: 3,
+    borderRadius: radii.pill,
+    borderWidth: 3,
+    borderColor: colors.transparent,
+  },
   selectedOption: { borderColor: colors.primary },
-  swatch: { width: 64, height: 64, borderRadius: radii.pill, borderWidth: 1, borderColor: colors.borderStrong },
-  mark: { position: 'absolute', right: -spacing.xs, bottom: -spacing.xs, padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.primary },
+  swatch: {
+    width: 64,
+    height: 64,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+  },
+  mark: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
 });

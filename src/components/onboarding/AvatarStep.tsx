@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { OnboardingChoices } from '../../api/generated/onboardingApi';
-import type { Avatar } from '../../api/generated/usersApi';
+import type { Avatar } from '../../api/generated/profileApi';
 import { SignOutButton } from '../account/SignOutButton';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
@@ -13,7 +13,13 @@ import { AvatarOptionRow } from './AvatarOptionRow';
 import { DisplayNameCard } from './DisplayNameCard';
 import { OnboardingFrame } from './OnboardingFrame';
 
-const CATEGORIES = ['skinColor', 'top', 'hairColor', 'clothesColor', 'accessories'] as const;
+const CATEGORIES = [
+  'skinColor',
+  'top',
+  'hairColor',
+  'clothesColor',
+  'accessories',
+] as const;
 
 interface AvatarStepProps {
   avatar: Avatar;
@@ -22,13 +28,23 @@ interface AvatarStepProps {
   onNext: () => void;
 }
 
-export function AvatarStep({ avatar, options, onChange, onNext }: AvatarStepProps): ReactElement {
+export function AvatarStep({
+  avatar,
+  options,
+  onChange,
+  onNext,
+}: AvatarStepProps): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
-  const [category, setCategory] = useState<(typeof CATEGORIES)[number]>('skinColor');
-  const emptyOptions = category === 'accessories' ? [{ value: null, name: t('avatar.none') }] : [];
+  const [category, setCategory] =
+    useState<(typeof CATEGORIES)[number]>('skinColor');
+  const emptyOptions =
+    category === 'accessories' ? [{ value: null, name: t('avatar.none') }] : [];
 
   return (
-    <OnboardingFrame progress={0.08} footer={<Button label={t('common:actions.next')} onPress={onNext} />}>
+    <OnboardingFrame
+      progress={0.08}
+      footer={<Button label={t('common:actions.next')} onPress={onNext} />}
+    >
       <ThemedText role="heading" variant="title" align="center">
         {t('avatar.title')}
       </ThemedText>
@@ -38,10 +54,24 @@ export function AvatarStep({ avatar, options, onChange, onNext }: AvatarStepProp
       <DisplayNameCard />
       <ScrollRow>
         {CATEGORIES.map(name => (
-          <Chip key={name} role="radio" label={t(`avatar.${name}`)} isSelected={name === category} onPress={() => setCategory(name)} />
+          <Chip
+            key={name}
+            role="radio"
+            label={t(`avatar.${name}`)}
+            isSelected={name === category}
+            onPress={() => setCategory(name)}
+          />
         ))}
       </ScrollRow>
-      <AvatarOptionRow avatar={avatar} category={category} options={[...emptyOptions, ...options.filter(option => option.category === category)]} onChange={onChange} />
+      <AvatarOptionRow
+        avatar={avatar}
+        category={category}
+        options={[
+          ...emptyOptions,
+          ...options.filter(option => option.category === category),
+        ]}
+        onChange={onChange}
+      />
       <SignOutButton variant="link" />
     </OnboardingFrame>
   );

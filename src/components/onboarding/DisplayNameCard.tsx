@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { toApiError } from '../../api/apiError';
-import { useRerollDisplayNameMutation } from '../../api/generated/usersApi';
+import { useRerollDisplayNameMutation } from '../../api/generated/profileApi';
 import { useProfile } from '../../hooks/useProfile';
 import { useToast } from '../../hooks/useToast';
 import { useAppDispatch } from '../../store/hooks';
@@ -37,12 +37,21 @@ export function DisplayNameCard(): ReactElement {
         </ThemedText>
         <ThemedText variant="heading">{displayName}</ThemedText>
       </View>
-      <IconButton icon={Dices} label={t('avatar.reroll')} isDisabled={isLoading} onPress={requestNewName} />
+      <IconButton
+        icon={Dices}
+        label={t('avatar.reroll')}
+        isDisabled={isLoading}
+        onPress={requestNewName}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+  },
   text: { flex: 1 },
 });

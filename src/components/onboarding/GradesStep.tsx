@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toApiError } from '../../api/apiError';
 import { gradesApi } from '../../api/generated/gradesApi';
-import { type OnboardingRequest, useCompleteOnboardingMutation } from '../../api/generated/onboardingApi';
+import {
+  type OnboardingRequest,
+  useCompleteOnboardingMutation,
+} from '../../api/generated/onboardingApi';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useAppDispatch } from '../../store/hooks';
 import { profileUpdated } from '../../store/sessionSlice';
@@ -19,11 +22,19 @@ interface GradesStepProps {
 }
 
 /** The last step: optional grades, then the request that completes onboarding. */
-export function GradesStep({ choices, onCompleted, onBack }: GradesStepProps): ReactElement {
+export function GradesStep({
+  choices,
+  onCompleted,
+  onBack,
+}: GradesStepProps): ReactElement {
   const { t } = useTranslation('onboarding');
   const dispatch = useAppDispatch();
-  const hasGrades = Boolean(useCachedQuery(gradesApi.endpoints.getGrades, undefined).data?.grades.length);
-  const [completeOnboarding, { error, isLoading }] = useCompleteOnboardingMutation();
+  const hasGrades = Boolean(
+    useCachedQuery(gradesApi.endpoints.getGrades, undefined).data?.grades
+      .length,
+  );
+  const [completeOnboarding, { error, isLoading }] =
+    useCompleteOnboardingMutation();
 
   async function submitChoices(): Promise<void> {
     const { data } = await completeOnboarding({ body: choices });
@@ -40,7 +51,12 @@ export function GradesStep({ choices, onCompleted, onBack }: GradesStepProps): R
       footer={
         <>
           {error && <Notice tone="error" message={toApiError(error).message} />}
-          <Button label={t(hasGrades ? 'grades.finish' : 'grades.skip')} variant={hasGrades ? 'primary' : 'secondary'} isLoading={isLoading} onPress={submitChoices} />
+          <Button
+            label={t(hasGrades ? 'grades.finish' : 'grades.skip')}
+            variant={hasGrades ? 'primary' : 'secondary'}
+            isLoading={isLoading}
+            onPress={submitChoices}
+          />
         </>
       }
     >

@@ -22,7 +22,10 @@ interface HouseRevealProps {
   onNext: () => void;
 }
 
-export function HouseReveal({ houseId, onNext }: HouseRevealProps): ReactElement {
+export function HouseReveal({
+  houseId,
+  onNext,
+}: HouseRevealProps): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
   const playFeedback = useFeedback();
   const house = getHouse(houseId);
@@ -32,12 +35,25 @@ export function HouseReveal({ houseId, onNext }: HouseRevealProps): ReactElement
   useAnnouncement(`${t('reveal.eyebrow')} ${name}`);
 
   return (
-    <Screen backdrop={house.gradient} leading="none" contentStyle={styles.content} footer={<Button label={t('reveal.action', { house: name })} onPress={onNext} />}>
+    <Screen
+      backdrop={house.gradient}
+      leading="none"
+      contentStyle={styles.content}
+      footer={
+        <Button label={t('reveal.action', { house: name })} onPress={onNext} />
+      }
+    >
       <PopIn initialScale={0.2} style={styles.crest}>
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Svg width={CREST_SIZE} height={CREST_SIZE} viewBox="0 0 200 200">
             {RAY_ANGLES.map(angle => (
-              <Path key={angle} d="M100 100 90 6q10-6 20 0Z" transform={`rotate(${angle} 100 100)`} fill={house.color} opacity={0.22} />
+              <Path
+                key={angle}
+                d="M100 100 90 6q10-6 20 0Z"
+                transform={`rotate(${angle} 100 100)`}
+                fill={house.color}
+                opacity={0.22}
+              />
             ))}
             <Circle cx={100} cy={100} r={68} fill={house.color} />
             <Circle cx={100} cy={100} r={61} fill={colors.paper} />
@@ -50,8 +66,14 @@ export function HouseReveal({ houseId, onNext }: HouseRevealProps): ReactElement
         <ThemedText role="heading" variant="display" color={house.color}>
           {name}
         </ThemedText>
-        <Tag label={t(`common:houses.${house.key}.members`)} color={house.color} isSolid />
-        <ThemedText align="center">{t(`common:houses.${house.key}.motto`)}</ThemedText>
+        <Tag
+          label={t(`common:houses.${house.key}.members`)}
+          color={house.color}
+          isSolid
+        />
+        <ThemedText align="center">
+          {t(`common:houses.${house.key}.motto`)}
+        </ThemedText>
         <ThemedText variant="caption" color={colors.textMuted} align="center">
           {t('reveal.points')}
         </ThemedText>
@@ -63,6 +85,11 @@ export function HouseReveal({ houseId, onNext }: HouseRevealProps): ReactElement
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', justifyContent: 'center' },
-  crest: { width: CREST_SIZE, height: CREST_SIZE, alignItems: 'center', justifyContent: 'center' },
+  crest: {
+    width: CREST_SIZE,
+    height: CREST_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   text: { alignItems: 'center', gap: spacing.sm },
 });

@@ -13,7 +13,12 @@ interface OnboardingFrameProps {
   children: ReactNode;
 }
 
-export function OnboardingFrame({ progress, onBack, footer, children }: OnboardingFrameProps): ReactElement {
+export function OnboardingFrame({
+  progress,
+  onBack,
+  footer,
+  children,
+}: OnboardingFrameProps): ReactElement {
   const { t } = useTranslation('onboarding');
   useHardwareBack(onBack);
   return (
@@ -21,7 +26,13 @@ export function OnboardingFrame({ progress, onBack, footer, children }: Onboardi
       backdrop="sky"
       leading={onBack ? 'back' : 'none'}
       onLeadingPress={onBack}
-      headerCenter={<ProgressBar fraction={progress} label={t('progress')} height={spacing.md} />}
+      headerCenter={
+        <ProgressBar
+          fraction={progress}
+          label={t('progress')}
+          height={spacing.md}
+        />
+      }
       footer={footer}
     >
       {children}

@@ -19,7 +19,12 @@ interface QuizStepProps {
   onBack: () => void;
 }
 
-export function QuizStep({ questions, questionIndex, onAnswer, onBack }: QuizStepProps): ReactElement {
+export function QuizStep({
+  questions,
+  questionIndex,
+  onAnswer,
+  onBack,
+}: QuizStepProps): ReactElement {
   const { t } = useTranslation('onboarding');
   const playFeedback = useFeedback();
   const question = questions[questionIndex];
@@ -31,17 +36,42 @@ export function QuizStep({ questions, questionIndex, onAnswer, onBack }: QuizSte
   }
 
   return (
-    <OnboardingFrame progress={0.16 + (0.6 * questionIndex) / questions.length} onBack={onBack}>
+    <OnboardingFrame
+      progress={0.16 + (0.6 * questionIndex) / questions.length}
+      onBack={onBack}
+    >
       <PopIn key={question.id} initialScale={0.95} style={styles.question}>
-        {questionIndex === 0 ? <GlimPrompt text={t('quiz.intro')} /> : <Art name={question.art} size={sizes.artLarge} style={styles.art} />}
-        <ThemedText variant="captionStrong" color={colors.primary} align="center">
-          {t('quiz.question', { number: questionIndex + 1, total: questions.length })}
+        {questionIndex === 0 ? (
+          <GlimPrompt text={t('quiz.intro')} />
+        ) : (
+          <Art name={question.art} size={sizes.artLarge} style={styles.art} />
+        )}
+        <ThemedText
+          variant="captionStrong"
+          color={colors.primary}
+          align="center"
+        >
+          {t('quiz.question', {
+            number: questionIndex + 1,
+            total: questions.length,
+          })}
         </ThemedText>
-        <ThemedText role="heading" variant="heading" align="center" style={styles.text}>
+        <ThemedText
+          role="heading"
+          variant="heading"
+          align="center"
+          style={styles.text}
+        >
           {question.text}
         </ThemedText>
         {question.options.map(option => (
-          <OptionCard key={option.id} label={option.text} isSelected={false} onPress={() => chooseOption(option.id)} style={styles.option} />
+          <OptionCard
+            key={option.id}
+            label={option.text}
+            isSelected={false}
+            onPress={() => chooseOption(option.id)}
+            style={styles.option}
+          />
         ))}
       </PopIn>
     </OnboardingFrame>

@@ -25,12 +25,25 @@ interface RegionStepProps {
   onNext: () => void;
 }
 
-export function RegionStep({ regions, regionCode, onChange, onNext }: RegionStepProps): ReactElement {
+export function RegionStep({
+  regions,
+  regionCode,
+  onChange,
+  onNext,
+}: RegionStepProps): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
   return (
-    <OnboardingFrame progress={0.84} footer={<Button label={t('common:actions.next')} onPress={regionCode ? onNext : () => setHasSubmitted(true)} />}>
+    <OnboardingFrame
+      progress={0.84}
+      footer={
+        <Button
+          label={t('common:actions.next')}
+          onPress={regionCode ? onNext : () => setHasSubmitted(true)}
+        />
+      }
+    >
       <ThemedText role="heading" variant="title" align="center">
         {t('region.title')}
       </ThemedText>
@@ -38,7 +51,10 @@ export function RegionStep({ regions, regionCode, onChange, onNext }: RegionStep
       <PickerField
         label={t('region.label')}
         placeholder={t('region.placeholder')}
-        options={regions.map(({ code, name }) => ({ value: code, label: name }))}
+        options={regions.map(({ code, name }) => ({
+          value: code,
+          label: name,
+        }))}
         value={regionCode}
         error={hasSubmitted && !regionCode ? t('region.required') : undefined}
         onChange={onChange}

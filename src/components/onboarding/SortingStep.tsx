@@ -1,7 +1,13 @@
 import { type ReactElement, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { toApiError } from '../../api/apiError';
 import { useAssignHouseMutation } from '../../api/generated/onboardingApi';
 import { HOUSES } from '../../config/houses';
@@ -23,30 +29,50 @@ interface SortingStepProps {
 }
 
 /** Circles the four houses around Glim while the server chooses one. */
-export function SortingStep({ answers, onSorted, onBack }: SortingStepProps): ReactElement {
+export function SortingStep({
+  answers,
+  onSorted,
+  onBack,
+}: SortingStepProps): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
   const isMotionReduced = useReducedMotion();
   const [assignHouse, { data, error }] = useAssignHouseMutation();
   const rotation = useSharedValue(0);
-  const orbitStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotation.value}deg` }] }));
-  const uprightStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${-rotation.value}deg` }] }));
+  const orbitStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${rotation.value}deg` }],
+  }));
+  const uprightStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${-rotation.value}deg` }],
+  }));
 
   const requestHouse = useCallback(() => {
     rotation.value = 0;
-    rotation.value = withTiming(720, { duration: SUSPENSE_DURATION_MS, easing: Easing.in(Easing.quad) });
+    rotation.value = withTiming(720, {
+      duration: SUSPENSE_DURATION_MS,
+      easing: Easing.in(Easing.quad),
+    });
     assignHouse({ body: { answers } });
   }, [answers, assignHouse, rotation]);
 
   useEffect(requestHouse, [requestHouse]);
   useEffect(() => {
-    const timer = data && setTimeout(() => onSorted(data.houseId), isMotionReduced ? 0 : SUSPENSE_DURATION_MS);
+    const timer =
+      data &&
+      setTimeout(
+        () => onSorted(data.houseId),
+        isMotionReduced ? 0 : SUSPENSE_DURATION_MS,
+      );
     return () => clearTimeout(timer);
   }, [data, isMotionReduced, onSorted]);
 
   if (error) {
     return (
       <Screen backdrop="sky" onLeadingPress={onBack}>
-        <StateMessage title={t('quiz.failedTitle')} message={toApiError(error).message} action={{ label: t('common:actions.retry'), onPress: requestHouse }} />
+        <StateMessage
+          title={t('quiz.failedTitle')}
+          message={toApiError(error).message}
+          action={{ label: t('common:actions.retry'), onPress: requestHouse }}
+        />
       </Screen>
     );
   }
@@ -57,9 +83,20 @@ export function SortingStep({ answers, onSorted, onBack }: SortingStepProps): Re
           {HOUSES.map((house, index) => {
             const radius = (ORBIT_SIZE - EMBLEM_SIZE) / 2;
             const angle = (index * Math.PI) / 2;
-            const position = { left: radius * (1 + Math.sin(angle)), top: radius * (1 - Math.cos(angle)) };
+            const position = {
+              left: radius * (1 + Math.sin(angle)),
+              top: radius * (1 - Math.cos(angle)),
+            };
             return (
-              <Animated.View key={house.id} style={[styles.emblem, position, { backgroundColor: applyOpacity(house.color, 0.4) }, uprightStyle]}>
+              <Animated.View
+                key={house.id}
+                style={[
+                  styles.emblem,
+                  position,
+                  { backgroundColor: applyOpacity(house.color, 0.4) },
+                  uprightStyle,
+                ]}
+              >
                 <Art name={house.art} size={EMBLEM_SIZE * 0.72} />
               </Animated.View>
             );
@@ -76,6 +113,18 @@ export function SortingStep({ answers, onSorted, onBack }: SortingStepProps): Re
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', justifyContent: 'center', gap: spacing.xxl },
-  stage: { width: ORBIT_SIZE, height: ORBIT_SIZE, alignItems: 'center', justifyContent: 'center' },
-  emblem: { position: 'absolute', width: EMBLEM_SIZE, height: EMBLEM_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  stage: {
+    width: ORBIT_SIZE,
+    height: ORBIT_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  emblem: {
+    position: 'absolute',
+    width: EMBLEM_SIZE,
+    height: EMBLEM_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
 });

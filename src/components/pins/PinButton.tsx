@@ -28,7 +28,9 @@ export function PinButton(target: PinButtonProps): ReactElement {
   const savePin = useWrite(savePinWrite);
   const deletePin = useWrite(deletePinWrite);
   const { kind, refId } = target;
-  const pin = board?.items.find(item => item.kind === kind && item.refId === refId);
+  const pin = board?.items.find(
+    item => item.kind === kind && item.refId === refId,
+  );
 
   function togglePin(): void {
     if (pin) {
@@ -37,11 +39,22 @@ export function PinButton(target: PinButtonProps): ReactElement {
       showToast('error', t('pins.full'));
     } else {
       const pinId = ids.createUuid();
-      savePin({ pinId, body: { kind, refId }, preview: { ...target, id: pinId, createdAt: new Date().toISOString() } });
+      savePin({
+        pinId,
+        body: { kind, refId },
+        preview: { ...target, id: pinId, createdAt: new Date().toISOString() },
+      });
       playFeedback('tap');
       showToast('success', t('pins.added'));
     }
   }
 
-  return <IconButton icon={Pin} label={t(pin ? 'pins.remove' : 'pins.add')} isActive={pin !== undefined} onPress={togglePin} />;
+  return (
+    <IconButton
+      icon={Pin}
+      label={t(pin ? 'pins.remove' : 'pins.add')}
+      isActive={pin !== undefined}
+      onPress={togglePin}
+    />
+  );
 }

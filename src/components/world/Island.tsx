@@ -1,7 +1,18 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, Ellipse, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
-import { type DistrictId, DISTRICTS, type Landmark } from '../../config/districts';
+import Svg, {
+  Defs,
+  Ellipse,
+  LinearGradient,
+  Path,
+  RadialGradient,
+  Stop,
+} from 'react-native-svg';
+import {
+  type DistrictId,
+  DISTRICTS,
+  type Landmark,
+} from '../../config/districts';
 import { useSvgId } from '../../hooks/useSvgId';
 import { islandPalette } from '../../theme/illustrationPalette';
 import { colors } from '../../theme/tokens';
@@ -14,7 +25,8 @@ const RIM_PATH =
   'M6 36v8c0 8 8 13 18 14 3 8 16 10 23 6 8 9 25 11 34 6 10 8 30 8 40 2 12 6 28 4 36-4 10 3 22 1 27-6 16-1 30-8 30-18v-8Z';
 
 /** Height divided by width. */
-export const ISLAND_HEIGHT_RATIO = (GROUND_HEIGHT + SKYLINE_HEIGHT) / GROUND_WIDTH;
+export const ISLAND_HEIGHT_RATIO =
+  (GROUND_HEIGHT + SKYLINE_HEIGHT) / GROUND_WIDTH;
 
 interface IslandProps {
   districtId: DistrictId;
@@ -23,14 +35,25 @@ interface IslandProps {
   landmarks?: Landmark[];
 }
 
-export const Island = memo(function Island({ districtId, width, landmarks = DISTRICTS[districtId].landmarks }: IslandProps): ReactElement {
+export const Island = memo(function Island({
+  districtId,
+  width,
+  landmarks = DISTRICTS[districtId].landmarks,
+}: IslandProps): ReactElement {
   const id = useSvgId();
   const scale = width / GROUND_WIDTH;
   const [lightColor, darkColor] = islandPalette.ground[districtId];
 
   return (
-    <View aria-hidden style={[styles.island, { width, height: width * ISLAND_HEIGHT_RATIO }]}>
-      <Svg width={width} height={GROUND_HEIGHT * scale} viewBox={`0 0 ${GROUND_WIDTH} ${GROUND_HEIGHT}`}>
+    <View
+      aria-hidden
+      style={[styles.island, { width, height: width * ISLAND_HEIGHT_RATIO }]}
+    >
+      <Svg
+        width={width}
+        height={GROUND_HEIGHT * scale}
+        viewBox={`0 0 ${GROUND_WIDTH} ${GROUND_HEIGHT}`}
+      >
         <Defs>
           <RadialGradient id={`${id}ground`} cx="40%" cy="25%" r="85%">
             <Stop offset="0" stopColor={lightColor} />
@@ -53,14 +76,29 @@ export const Island = memo(function Island({ districtId, width, landmarks = DIST
         <Path d={RIM_PATH} fill={darkColor} />
         <Path d={RIM_PATH} fill={islandPalette.shadow} opacity={0.2} />
         <Ellipse cx={110} cy={35} rx={104} ry={29} fill={`url(#${id}ground)`} />
-        <Ellipse cx={110} cy={35} rx={101} ry={26.5} fill="none" stroke={colors.white} strokeOpacity={0.28} strokeWidth={1.5} />
+        <Ellipse
+          cx={110}
+          cy={35}
+          rx={101}
+          ry={26.5}
+          fill="none"
+          stroke={colors.white}
+          strokeOpacity={0.28}
+          strokeWidth={1.5}
+        />
       </Svg>
       {landmarks.map(({ art, x, y, size }) => (
         <Art
           key={`${x},${y}`}
           name={art}
           size={size * scale}
-          style={[styles.landmark, { left: (x - size / 2) * scale, top: (SKYLINE_HEIGHT + y - size) * scale }]}
+          style={[
+            styles.landmark,
+            {
+              left: (x - size / 2) * scale,
+              top: (SKYLINE_HEIGHT + y - size) * scale,
+            },
+          ]}
         />
       ))}
     </View>

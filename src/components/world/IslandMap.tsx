@@ -22,7 +22,10 @@ export function IslandMap({ questCounts }: IslandMapProps): ReactElement {
   const mapWidth = useContentLayout().contentWidth + 2 * spacing.lg;
   const islandWidth = mapWidth * 0.47;
   const islandHeight = islandWidth * ISLAND_HEIGHT_RATIO;
-  const step = Math.max(islandHeight * MIN_STEP_RATIO, (viewportHeight - islandHeight - spacing.sm) / LAST_INDEX);
+  const step = Math.max(
+    islandHeight * MIN_STEP_RATIO,
+    (viewportHeight - islandHeight - spacing.sm) / LAST_INDEX,
+  );
   const mapHeight = islandHeight + step * LAST_INDEX + spacing.sm;
 
   const positions = DISTRICT_IDS.map((_, index) => ({
@@ -32,7 +35,9 @@ export function IslandMap({ questCounts }: IslandMapProps): ReactElement {
   const trailPath = positions
     .map(({ left, top }, index) => {
       const point = `${left + islandWidth / 2} ${top + islandHeight * 0.62}`;
-      return index === 0 ? `M${point}` : `Q${mapWidth / 2} ${top + islandHeight * 0.62 - step * 0.85} ${point}`;
+      return index === 0
+        ? `M${point}`
+        : `Q${mapWidth / 2} ${top + islandHeight * 0.62 - step * 0.85} ${point}`;
     })
     .join('');
 
@@ -44,13 +49,39 @@ export function IslandMap({ questCounts }: IslandMapProps): ReactElement {
     >
       <View style={{ height: mapHeight }}>
         <Svg aria-hidden width={mapWidth} height={mapHeight}>
-          <Path d={trailPath} fill="none" stroke={colors.white} strokeOpacity={0.3} strokeWidth={4} strokeLinecap="round" strokeDasharray="0.1 11" />
+          <Path
+            d={trailPath}
+            fill="none"
+            stroke={colors.white}
+            strokeOpacity={0.3}
+            strokeWidth={4}
+            strokeLinecap="round"
+            strokeDasharray="0.1 11"
+          />
         </Svg>
-        <Art name="crescent_moon" size={islandWidth * 0.2} style={styles.moon} />
-        <Art name="cloud" size={islandWidth * 0.44} style={[styles.cloud, styles.upperCloud]} />
-        <Art name="cloud" size={islandWidth * 0.48} style={[styles.cloud, styles.lowerCloud]} />
+        <Art
+          name="crescent_moon"
+          size={islandWidth * 0.2}
+          style={styles.moon}
+        />
+        <Art
+          name="cloud"
+          size={islandWidth * 0.44}
+          style={[styles.cloud, styles.upperCloud]}
+        />
+        <Art
+          name="cloud"
+          size={islandWidth * 0.48}
+          style={[styles.cloud, styles.lowerCloud]}
+        />
         {DISTRICT_IDS.map((districtId, index) => (
-          <IslandButton key={districtId} districtId={districtId} questCount={questCounts[districtId] ?? 0} width={islandWidth} {...positions[index]} />
+          <IslandButton
+            key={districtId}
+            districtId={districtId}
+            questCount={questCounts[districtId] ?? 0}
+            width={islandWidth}
+            {...positions[index]}
+          />
         ))}
       </View>
     </ScrollView>

@@ -45,7 +45,18 @@ export function NextUpCard({ nextUp }: { nextUp: NextUp }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md - 2, backgroundColor: colors.shade },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md - 2,
+    backgroundColor: colors.shade,
+  },
   text: { flex: 1 },
-  glow: { position: 'absolute', inset: -spacing.xs, borderRadius: radii.card, backgroundColor: applyOpacity(colors.primary, 0.3) },
+  glow: {
+    position: 'absolute',
+    inset: -spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: applyOpacity(colors.primary, 0.3),
+  },
 });

@@ -13,28 +13,49 @@ import { StatPill } from '../common/StatPill';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
 
-export function PlayerSummary({ stats }: { stats: PlayerStats | undefined }): ReactElement {
+export function PlayerSummary({
+  stats,
+}: {
+  stats: PlayerStats | undefined;
+}): ReactElement {
   const { t } = useTranslation('world');
   const navigation = useNavigation();
   const { avatar } = useProfile();
 
   return (
     <Row>
-      <SpringPressable aria-label={t('openSettings')} onPress={() => navigation.navigate('Settings')}>
+      <SpringPressable
+        aria-label={t('openSettings')}
+        onPress={() => navigation.navigate('Settings')}
+      >
         <PlayerAvatar avatar={avatar} size={46} />
       </SpringPressable>
       {stats && (
         <>
           <View style={styles.level}>
-            <ThemedText variant="subheading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <ThemedText
+              variant="subheading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
               {t('level', { level: stats.level })}
             </ThemedText>
             <ProgressBar
-              fraction={(stats.xp - stats.levelStartXp) / (stats.nextLevelXp - stats.levelStartXp)}
-              label={t('levelProgress', { xp: stats.xp, nextLevelXp: stats.nextLevelXp })}
+              fraction={
+                (stats.xp - stats.levelStartXp) /
+                (stats.nextLevelXp - stats.levelStartXp)
+              }
+              label={t('levelProgress', {
+                xp: stats.xp,
+                nextLevelXp: stats.nextLevelXp,
+              })}
             />
           </View>
-          <StatPill art="fire" text={String(stats.streakDays)} accessibilityLabel={t('streak', { count: stats.streakDays })} />
+          <StatPill
+            art="fire"
+            text={String(stats.streakDays)}
+            accessibilityLabel={t('streak', { count: stats.streakDays })}
+          />
           <CoinBalance />
         </>
       )}

@@ -35,6 +35,8 @@ export const signedOutScreens: ScreenMap<AccountRoutes> = {
   EmailSignUp: EmailSignUpScreen,
 };
 
-export const consentScreens: ScreenMap<AccountRoutes> = { ConsentWait: ConsentWaitScreen };
+export const consentScreens: ScreenMap<AccountRoutes> = {
+  ConsentWait: ConsentWaitScreen,
+};
 
 export const passwordChangeScreens: ScreenMap<AccountRoutes> = {};

@@ -1,6 +1,5 @@
 import type { ScreenMap } from '../screenMap';
 
-export type GuideRoutes = {
-};
+export type GuideRoutes = {};
 
 export const guideScreens: ScreenMap<GuideRoutes> = {};

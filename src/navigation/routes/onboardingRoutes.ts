@@ -3,4 +3,6 @@ import type { ScreenMap } from '../screenMap';
 
 export type OnboardingRoutes = { Onboarding: undefined };
 
-export const onboardingScreens: ScreenMap<OnboardingRoutes> = { Onboarding: OnboardingScreen };
+export const onboardingScreens: ScreenMap<OnboardingRoutes> = {
+  Onboarding: OnboardingScreen,
+};

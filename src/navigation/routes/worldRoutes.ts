@@ -9,4 +9,7 @@ export type WorldRoutes = {
   District: { districtId: DistrictId };
 };
 
-export const worldScreens: ScreenMap<WorldRoutes> = { Tabs: StudentTabs, District: DistrictScreen };
+export const worldScreens: ScreenMap<WorldRoutes> = {
+  Tabs: StudentTabs,
+  District: DistrictScreen,
+};

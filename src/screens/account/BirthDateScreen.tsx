@@ -11,10 +11,16 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
 import type { ScreenProps } from '../../navigation/types';
 
-export function BirthDateScreen({ navigation }: ScreenProps<'BirthDate'>): ReactElement {
+export function BirthDateScreen({
+  navigation,
+}: ScreenProps<'BirthDate'>): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const form = useForm({ defaultValues: { birthDate: '' } });
-  const { field, fieldState } = useController({ control: form.control, name: 'birthDate', rules: { required: t('fields.birthDateInvalid') } });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'birthDate',
+    rules: { required: t('fields.birthDateInvalid') },
+  });
   const [checkAge] = useCheckAgeMutation();
   const [isTooYoung, setIsTooYoung] = useState(false);
 
@@ -25,7 +31,10 @@ export function BirthDateScreen({ navigation }: ScreenProps<'BirthDate'>): React
     } else if (data.band === 'too_young') {
       setIsTooYoung(true);
     } else {
-      navigation.navigate('SignUpMethod', { birthDate: body.birthDate, needsConsent: data.band === 'child' });
+      navigation.navigate('SignUpMethod', {
+        birthDate: body.birthDate,
+        needsConsent: data.band === 'child',
+      });
     }
   });
 
@@ -36,15 +45,34 @@ export function BirthDateScreen({ navigation }: ScreenProps<'BirthDate'>): React
           pose="hello"
           title={t('birthDate.tooYoungTitle')}
           message={t('birthDate.tooYoungMessage')}
-          action={{ label: t('birthDate.tooYoungAction'), onPress: navigation.goBack }}
+          action={{
+            label: t('birthDate.tooYoungAction'),
+            onPress: navigation.goBack,
+          }}
         />
       </Screen>
     );
   }
   return (
-    <Screen title={t('birthDate.title')} backdrop="sky" footer={<SubmitButton control={form.control} label={t('common:actions.continue')} onPress={submitForm} />}>
+    <Screen
+      title={t('birthDate.title')}
+      backdrop="sky"
+      footer={
+        <SubmitButton
+          control={form.control}
+          label={t('common:actions.continue')}
+          onPress={submitForm}
+        />
+      }
+    >
       <GlimPrompt text={t('birthDate.question')} />
-      <DateField label={t('fields.birthDate')} isLabelHidden hint={t('birthDate.hint')} error={fieldState.error?.message} onChange={field.onChange} />
+      <DateField
+        label={t('fields.birthDate')}
+        isLabelHidden
+        hint={t('birthDate.hint')}
+        error={fieldState.error?.message}
+        onChange={field.onChange}
+      />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { type ApiError, toApiError } from '../../api/apiError';
-import { useRequestConsentMutation } from '../../api/generated/consentApi';
+import { useRequestConsentMutation } from '../../api/generated/profileApi';
 import { ParentEmailSheet } from '../../components/account/ParentEmailSheet';
 import { SignOutButton } from '../../components/account/SignOutButton';
 import { Button } from '../../components/common/Button';
@@ -27,12 +27,17 @@ export function ConsentWaitScreen(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   useEffect(() => {
-    const timer = setInterval(() => AppState.currentState === 'active' && dispatch(refreshProfile()), POLL_INTERVAL_MS);
+    const timer = setInterval(
+      () => AppState.currentState === 'active' && dispatch(refreshProfile()),
+      POLL_INTERVAL_MS,
+    );
     return () => clearInterval(timer);
   }, [dispatch]);
 
   async function sendRequest(recipient: string): Promise<ApiError | undefined> {
-    const { error } = await requestConsent({ body: { parentEmail: recipient } });
+    const { error } = await requestConsent({
+      body: { parentEmail: recipient },
+    });
     if (error) {
       return toApiError(error);
     }
@@ -54,13 +59,27 @@ export function ConsentWaitScreen(): ReactElement {
       leading="none"
       footer={
         <>
-          {parentEmail && <Button label={t('consent.resend')} isLoading={isLoading} onPress={() => resendRequest(parentEmail)} />}
-          <Button label={t(parentEmail ? 'consent.change' : 'consent.askTitle')} variant={parentEmail ? 'secondary' : 'primary'} onPress={() => setIsSheetOpen(true)} />
+          {parentEmail && (
+            <Button
+              label={t('consent.resend')}
+              isLoading={isLoading}
+              onPress={() => resendRequest(parentEmail)}
+            />
+          )}
+          <Button
+            label={t(parentEmail ? 'consent.change' : 'consent.askTitle')}
+            variant={parentEmail ? 'secondary' : 'primary'}
+            onPress={() => setIsSheetOpen(true)}
+          />
           <SignOutButton variant="link" />
         </>
       }
     >
-      <StateMessage art="love_letter" title={t(parentEmail ? 'consent.title' : 'consent.askTitle')} message={t(parentEmail ? 'consent.message' : 'consent.askMessage')} />
+      <StateMessage
+        art="love_letter"
+        title={t(parentEmail ? 'consent.title' : 'consent.askTitle')}
+        message={t(parentEmail ? 'consent.message' : 'consent.askMessage')}
+      />
       {parentEmail && (
         <Card>
           <ThemedText variant="caption" color={colors.textMuted} align="center">
@@ -71,7 +90,12 @@ export function ConsentWaitScreen(): ReactElement {
           </ThemedText>
         </Card>
       )}
-      <ParentEmailSheet initialEmail={parentEmail ?? ''} isOpen={isSheetOpen} onSend={sendRequest} onClose={() => setIsSheetOpen(false)} />
+      <ParentEmailSheet
+        initialEmail={parentEmail ?? ''}
+        isOpen={isSheetOpen}
+        onSend={sendRequest}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </Screen>
   );
 }

@@ -8,12 +8,22 @@ import { colors } from '../../theme/tokens';
 export function LaunchScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('states.loading')} style={styles.screen}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('states.loading')}
+      style={styles.screen}
+    >
       <Glim size={140} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.background },
+  screen: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.background,
+  },
 });

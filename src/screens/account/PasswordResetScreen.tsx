@@ -12,7 +12,10 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
 import type { ScreenProps } from '../../navigation/types';
 
-export function PasswordResetScreen({ navigation, route }: ScreenProps<'PasswordReset'>): ReactElement {
+export function PasswordResetScreen({
+  navigation,
+  route,
+}: ScreenProps<'PasswordReset'>): ReactElement {
   const { t } = useTranslation('account');
   const form = useForm({ defaultValues: { email: route.params.email } });
   const [requestPasswordReset] = useRequestPasswordResetMutation();
@@ -34,15 +37,34 @@ export function PasswordResetScreen({ navigation, route }: ScreenProps<'Password
           art="open_mailbox_with_raised_flag"
           title={t('passwordReset.sentTitle')}
           message={t('passwordReset.sentMessage', { email: recipient })}
-          action={{ label: t('passwordReset.sentAction'), onPress: navigation.goBack }}
+          action={{
+            label: t('passwordReset.sentAction'),
+            onPress: navigation.goBack,
+          }}
         />
       </Screen>
     );
   }
   return (
-    <Screen title={t('passwordReset.title')} backdrop="sky" footer={<SubmitButton control={form.control} label={t('passwordReset.action')} onPress={submitForm} />}>
+    <Screen
+      title={t('passwordReset.title')}
+      backdrop="sky"
+      footer={
+        <SubmitButton
+          control={form.control}
+          label={t('passwordReset.action')}
+          onPress={submitForm}
+        />
+      }
+    >
       <GlimPrompt pose="think" text={t('passwordReset.message')} />
-      <FormTextField control={form.control} name="email" label={t('fields.email')} rules={{ required: t('fields.emailRequired') }} {...EMAIL_INPUT} />
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t('fields.email')}
+        rules={{ required: t('fields.emailRequired') }}
+        {...EMAIL_INPUT}
+      />
     </Screen>
   );
 }

@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCreateAccountMutation } from '../../api/generated/authApi';
-import { NEW_PASSWORD_INPUT, SCHOOL_CODE_INPUT, USERNAME_INPUT } from '../../components/account/credentialInputs';
+import {
+  NEW_PASSWORD_INPUT,
+  SCHOOL_CODE_INPUT,
+  USERNAME_INPUT,
+} from '../../components/account/credentialInputs';
 import { SchoolPreview } from '../../components/account/SchoolPreview';
 import { GlimPrompt } from '../../components/common/GlimPrompt';
 import { FormTextField } from '../../components/forms/FormTextField';
@@ -11,24 +15,63 @@ import { Screen } from '../../components/layout/Screen';
 import { useSessionForm } from '../../hooks/useSessionForm';
 import type { ScreenProps } from '../../navigation/types';
 
-type SchoolSignUpValues = Record<'schoolCode' | 'username' | 'password', string>;
+type SchoolSignUpValues = Record<
+  'schoolCode' | 'username' | 'password',
+  string
+>;
 
-export function SchoolSignUpScreen({ route }: ScreenProps<'SchoolSignUp'>): ReactElement {
+export function SchoolSignUpScreen({
+  route,
+}: ScreenProps<'SchoolSignUp'>): ReactElement {
   const { t } = useTranslation('account');
   const [createAccount] = useCreateAccountMutation();
-  const { form, submitForm } = useSessionForm<SchoolSignUpValues>({ schoolCode: '', username: '', password: '' }, values =>
-    createAccount({ body: { ...values, birthDate: route.params.birthDate } }),
+  const { form, submitForm } = useSessionForm<SchoolSignUpValues>(
+    { schoolCode: '', username: '', password: '' },
+    values =>
+      createAccount({ body: { ...values, birthDate: route.params.birthDate } }),
   );
   const { control } = form;
   const typedCode = useWatch({ control, name: 'schoolCode' });
 
   return (
-    <Screen title={t('signUp.schoolTitle')} backdrop="sky" footer={<SubmitButton control={control} label={t('signUp.action')} onPress={submitForm} />}>
+    <Screen
+      title={t('signUp.schoolTitle')}
+      backdrop="sky"
+      footer={
+        <SubmitButton
+          control={control}
+          label={t('signUp.action')}
+          onPress={submitForm}
+        />
+      }
+    >
       <GlimPrompt text={t('signUp.schoolMessage')} />
-      <FormTextField control={control} name="schoolCode" label={t('fields.schoolCode')} hint={t('fields.schoolCodeHint')} rules={{ required: t('fields.schoolCodeRequired') }} {...SCHOOL_CODE_INPUT} />
+      <FormTextField
+        control={control}
+        name="schoolCode"
+        label={t('fields.schoolCode')}
+        hint={t('fields.schoolCodeHint')}
+        rules={{ required: t('fields.schoolCodeRequired') }}
+        {...SCHOOL_CODE_INPUT}
+      />
       <SchoolPreview typedCode={typedCode} />
-      <FormTextField control={control} name="username" label={t('fields.username')} hint={t('fields.usernameHint')} rules={{ required: t('fields.usernameRequired') }} {...USERNAME_INPUT} />
-      <FormTextField control={control} name="password" label={t('fields.password')} hint={t('fields.passwordHint')} rules={{ required: t('fields.passwordRequired') }} onSubmitEditing={submitForm} {...NEW_PASSWORD_INPUT} />
+      <FormTextField
+        control={control}
+        name="username"
+        label={t('fields.username')}
+        hint={t('fields.usernameHint')}
+        rules={{ required: t('fields.usernameRequired') }}
+        {...USERNAME_INPUT}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label={t('fields.password')}
+        hint={t('fields.passwordHint')}
+        rules={{ required: t('fields.passwordRequired') }}
+        onSubmitEditing={submitForm}
+        {...NEW_PASSWORD_INPUT}
+      />
     </Screen>
   );
 }

@@ -1,7 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSignInWithEmailMutation, useSignInWithSchoolCodeMutation } from '../../api/generated/authApi';
-import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT, SCHOOL_CODE_INPUT, USERNAME_INPUT } from '../../components/account/credentialInputs';
+import {
+  useSignInWithEmailMutation,
+  useSignInWithSchoolCodeMutation,
+} from '../../api/generated/authApi';
+import {
+  CURRENT_PASSWORD_INPUT,
+  EMAIL_INPUT,
+  SCHOOL_CODE_INPUT,
+  USERNAME_INPUT,
+} from '../../components/account/credentialInputs';
 import { Button } from '../../components/common/Button';
 import { GlimPrompt } from '../../components/common/GlimPrompt';
 import { SegmentedTabs } from '../../components/common/SegmentedTabs';
@@ -13,7 +21,9 @@ import { useSessionForm } from '../../hooks/useSessionForm';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+export function SignInScreen({
+  navigation,
+}: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('account');
   const services = useServices();
   const [method, setMethod] = useState<'email' | 'school'>('email');
@@ -22,17 +32,34 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 
   const { form, submitForm } = useSessionForm(
     { email: '', schoolCode: '', username: '', password: '' },
-    ({ email, schoolCode, username, password }: Record<'email' | 'schoolCode' | 'username' | 'password', string>) => {
+    ({
+      email,
+      schoolCode,
+      username,
+      password,
+    }: Record<'email' | 'schoolCode' | 'username' | 'password', string>) => {
       const device = services.device.getDetails();
       return method === 'email'
         ? signInWithEmail({ body: { email, password, device } })
-        : signInWithSchoolCode({ body: { schoolCode, username, password, device } });
+        : signInWithSchoolCode({
+            body: { schoolCode, username, password, device },
+          });
     },
   );
   const { control } = form;
 
   return (
-    <Screen title={t('signIn.title')} backdrop="sky" footer={<SubmitButton control={control} label={t('signIn.action')} onPress={submitForm} />}>
+    <Screen
+      title={t('signIn.title')}
+      backdrop="sky"
+      footer={
+        <SubmitButton
+          control={control}
+          label={t('signIn.action')}
+          onPress={submitForm}
+        />
+      }
+    >
       <GlimPrompt text={t('signIn.greeting')} />
       <SegmentedTabs
         tabs={[
@@ -46,17 +73,50 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         }}
       />
       {method === 'email' && (
-        <FormTextField control={control} name="email" label={t('fields.email')} rules={{ required: t('fields.emailRequired') }} {...EMAIL_INPUT} />
+        <FormTextField
+          control={control}
+          name="email"
+          label={t('fields.email')}
+          rules={{ required: t('fields.emailRequired') }}
+          {...EMAIL_INPUT}
+        />
       )}
       {method === 'school' && (
         <>
-          <FormTextField control={control} name="schoolCode" label={t('fields.schoolCode')} rules={{ required: t('fields.schoolCodeRequired') }} {...SCHOOL_CODE_INPUT} />
-          <FormTextField control={control} name="username" label={t('fields.username')} rules={{ required: t('fields.usernameRequired') }} {...USERNAME_INPUT} />
+          <FormTextField
+            control={control}
+            name="schoolCode"
+            label={t('fields.schoolCode')}
+            rules={{ required: t('fields.schoolCodeRequired') }}
+            {...SCHOOL_CODE_INPUT}
+          />
+          <FormTextField
+            control={control}
+            name="username"
+            label={t('fields.username')}
+            rules={{ required: t('fields.usernameRequired') }}
+            {...USERNAME_INPUT}
+          />
         </>
       )}
-      <FormTextField control={control} name="password" label={t('fields.password')} rules={{ required: t('fields.passwordRequired') }} onSubmitEditing={submitForm} {...CURRENT_PASSWORD_INPUT} />
+      <FormTextField
+        control={control}
+        name="password"
+        label={t('fields.password')}
+        rules={{ required: t('fields.passwordRequired') }}
+        onSubmitEditing={submitForm}
+        {...CURRENT_PASSWORD_INPUT}
+      />
       {method === 'email' ? (
-        <Button label={t('signIn.forgot')} variant="link" onPress={() => navigation.navigate('PasswordReset', { email: form.getValues('email') })} />
+        <Button
+          label={t('signIn.forgot')}
+          variant="link"
+          onPress={() =>
+            navigation.navigate('PasswordReset', {
+              email: form.getValues('email'),
+            })
+          }
+        />
       ) : (
         <Notice message={t('signIn.schoolForgot')} />
       )}

@@ -7,15 +7,27 @@ import { Screen } from '../../components/layout/Screen';
 import type { ScreenProps } from '../../navigation/types';
 import { colors } from '../../theme/tokens';
 
-export function SignUpMethodScreen({ navigation, route }: ScreenProps<'SignUpMethod'>): ReactElement {
+export function SignUpMethodScreen({
+  navigation,
+  route,
+}: ScreenProps<'SignUpMethod'>): ReactElement {
   const { t } = useTranslation('account');
   const { needsConsent } = route.params;
   const emailMethod = needsConsent ? 'parent' : 'email';
 
   return (
     <Screen title={t('method.title')} backdrop="sky">
-      <GlimPrompt pose="point" text={t(needsConsent ? 'method.childMessage' : 'method.teenMessage')} />
-      <RowCard art="school" accentColor={colors.blue} title={t('method.school')} subtitle={t('method.schoolDetail')} onPress={() => navigation.navigate('SchoolSignUp', route.params)} />
+      <GlimPrompt
+        pose="point"
+        text={t(needsConsent ? 'method.childMessage' : 'method.teenMessage')}
+      />
+      <RowCard
+        art="school"
+        accentColor={colors.blue}
+        title={t('method.school')}
+        subtitle={t('method.schoolDetail')}
+        onPress={() => navigation.navigate('SchoolSignUp', route.params)}
+      />
       <RowCard
         art={needsConsent ? 'love_letter' : 'envelope'}
         accentColor={colors.pink}

@@ -10,7 +10,9 @@ import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { colors } from '../../theme/tokens';
 
-export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+export function WelcomeScreen({
+  navigation,
+}: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const reason = useAppSelector(state => state.session.signOutReason);
 
@@ -21,9 +23,18 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       contentStyle={styles.content}
       footer={
         <>
-          {(reason === 'expired' || reason === 'deleted') && <Notice message={t(`welcome.${reason}`)} />}
-          <Button label={t('welcome.start')} onPress={() => navigation.navigate('BirthDate')} />
-          <Button label={t('welcome.signIn')} variant="secondary" onPress={() => navigation.navigate('SignIn')} />
+          {(reason === 'expired' || reason === 'deleted') && (
+            <Notice message={t(`welcome.${reason}`)} />
+          )}
+          <Button
+            label={t('welcome.start')}
+            onPress={() => navigation.navigate('BirthDate')}
+          />
+          <Button
+            label={t('welcome.signIn')}
+            variant="secondary"
+            onPress={() => navigation.navigate('SignIn')}
+          />
         </>
       }
     >

@@ -21,7 +21,8 @@ export function CareerBrowserScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [sectorId, setSectorId] = useState<string>();
   const [searchFieldKey, setSearchFieldKey] = useState(0);
-  const sectors = useCachedQuery(careersApi.endpoints.listSectors, undefined).data?.items;
+  const sectors = useCachedQuery(careersApi.endpoints.listSectors, undefined)
+    .data?.items;
   const results = useCareerSearch(query, sectorId);
 
   function clearFilters(): void {
@@ -31,12 +32,30 @@ export function CareerBrowserScreen(): ReactElement {
 
   return (
     <Screen title={t('browser.title')} backdrop="careers" isScrollable={false}>
-      <SearchField key={searchFieldKey} label={t('browser.search')} onSearch={setQuery} />
+      <SearchField
+        key={searchFieldKey}
+        label={t('browser.search')}
+        onSearch={setQuery}
+      />
       {sectors && (
         <ScrollRow>
-          <Chip role="radio" label={t('browser.allSectors')} isSelected={sectorId === undefined} selectedColor={colors.white} onPress={() => setSectorId(undefined)} />
+          <Chip
+            role="radio"
+            label={t('browser.allSectors')}
+            isSelected={sectorId === undefined}
+            selectedColor={colors.white}
+            onPress={() => setSectorId(undefined)}
+          />
           {sectors.map(sector => (
-            <Chip key={sector.id} role="radio" label={sector.name} art={sector.art} isSelected={sector.id === sectorId} selectedColor={colors.white} onPress={() => setSectorId(sector.id)} />
+            <Chip
+              key={sector.id}
+              role="radio"
+              label={sector.name}
+              art={sector.art}
+              isSelected={sector.id === sectorId}
+              selectedColor={colors.white}
+              onPress={() => setSectorId(sector.id)}
+            />
           ))}
         </ScrollRow>
       )}
@@ -47,7 +66,10 @@ export function CareerBrowserScreen(): ReactElement {
               art="magnifying_glass_tilted_left"
               title={t('browser.emptyTitle')}
               message={t('browser.emptyMessage')}
-              action={{ label: t('browser.emptyAction'), onPress: clearFilters }}
+              action={{
+                label: t('browser.emptyAction'),
+                onPress: clearFilters,
+              }}
             />
           ) : (
             <>
@@ -56,10 +78,17 @@ export function CareerBrowserScreen(): ReactElement {
                   {t('browser.count', { count: careers.length })}
                 </ThemedText>
                 <ThemedText variant="captionStrong">
-                  {t('browser.exploredCount', { count: careers.filter(career => career.isExplored).length })}
+                  {t('browser.exploredCount', {
+                    count: careers.filter(career => career.isExplored).length,
+                  })}
                 </ThemedText>
               </Row>
-              <VirtualList key={`${sectorId}/${query}`} data={careers} keyExtractor={career => career.id} renderItem={({ item }) => <CareerRow career={item} />} />
+              <VirtualList
+                key={`${sectorId}/${query}`}
+                data={careers}
+                keyExtractor={career => career.id}
+                renderItem={({ item }) => <CareerRow career={item} />}
+              />
             </>
           )
         }

@@ -14,7 +14,9 @@ import { exploreCareerWrite } from '../../store/writes/careersWrites';
 /** How long a profile is on screen before it counts as explored. */
 export const READING_TIME_MS = 3000;
 
-export function CareerProfileScreen({ route }: ScreenProps<'CareerProfile'>): ReactElement {
+export function CareerProfileScreen({
+  route,
+}: ScreenProps<'CareerProfile'>): ReactElement {
   const { careerId } = route.params;
   const query = useCachedQuery(careersApi.endpoints.getCareer, { careerId });
   const exploreCareer = useWrite(exploreCareerWrite);
@@ -25,16 +27,32 @@ export function CareerProfileScreen({ route }: ScreenProps<'CareerProfile'>): Re
     if (!isFirstReading) {
       return;
     }
-    const timer = setTimeout(() => exploreCareer({ careerId }), READING_TIME_MS);
+    const timer = setTimeout(
+      () => exploreCareer({ careerId }),
+      READING_TIME_MS,
+    );
     return () => clearTimeout(timer);
   }, [careerId, exploreCareer, isFirstReading]);
 
   return (
     <Screen
       backdrop="careers"
-      headerRight={career && <PinButton kind="career" refId={career.id} title={career.title} subtitle={career.sectorName} art={career.art} />}
+      headerRight={
+        career && (
+          <PinButton
+            kind="career"
+            refId={career.id}
+            title={career.title}
+            subtitle={career.sectorName}
+            art={career.art}
+          />
+        )
+      }
     >
-      <QueryContent query={query} skeleton={<Skeleton blockHeights={[112, 150, 260]} />}>
+      <QueryContent
+        query={query}
+        skeleton={<Skeleton blockHeights={[112, 150, 260]} />}
+      >
         {data => <CareerDetails career={data} />}
       </QueryContent>
     </Screen>

@@ -4,5 +4,9 @@ import { Screen } from '../../components/layout/Screen';
 
 export function GuideScreen(): ReactElement {
   const { t } = useTranslation('world');
-  return <Screen title={t('tabs.guide')} leading="none">{null}</Screen>;
+  return (
+    <Screen title={t('tabs.guide')} leading="none">
+      {null}
+    </Screen>
+  );
 }

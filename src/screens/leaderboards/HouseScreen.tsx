@@ -4,5 +4,9 @@ import { Screen } from '../../components/layout/Screen';
 
 export function HouseScreen(): ReactElement {
   const { t } = useTranslation('world');
-  return <Screen title={t('tabs.house')} leading="none">{null}</Screen>;
+  return (
+    <Screen title={t('tabs.house')} leading="none">
+      {null}
+    </Screen>
+  );
 }

@@ -8,13 +8,19 @@ import { OnboardingSteps } from '../../components/onboarding/OnboardingSteps';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 
 export function OnboardingScreen(): ReactElement {
-  const query = useCachedQuery(onboardingApi.endpoints.getOnboarding, undefined);
+  const query = useCachedQuery(
+    onboardingApi.endpoints.getOnboarding,
+    undefined,
+  );
   if (query.data) {
     return <OnboardingSteps choices={query.data} />;
   }
   return (
     <OnboardingFrame progress={0} footer={<SignOutButton variant="link" />}>
-      <QueryContent query={query} skeleton={<Skeleton blockHeights={[180, 80, 160]} />}>
+      <QueryContent
+        query={query}
+        skeleton={<Skeleton blockHeights={[180, 80, 160]} />}
+      >
         {() => null}
       </QueryContent>
     </OnboardingFrame>

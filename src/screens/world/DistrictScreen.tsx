@@ -14,14 +14,24 @@ import type { ScreenProps } from '../../navigation/types';
 
 const MAX_ISLAND_WIDTH = 340;
 
-export function DistrictScreen({ navigation, route }: ScreenProps<'District'>): ReactElement {
+export function DistrictScreen({
+  navigation,
+  route,
+}: ScreenProps<'District'>): ReactElement {
   const { t } = useTranslation('world');
   const { districtId } = route.params;
   const { color, characterArt, buildings } = DISTRICTS[districtId];
-  const islandWidth = Math.min(MAX_ISLAND_WIDTH, useContentLayout().contentWidth * 0.8);
+  const islandWidth = Math.min(
+    MAX_ISLAND_WIDTH,
+    useContentLayout().contentWidth * 0.8,
+  );
 
   return (
-    <Screen title={t(`districts.${districtId}.name`)} backdrop={districtId} headerRight={<CoinBalance />}>
+    <Screen
+      title={t(`districts.${districtId}.name`)}
+      backdrop={districtId}
+      headerRight={<CoinBalance />}
+    >
       <Floating style={[styles.island, { marginBottom: -islandWidth * 0.22 }]}>
         <Island districtId={districtId} width={islandWidth} />
       </Floating>

@@ -6,13 +6,22 @@ import { type QueuedWrite, selectQueuedWrites } from './writeQueueSlice';
 const patchesByWrite = new WeakMap<QueuedWrite, QueryPatch[]>();
 
 function getPendingPatches(write: QueuedWrite): QueryPatch[] {
-  const patches = patchesByWrite.get(write) ?? getWriteDefinition(write.endpointName).getPatches?.(write.argument, undefined) ?? [];
+  const patches =
+    patchesByWrite.get(write) ??
+    getWriteDefinition(write.endpointName).getPatches?.(
+      write.argument,
+      undefined,
+    ) ??
+    [];
   patchesByWrite.set(write, patches);
   return patches;
 }
 
 /** Returns, in order, the queued writes' patches for the read cached under `key`. Each keeps its identity. */
-export function selectPendingPatches(state: RootState, key: string): QueryPatch[] {
+export function selectPendingPatches(
+  state: RootState,
+  key: string,
+): QueryPatch[] {
   return selectQueuedWrites(state)
     .flatMap(getPendingPatches)
     .filter(patch => patch.key === key);

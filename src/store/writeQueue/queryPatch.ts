@@ -1,5 +1,10 @@
 import { produce } from 'immer';
-import { type Endpoint, type EndpointArgument, type EndpointResult, getCacheKey } from '../../api/endpointTypes';
+import {
+  type Endpoint,
+  type EndpointArgument,
+  type EndpointResult,
+  getCacheKey,
+} from '../../api/endpointTypes';
 import type { AppThunk } from '../createStore';
 import { responseCached } from '../readCacheSlice';
 
@@ -15,11 +20,17 @@ export function patchQuery<Target extends Endpoint>(
   argument: EndpointArgument<Target>,
   recipe: (draft: EndpointResult<Target>) => EndpointResult<Target> | void,
 ): QueryPatch {
-  return { key: getCacheKey(endpoint, argument), apply: data => produce(data, recipe) };
+  return {
+    key: getCacheKey(endpoint, argument),
+    apply: data => produce(data, recipe),
+  };
 }
 
 /** Applies `patches` permanently to the reads that are cached, as of `requestedAt`. */
-export function commitPatches(patches: QueryPatch[], requestedAt: number): AppThunk {
+export function commitPatches(
+  patches: QueryPatch[],
+  requestedAt: number,
+): AppThunk {
   return (dispatch, getState) => {
     for (const { key, apply } of patches) {
       const entry = getState().readCache[key];

@@ -1,5 +1,9 @@
 import i18next from 'i18next';
-import { type ApiError, NO_RESPONSE_STATUS, toApiError } from '../../api/apiError';
+import {
+  type ApiError,
+  NO_RESPONSE_STATUS,
+  toApiError,
+} from '../../api/apiError';
 import { baseApi } from '../../api/baseApi';
 import type { Reward } from '../../api/generated/careersApi';
 import type { AppThunk } from '../createStore';
@@ -10,7 +14,13 @@ import { toastShown } from '../toastsSlice';
 import { getWriteDefinition } from '../writes/writeRegistry';
 import { commitPatches } from './queryPatch';
 import type { WriteHeaders } from './writeDefinition';
-import { documentRebased, documentRefused, type QueuedWrite, writeAttempted, writeRemoved } from './writeQueueSlice';
+import {
+  documentRebased,
+  documentRefused,
+  type QueuedWrite,
+  writeAttempted,
+  writeRemoved,
+} from './writeQueueSlice';
 
 const RETRYABLE_STATUSES = [NO_RESPONSE_STATUS, 401, 408, 429];
 /** The account is paused, not the write invalid: the write is sent once the account is active again. */
@@ -23,17 +33,31 @@ interface WriteResult {
 }
 
 interface MutationEndpoint {
-  initiate: (argument: WriteHeaders, options: { track: false }) => AppThunk<Promise<{ data?: WriteResult; error?: unknown }>>;
+  initiate: (
+    argument: WriteHeaders,
+    options: { track: false },
+  ) => AppThunk<Promise<{ data?: WriteResult; error?: unknown }>>;
 }
 
-function invalidateTags(tags: string[]): ReturnType<typeof baseApi.util.invalidateTags> {
+function invalidateTags(
+  tags: string[],
+): ReturnType<typeof baseApi.util.invalidateTags> {
   // The tag types are added by the generated modules, so `baseApi` itself knows none.
   return baseApi.util.invalidateTags(tags as never[]);
 }
 
-function completeWrite(write: QueuedWrite, result: WriteResult, sentAt: number): AppThunk {
+function completeWrite(
+  write: QueuedWrite,
+  result: WriteResult,
+  sentAt: number,
+): AppThunk {
   return dispatch => {
-    const { endpointName, getPatches, invalidatedTags = [], isDocument } = getWriteDefinition(write.endpointName);
+    const {
+      endpointName,
+      getPatches,
+      invalidatedTags = [],
+      isDocument,
+    } = getWriteDefinition(write.endpointName);
     dispatch(commitPatches(getPatches?.(write.argument, result) ?? [], sentAt));
     dispatch(writeRemoved(write.id));
     if (isDocument && result.revision !== undefined) {
@@ -42,16 +66,29 @@ function completeWrite(write: QueuedWrite, result: WriteResult, sentAt: number):
     if (result.reward) {
       dispatch(presentReward(result.reward, sentAt));
     }
-    dispatch(invalidateTags(result.reward ? [...invalidatedTags, ...PROGRESS_TAGS] : invalidatedTags));
+    dispatch(
+      invalidateTags(
+        result.reward
+          ? [...invalidatedTags, ...PROGRESS_TAGS]
+          : invalidatedTags,
+      ),
+    );
   };
 }
 
 function rejectWrite(write: QueuedWrite, error: ApiError): AppThunk {
   return dispatch => {
-    const { endpointName, isDocument, getDraft } = getWriteDefinition(write.endpointName);
+    const { endpointName, isDocument, getDraft } = getWriteDefinition(
+      write.endpointName,
+    );
     const isConflict = isDocument && error.code === 'revision_conflict';
     if (isDocument) {
-      dispatch(documentRefused({ endpointName, status: isConflict ? 'conflict' : 'rejected' }));
+      dispatch(
+        documentRefused({
+          endpointName,
+          status: isConflict ? 'conflict' : 'rejected',
+        }),
+      );
     } else {
       const draft = getDraft?.(write.argument);
       if (draft) {
@@ -59,17 +96,32 @@ function rejectWrite(write: QueuedWrite, error: ApiError): AppThunk {
       }
       dispatch(writeRemoved(write.id));
     }
-    dispatch(toastShown({ tone: 'error', message: isConflict ? i18next.t('documents.conflictToast') : error.message }));
+    dispatch(
+      toastShown({
+        tone: 'error',
+        message: isConflict
+          ? i18next.t('documents.conflictToast')
+          : error.message,
+      }),
+    );
   };
 }
 
 /** Sends `write` once. Resolves to the error if the write stays queued for a retry. */
-export function sendWrite(write: QueuedWrite): AppThunk<Promise<ApiError | undefined>> {
+export function sendWrite(
+  write: QueuedWrite,
+): AppThunk<Promise<ApiError | undefined>> {
   return async (dispatch, getState, context) => {
     const { generation } = getState().session;
-    const isSameSession = (): boolean => getState().session.generation === generation;
-    const endpoint = (baseApi.endpoints as Record<string, MutationEndpoint>)[write.endpointName];
-    const headers = { 'Idempotency-Key': write.id, 'Occurred-At': write.occurredAt };
+    const isSameSession = (): boolean =>
+      getState().session.generation === generation;
+    const endpoint = (baseApi.endpoints as Record<string, MutationEndpoint>)[
+      write.endpointName
+    ];
+    const headers = {
+      'Idempotency-Key': write.id,
+      'Occurred-At': write.occurredAt,
+    };
 
     dispatch(writeAttempted(write.id));
     // After a restart, a save that is stored as unattempted would be replaced under the same key.
@@ -78,7 +130,12 @@ export function sendWrite(write: QueuedWrite): AppThunk<Promise<ApiError | undef
       return undefined;
     }
     const sentAt = Date.now();
-    const result = await dispatch(endpoint.initiate({ ...(write.argument as object), ...headers }, { track: false }));
+    const result = await dispatch(
+      endpoint.initiate(
+        { ...(write.argument as object), ...headers },
+        { track: false },
+      ),
+    );
     if (!isSameSession()) {
       return undefined;
     }

@@ -12,16 +12,27 @@ const MAX_RETRY_DELAY_MS = 60_000;
 /** Groups the keystrokes of a document into one save. */
 const DOCUMENT_SAVE_DELAY_MS = 1500;
 
-const isRetryTrigger = isAnyOf(networkChanged, baseApi.internalActions.onFocus, baseApi.internalActions.onOnline);
+const isRetryTrigger = isAnyOf(
+  networkChanged,
+  baseApi.internalActions.onFocus,
+  baseApi.internalActions.onOnline,
+);
 
 function selectNextWrite(state: RootState): QueuedWrite | undefined {
-  const canSend = state.session.profile?.status === 'active' && state.connection.isNetworkAvailable;
-  return canSend ? selectQueuedWrites(state).find(write => write.status === 'pending') : undefined;
+  const canSend =
+    state.session.profile?.status === 'active' &&
+    state.connection.isNetworkAvailable;
+  return canSend
+    ? selectQueuedWrites(state).find(write => write.status === 'pending')
+    : undefined;
 }
 
 /** Returns an exponential delay with jitter, so that a whole class does not retry in step. */
 function getRetryDelayMs(attemptCount: number): number {
-  const delayMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** attemptCount);
+  const delayMs = Math.min(
+    MAX_RETRY_DELAY_MS,
+    FIRST_RETRY_DELAY_MS * 2 ** attemptCount,
+  );
   return delayMs * (0.5 + Math.random() / 2);
 }
 
@@ -29,18 +40,30 @@ function getRetryDelayMs(attemptCount: number): number {
 export function startWriteSender(startListening: StartAppListening): void {
   startListening({
     predicate: (_, state) => selectNextWrite(state) !== undefined,
-    effect: async (_, { dispatch, getState, condition, unsubscribe, subscribe }) => {
+    effect: async (
+      _,
+      { dispatch, getState, condition, unsubscribe, subscribe },
+    ) => {
       unsubscribe();
       try {
-        for (let write = selectNextWrite(getState()); write; write = selectNextWrite(getState())) {
-          if (getWriteDefinition(write.endpointName).isDocument && write.attemptCount === 0) {
+        for (
+          let write = selectNextWrite(getState());
+          write;
+          write = selectNextWrite(getState())
+        ) {
+          if (
+            getWriteDefinition(write.endpointName).isDocument &&
+            write.attemptCount === 0
+          ) {
             await condition(signedOut.match, DOCUMENT_SAVE_DELAY_MS);
             write = selectNextWrite(getState());
           }
           const error = write && (await dispatch(sendWrite(write)));
           if (write && error) {
             await condition(
-              action => signedOut.match(action) || (!error.retryAfterMs && isRetryTrigger(action)),
+              action =>
+                signedOut.match(action) ||
+                (!error.retryAfterMs && isRetryTrigger(action)),
               error.retryAfterMs ?? getRetryDelayMs(write.attemptCount),
             );
           }

@@ -1,4 +1,8 @@
-import type { Endpoint, EndpointArgument, EndpointResult } from '../../api/endpointTypes';
+import type {
+  Endpoint,
+  EndpointArgument,
+  EndpointResult,
+} from '../../api/endpointTypes';
 import { patchQuery, type QueryPatch } from './queryPatch';
 
 export interface WriteHeaders {
@@ -11,7 +15,10 @@ export interface WriteEndpoint extends Endpoint {
   Types: { QueryArg: WriteHeaders; ResultType: unknown };
 }
 
-export type WriteArgument<Target extends WriteEndpoint> = Omit<EndpointArgument<Target>, keyof WriteHeaders>;
+export type WriteArgument<Target extends WriteEndpoint> = Omit<
+  EndpointArgument<Target>,
+  keyof WriteHeaders
+>;
 
 export interface WriteDefinition<Argument = unknown, Result = unknown> {
   endpointName: string;
@@ -30,7 +37,10 @@ export interface WriteDefinition<Argument = unknown, Result = unknown> {
 
 export function defineWrite<Target extends WriteEndpoint>(
   endpoint: Target,
-  options: Omit<WriteDefinition<WriteArgument<Target>, EndpointResult<Target>>, 'endpointName' | 'isDocument'> = {},
+  options: Omit<
+    WriteDefinition<WriteArgument<Target>, EndpointResult<Target>>,
+    'endpointName' | 'isDocument'
+  > = {},
 ): WriteDefinition<WriteArgument<Target>, EndpointResult<Target>> {
   return { ...options, endpointName: endpoint.name };
 }
@@ -45,11 +55,17 @@ export interface DocumentEndpoint extends Endpoint {
 
 export interface DocumentDefinition<Query extends DocumentEndpoint> {
   query: Query;
-  write: WriteDefinition<DocumentArgument<EndpointResult<Query>['content']>, EndpointResult<Query>>;
+  write: WriteDefinition<
+    DocumentArgument<EndpointResult<Query>['content']>,
+    EndpointResult<Query>
+  >;
 }
 
 /** Defines a user's single revisioned document, read by `query` and saved by `saveEndpoint`. */
-export function defineDocument<Query extends DocumentEndpoint>(query: Query, saveEndpoint: WriteEndpoint): DocumentDefinition<Query> {
+export function defineDocument<Query extends DocumentEndpoint>(
+  query: Query,
+  saveEndpoint: WriteEndpoint,
+): DocumentDefinition<Query> {
   return {
     query,
     write: {
@@ -57,7 +73,10 @@ export function defineDocument<Query extends DocumentEndpoint>(query: Query, sav
       isDocument: true,
       getPatches: ({ body }, result) => [
         patchQuery<DocumentEndpoint>(query, undefined, saved => {
-          Object.assign(saved, result ?? { content: body.content, revision: body.baseRevision });
+          Object.assign(
+            saved,
+            result ?? { content: body.content, revision: body.baseRevision },
+          );
         }),
       ],
     },

@@ -1,4 +1,8 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import { userDataLoaded } from '../userData';
 import type { DocumentArgument } from './writeDefinition';
 
@@ -15,12 +19,24 @@ export interface QueuedWrite {
 }
 
 type WriteQueue = Record<string, QueuedWrite>;
-type NewWrite = Pick<QueuedWrite, 'id' | 'endpointName' | 'argument' | 'occurredAt'>;
+type NewWrite = Pick<
+  QueuedWrite,
+  'id' | 'endpointName' | 'argument' | 'occurredAt'
+>;
 
 const initialState: WriteQueue = {};
 
-function appendWrite(queue: WriteQueue, write: NewWrite, status: QueuedWrite['status']): void {
-  const sequence = 1 + Object.values(queue).reduce((maximum, queued) => Math.max(maximum, queued.sequence), 0);
+function appendWrite(
+  queue: WriteQueue,
+  write: NewWrite,
+  status: QueuedWrite['status'],
+): void {
+  const sequence =
+    1 +
+    Object.values(queue).reduce(
+      (maximum, queued) => Math.max(maximum, queued.sequence),
+      0,
+    );
   queue[write.id] = { ...write, sequence, attemptCount: 0, status };
 }
 
@@ -34,7 +50,8 @@ export const writeQueueSlice = createSlice({
   name: 'writeQueue',
   initialState,
   reducers: {
-    writeQueued: (state, { payload }: PayloadAction<NewWrite>) => appendWrite(state, payload, 'pending'),
+    writeQueued: (state, { payload }: PayloadAction<NewWrite>) =>
+      appendWrite(state, payload, 'pending'),
     writeAttempted(state, { payload }: PayloadAction<string>) {
       state[payload].attemptCount += 1;
     },
@@ -44,7 +61,10 @@ export const writeQueueSlice = createSlice({
     /** Replaces the document's unsent save. An attempted save stays, because the server may have applied it. */
     documentEdited(state, { payload }: PayloadAction<NewWrite>) {
       const previous = findWrites(state, payload.endpointName).at(-1);
-      if (previous && (previous.attemptCount === 0 || previous.status !== 'pending')) {
+      if (
+        previous &&
+        (previous.attemptCount === 0 || previous.status !== 'pending')
+      ) {
         state[previous.id] = {
           ...previous,
           argument: payload.argument,
@@ -57,32 +77,60 @@ export const writeQueueSlice = createSlice({
       }
     },
     /** Makes the document's remaining saves follow `revision`, and sends them. */
-    documentRebased(state, { payload }: PayloadAction<{ endpointName: string; revision: number }>) {
+    documentRebased(
+      state,
+      { payload }: PayloadAction<{ endpointName: string; revision: number }>,
+    ) {
       for (const write of findWrites(state, payload.endpointName)) {
-        (write.argument as DocumentArgument).body.baseRevision = payload.revision;
+        (write.argument as DocumentArgument).body.baseRevision =
+          payload.revision;
         write.status = 'pending';
         write.attemptCount = 0;
       }
     },
     /** Keeps only the document's latest save, with `status`. */
-    documentRefused(state, { payload }: PayloadAction<{ endpointName: string; status: 'conflict' | 'rejected' }>) {
-      findWrites(state, payload.endpointName).forEach((write, index, writes) => {
-        if (index === writes.length - 1) {
-          write.status = payload.status;
-        } else {
-          delete state[write.id];
-        }
-      });
+    documentRefused(
+      state,
+      {
+        payload,
+      }: PayloadAction<{
+        endpointName: string;
+        status: 'conflict' | 'rejected';
+      }>,
+    ) {
+      findWrites(state, payload.endpointName).forEach(
+        (write, index, writes) => {
+          if (index === writes.length - 1) {
+            write.status = payload.status;
+          } else {
+            delete state[write.id];
+          }
+        },
+      );
     },
   },
-  extraReducers: builder => builder.addCase(userDataLoaded, (_, { payload }) => payload.writeQueue as WriteQueue),
+  extraReducers: builder =>
+    builder.addCase(
+      userDataLoaded,
+      (_, { payload }) => payload.writeQueue as WriteQueue,
+    ),
   selectors: {
     selectQueuedWrites: createSelector([(queue: WriteQueue) => queue], queue =>
-      Object.values(queue).sort((left, right) => left.sequence - right.sequence),
+      Object.values(queue).sort(
+        (left, right) => left.sequence - right.sequence,
+      ),
     ),
     selectUnsyncedWriteCount: queue => Object.keys(queue).length,
   },
 });
 
-export const { writeQueued, writeAttempted, writeRemoved, documentEdited, documentRebased, documentRefused } = writeQueueSlice.actions;
-export const { selectQueuedWrites, selectUnsyncedWriteCount } = writeQueueSlice.selectors;
+export const {
+  writeQueued,
+  writeAttempted,
+  writeRemoved,
+  documentEdited,
+  documentRebased,
+  documentRefused,
+} = writeQueueSlice.actions;
+export const { selectQueuedWrites, selectUnsyncedWriteCount } =
+  writeQueueSlice.selectors;

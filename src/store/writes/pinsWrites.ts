@@ -1,11 +1,22 @@
-import { type PinBoard, pinsApi, type PinSummary, type SavedPin } from '../../api/generated/pinsApi';
+import {
+  type PinBoard,
+  pinsApi,
+  type PinSummary,
+  type SavedPin,
+} from '../../api/generated/pinsApi';
 import { patchQuery } from '../writeQueue/queryPatch';
-import { defineWrite, type WriteArgument, type WriteDefinition } from '../writeQueue/writeDefinition';
+import {
+  defineWrite,
+  type WriteArgument,
+  type WriteDefinition,
+} from '../writeQueue/writeDefinition';
 
 export const PIN_NOTE_DRAFT_KEY = 'pinNote';
 
 /** `preview` is shown until the server answers. It is not sent. */
-type SavePinArgument = WriteArgument<typeof pinsApi.endpoints.savePin> & { preview: PinSummary };
+type SavePinArgument = WriteArgument<typeof pinsApi.endpoints.savePin> & {
+  preview: PinSummary;
+};
 
 function removePin(board: PinBoard, pinId: string): void {
   board.items = board.items.filter(pin => pin.id !== pinId);
@@ -22,11 +33,16 @@ export const savePinWrite: WriteDefinition<SavePinArgument, SavedPin> = {
       board.totalCount = board.items.unshift(pin);
     }),
   ],
-  getDraft: ({ body }) => (body.text ? { key: PIN_NOTE_DRAFT_KEY, value: body.text } : undefined),
+  getDraft: ({ body }) =>
+    body.text ? { key: PIN_NOTE_DRAFT_KEY, value: body.text } : undefined,
 };
 
 export const deletePinWrite = defineWrite(pinsApi.endpoints.deletePin, {
-  getPatches: ({ pinId }) => [patchQuery(pinsApi.endpoints.listPins, undefined, board => removePin(board, pinId))],
+  getPatches: ({ pinId }) => [
+    patchQuery(pinsApi.endpoints.listPins, undefined, board =>
+      removePin(board, pinId),
+    ),
+  ],
 });
 
 export const pinsWrites: WriteDefinition[] = [savePinWrite, deletePinWrite];

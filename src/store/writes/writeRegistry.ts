@@ -18,7 +18,26 @@ import { statementWrites } from './statementWrites';
 import { tasksWrites } from './tasksWrites';
 
 const definitionsByEndpointName = new Map(
-[...apprenticeshipsWrites,...arcadeWrites,...businessWrites,...careersWrites,...coursesWrites,...cvWrites,...dormWrites,...gradesWrites,...interviewsWrites,...lifeDesignWrites,...matchingWrites,...pinsWrites,...questsWrites,...settingsWrites,...skillsWrites,...statementWrites,...tasksWrites,].map(definition => [definition.endpointName, definition]));
+  [
+    ...apprenticeshipsWrites,
+    ...arcadeWrites,
+    ...businessWrites,
+    ...careersWrites,
+    ...coursesWrites,
+    ...cvWrites,
+    ...dormWrites,
+    ...gradesWrites,
+    ...interviewsWrites,
+    ...lifeDesignWrites,
+    ...matchingWrites,
+    ...pinsWrites,
+    ...questsWrites,
+    ...settingsWrites,
+    ...skillsWrites,
+    ...statementWrites,
+    ...tasksWrites,
+  ].map(definition => [definition.endpointName, definition]),
+);
 
 /** A stored write names only its endpoint, so every definition is registered before the queue is read. */
 export function getWriteDefinition(endpointName: string): WriteDefinition {
