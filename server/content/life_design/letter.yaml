@@ -1,9 +1,11 @@
 greeting: Dear younger me,
 opening: It’s me, which is to say it’s you, at 25. I have been meaning to write for ages.
-career_pins_sentence: 'I still think about your mood board, and the jobs you pinned to it: {titles}. I won’t spoil where I ended up, but being curious was the right start.'
-no_pins_sentence: I won’t spoil which job I do. Finding out is the best part.
-course_pins_sentence: You had your eye on studying {titles}, too.
-note_pin_sentence: 'You even pinned up a note to yourself: {text}'
+pins_paragraph: 3
+career_pins_sentence: Remember pinning {titles} to your mood board? I won’t spoil where I ended up, but being curious was the right start.
+no_career_pins_sentence: I won’t spoil which job I do. Finding out is the best part.
+course_pins_sentence: You had your eye on studying {titles}.
+note_pin_sentence: 'You once pinned up a note to yourself: {text}'
+support_paragraph: It sounds as if things may be hard right now. Please tell an adult you trust, today if you can. You can also call Childline free on 0800 1111. You matter, and you deserve help.
 closing: You don’t need to have it all worked out. I’m proud of you already.
 signature: 'See you soon,
 
@@ -12,6 +14,7 @@ questions:
   - id: values
     chapter: What matters
     prompt: What matters most to you?
+    paragraph: 1
     max_choice_count: 3
     choice_sentence: A lot has changed, but I still care about {choices}. That came from you, and it has settled more decisions than you would guess.
     options:
@@ -58,6 +61,7 @@ questions:
   - id: interests
     chapter: What matters
     prompt: What makes you lose track of time?
+    paragraph: 1
     max_choice_count: 3
     choice_sentence: I can still lose a whole afternoon to {choices}. None of that time was wasted, so keep going.
     options:
@@ -104,6 +108,7 @@ questions:
   - id: home
     chapter: A good day at 25
     prompt: You are 25. Where do you wake up?
+    paragraph: 2
     max_choice_count: 1
     choice_sentence: Let me tell you about today, which was an ordinary, good one. I woke up {choices}.
     options:
@@ -134,6 +139,7 @@ questions:
   - id: workplace
     chapter: A good day at 25
     prompt: Where do you spend your working day?
+    paragraph: 2
     max_choice_count: 1
     choice_sentence: After breakfast {choices}.
     options:
@@ -164,6 +170,7 @@ questions:
   - id: purpose
     chapter: A good day at 25
     prompt: What makes it a good day’s work?
+    paragraph: 2
     max_choice_count: 2
     choice_sentence: Not everything went to plan, but by the end I had {choices}.
     options:
@@ -194,6 +201,7 @@ questions:
   - id: evening
     chapter: A good day at 25
     prompt: And how do you spend the evening?
+    paragraph: 2
     max_choice_count: 1
     choice_sentence: This evening {choices}.
     options:
@@ -224,11 +232,13 @@ questions:
   - id: hope
     chapter: Looking ahead
     prompt: What would you love to be proud of by 25?
+    paragraph: 4
     text_placeholder: 'For example: I learned to sail'
-    text_sentence: 'I remember being asked what I would love to be proud of. You wrote: {text} I have never forgotten it.'
+    text_sentence: 'When you were asked what you would love to be proud of, you wrote: {text} I have never forgotten it.'
   - id: worry
     chapter: Looking ahead
     prompt: What worries you about the future?
+    paragraph: 4
     max_choice_count: 1
     choice_sentence: '{choices}'
     options:
@@ -259,6 +269,7 @@ questions:
   - id: first-step
     chapter: Your first step
     prompt: What is one small step you could take?
+    paragraph: 5
     max_choice_count: 1
     choice_sentence: 'It all started with one small step: you {choices}.'
     text_placeholder: Or write your own step
@@ -283,6 +294,7 @@ questions:
   - id: start-time
     chapter: Your first step
     prompt: When will you take it?
+    paragraph: 5
     max_choice_count: 1
     choice_sentence: '{choices}'
     options:

@@ -1,0 +1,36 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from app.core.database import DatabaseSession
+from app.life_design import service
+from app.life_design.schemas import LetterList, LetterRequest, LifeDesignQuestions
+from app.progression.schemas import WriteResponse
+from app.users.dependencies import CurrentStudent
+from app.writes.dependencies import QueuedWrite
+
+router = APIRouter(tags=["life-design"])
+
+
+@router.get("/life-design/questions")
+def get_life_design_questions(
+    session: DatabaseSession, student: CurrentStudent
+) -> LifeDesignQuestions:
+    return service.get_questions(session)
+
+
+@router.get("/letters")
+def list_letters(session: DatabaseSession, student: CurrentStudent) -> LetterList:
+    return service.list_letters(session, student)
+
+
+@router.put("/letters/{letter_id}")
+def create_letter(letter_id: UUID, body: LetterRequest, write: QueuedWrite) -> WriteResponse:
+    reward = service.create_letter(write.session, write.user, letter_id, body, write.occurred_at)
+    return write.respond(WriteResponse(reward=reward))
+
+
+@router.delete("/letters/{letter_id}")
+def delete_letter(letter_id: UUID, write: QueuedWrite) -> WriteResponse:
+    service.delete_letter(write.session, write.user, letter_id)
+    return write.respond(WriteResponse())
