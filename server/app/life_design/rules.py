@@ -1,4 +1,4 @@
-"""Composes the letter. Typed text is always quoted whole, so its grammar cannot break a sentence."""
+"""Composes the letter. Typed text is quoted whole, so its grammar cannot break a sentence."""
 
 from collections import defaultdict
 from collections.abc import Mapping, Sequence

@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from app.core.schemas import ApiModel, RequestModel, Slug
+from app.progression.schemas import WriteResponse
 
 MAX_ANSWER_LENGTH = 200
 MAX_OPTION_COUNT = 20
@@ -51,3 +52,7 @@ class LetterList(ApiModel):
     items: list[SavedLetter]
     total_count: int
     max_count: int
+
+
+class LetterResponse(WriteResponse):
+    letter: SavedLetter

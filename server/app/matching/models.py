@@ -8,10 +8,10 @@ from app.matching.rules import Interest
 from app.users.models import user_id_column
 
 
-class InterestProfile(Base):
+class QuizResult(Base):
     """The result of a student's latest interest quiz."""
 
-    __tablename__ = "interest_profiles"
+    __tablename__ = "interest_quiz_results"
 
     user_id: Mapped[UUID] = user_id_column(primary_key=True)
     scores: Mapped[dict[Interest, int]] = mapped_column(PydanticJson(dict[Interest, int]))

@@ -1,0 +1,118 @@
+from collections import Counter
+from collections.abc import Collection, Mapping, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from app.careers.models import Career
+from app.careers.service import list_career_summaries
+from app.core.errors import InvalidInputError
+from app.matching import rules
+from app.matching.content import INTEREST_CARDS
+from app.matching.models import QuizResult
+from app.matching.rules import Candidate, CardAnswer, Interest, Match, MatchStrength
+from app.matching.schemas import CareerMatch, InterestResult, MatchResult, TopInterest
+from app.progression.rules import ActivityKind
+from app.progression.schemas import Reward
+from app.progression.service import record_activity
+from app.users.models import User
+
+
+@dataclass(frozen=True)
+class InterestCount:
+    interest: Interest
+    student_count: int
+
+
+def save_answers(
+    session: Session, user: User, answers: Mapping[str, CardAnswer], occurred_at: datetime
+) -> Reward | None:
+    """Replace the student's result, unless a later quiz has already arrived from another device."""
+    cards = INTEREST_CARDS.get(session)
+    if any(card.id not in answers for card in cards):
+        raise InvalidInputError("quiz_incomplete", "Some cards have no answer. Try the quiz again.")
+
+    result = session.get(QuizResult, user.id)
+    if result is None or result.completed_at <= occurred_at:
+        session.merge(
+            QuizResult(
+                user_id=user.id,
+                scores=rules.score_answers([(card.interest, answers[card.id]) for card in cards]),
+                liked_card_ids=[card.id for card in cards if answers[card.id] is CardAnswer.YES],
+                completed_at=occurred_at,
+            )
+        )
+    return record_activity(
+        session, user, ActivityKind.INTEREST_QUIZ_COMPLETED, "", "Interest quiz", occurred_at
+    )
+
+
+def get_match_result(session: Session, user: User) -> MatchResult | None:
+    result = session.get(QuizResult, user.id)
+    if result is None:
+        return None
+    ranking = rules.rank_careers(result.scores, _list_candidates(session))
+    best_matches = rules.select_best_matches(ranking)
+    surprises = rules.select_surprises(ranking, best_matches)
+    return MatchResult(
+        completed_at=result.completed_at,
+        scores=[InterestResult(interest=key, score=result.scores[key]) for key in Interest],
+        top_interests=_describe_top_interests(session, result),
+        matches=_describe_matches(session, user, best_matches),
+        surprises=_describe_matches(session, user, surprises),
+        interest_by_career_id={
+            match.career_id: match.shared_interests[0]
+            for match in ranking
+            if match.strength is not MatchStrength.POSSIBLE
+        },
+    )
+
+
+def get_top_interests(session: Session, user_ids: Collection[UUID]) -> dict[UUID, list[Interest]]:
+    """Return up to three interests, strongest first, for each user who has taken the quiz."""
+    results = session.scalars(select(QuizResult).where(QuizResult.user_id.in_(user_ids)))
+    return {result.user_id: rules.find_top_interests(result.scores) for result in results}
+
+
+def count_top_interests(session: Session, user_ids: Collection[UUID]) -> list[InterestCount]:
+    """Count the users by their strongest interest, most common first."""
+    counts = Counter(
+        interests[0] for interests in get_top_interests(session, user_ids).values() if interests
+    )
+    ranked_interests = sorted(Interest, key=lambda interest: -counts[interest])
+    return [InterestCount(key, counts[key]) for key in ranked_interests if counts[key]]
+
+
+def _list_candidates(session: Session) -> list[Candidate]:
+    rows = session.execute(select(Career.id, Career.sector_id, Career.interests))
+    return [
+        Candidate(career_id, sector_id, {key: getattr(profile, key) for key in Interest})
+        for career_id, sector_id, profile in rows
+    ]
+
+
+def _describe_top_interests(session: Session, result: QuizResult) -> list[TopInterest]:
+    liked_cards = [card for card in INTEREST_CARDS.get(session) if card.id in result.liked_card_ids]
+    return [
+        TopInterest(
+            interest=interest,
+            liked_card_texts=[card.text for card in liked_cards if card.interest == interest],
+        )
+        for interest in rules.find_top_interests(result.scores)
+    ]
+
+
+def _describe_matches(session: Session, user: User, matches: Sequence[Match]) -> list[CareerMatch]:
+    careers = list_career_summaries(session, user, career_ids=[item.career_id for item in matches])
+    careers_by_id = {career.id: career for career in careers}
+    return [
+        CareerMatch(
+            career=careers_by_id[match.career_id],
+            strength=match.strength,
+            shared_interests=match.shared_interests,
+        )
+        for match in matches
+    ]

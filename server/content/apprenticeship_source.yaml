@@ -1,0 +1,2 @@
+name: Skills England
+checked_on: 2026-12-30
