@@ -105,6 +105,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_status"), "users", ["status"], unique=False)
     op.create_table(
+        "apprenticeship_applications",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("reference", sa.String(length=6), nullable=True),
+        sa.Column("title", sa.String(length=100), nullable=False),
+        sa.Column("employer", sa.String(length=100), nullable=False),
+        sa.Column("stage", sa.String(length=40), nullable=False),
+        sa.Column("closing_date", sa.Date(), nullable=True),
+        sa.Column("notes", sa.String(length=500), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_apprenticeship_applications_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_apprenticeship_applications")),
+    )
+    op.create_table(
         "assessment_attempts",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
@@ -187,6 +206,20 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "interest_quiz_results",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("scores", sa.JSON(), nullable=False),
+        sa.Column("liked_card_ids", sa.JSON(), nullable=False),
+        sa.Column("completed_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_interest_quiz_results_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_interest_quiz_results")),
+    )
+    op.create_table(
         "interview_attempts",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
@@ -241,6 +274,17 @@ def upgrade() -> None:
         "ledger_entries",
         ["user_id", "occurred_on"],
         unique=False,
+    )
+    op.create_table(
+        "letters",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_letters_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_letters")),
     )
     op.create_table(
         "moderation_items",
@@ -470,13 +514,16 @@ def downgrade() -> None:
     op.drop_table("parent_consents")
     op.drop_table("outgoing_mail")
     op.drop_table("moderation_items")
+    op.drop_table("letters")
     op.drop_table("ledger_entries")
     op.drop_table("interview_attempts")
+    op.drop_table("interest_quiz_results")
     op.drop_table("idempotency_records")
     op.drop_table("grades")
     op.drop_table("device_sessions")
     op.drop_table("business_portfolios")
     op.drop_table("assessment_attempts")
+    op.drop_table("apprenticeship_applications")
     op.drop_table("users")
     op.drop_table("careers")
     op.drop_table("sectors")
