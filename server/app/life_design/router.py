@@ -26,7 +26,9 @@ def list_letters(user: CurrentStudent, session: DatabaseSession) -> LetterList:
 
 @router.put("/letters/{letter_id}")
 def create_letter(letter_id: UUID, body: LetterRequest, write: QueuedWrite) -> LetterResponse:
-    letter, reward = service.create_letter(write.session, write.user, letter_id, body, write.occurred_at)
+    letter, reward = service.create_letter(
+        write.session, write.user, letter_id, body, write.occurred_at
+    )
     return write.respond(LetterResponse(reward=reward, letter=letter))
 
 

@@ -23,7 +23,12 @@ def test_one_response_holds_every_standard(student: UserClient) -> None:
 
 @pytest.mark.parametrize(
     ("query", "expected_reference"),
-    [("paramedic", "ST0567"), ("solisitor", "ST0246"), ("zookeeper", "ST0789"), ("st0152", "ST0152")],
+    [
+        ("paramedic", "ST0567"),
+        ("solisitor", "ST0246"),
+        ("zookeeper", "ST0789"),
+        ("st0152", "ST0152"),
+    ],
 )
 def test_search_accepts_a_title_typo_career_or_reference(
     student: UserClient, query: str, expected_reference: str
