@@ -15,13 +15,16 @@ from app.core.discovery import import_domain_modules
 from app.core.error_handlers import add_error_handlers
 from app.core.errors import ErrorResponse
 from app.core.settings import check_production_settings, get_settings
+from app.realtime.hub import Hub
 from app.writes.dependencies import add_replay_handler
 
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     check_production_settings(get_settings())
+    app.state.hub = Hub()
     yield
+    await app.state.hub.close()
 
 
 def build_operation_id(route: APIRoute) -> str:

@@ -7,14 +7,12 @@ That lets a device repeat a refresh whose response it never received.
 from datetime import datetime, timedelta
 from uuid import UUID
 
-import jwt
 from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from app.auth.models import DeviceSession
 from app.auth.schemas import Device, SignInResponse
-from app.core.security import JWT_ALGORITHM, AccessClaims, InvalidTokenError, create_access_token
-from app.core.settings import get_settings
+from app.core.security import AccessClaims, create_access_token, sign_claims, verify_claims
 from app.profiles.service import build_profile
 from app.users.models import User, UserStatus
 
@@ -61,20 +59,13 @@ def _issue_tokens(
     session: Session, user: User, device_session: DeviceSession, now: datetime
 ) -> SignInResponse:
     payload = {"sid": str(device_session.id), "gen": device_session.generation}
-    secret_key = get_settings().secret_key.get_secret_value()
     return SignInResponse(
         access_token=create_access_token(AccessClaims(user.id, user.token_version), now),
-        refresh_token=jwt.encode(payload, secret_key, JWT_ALGORITHM),
+        refresh_token=sign_claims(payload),
         user=build_profile(session, user, now),
     )
 
 
 def _decode_refresh_token(refresh_token: str) -> tuple[UUID, int]:
-    secret_key = get_settings().secret_key.get_secret_value()
-    try:
-        payload = jwt.decode(
-            refresh_token, secret_key, [JWT_ALGORITHM], options={"require": ["sid", "gen"]}
-        )
-    except jwt.InvalidTokenError as error:
-        raise InvalidTokenError from error
+    payload = verify_claims(refresh_token, ["sid", "gen"])
     return UUID(payload["sid"]), payload["gen"]

@@ -11,6 +11,7 @@ from app.core.errors import ConflictError, InvalidFieldError
 from app.core.rate_limits import RateLimit
 from app.core.security import generate_token, hash_token
 from app.progression.weekly_scores import sync_weekly_scores
+from app.realtime.publishing import close_user_sockets
 from app.users.models import User, UserStatus
 from app.users.rules import is_under_13
 from app.users.service import disable_user, lock_user
@@ -32,6 +33,7 @@ def require_consent(
     purge_at = now + rules.UNCONSENTED_ACCOUNT_LIFETIME if is_new_account else None
     session.merge(ParentConsent(user_id=user.id, purge_at=purge_at))
     _set_status(session, user, UserStatus.PENDING_CONSENT, now)
+    close_user_sockets(session, user.id)
 
 
 def waive_consent(session: Session, user: User, now: datetime) -> None:

@@ -100,6 +100,8 @@ async def run_in_transaction(
 
 def run_after_commit(session: Session, callback: Callable[[], object]) -> None:
     """Call `callback` once the current transaction commits. A rollback discards it."""
+    if not session.in_transaction():
+        session.begin()
     session.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
 
 

@@ -8,6 +8,7 @@ from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import cache
+from typing import Any
 from uuid import UUID
 
 import jwt
@@ -63,26 +64,36 @@ async def verify_password(password: str, password_hash: str | None) -> bool:
     )
 
 
-def create_access_token(claims: AccessClaims, now: datetime) -> str:
-    payload = {
-        "sub": str(claims.user_id),
-        "ver": claims.token_version,
-        "exp": now + ACCESS_TOKEN_LIFETIME,
-    }
-    return jwt.encode(payload, get_settings().secret_key.get_secret_value(), JWT_ALGORITHM)
+@cache
+def _get_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), JWT_ALGORITHM)
 
 
-def decode_access_token(token: str, now: datetime) -> AccessClaims:
+def sign_claims(claims: dict[str, Any]) -> str:
+    return jwt.encode(claims, _get_signing_key(), JWT_ALGORITHM)
+
+
+def verify_claims(token: str, required_names: list[str]) -> dict[str, Any]:
+    """Check the signature, and that the token is of the kind that has `required_names`."""
     try:
-        payload = jwt.decode(
+        return jwt.decode(
             token,
-            get_settings().secret_key.get_secret_value(),
+            _get_signing_key(),
             algorithms=[JWT_ALGORITHM],
             # PyJWT would compare `exp` with the system clock, not the injected one.
-            options={"require": ["sub", "ver", "exp"], "verify_exp": False},
+            options={"require": required_names, "verify_exp": False},
         )
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
+
+
+def create_access_token(claims: AccessClaims, now: datetime) -> str:
+    expires_at = now + ACCESS_TOKEN_LIFETIME
+    return sign_claims({"sub": str(claims.user_id), "ver": claims.token_version, "exp": expires_at})
+
+
+def decode_access_token(token: str, now: datetime) -> AccessClaims:
+    payload = verify_claims(token, ["sub", "ver", "exp"])
     if payload["exp"] <= now.timestamp():
         raise InvalidTokenError
     return AccessClaims(UUID(payload["sub"]), payload["ver"])
