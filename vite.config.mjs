@@ -50,6 +50,7 @@ export default defineConfig(({ mode }) => ({
       },
     },
   },
+  preview: { port: settings.previewPort },
   build: {
     outDir: '../build/preview',
     emptyOutDir: true,
