@@ -52,7 +52,10 @@ def store_sectors(session: Session, sectors: list[SectorSummary]) -> None:
 def load_careers(reader: ContentReader, sectors: list[SectorSummary]) -> list[CareerContent]:
     careers = reader.read_items("careers/*.yaml", CareerContent)
     sector_ids = {sector.id for sector in sectors}
+    career_ids = {career.id for career in careers}
     for career in careers:
+        for unknown_id in sorted(set(career.similar_career_ids) - career_ids):
+            reader.report_problem(career, "similar_career_ids", f"unknown career {unknown_id!r}")
         if career.sector not in sector_ids:
             reader.report_problem(career, "sector", f"unknown sector {career.sector!r}")
     return careers

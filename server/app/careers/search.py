@@ -9,6 +9,19 @@ from rapidfuzz.distance import OSA
 
 MAX_QUERY_WORDS = 6
 FILLER_WORDS = frozenset({"a", "an", "and", "the", "of", "in", "job", "jobs", "career", "careers"})
+MIN_LENGTH_FOR_ONE_TYPO = 4
+MIN_LENGTH_FOR_PREFIX_TYPO = 6
+MIN_LENGTH_FOR_TWO_TYPOS = 8
+# Spelling a word by its sound counts as one typo, however many letters differ.
+PHONETIC_SPELLINGS = (
+    (r"^ps", "s"),
+    (r"ph", "f"),
+    (r"(ci|ti|si|sh)[aeou]n", "shn"),
+    (r"c(?=[eiy])", "s"),
+    (r"c[hk]?", "k"),
+    (r"y", "i"),
+    (r"(.)\1", r"\1"),
+)
 EXACT_SCORE = 1.0
 PREFIX_SCORE = 0.85
 TYPO_SCORE = 0.7
@@ -60,15 +73,28 @@ def _score_text(query_words: Sequence[str], text: str) -> float:
     return total_score / len(query_words) - EXTRA_WORD_PENALTY * (len(words) - len(query_words))
 
 
+@lru_cache(maxsize=4096)
+def _spell_phonetically(word: str) -> str:
+    for pattern, replacement in PHONETIC_SPELLINGS:
+        word = re.sub(pattern, replacement, word)
+    return word
+
+
 def _score_word(query_word: str, word: str) -> float:
     if word in (query_word, query_word.removesuffix("s")):
         return EXACT_SCORE
     if word.startswith(query_word):
         return PREFIX_SCORE
-    max_typo_count = 0 if len(query_word) < 4 else 1 if len(query_word) < 8 else 2
-    typo_count: int = OSA.distance(query_word, word, score_cutoff=max_typo_count)
+    if len(query_word) < MIN_LENGTH_FOR_ONE_TYPO:
+        return 0
+    max_typo_count = 1 if len(query_word) < MIN_LENGTH_FOR_TWO_TYPOS else 2
+    typo_count: int = min(
+        OSA.distance(query_word, word),
+        OSA.distance(_spell_phonetically(query_word), _spell_phonetically(word)) + 1,
+    )
     if typo_count <= max_typo_count:
         return TYPO_SCORE - TYPO_PENALTY * typo_count
-    if len(query_word) >= 6 and OSA.distance(query_word, word[: len(query_word)]) == 1:
+    is_long_enough = len(query_word) >= MIN_LENGTH_FOR_PREFIX_TYPO
+    if is_long_enough and OSA.distance(query_word, word[: len(query_word)]) == 1:
         return TYPO_SCORE - TYPO_PENALTY * 2
     return 0
