@@ -25,11 +25,11 @@ steps:
       style: bar
       title: What stops 50 students cycling to school?
       unit: students
-      values:
-        Bike needs fixing: 21
-        Busy roads: 17
-        Rain: 9
-        Helmet hair: 3
+      points:
+        - { label: Bike needs fixing, value: 21 }
+        - { label: Busy roads, value: 17 }
+        - { label: Rain, value: 9 }
+        - { label: Helmet hair, value: 3 }
     correct: Broken bikes
     incorrect:
       - Busy roads

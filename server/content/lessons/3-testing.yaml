@@ -38,10 +38,10 @@ steps:
       style: bar
       title: Bookings in the trial, pass mark 5
       unit: bookings
-      values:
-        Bring it to Kit: 2
-        Fixed at school: 3
-        Fixed at your home: 11
+      points:
+        - { label: Bring it to Kit, value: 2 }
+        - { label: Fixed at school, value: 3 }
+        - { label: Fixed at your home, value: 11 }
     correct: Switch to home visits
     incorrect:
       - Offer all three equally

@@ -37,11 +37,11 @@ steps:
       style: bar
       title: Monthly profit at each price
       unit: £
-      values:
-        £12 (20 jobs): 20
-        £20 (14 jobs): 108
-        £26 (10 jobs): 120
-        £35 (4 jobs): 48
+      points:
+        - { label: £12 (20 jobs), value: 20 }
+        - { label: £20 (14 jobs), value: 108 }
+        - { label: £26 (10 jobs), value: 120 }
+        - { label: £35 (4 jobs), value: 48 }
     correct: The busiest price isn’t the most profitable
     incorrect:
       - The highest price always earns the most

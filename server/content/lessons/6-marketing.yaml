@@ -22,11 +22,11 @@ steps:
       style: bar
       title: Last month’s funnel
       unit: people
-      values:
-        Saw the advert: 400
-        Opened the page: 120
-        Began the form: 90
-        Booked: 9
+      points:
+        - { label: Saw the advert, value: 400 }
+        - { label: Opened the page, value: 120 }
+        - { label: Began the form, value: 90 }
+        - { label: Booked, value: 9 }
     correct: The booking form
     incorrect:
       - The advert

@@ -32,11 +32,11 @@ steps:
       style: line
       title: Forecast cash in the bank
       unit: £
-      values:
-        Sep: 1200
-        Oct: 900
-        Nov: 600
-        Dec: 300
+      points:
+        - { label: Sep, value: 1200 }
+        - { label: Oct, value: 900 }
+        - { label: Nov, value: 600 }
+        - { label: Dec, value: 300 }
     correct: January
     incorrect:
       - March

@@ -54,11 +54,11 @@ steps:
       style: bar
       title: What he drank
       unit: ml
-      values:
-        Mon: 1500
-        Tue: 1400
-        Wed: 900
-        Thu: 650
+      points:
+        - { label: Mon, value: 1500 }
+        - { label: Tue, value: 1400 }
+        - { label: Wed, value: 900 }
+        - { label: Thu, value: 650 }
     correct: 850 ml
     incorrect:
       - 650 ml

@@ -51,12 +51,12 @@ steps:
       style: line
       title: Overnight low this week
       unit: °C
-      values:
-        Mon: 1
-        Tue: 0
-        Wed: 2
-        Thu: 7
-        Fri: 8
+      points:
+        - { label: Mon, value: 1 }
+        - { label: Tue, value: 0 }
+        - { label: Wed, value: 2 }
+        - { label: Thu, value: 7 }
+        - { label: Fri, value: 8 }
     correct: Thursday
     incorrect:
       - Wednesday

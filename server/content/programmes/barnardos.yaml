@@ -22,12 +22,12 @@ steps:
       style: bar
       title: Ellie’s late arrivals this term
       unit: times late
-      values:
-        Mon: 7
-        Tue: 1
-        Wed: 0
-        Thu: 8
-        Fri: 1
+      points:
+        - { label: Mon, value: 7 }
+        - { label: Tue, value: 1 }
+        - { label: Wed, value: 0 }
+        - { label: Thu, value: 8 }
+        - { label: Fri, value: 1 }
     correct: What’s different on two mornings
     incorrect:
       - Why she dislikes school so much

@@ -54,11 +54,11 @@ steps:
       style: line
       title: Visibility at Inverness
       unit: metres
-      values:
-        07:20: 900
-        07:50: 600
-        08:20: 350
-        08:50: 200
+      points:
+        - { label: '07:20', value: 900 }
+        - { label: '07:50', value: 600 }
+        - { label: '08:20', value: 350 }
+        - { label: '08:50', value: 200 }
     correct: Divert to Aberdeen
     incorrect:
       - Circle until the fog lifts

@@ -22,10 +22,10 @@ steps:
       style: bar
       title: Goals conceded this season
       unit: goals
-      values:
-        0-30 min: 3
-        31-60 min: 4
-        61-90 min: 13
+      points:
+        - { label: 0-30 min, value: 3 }
+        - { label: 31-60 min, value: 4 }
+        - { label: 61-90 min, value: 13 }
     correct: We tire and lose our shape
     incorrect:
       - Our warm-up is too short

@@ -62,10 +62,10 @@ steps:
       style: bar
       title: Summer overheating in the café
       unit: hours a year
-      values:
-        Plain glass: 310
-        Inside blinds: 220
-        Outside shades: 70
+      points:
+        - { label: Plain glass, value: 310 }
+        - { label: Inside blinds, value: 220 }
+        - { label: Outside shades, value: 70 }
     correct: Stop the sun before it reaches the glass
     incorrect:
       - Inside blinds will be enough

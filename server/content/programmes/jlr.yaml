@@ -22,11 +22,11 @@ steps:
       style: bar
       title: Where the water got in
       unit: cars
-      values:
-        Windscreen: 19
-        Door seal: 3
-        Boot: 2
-        Sunroof: 1
+      points:
+        - { label: Windscreen, value: 19 }
+        - { label: Door seal, value: 3 }
+        - { label: Boot, value: 2 }
+        - { label: Sunroof, value: 1 }
     correct: The windscreen
     incorrect:
       - The sunroof, as it’s on top

@@ -21,12 +21,12 @@ steps:
       style: bar
       title: Cash left after the shop’s bills
       unit: £ a month
-      values:
-        Nov: 700
-        Dec: 1400
-        Jan: 300
-        Feb: 1900
-        Mar: 1600
+      points:
+        - { label: Nov, value: 700 }
+        - { label: Dec, value: 1400 }
+        - { label: Jan, value: 300 }
+        - { label: Feb, value: 1900 }
+        - { label: Mar, value: 1600 }
     correct: January
     incorrect:
       - November

@@ -47,11 +47,11 @@ steps:
       style: bar
       title: Causes of home fires on this estate
       unit: fires last year
-      values:
-        Cooking: 14
-        Charging batteries: 6
-        Smoking: 5
-        Candles: 3
+      points:
+        - { label: Cooking, value: 14 }
+        - { label: Charging batteries, value: 6 }
+        - { label: Smoking, value: 5 }
+        - { label: Candles, value: 3 }
     correct: Half
     incorrect:
       - A quarter

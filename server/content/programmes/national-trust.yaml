@@ -28,12 +28,12 @@ steps:
       style: line
       title: Kinds of plant found
       unit: species
-      values:
-        Year 1: 24
-        Year 2: 23
-        Year 3: 24
-        Year 4: 16
-        Year 5: 11
+      points:
+        - { label: Year 1, value: 24 }
+        - { label: Year 2, value: 23 }
+        - { label: Year 3, value: 24 }
+        - { label: Year 4, value: 16 }
+        - { label: Year 5, value: 11 }
     correct: The fertiliser
     incorrect:
       - The new footpath

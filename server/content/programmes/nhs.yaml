@@ -32,11 +32,11 @@ steps:
       style: line
       title: Mrs Hale’s breathing
       unit: breaths a minute
-      values:
-        02:00: 15
-        06:00: 17
-        08:00: 21
-        '10:00': 26
+      points:
+        - { label: '02:00', value: 15 }
+        - { label: '06:00', value: 17 }
+        - { label: '08:00', value: 21 }
+        - { label: '10:00', value: 26 }
     correct: 08:00
     incorrect:
       - 06:00

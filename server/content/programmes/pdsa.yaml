@@ -59,12 +59,12 @@ steps:
       style: line
       title: Biscuit’s heart rate
       unit: beats a minute
-      values:
-        '12:00': 168
-        '16:00': 156
-        '20:00': 132
-        00:00: 112
-        04:00: 96
+      points:
+        - { label: '12:00', value: 168 }
+        - { label: '16:00', value: 156 }
+        - { label: '20:00', value: 132 }
+        - { label: '00:00', value: 112 }
+        - { label: '04:00', value: 96 }
     correct: Midnight
     incorrect:
       - '20:00'

@@ -50,11 +50,11 @@ steps:
       style: bar
       title: Sales recorded
       unit: £ thousand
-      values:
-        Oct: 210
-        Nov: 230
-        Dec: 520
-        Jan: 40
+      points:
+        - { label: Oct, value: 210 }
+        - { label: Nov, value: 230 }
+        - { label: Dec, value: 520 }
+        - { label: Jan, value: 40 }
     correct: Whether January’s sales were dated December
     incorrect:
       - Whether October’s sales were lower than usual

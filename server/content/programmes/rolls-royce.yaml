@@ -29,13 +29,13 @@ steps:
       style: line
       title: Exhaust temperature above its twin
       unit: °C
-      values:
-        Jan: 2
-        Feb: 3
-        Mar: 2
-        Apr: 9
-        May: 17
-        Jun: 26
+      points:
+        - { label: Jan, value: 2 }
+        - { label: Feb, value: 3 }
+        - { label: Mar, value: 2 }
+        - { label: Apr, value: 9 }
+        - { label: May, value: 17 }
+        - { label: Jun, value: 26 }
     correct: A steady rise since March
     incorrect:
       - One faulty reading in June

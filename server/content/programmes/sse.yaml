@@ -34,11 +34,11 @@ steps:
       style: bar
       title: Wind forecast
       unit: metres a second
-      values:
-        Tue: 19
-        Wed: 7
-        Thu: 11
-        Fri: 17
+      points:
+        - { label: Tue, value: 19 }
+        - { label: Wed, value: 7 }
+        - { label: Thu, value: 11 }
+        - { label: Fri, value: 17 }
     correct: Wednesday
     incorrect:
       - Thursday

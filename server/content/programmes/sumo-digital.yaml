@@ -19,12 +19,12 @@ steps:
       style: bar
       title: Testers who reached each point
       unit: players
-      values:
-        Start: 40
-        Caves: 38
-        Bridge: 36
-        Tower: 14
-        Boss: 13
+      points:
+        - { label: Start, value: 40 }
+        - { label: Caves, value: 38 }
+        - { label: Bridge, value: 36 }
+        - { label: Tower, value: 14 }
+        - { label: Boss, value: 13 }
     correct: Between bridge and tower
     incorrect:
       - Between the caves and the bridge

@@ -21,10 +21,10 @@ steps:
       style: line
       title: Strawberries sold on past Saturdays
       unit: punnets
-      values:
-        15°C: 80
-        20°C: 120
-        25°C: 160
+      points:
+        - { label: 15°C, value: 80 }
+        - { label: 20°C, value: 120 }
+        - { label: 25°C, value: 160 }
     correct: '200'
     incorrect:
       - '170'

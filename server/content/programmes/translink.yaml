@@ -54,11 +54,11 @@ steps:
       style: line
       title: Average delay after reopening
       unit: minutes
-      values:
-        '11:00': 32
-        '12:00': 24
-        '13:00': 16
-        '14:00': 8
+      points:
+        - { label: '11:00', value: 32 }
+        - { label: '12:00', value: 24 }
+        - { label: '13:00', value: 16 }
+        - { label: '14:00', value: 8 }
     correct: '15:00'
     incorrect:
       - '14:30'

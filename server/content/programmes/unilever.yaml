@@ -23,11 +23,11 @@ steps:
       style: bar
       title: Why shoppers avoid refills
       unit: '% of people asked'
-      values:
-        Looks messy: 46
-        Never noticed them: 27
-        Price: 18
-        Don’t care: 9
+      points:
+        - { label: Looks messy, value: 46 }
+        - { label: Never noticed them, value: 27 }
+        - { label: Price, value: 18 }
+        - { label: Don’t care, value: 9 }
     correct: An easy, clean pour
     incorrect:
       - A beach covered in plastic

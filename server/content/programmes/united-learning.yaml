@@ -22,10 +22,10 @@ steps:
       style: bar
       title: 'Which is biggest: 1/3, 1/5 or 1/8?'
       unit: pupils
-      values:
-        Chose 1/3: 11
-        Chose 1/5: 2
-        Chose 1/8: 17
+      points:
+        - { label: Chose 1/3, value: 11 }
+        - { label: Chose 1/5, value: 2 }
+        - { label: Chose 1/8, value: 17 }
     correct: A bigger bottom number means more
     incorrect:
       - Fractions with 1 on top are all equal

@@ -59,11 +59,11 @@ steps:
       style: bar
       title: Breakfasts booked for tomorrow
       unit: guests
-      values:
-        07:00: 12
-        08:00: 25
-        09:00: 74
-        '10:00': 39
+      points:
+        - { label: '07:00', value: 12 }
+        - { label: '08:00', value: 25 }
+        - { label: '09:00', value: 74 }
+        - { label: '10:00', value: 39 }
     correct: 08:30
     incorrect:
       - 06:30

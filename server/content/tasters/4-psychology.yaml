@@ -25,12 +25,12 @@ days:
           style: line
           title: Recall of a 15-word list in our class
           unit: '% who remembered'
-          values:
-            Word 1: 80
-            Word 4: 50
-            Word 8: 30
-            Word 12: 50
-            Word 15: 90
+          points:
+            - { label: Word 1, value: 80 }
+            - { label: Word 4, value: 50 }
+            - { label: Word 8, value: 30 }
+            - { label: Word 12, value: 50 }
+            - { label: Word 15, value: 90 }
         correct: The middle ones
         incorrect:
           - The first ones
@@ -115,10 +115,10 @@ days:
           style: bar
           title: Our class version of Asch’s line test
           unit: '% wrong answers'
-          values:
-            Alone: 1
-            Group all wrong: 35
-            One ally: 7
+          points:
+            - { label: Alone, value: 1 }
+            - { label: Group all wrong, value: 35 }
+            - { label: One ally, value: 7 }
         correct: Removes most of the pressure
         incorrect:
           - Makes no real difference
@@ -200,9 +200,9 @@ days:
           style: bar
           title: Average words recalled out of 20
           unit: words
-          values:
-            Alerts off: 14
-            Alerts on: 11
+          points:
+            - { label: Alerts off, value: 14 }
+            - { label: Alerts on, value: 11 }
         correct: The alerts group recalled 3 fewer on average
         incorrect:
           - Every student did worse with alerts

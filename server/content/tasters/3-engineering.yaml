@@ -33,11 +33,11 @@ days:
           style: bar
           title: Highest river level in big floods
           unit: metres
-          values:
-            '1968': 2.1
-            '1995': 2.4
-            '2009': 2.8
-            Last year: 3.1
+          points:
+            - { label: '1968', value: 2.1 }
+            - { label: '1995', value: 2.4 }
+            - { label: '2009', value: 2.8 }
+            - { label: Last year, value: 3.1 }
         correct: Well above 3.1 m
         incorrect:
           - At exactly 3.1 m
@@ -98,10 +98,10 @@ days:
           style: bar
           title: Sag of model beams under one load
           unit: mm
-          values:
-            10 mm deep: 32
-            20 mm deep: 4
-            40 mm deep: 0.5
+          points:
+            - { label: 10 mm deep, value: 32 }
+            - { label: 20 mm deep, value: 4 }
+            - { label: 40 mm deep, value: 0.5 }
         correct: Cuts the sag to an eighth
         incorrect:
           - Cuts the sag in half
@@ -141,12 +141,12 @@ days:
           style: line
           title: Stretch of a steel sample
           unit: mm
-          values:
-            10 kN: 1
-            20 kN: 2
-            30 kN: 3
-            40 kN: 4
-            50 kN: 11
+          points:
+            - { label: 10 kN, value: 1 }
+            - { label: 20 kN, value: 2 }
+            - { label: 30 kN, value: 3 }
+            - { label: 40 kN, value: 4 }
+            - { label: 50 kN, value: 11 }
         correct: 40 kN
         incorrect:
           - 20 kN
@@ -184,11 +184,11 @@ days:
           style: bar
           title: Sway of the deck when shaken
           unit: mm
-          values:
-            0.5 a second: 2
-            1 a second: 19
-            1.5 a second: 4
-            2 a second: 2
+          points:
+            - { label: 0.5 a second, value: 2 }
+            - { label: 1 a second, value: 19 }
+            - { label: 1.5 a second, value: 4 }
+            - { label: 2 a second, value: 2 }
         correct: Yes, it matches the bridge’s own rhythm
         incorrect:
           - No, because people are light

@@ -36,11 +36,11 @@ days:
           style: bar
           title: Patterns that you can make
           unit: patterns
-          values:
-            1 bit: 2
-            2 bits: 4
-            3 bits: 8
-            4 bits: 16
+          points:
+            - { label: 1 bit, value: 2 }
+            - { label: 2 bits, value: 4 }
+            - { label: 3 bits, value: 8 }
+            - { label: 4 bits, value: 16 }
         correct: '6'
         incorrect:
           - '5'
@@ -143,11 +143,11 @@ days:
           style: bar
           title: Most checks that binary search needs
           unit: checks
-          values:
-            1,000 items: 10
-            2,000 items: 11
-            4,000 items: 12
-            8,000 items: 13
+          points:
+            - { label: '1,000 items', value: 10 }
+            - { label: '2,000 items', value: 11 }
+            - { label: '4,000 items', value: 12 }
+            - { label: '8,000 items', value: 13 }
         correct: '15'
         incorrect:
           - '52'
@@ -228,11 +228,11 @@ days:
           style: bar
           title: Photos named correctly
           unit: '%'
-          values:
-            Coats: 96
-            Bottles: 94
-            Bags: 91
-            Hearing aids: 22
+          points:
+            - { label: Coats, value: 96 }
+            - { label: Bottles, value: 94 }
+            - { label: Bags, value: 91 }
+            - { label: Hearing aids, value: 22 }
         correct: Collect more hearing aid photos
         incorrect:
           - Train for longer on the same photos

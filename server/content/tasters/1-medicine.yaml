@@ -48,10 +48,10 @@ days:
           style: bar
           title: Blood flow to the heart’s own muscle
           unit: ml a minute
-          values:
-            Resting: 250
-            Walking: 450
-            Running: 900
+          points:
+            - { label: Resting, value: 250 }
+            - { label: Walking, value: 450 }
+            - { label: Running, value: 900 }
         correct: During exercise
         incorrect:
           - While asleep
@@ -185,9 +185,9 @@ days:
           style: bar
           title: Heart attacks or strokes in 10 years, in a made-up trial
           unit: out of 100 people
-          values:
-            No tablet: 20
-            Daily tablet: 15
+          points:
+            - { label: No tablet, value: 20 }
+            - { label: Daily tablet, value: 15 }
         correct: '5'
         incorrect:
           - '15'
