@@ -1,0 +1,101 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Activity } from '../../../api/generated/activitiesApi';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { colors, spacing } from '../../../theme/tokens';
+import { Art } from '../../common/Art';
+import { Button } from '../../common/Button';
+import { Glim } from '../../common/Glim';
+import { PopIn } from '../../common/PopIn';
+import { ThemedText } from '../../common/ThemedText';
+import { Confetti } from '../../feedback/Confetti';
+import { Notice } from '../../feedback/Notice';
+import { Row } from '../../layout/Row';
+import { Screen } from '../../layout/Screen';
+import { HostBubble } from '../HostBubble';
+import { SkillTags } from '../SkillTags';
+
+const STAR_INTERVAL_MS = 140;
+
+interface ActivityResultProps {
+  activity: Activity;
+  /** Whether each scored step was answered correctly. */
+  results: boolean[];
+  isRewardDelayed: boolean;
+}
+
+export function ActivityResult({
+  activity,
+  results,
+  isRewardDelayed,
+}: ActivityResultProps): ReactElement {
+  const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
+  const correctCount = results.filter(Boolean).length;
+  const title = t(`result.titles.${activity.kind}`);
+  useAnnouncement(title);
+
+  const footer =
+    activity.kind === 'programme' ? (
+      <Button
+        label={t('programme.viewCertificate')}
+        onPress={() =>
+          navigation.dispatch(
+            StackActions.replace('Certificate', {
+              programmeId: activity.sourceId,
+            }),
+          )
+        }
+      />
+    ) : (
+      <Button label={t('result.done')} onPress={navigation.goBack} />
+    );
+
+  return (
+    <Screen
+      leading="close"
+      backdrop="sky"
+      footer={footer}
+      contentStyle={styles.content}
+    >
+      <View style={styles.summary}>
+        <PopIn initialScale={0.4}>
+          <Glim pose="cheer" size={140} />
+        </PopIn>
+        <ThemedText role="heading" variant="title" align="center">
+          {title}
+        </ThemedText>
+        <Row isWrapping gap={spacing.xs}>
+          {results.map((_, index) => (
+            <PopIn
+              key={index}
+              initialScale={0}
+              delayMs={(index + 2) * STAR_INTERVAL_MS}
+            >
+              <Art
+                name="star"
+                size={44}
+                style={index >= correctCount && styles.missedStar}
+              />
+            </PopIn>
+          ))}
+        </Row>
+        <ThemedText variant="bodyStrong" color={colors.primary}>
+          {t('result.score', { correctCount, count: results.length })}
+        </ThemedText>
+      </View>
+      <SkillTags skills={activity.skills} isCentered />
+      <HostBubble host={activity.host} text={activity.ending} />
+      {isRewardDelayed && <Notice message={t('result.rewardDelayed')} />}
+      <Confetti />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', gap: spacing.lg },
+  summary: { alignItems: 'center', gap: spacing.sm },
+  missedStar: { opacity: 0.2 },
+});

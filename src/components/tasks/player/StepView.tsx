@@ -1,0 +1,162 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView } from 'react-native';
+import type { Activity } from '../../../api/generated/activitiesApi';
+import type { StepAnswer } from '../../../api/generated/activityProgressApi';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useDraft } from '../../../hooks/useDraft';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { Button } from '../../common/Button';
+import { ProgressBar } from '../../common/ProgressBar';
+import { ThemedText } from '../../common/ThemedText';
+import { Screen } from '../../layout/Screen';
+import { HostBubble } from '../HostBubble';
+import { ACTIVITY_BACKDROPS } from './activityBackdrops';
+import { ChartExhibit } from './ChartExhibit';
+import { DocumentExhibit } from './DocumentExhibit';
+import { OptionList } from './OptionList';
+import { OrderList } from './OrderList';
+import { SceneView } from './SceneView';
+import { ShortAnswer } from './ShortAnswer';
+import { SortBoard } from './SortBoard';
+import {
+  createSelection,
+  isAnswerComplete,
+  matchesSolution,
+} from './stepAnswers';
+import { StepFeedback } from './StepFeedback';
+
+/** Long enough for the feedback to be laid out. */
+const SCROLL_DELAY_MS = 80;
+
+interface StepViewProps {
+  activity: Activity;
+  stepIndex: number;
+  onContinue: (answer: StepAnswer) => void;
+}
+
+/** Holds the answer to one step. Give it a new `key` for each step. */
+export function StepView({
+  activity,
+  stepIndex,
+  onContinue,
+}: StepViewProps): ReactElement {
+  const { t } = useTranslation('tasks');
+  const playFeedback = useFeedback();
+  const scrollRef = useRef<ScrollView>(null);
+  const step = activity.steps[stepIndex];
+  const [selection, setSelection] = useState(() => createSelection(step));
+  const [text, setText, clearText] = useDraft(
+    `step:${activity.id}:${stepIndex}`,
+    '',
+  );
+  const [isChecked, setIsChecked] = useState(false);
+  const inputProps = { selection, isChecked, onSelect: setSelection };
+  const stepNumber = stepIndex + 1;
+  useAnnouncement(step.type === 'scene' ? step.text : step.prompt);
+
+  useEffect(() => {
+    if (!isChecked) {
+      return;
+    }
+    const timer = setTimeout(
+      () => scrollRef.current?.scrollToEnd(),
+      SCROLL_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [isChecked]);
+
+  function checkAnswer(): void {
+    Keyboard.dismiss();
+    setIsChecked(true);
+    if ('solution' in step) {
+      playFeedback(
+        matchesSolution(step.solution, selection) ? 'correct' : 'mistake',
+      );
+    }
+  }
+
+  function submitAnswer(): void {
+    onContinue({ selection, text });
+    clearText();
+  }
+
+  const footer =
+    isChecked || step.type === 'scene' ? (
+      <Button
+        label={t(
+          stepNumber === activity.stepCount
+            ? 'player.finish'
+            : 'player.continue',
+        )}
+        onPress={submitAnswer}
+      />
+    ) : (
+      <Button
+        label={t(`player.check.${step.type}`)}
+        isDisabled={!isAnswerComplete(step, { selection, text })}
+        onPress={checkAnswer}
+      />
+    );
+
+  return (
+    <Screen
+      leading="close"
+      backdrop={ACTIVITY_BACKDROPS[activity.kind]}
+      scrollRef={scrollRef}
+      footer={footer}
+      headerCenter={
+        <ProgressBar
+          fraction={(isChecked ? stepNumber : stepIndex) / activity.stepCount}
+          label={t('player.position', {
+            number: stepNumber,
+            count: activity.stepCount,
+          })}
+        />
+      }
+      headerRight={
+        <ThemedText
+          aria-hidden
+          variant="subheading"
+        >{`${stepNumber} / ${activity.stepCount}`}</ThemedText>
+      }
+    >
+      {step.type === 'scene' && (
+        <SceneView activity={activity} text={step.text} />
+      )}
+      {step.type === 'quiz' && step.chart && (
+        <ChartExhibit chart={step.chart} />
+      )}
+      {step.type === 'quiz' && step.document && (
+        <DocumentExhibit exhibit={step.document} />
+      )}
+      {step.type !== 'scene' && (
+        <HostBubble host={activity.host} text={step.prompt} />
+      )}
+      {(step.type === 'order' ||
+        step.type === 'sort' ||
+        step.type === 'choice') &&
+        !isChecked && (
+          <ThemedText variant="captionStrong" align="center">
+            {t(`player.instructions.${step.type}`)}
+          </ThemedText>
+        )}
+      {(step.type === 'quiz' || step.type === 'choice') && (
+        <OptionList step={step} {...inputProps} />
+      )}
+      {step.type === 'order' && <OrderList step={step} {...inputProps} />}
+      {step.type === 'sort' && <SortBoard step={step} {...inputProps} />}
+      {step.type === 'write' && (
+        <ShortAnswer
+          step={step}
+          text={text}
+          onChangeText={setText}
+          {...inputProps}
+        />
+      )}
+      {isChecked && 'solution' in step && (
+        <StepFeedback step={step} selection={selection} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+export const ACTIVITY_BACKDROPS = {
+  programme: 'careers',
+  taster: 'university',
+  lesson: 'startup',
+} as const;
