@@ -19,6 +19,7 @@ const ID_PARAMETER_NAMES: Record<string, string | undefined> = {
   House: 'board',
   Programme: 'programmeId',
   Quests: 'scope',
+  TaskPlayer: 'activityId',
   Taster: 'tasterId',
 } satisfies Partial<Record<keyof RootRoutes | 'House' | 'Quests', string>>;
 

@@ -16,7 +16,8 @@ from app.activities.schemas import (
     Taster,
 )
 from app.activities.step_content import Label, Passage, StepContent, build_steps
-from app.careers.content import CAREERS, SECTORS, CareerContent, SectorContent
+from app.careers.content import CAREERS, SECTORS, CareerContent
+from app.careers.schemas import SectorSummary
 from app.catalogue.documents import ContentDocument
 from app.catalogue.reader import ContentModel, ContentReader
 from app.core.schemas import ArtName, Slug
@@ -142,7 +143,7 @@ def load_activities(
     reader: ContentReader,
     employers: list[Employer],
     careers: list[CareerContent],
-    sectors: list[SectorContent],
+    sectors: list[SectorSummary],
 ) -> ActivityCatalogue:
     builder = CatalogueBuilder(reader, careers)
     employers_by_id = {employer.id: employer for employer in employers}

@@ -1,7 +1,8 @@
 from pydantic import Field
 from sqlalchemy.orm import Session
 
-from app.careers.content import SECTORS, SectorContent
+from app.careers.content import SECTORS
+from app.careers.schemas import SectorSummary
 from app.catalogue.documents import ContentDocument
 from app.catalogue.reader import ContentModel, ContentReader
 from app.core.errors import NotFoundError
@@ -19,7 +20,7 @@ class EmployerContent(ContentModel):
     opportunities: list[Opportunity] = Field(min_length=1)
 
 
-def load_employers(reader: ContentReader, sectors: list[SectorContent]) -> list[Employer]:
+def load_employers(reader: ContentReader, sectors: list[SectorSummary]) -> list[Employer]:
     sectors_by_id = {sector.id: sector for sector in sectors}
     employers = []
     for content in reader.read_items("employers.yaml", EmployerContent):
