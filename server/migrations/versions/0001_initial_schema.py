@@ -105,6 +105,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_status"), "users", ["status"], unique=False)
     op.create_table(
+        "activity_progress",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("activity_id", sa.String(length=160), nullable=False),
+        sa.Column("answers", sa.JSON(), nullable=False),
+        sa.Column("best_score", sa.Integer(), nullable=True),
+        sa.Column("completed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_activity_progress_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "activity_id", name=op.f("pk_activity_progress")),
+    )
+    op.create_table(
         "apprenticeship_applications",
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
@@ -171,6 +184,53 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_device_sessions_expires_at"), "device_sessions", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "employer_questions",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("school_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("employer_id", sa.String(length=80), nullable=False),
+        sa.Column("text", sa.String(length=300), nullable=False),
+        sa.Column("is_flagged", sa.Boolean(), nullable=False),
+        sa.Column("is_distress", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("state", sa.String(length=40), nullable=False),
+        sa.Column("answer_text", sa.String(length=1000), nullable=True),
+        sa.Column("moderator_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("is_school_only", sa.Boolean(), nullable=False),
+        sa.Column("resolved_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"],
+            ["users.id"],
+            name=op.f("fk_employer_questions_moderator_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"],
+            ["schools.id"],
+            name=op.f("fk_employer_questions_school_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_employer_questions_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_employer_questions")),
+    )
+    op.create_index(
+        op.f("ix_employer_questions_employer_id_state"),
+        "employer_questions",
+        ["employer_id", "state"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_employer_questions_state_created_at"),
+        "employer_questions",
+        ["state", "created_at"],
+        unique=False,
     )
     op.create_table(
         "grades",
@@ -398,6 +458,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_pins")),
     )
     op.create_table(
+        "placements",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("organisation", sa.String(length=80), nullable=False),
+        sa.Column("role", sa.String(length=80), nullable=False),
+        sa.Column("started_on", sa.Date(), nullable=False),
+        sa.Column("day_count", sa.Integer(), nullable=False),
+        sa.Column("skill", sa.String(length=40), nullable=False),
+        sa.Column("reflection", sa.String(length=600), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_placements_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_placements")),
+    )
+    op.create_table(
         "user_badges",
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("badge_id", sa.String(length=160), nullable=False),
@@ -508,6 +583,7 @@ def downgrade() -> None:
     op.drop_table("weekly_scores")
     op.drop_table("user_skills")
     op.drop_table("user_badges")
+    op.drop_table("placements")
     op.drop_table("pins")
     op.drop_table("password_resets")
     op.drop_table("passport_entries")
@@ -520,10 +596,12 @@ def downgrade() -> None:
     op.drop_table("interest_quiz_results")
     op.drop_table("idempotency_records")
     op.drop_table("grades")
+    op.drop_table("employer_questions")
     op.drop_table("device_sessions")
     op.drop_table("business_portfolios")
     op.drop_table("assessment_attempts")
     op.drop_table("apprenticeship_applications")
+    op.drop_table("activity_progress")
     op.drop_table("users")
     op.drop_table("careers")
     op.drop_table("sectors")
