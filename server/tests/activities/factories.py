@@ -36,5 +36,5 @@ def complete_activity(student: UserClient, activity_id: str, **options: Any) -> 
 
 
 def get_state(student: UserClient, activity_id: str) -> dict[str, Any]:
-    states = student.get("/activity-states").json()["items"]
+    states: list[dict[str, Any]] = student.get("/activity-states").json()["items"]
     return next(state for state in states if state["activityId"] == activity_id)

@@ -5,7 +5,6 @@ import {
   activitiesApi,
   type ActivitySuggestion,
 } from '../../api/generated/activitiesApi';
-import { getGamesForSector } from '../../games/gameCatalogue';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { colors } from '../../theme/tokens';
 import { Button } from '../common/Button';
@@ -14,11 +13,9 @@ import { QueryContent } from '../feedback/QueryContent';
 import { Section } from '../layout/Section';
 import { Sheet } from '../layout/Sheet';
 
-const MAX_GAME_COUNT = 2;
-
 /** The footer button of a career's profile, and its sheet of things to try. */
 export function CareerTryIt({ careerId }: { careerId: string }): ReactElement {
-  const { t } = useTranslation(['tasks', 'arcade']);
+  const { t } = useTranslation('tasks');
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const query = useCachedQuery(activitiesApi.endpoints.listCareerActivities, {
@@ -34,11 +31,6 @@ export function CareerTryIt({ careerId }: { careerId: string }): ReactElement {
     } else {
       navigation.navigate('StartupLessons');
     }
-  }
-
-  function openGame(gameId: GameId): void {
-    setIsOpen(false);
-    navigation.navigate('ArcadeGame', { gameId });
   }
 
   function renderSuggestions(
@@ -74,7 +66,7 @@ export function CareerTryIt({ careerId }: { careerId: string }): ReactElement {
         onClose={() => setIsOpen(false)}
       >
         <QueryContent query={query}>
-          {({ items, sectorId }) => (
+          {({ items }) => (
             <>
               {renderSuggestions(
                 t('tryIt.careerMatches'),
@@ -84,20 +76,6 @@ export function CareerTryIt({ careerId }: { careerId: string }): ReactElement {
                 t('tryIt.sectorMatches'),
                 items.filter(item => !item.isCareerMatch),
               )}
-              <Section title={t('tryIt.games')}>
-                {getGamesForSector(sectorId)
-                  .slice(0, MAX_GAME_COUNT)
-                  .map(game => (
-                    <RowCard
-                      key={game.id}
-                      title={t(game.titleKey)}
-                      subtitle={t('tryIt.kinds.game')}
-                      art={game.art}
-                      accentColor={colors.pink}
-                      onPress={() => openGame(game.id)}
-                    />
-                  ))}
-              </Section>
             </>
           )}
         </QueryContent>

@@ -6,6 +6,7 @@ import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { PinButton } from '../../components/pins/PinButton';
+import { CareerTryIt } from '../../components/tasks/CareerTryIt';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
@@ -37,6 +38,7 @@ export function CareerProfileScreen({
   return (
     <Screen
       backdrop="careers"
+      footer={career && <CareerTryIt careerId={career.id} />}
       headerRight={
         career && (
           <PinButton

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { activitiesApi } from '../../api/generated/activitiesApi';
-import { Glim } from '../../components/common/Glim';
-import { SpeechBubble } from '../../components/common/SpeechBubble';
+import { GlimPrompt } from '../../components/common/GlimPrompt';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
@@ -25,10 +24,7 @@ export function TastersScreen(): ReactElement {
       >
         {({ content, states }) => (
           <>
-            <SpeechBubble
-              portrait={<Glim pose="point" size={64} />}
-              text={t('tasters.introduction')}
-            />
+            <GlimPrompt pose="point" text={t('tasters.introduction')} />
             {content.items.map(taster => (
               <TasterCard
                 key={taster.id}

@@ -54,7 +54,7 @@ export function QuestionCard({
           <Button
             label={t('questions.helpAction')}
             variant="secondary"
-            onPress={() => navigation.navigate('HelpLines')}
+            onPress={() => navigation.navigate('Settings')}
           />
         </>
       )}
