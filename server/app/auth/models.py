@@ -8,6 +8,8 @@ from app.core.security import TOKEN_HASH_LENGTH
 from app.core.tables import Base
 from app.users.models import user_id_column
 
+DEVICE_DESCRIPTION_LENGTH = 300
+
 
 class DeviceSession(Base):
     """One sign-in on one device. Deleting the row revokes its refresh token."""
@@ -18,7 +20,7 @@ class DeviceSession(Base):
     user_id: Mapped[UUID] = user_id_column()
     # The number of rotations so far. A refresh token names the generation that it was issued for.
     generation: Mapped[int] = mapped_column(default=0)
-    device_description: Mapped[str] = mapped_column(String(300))
+    device_description: Mapped[str] = mapped_column(String(DEVICE_DESCRIPTION_LENGTH))
     created_at: Mapped[datetime]
     expires_at: Mapped[datetime] = mapped_column(index=True)
 

@@ -9,14 +9,13 @@ from app.profiles.schemas import Profile
 from app.users.credentials import EmailAddress, Identifier, NewPassword, Password, Username
 
 SchoolCode = Annotated[str, StringConstraints(min_length=1, max_length=20)]
-DeviceDetail = Annotated[str, StringConstraints(max_length=70)]
 
 
 class Device(RequestModel):
-    model: DeviceDetail | None = None
-    system_name: DeviceDetail | None = None
-    system_version: DeviceDetail | None = None
-    app_version: DeviceDetail | None = None
+    model: str | None = None
+    system_name: str | None = None
+    system_version: str | None = None
+    app_version: str | None = None
 
     def describe(self) -> str:
         return " ".join(value for _, value in self if value)

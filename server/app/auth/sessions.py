@@ -10,7 +10,7 @@ from uuid import UUID
 from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
-from app.auth.models import DeviceSession
+from app.auth.models import DEVICE_DESCRIPTION_LENGTH, DeviceSession
 from app.auth.schemas import Device, SignInResponse
 from app.core.security import AccessClaims, create_access_token, sign_claims, verify_claims
 from app.profiles.service import build_profile
@@ -24,7 +24,7 @@ def start_session(
 ) -> SignInResponse:
     device_session = DeviceSession(
         user_id=user.id,
-        device_description=device.describe() if device else "",
+        device_description=device.describe()[:DEVICE_DESCRIPTION_LENGTH] if device else "",
         created_at=now,
         expires_at=now + SESSION_IDLE_LIFETIME,
     )
