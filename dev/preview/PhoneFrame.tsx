@@ -36,10 +36,10 @@ export function PhoneFrame({ services }: PhoneFrameProps) {
       setErrorMessage(`POST /auth/login returned ${response.status}.`);
       return;
     }
-    const { accessToken, refreshToken } = await response.json();
+    const { accessToken, refreshToken, user } = await response.json();
     localStorage.clear();
     await services.keystore.writeSecret(
-      JSON.stringify({ accessToken, refreshToken }),
+      JSON.stringify({ accessToken, refreshToken, userId: user.id }),
     );
     restartApp();
   }

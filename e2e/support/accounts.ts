@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { format, sub } from 'date-fns';
-import demoAccounts from '../../dev/accounts.json' with { type: 'json' };
+import demoAccounts from '../../dev/accounts.json';
 import { SECRET_KEY } from '../../dev/services/createStorageServices';
 import type { SignInResponse } from '../../src/api/generated/authApi';
 import type { OnboardingChoices } from '../../src/api/generated/onboardingApi';
@@ -76,7 +76,7 @@ export async function createDemoSession(roleOrEmail: string): Promise<Session> {
 
 /** Replaces the device's data with the tokens of `session`, for the next launch. */
 export async function signIn(page: Page, session: Session) {
-  const { accessToken, refreshToken } = session;
+  const { accessToken, refreshToken, user } = session;
   // This page shares the app's origin and does not run the app.
   await page.goto('/api/health');
   await page.evaluate(
@@ -84,7 +84,10 @@ export async function signIn(page: Page, session: Session) {
       localStorage.clear();
       localStorage.setItem(key, secret);
     },
-    [SECRET_KEY, JSON.stringify({ accessToken, refreshToken })],
+    [
+      SECRET_KEY,
+      JSON.stringify({ accessToken, refreshToken, userId: user.id }),
+    ],
   );
   return session;
 }
