@@ -19,6 +19,7 @@ from app.core.redis import get_redis
 from app.core.settings import CONTENT_DIRECTORY, get_settings
 from app.schools.service import find_school_by_code
 from dev import seeds
+from dev.courses import load_courses
 from dev.demo_world import SCHOOL_CODE, create_demo_world
 
 
@@ -56,6 +57,7 @@ def main() -> None:
             import_catalogue(session, CONTENT_DIRECTORY)
     except ContentError as error:
         sys.exit(f"The catalogue is invalid:\n{error}")
+    load_courses()
     with open_transaction() as session:
         if find_school_by_code(session, SCHOOL_CODE) is None:
             seed_demo_data(session)

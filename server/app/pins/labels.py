@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session
 
 from app.careers.models import Sector
 from app.careers.service import get_career
-from app.core.errors import NotFoundError
+from app.courses.snapshot import get_snapshot
 from app.pins.models import PinKind
 from app.pins.schemas import PinRequest
 
@@ -24,15 +24,20 @@ def build_career_label(session: Session, career_id: str) -> PinLabel:
     return PinLabel(career.id, career.title, sector.name, career.art)
 
 
+def build_course_label(session: Session, course_id: str) -> PinLabel:
+    snapshot = get_snapshot(session)
+    course = snapshot.get_listing(course_id)
+    return PinLabel(course.id, course.title, course.provider_name, snapshot.get_art(course))
+
+
 # Each function raises NotFoundError for an unknown id.
 CATALOGUE_LABEL_BUILDERS: dict[PinKind, Callable[[Session, str], PinLabel]] = {
     PinKind.CAREER: build_career_label,
+    PinKind.COURSE: build_course_label,
 }
 
 
 def build_label(session: Session, request: PinRequest) -> PinLabel:
     if request.kind == PinKind.NOTE:
         return PinLabel(ref_id=None, title=request.text or "", subtitle="Note", art="memo")
-    if request.kind not in CATALOGUE_LABEL_BUILDERS:
-        raise NotFoundError("not_found", "We couldn't find that.")
     return CATALOGUE_LABEL_BUILDERS[request.kind](session, request.ref_id or "")

@@ -1,0 +1,40 @@
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+
+from app.courses.content import get_subject_codes
+from app.courses.models import Course
+from app.courses.rules import StudyMode
+from app.courses.statistics import EARNINGS_STEP, round_to_step
+from app.league_tables.models import LeagueEntry
+from app.league_tables.ranking import RankedCourse, compute_league_tables
+
+
+def recompute_league_tables(session: Session) -> int:
+    """Replace the app's own tables, leaving imported ones. Return the number of tables."""
+    statement = select(Course.provider_ukprn, Course.specialism_codes, Course.statistics).filter_by(
+        study_mode=StudyMode.FULL_TIME, is_first_degree=True, is_withdrawn=False
+    )
+    # A joint course's figures mix its subjects, so only single-subject courses count.
+    tables = compute_league_tables(
+        RankedCourse(ukprn, subject_codes[0], statistics)
+        for ukprn, specialism_codes, statistics in session.execute(statement)
+        if len(subject_codes := get_subject_codes(specialism_codes)) == 1
+    )
+    session.execute(delete(LeagueEntry).filter_by(is_imported=False))
+    for subject_code, standings in tables.items():
+        for standing in standings:
+            continuation, employment, earnings = standing.outcomes.values
+            session.add(
+                LeagueEntry(
+                    subject_code=subject_code,
+                    is_imported=False,
+                    provider_ukprn=standing.outcomes.ukprn,
+                    rank=standing.rank,
+                    score=standing.score,
+                    continuation=round(continuation),
+                    employment=round(employment),
+                    earnings=round_to_step(earnings, EARNINGS_STEP),
+                )
+            )
+    session.flush()
+    return len(tables)
