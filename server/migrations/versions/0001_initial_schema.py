@@ -28,6 +28,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("name", name=op.f("pk_content_documents")),
     )
     op.create_table(
+        "course_catalogue_state",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("version", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("archive_digest", sa.String(length=64), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_course_catalogue_state")),
+    )
+    op.create_table(
+        "course_providers",
+        sa.Column("ukprn", sa.String(length=8), nullable=False),
+        sa.Column("legal_name", sa.String(length=255), nullable=False),
+        sa.Column("nation", sa.String(length=20), nullable=True),
+        sa.Column("website", sa.String(length=1000), nullable=True),
+        sa.PrimaryKeyConstraint("ukprn", name=op.f("pk_course_providers")),
+    )
+    op.create_table(
         "schools",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("name", sa.String(length=120), nullable=False),
@@ -68,6 +83,68 @@ def upgrade() -> None:
             ["sector_id"], ["sectors.id"], name=op.f("fk_careers_sector_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_careers")),
+    )
+    op.create_table(
+        "courses",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("provider_ukprn", sa.String(length=8), nullable=False),
+        sa.Column("code", sa.String(length=64), nullable=False),
+        sa.Column("ucas_code", sa.String(length=64), nullable=True),
+        sa.Column("title", sa.String(length=255), nullable=False),
+        sa.Column("award", sa.String(length=64), nullable=False),
+        sa.Column("study_mode", sa.String(length=40), nullable=False),
+        sa.Column("is_first_degree", sa.Boolean(), nullable=False),
+        sa.Column("year_count", sa.Integer(), nullable=True),
+        sa.Column("placement_year", sa.String(length=40), nullable=False),
+        sa.Column("year_abroad", sa.String(length=40), nullable=False),
+        sa.Column("foundation_year", sa.String(length=40), nullable=False),
+        sa.Column("is_distance_only", sa.Boolean(), nullable=False),
+        sa.Column("url", sa.String(length=1000), nullable=True),
+        sa.Column("specialism_codes", sa.JSON(), nullable=False),
+        sa.Column("location_names", sa.JSON(), nullable=False),
+        sa.Column("statistics", sa.JSON(), nullable=False),
+        sa.Column("estimated_tariff", sa.Integer(), nullable=True),
+        sa.Column("median_earnings", sa.Integer(), nullable=True),
+        sa.Column("is_withdrawn", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["provider_ukprn"], ["course_providers.ukprn"], name=op.f("fk_courses_provider_ukprn")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_courses")),
+    )
+    op.create_table(
+        "league_entries",
+        sa.Column("subject_code", sa.String(length=8), nullable=False),
+        sa.Column("is_imported", sa.Boolean(), nullable=False),
+        sa.Column("provider_ukprn", sa.String(length=8), nullable=False),
+        sa.Column("rank", sa.Integer(), nullable=False),
+        sa.Column("publisher", sa.String(length=255), nullable=True),
+        sa.Column("year", sa.Integer(), nullable=True),
+        sa.Column("score", sa.Double(), nullable=True),
+        sa.Column("continuation", sa.Integer(), nullable=True),
+        sa.Column("employment", sa.Integer(), nullable=True),
+        sa.Column("earnings", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["provider_ukprn"],
+            ["course_providers.ukprn"],
+            name=op.f("fk_league_entries_provider_ukprn"),
+        ),
+        sa.PrimaryKeyConstraint(
+            "subject_code", "is_imported", "provider_ukprn", name=op.f("pk_league_entries")
+        ),
+    )
+    op.create_table(
+        "open_days",
+        sa.Column("provider_ukprn", sa.String(length=8), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("title", sa.String(length=255), nullable=False),
+        sa.Column("start_time", sa.Time(), nullable=True),
+        sa.Column("end_time", sa.Time(), nullable=True),
+        sa.Column("url", sa.String(length=1000), nullable=True),
+        sa.Column("is_sample", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["provider_ukprn"], ["course_providers.ukprn"], name=op.f("fk_open_days_provider_ukprn")
+        ),
+        sa.PrimaryKeyConstraint("provider_ukprn", "day", name=op.f("pk_open_days")),
     )
     op.create_table(
         "users",
@@ -116,6 +193,25 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_activity_progress_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "activity_id", name=op.f("pk_activity_progress")),
+    )
+    op.create_table(
+        "application_choices",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("course_id", sa.String(length=36), nullable=False),
+        sa.Column("slot", sa.Integer(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("reply", sa.String(length=40), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_application_choices_course_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_application_choices_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "course_id", name=op.f("pk_application_choices")),
+        sa.UniqueConstraint("user_id", "slot", name=op.f("uq_application_choices_user_id_slot")),
     )
     op.create_table(
         "apprenticeship_applications",
@@ -168,6 +264,19 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_business_portfolios")),
+    )
+    op.create_table(
+        "course_requirements",
+        sa.Column("course_id", sa.String(length=36), nullable=False),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("grades", sa.String(length=255), nullable=True),
+        sa.Column("required_subjects", sa.String(length=255), nullable=True),
+        sa.Column("entry_year", sa.Integer(), nullable=False),
+        sa.Column("source", sa.String(length=255), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_course_requirements_course_id")
+        ),
+        sa.PrimaryKeyConstraint("course_id", name=op.f("pk_course_requirements")),
     )
     op.create_table(
         "device_sessions",
@@ -381,6 +490,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "open_day_bookings",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("course_id", sa.String(length=36), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_open_day_bookings_course_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_open_day_bookings_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_open_day_bookings")),
+        sa.UniqueConstraint(
+            "user_id", "course_id", "day", name=op.f("uq_open_day_bookings_user_id_course_id_day")
+        ),
+    )
+    op.create_table(
         "outgoing_mail",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=True),
@@ -471,6 +598,31 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_placements_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_placements")),
+    )
+    op.create_table(
+        "statement_rubric_ticks",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("item_id", sa.String(length=80), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_statement_rubric_ticks_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "item_id", name=op.f("pk_statement_rubric_ticks")),
+    )
+    op.create_table(
+        "statements",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("motivation", sa.Text(), nullable=False),
+        sa.Column("studies", sa.Text(), nullable=False),
+        sa.Column("experience", sa.Text(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_statements_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_statements")),
     )
     op.create_table(
         "user_badges",
@@ -583,12 +735,15 @@ def downgrade() -> None:
     op.drop_table("weekly_scores")
     op.drop_table("user_skills")
     op.drop_table("user_badges")
+    op.drop_table("statements")
+    op.drop_table("statement_rubric_ticks")
     op.drop_table("placements")
     op.drop_table("pins")
     op.drop_table("password_resets")
     op.drop_table("passport_entries")
     op.drop_table("parent_consents")
     op.drop_table("outgoing_mail")
+    op.drop_table("open_day_bookings")
     op.drop_table("moderation_items")
     op.drop_table("letters")
     op.drop_table("ledger_entries")
@@ -598,13 +753,20 @@ def downgrade() -> None:
     op.drop_table("grades")
     op.drop_table("employer_questions")
     op.drop_table("device_sessions")
+    op.drop_table("course_requirements")
     op.drop_table("business_portfolios")
     op.drop_table("assessment_attempts")
     op.drop_table("apprenticeship_applications")
+    op.drop_table("application_choices")
     op.drop_table("activity_progress")
     op.drop_table("users")
+    op.drop_table("open_days")
+    op.drop_table("league_entries")
+    op.drop_table("courses")
     op.drop_table("careers")
     op.drop_table("sectors")
     op.drop_table("schools")
+    op.drop_table("course_providers")
+    op.drop_table("course_catalogue_state")
     op.drop_table("content_documents")
     op.drop_table("badges")
