@@ -1,0 +1,49 @@
+# A word has four to nine letters, and its meaning does not contain it.
+- {word: salary, meaning: 'Fixed pay for a year, usually paid monthly', career_id: human-resources-officer}
+- {word: payslip, meaning: The note that shows your pay and what was taken off, career_id: accounting-technician}
+- {word: pension, meaning: 'Money saved while you work, for when you retire', career_id: financial-adviser}
+- {word: overtime, meaning: Extra hours on top of your usual ones, career_id: warehouse-worker}
+- {word: deadline, meaning: The time by which work must be finished, career_id: journalist}
+- {word: invoice, meaning: A bill that asks a customer to pay, career_id: accountant}
+- {word: budget, meaning: A plan for how money will be spent, career_id: project-manager}
+- {word: profit, meaning: What is left of your sales after paying your costs, career_id: entrepreneur}
+- {word: revenue, meaning: All the money that a business takes in, career_id: accountant}
+- {word: agenda, meaning: The list of things to discuss at a meeting, career_id: admin-assistant}
+- {word: minutes, meaning: The written record of a meeting, career_id: admin-assistant}
+- {word: mentor, meaning: An experienced person who guides you, career_id: careers-adviser}
+- {word: intern, meaning: Someone on a short placement to gain experience, career_id: recruitment-consultant}
+- {word: contract, meaning: 'A legal agreement, such as the one for your job', career_id: solicitor}
+- {word: rota, meaning: The timetable of who works when, career_id: restaurant-manager}
+- {word: shift, meaning: 'A block of working hours, such as nights', career_id: nurse}
+- {word: freelance, meaning: 'Working for yourself, for many clients', career_id: illustrator}
+- {word: client, meaning: Someone who pays for a professional’s help, career_id: architect}
+- {word: colleague, meaning: Someone that you work with, career_id: civil-servant}
+- {word: vacancy, meaning: A job that is waiting to be filled, career_id: recruitment-consultant}
+- {word: referee, meaning: Someone who tells an employer what you are like, career_id: human-resources-officer}
+- {word: promotion, meaning: A move up to a more senior job, career_id: retail-manager}
+- {word: bonus, meaning: Extra pay for good results, career_id: sales-manager}
+- {word: union, meaning: A group of workers who speak up together, career_id: train-driver}
+- {word: notice, meaning: The warning that you give before leaving a job, career_id: human-resources-officer}
+- {word: probation, meaning: The trial period at the start of a job, career_id: human-resources-officer}
+- {word: induction, meaning: Your welcome and training in the first days, career_id: hotel-manager}
+- {word: appraisal, meaning: A meeting to review how your work is going, career_id: care-home-manager}
+- {word: portfolio, meaning: A collection that shows off your best work, career_id: graphic-designer}
+- {word: pitch, meaning: A short talk to sell an idea, career_id: entrepreneur}
+- {word: brand, meaning: 'The name, look and feel of a business', career_id: marketing-manager}
+- {word: stock, meaning: The goods that a shop has ready to sell, career_id: retail-buyer}
+- {word: supplier, meaning: A business that sells goods to another business, career_id: supply-chain-manager}
+- {word: hybrid, meaning: Working partly at home and partly at the office, career_id: business-analyst}
+- {word: commute, meaning: The journey to and from work, career_id: town-planner}
+- {word: delegate, meaning: To hand a task to someone else, career_id: construction-manager}
+- {word: feedback, meaning: Comments that help you to improve, career_id: secondary-school-teacher}
+- {word: network, meaning: The people that you know through work, career_id: public-relations-officer}
+- {word: prototype, meaning: 'A first version, built to test an idea', career_id: product-designer}
+- {word: debug, meaning: To find and fix mistakes in code, career_id: software-developer}
+- {word: triage, meaning: Deciding which patients need help first, career_id: paramedic}
+- {word: audit, meaning: An official check of a company’s accounts, career_id: auditor}
+- {word: hazard, meaning: Something that could cause harm, career_id: scaffolder}
+- {word: patent, meaning: The legal right to stop others copying an invention, career_id: patent-attorney}
+- {word: gross, meaning: Describes your pay before tax is taken off, career_id: tax-adviser}
+- {word: quote, meaning: The price that you offer before starting a job, career_id: plumber}
+- {word: brief, meaning: The instructions for a creative project, career_id: copywriter}
+- {word: expenses, meaning: Work costs that your employer pays back, career_id: management-consultant}
