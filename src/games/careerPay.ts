@@ -1,4 +1,4 @@
-import type {ArcadeCareer, ArcadePay} from '../api/generated/arcade';
+import type {ArcadeCareer, ArcadePay} from '../api/generated/arcadeApi';
 
 export type CareerWithPay = ArcadeCareer & {pay: ArcadePay};
 

@@ -64,7 +64,7 @@
     - P....P
 - name: Hook
   tip: Start with the part that repeats.
-  target_block_count: 7
+  target_block_count: 9
   rows:
     - S.####
     - '#..###'
@@ -73,13 +73,13 @@
     - P...P#
 - name: Windmill
   tip: Follow one arm, then see whether the rest match.
-  target_block_count: 7
+  target_block_count: 8
   rows:
-    - '#S.##'
-    - '#..P.'
-    - .P#..
-    - '...P#'
-    - '##P.#'
+    - '#S..#'
+    - .P#.P
+    - .###.
+    - P.#..
+    - '#..P#'
 - name: Mountain
   tip: When the pattern changes, start a new loop.
   target_block_count: 10
@@ -88,9 +88,12 @@
     - '##....#'
     - '#P.##..'
     - S.####P
-- name: Battlements
-  tip: A long pattern still needs only one loop.
-  target_block_count: 11
+- name: Spiral
+  tip: The same pattern comes in two sizes.
+  target_block_count: 10
   rows:
-    - '#.P#.P#'
-    - S.P..P.
+    - S...P
+    - '####.'
+    - ..P#.
+    - .###.
+    - P...P

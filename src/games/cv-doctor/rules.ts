@@ -1,10 +1,10 @@
-import type {SampleCv} from '../../api/generated/arcade';
+import type {SampleCv} from '../../api/generated/arcadeApi';
 import {createRandom, sampleItems} from '../random';
 
 export const CV_COUNT = 3;
 export const MISTAKES_PER_CV = 3;
 export const TIME_PER_CV_MS = 45_000;
-export const MAX_WRONG_TAPS = 3;
+export const MAX_WRONG_TAPS = 2;
 const MISTAKE_POINTS = 50;
 const WRONG_TAP_COST = 20;
 

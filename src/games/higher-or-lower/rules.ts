@@ -1,4 +1,4 @@
-import type {ArcadeCareer} from '../../api/generated/arcade';
+import type {ArcadeCareer} from '../../api/generated/arcadeApi';
 import {type CareerWithPay, filterCareersWithPay} from '../careerPay';
 import {getItemAt} from '../collections';
 import {createRandom, shuffleItems} from '../random';
@@ -18,7 +18,7 @@ function isClearPayGap(first: CareerWithPay, second: CareerWithPay): boolean {
 export function createCareerSequence(careers: readonly ArcadeCareer[], seed: number): CareerWithPay[] {
   const candidates = shuffleItems(createRandom(seed), filterCareersWithPay(careers));
   const sequence = candidates.splice(0, 1);
-  while (sequence.length <= MAX_STREAK) {
+  while (candidates.length > 0 && sequence.length <= MAX_STREAK) {
     const previous = getItemAt(sequence, sequence.length - 1);
     const nextIndex = candidates.findIndex(career => isClearPayGap(previous, career));
     if (nextIndex === -1) {

@@ -1,4 +1,4 @@
-import type {InboxMessage} from '../../api/generated/arcade';
+import type {InboxMessage} from '../../api/generated/arcadeApi';
 import {createRandom, sampleItems, shuffleItems} from '../random';
 
 export const INBOX_ACTIONS = ['do', 'schedule', 'delegate', 'bin'] as const;

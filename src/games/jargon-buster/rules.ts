@@ -1,4 +1,4 @@
-import type {JargonTerm} from '../../api/generated/arcade';
+import type {JargonTerm} from '../../api/generated/arcadeApi';
 import {getItemAt} from '../collections';
 import {createRandom, sampleItems, shuffleItems} from '../random';
 

@@ -1,4 +1,4 @@
-import type {MarketEvent, MarketStallContent, StallProduct} from '../../api/generated/arcade';
+import type {MarketEvent, MarketStallContent, StallProduct} from '../../api/generated/arcadeApi';
 import {clampNumber, sumNumbers} from '../arithmetic';
 import {getItemAt} from '../collections';
 import {createRandom, pickBoolean, pickInteger, pickItem, pickNumber, sampleItems} from '../random';

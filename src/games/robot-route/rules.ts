@@ -1,4 +1,4 @@
-import type {RobotLevel} from '../../api/generated/arcade';
+import type {RobotLevel} from '../../api/generated/arcadeApi';
 import {type Command, countBlocks, expandProgram, type Program} from './program';
 
 /** The characters of a level's `rows`. Any other character is floor. */

@@ -1,4 +1,4 @@
-import type {RouteBuilderContent, RouteStep} from '../../api/generated/arcade';
+import type {RouteBuilderContent, RouteStep} from '../../api/generated/arcadeApi';
 import {deduplicateBy, getItemById} from '../collections';
 import {createRandom, sampleItems, shuffleItems} from '../random';
 

@@ -1,4 +1,4 @@
-import type {ArcadeCareer} from '../../api/generated/arcade';
+import type {ArcadeCareer} from '../../api/generated/arcadeApi';
 import {roundToStep} from '../arithmetic';
 import {type CareerWithPay, filterCareersWithPay} from '../careerPay';
 import {createRandom, pickBoolean, pickNumber, type Random, sampleItems} from '../random';

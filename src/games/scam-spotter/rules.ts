@@ -1,4 +1,4 @@
-import type {JobOffer} from '../../api/generated/arcade';
+import type {JobOffer} from '../../api/generated/arcadeApi';
 import {createRandom, pickInteger, sampleItems, shuffleItems} from '../random';
 
 export const OFFER_COUNT = 5;

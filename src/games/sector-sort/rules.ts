@@ -1,4 +1,4 @@
-import type {ArcadeCareer, SectorSortContent} from '../../api/generated/arcade';
+import type {ArcadeCareer, SectorSortContent} from '../../api/generated/arcadeApi';
 import {getItemAt} from '../collections';
 import {createRandom, pickItem, sampleItems, shuffleItems} from '../random';
 

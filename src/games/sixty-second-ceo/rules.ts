@@ -1,4 +1,4 @@
-import type {CeoDecision, CeoMeters} from '../../api/generated/arcade';
+import type {CeoDecision, CeoMeters} from '../../api/generated/arcadeApi';
 import {clampNumber} from '../arithmetic';
 import {getItemAt} from '../collections';
 import {createRandom, pickBoolean, sampleItems} from '../random';

@@ -1,4 +1,4 @@
-import type {TaxBand, TaxRates} from '../../api/generated/arcade';
+import type {TaxBand, TaxRates} from '../../api/generated/arcadeApi';
 import {sumNumbers} from '../arithmetic';
 
 const MONTHS_PER_YEAR = 12;

@@ -1,4 +1,4 @@
-import type {ArcadeCareer, BudgetOption, BudgetSurprise, SurvivalContent} from '../../api/generated/arcade';
+import type {ArcadeCareer, BudgetOption, BudgetSurprise, SurvivalContent} from '../../api/generated/arcadeApi';
 import {clampNumber} from '../arithmetic';
 import {type CareerWithPay, filterCareersWithPay} from '../careerPay';
 import {createRandom, sampleItems} from '../random';

@@ -1,4 +1,4 @@
-import type {ToolPair} from '../../api/generated/arcade';
+import type {ToolPair} from '../../api/generated/arcadeApi';
 import {deduplicateBy, getItemAt} from '../collections';
 import {createRandom, shuffleItems} from '../random';
 

@@ -1,4 +1,4 @@
-import type {ArcadeCareer} from '../../api/generated/arcade';
+import type {ArcadeCareer} from '../../api/generated/arcadeApi';
 import {deduplicateBy} from '../collections';
 import {createRandom, pickItem, type Random, sampleItems, shuffleItems} from '../random';
 
