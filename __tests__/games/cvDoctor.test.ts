@@ -1,22 +1,35 @@
-import {sumNumbers} from '../../src/games/arithmetic';
-import {getItemAt} from '../../src/games/collections';
-import {calculateReviewPoints, createReviews, type CvReview, isReviewOver, tapLine} from '../../src/games/cv-doctor/rules';
-import {shuffleItems} from '../../src/games/random';
-import {content} from './support/arcadeContent';
-import {assertForAnySeed, describeSimulation} from './support/simulation';
+import { sumNumbers } from '../../src/games/arithmetic';
+import { getItemAt } from '../../src/games/collections';
+import {
+  calculateReviewPoints,
+  createReviews,
+  type CvReview,
+  isReviewOver,
+  tapLine,
+} from '../../src/games/cv-doctor/rules';
+import { shuffleItems } from '../../src/games/random';
+import { content } from './support/arcadeContent';
+import { assertForAnySeed, describeSimulation } from './support/simulation';
 
 const createGame = (seed: number) => createReviews(content.sampleCvs, seed);
 
-function playGame(seed: number, chooseLines: (review: CvReview) => number[]): number {
-  return sumNumbers(createGame(seed).map(review => calculateReviewPoints(chooseLines(review).reduce(tapLine, review))));
+function playGame(
+  seed: number,
+  chooseLines: (review: CvReview) => number[],
+): number {
+  return sumNumbers(
+    createGame(seed).map(review =>
+      calculateReviewPoints(chooseLines(review).reduce(tapLine, review)),
+    ),
+  );
 }
 
 describe('CV Doctor', () => {
-  const review = {...getItemAt(createGame(1), 0), mistakeIndexes: [0, 1, 2]};
+  const review = { ...getItemAt(createGame(1), 0), mistakeIndexes: [0, 1, 2] };
 
   it('can always be solved for full points', () => {
     assertForAnySeed(seed => {
-      expect(playGame(seed, ({mistakeIndexes}) => mistakeIndexes)).toBe(450);
+      expect(playGame(seed, ({ mistakeIndexes }) => mistakeIndexes)).toBe(450);
     });
   });
 
@@ -35,6 +48,7 @@ describe('CV Doctor', () => {
 
 describeSimulation('cv-doctor', {
   createGame,
-  playSensibly: seed => playGame(seed, ({mistakeIndexes}) => mistakeIndexes),
-  playRandomly: (seed, random) => playGame(seed, ({cv}) => shuffleItems(random, [...cv.lines.keys()])),
+  playSensibly: seed => playGame(seed, ({ mistakeIndexes }) => mistakeIndexes),
+  playRandomly: (seed, random) =>
+    playGame(seed, ({ cv }) => shuffleItems(random, [...cv.lines.keys()])),
 });

@@ -1,11 +1,20 @@
-import {sumNumbers} from '../../src/games/arithmetic';
-import {applyHint, calculateWordPoints, createWordPuzzles, getSpelling, isWordSolved, placeTile, removeLastTile, type WordPuzzle} from '../../src/games/jargon-buster/rules';
-import {shuffleItems} from '../../src/games/random';
-import {content} from './support/arcadeContent';
-import {assertForAnySeed, describeSimulation} from './support/simulation';
+import { sumNumbers } from '../../src/games/arithmetic';
+import {
+  applyHint,
+  calculateWordPoints,
+  createWordPuzzles,
+  getSpelling,
+  isWordSolved,
+  placeTile,
+  removeLastTile,
+  type WordPuzzle,
+} from '../../src/games/jargon-buster/rules';
+import { shuffleItems } from '../../src/games/random';
+import { content } from './support/arcadeContent';
+import { assertForAnySeed, describeSimulation } from './support/simulation';
 
 const rotaPuzzle: WordPuzzle = {
-  term: {word: 'rota', meaning: 'Who works when', careerId: 'chef'},
+  term: { word: 'rota', meaning: 'Who works when', careerId: 'chef' },
   answer: 'ROTA',
   tiles: [...'ATORX'],
   placedTileIndexes: [],
@@ -13,12 +22,19 @@ const rotaPuzzle: WordPuzzle = {
   wrongAttemptCount: 0,
 };
 
-const createGame = (seed: number) => createWordPuzzles(content.jargonTerms, seed);
+const createGame = (seed: number) =>
+  createWordPuzzles(content.jargonTerms, seed);
 
 function spellAnswer(puzzle: WordPuzzle): WordPuzzle {
   return [...puzzle.answer].reduce(
     (current, letter) =>
-      placeTile(current, current.tiles.findIndex((tile, index) => tile === letter && !current.placedTileIndexes.includes(index))),
+      placeTile(
+        current,
+        current.tiles.findIndex(
+          (tile, index) =>
+            tile === letter && !current.placedTileIndexes.includes(index),
+        ),
+      ),
     puzzle,
   );
 }
@@ -39,15 +55,21 @@ describe('Jargon Buster', () => {
   });
 
   it('takes back the last tile', () => {
-    expect(getSpelling(removeLastTile([3, 2].reduce(placeTile, rotaPuzzle)))).toBe('R');
+    expect(
+      getSpelling(removeLastTile([3, 2].reduce(placeTile, rotaPuzzle))),
+    ).toBe('R');
   });
 
   it('counts a complete misspelling as a wrong attempt', () => {
-    expect([0, 1, 2, 3].reduce(placeTile, rotaPuzzle).wrongAttemptCount).toBe(1);
+    expect([0, 1, 2, 3].reduce(placeTile, rotaPuzzle).wrongAttemptCount).toBe(
+      1,
+    );
   });
 
   it('corrects the first wrong letter with a hint', () => {
-    expect(getSpelling(applyHint([3, 4, 1].reduce(placeTile, rotaPuzzle)))).toBe('RO');
+    expect(
+      getSpelling(applyHint([3, 4, 1].reduce(placeTile, rotaPuzzle))),
+    ).toBe('RO');
   });
 
   it('gives nothing for a word that hints spelled', () => {
@@ -57,7 +79,19 @@ describe('Jargon Buster', () => {
 
 describeSimulation('jargon-buster', {
   createGame,
-  playSensibly: seed => sumNumbers(createGame(seed).map(spellAnswer).map(calculateWordPoints)),
+  playSensibly: seed =>
+    sumNumbers(createGame(seed).map(spellAnswer).map(calculateWordPoints)),
   playRandomly: (seed, random) =>
-    sumNumbers(createGame(seed).map(puzzle => calculateWordPoints(finishWithHints(shuffleItems(random, [...puzzle.tiles.keys()]).reduce(placeTile, puzzle))))),
+    sumNumbers(
+      createGame(seed).map(puzzle =>
+        calculateWordPoints(
+          finishWithHints(
+            shuffleItems(random, [...puzzle.tiles.keys()]).reduce(
+              placeTile,
+              puzzle,
+            ),
+          ),
+        ),
+      ),
+    ),
 });

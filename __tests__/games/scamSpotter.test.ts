@@ -1,21 +1,32 @@
-import {sumNumbers} from '../../src/games/arithmetic';
-import {getItemAt} from '../../src/games/collections';
-import {pickBoolean} from '../../src/games/random';
-import {calculateOfferPoints, createOffers, getWarningIndexes, isScam} from '../../src/games/scam-spotter/rules';
-import {content} from './support/arcadeContent';
-import {assertForAnySeed, describeSimulation} from './support/simulation';
+import { sumNumbers } from '../../src/games/arithmetic';
+import { getItemAt } from '../../src/games/collections';
+import { pickBoolean } from '../../src/games/random';
+import {
+  calculateOfferPoints,
+  createOffers,
+  getWarningIndexes,
+  isScam,
+} from '../../src/games/scam-spotter/rules';
+import { content } from './support/arcadeContent';
+import { assertForAnySeed, describeSimulation } from './support/simulation';
 
 const createGame = (seed: number) => createOffers(content.jobOffers, seed);
 
 const playSensibly = (seed: number) =>
-  sumNumbers(createGame(seed).map(offer => calculateOfferPoints(offer, getWarningIndexes(offer), isScam(offer))));
+  sumNumbers(
+    createGame(seed).map(offer =>
+      calculateOfferPoints(offer, getWarningIndexes(offer), isScam(offer)),
+    ),
+  );
 
 describe('Scam Spotter', () => {
   const scam = getItemAt(content.jobOffers.filter(isScam), 0);
 
   it('mixes scams with genuine offers', () => {
     assertForAnySeed(seed => {
-      expect(new Set(createGame(seed).map(isScam))).toEqual(new Set([true, false]));
+      expect(new Set(createGame(seed).map(isScam))).toEqual(
+        new Set([true, false]),
+      );
     });
   });
 
@@ -38,5 +49,13 @@ describeSimulation('scam-spotter', {
   createGame,
   playSensibly,
   playRandomly: (seed, random) =>
-    sumNumbers(createGame(seed).map(offer => calculateOfferPoints(offer, [...offer.parts.keys()].filter(() => pickBoolean(random)), pickBoolean(random)))),
+    sumNumbers(
+      createGame(seed).map(offer =>
+        calculateOfferPoints(
+          offer,
+          [...offer.parts.keys()].filter(() => pickBoolean(random)),
+          pickBoolean(random),
+        ),
+      ),
+    ),
 });

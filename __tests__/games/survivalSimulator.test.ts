@@ -1,32 +1,56 @@
-import type {BudgetOption} from '../../src/api/generated/arcadeApi';
-import {sumNumbers} from '../../src/games/arithmetic';
-import {getItemAt} from '../../src/games/collections';
-import {createRandom, pickItem} from '../../src/games/random';
-import {calculatePayslip} from '../../src/games/survival-simulator/payslip';
-import {type BudgetState, calculateBudgetScore, createBudgetState, createScenario, getFailureCause, isBudgetGameOver, playMonth} from '../../src/games/survival-simulator/rules';
-import {content} from './support/arcadeContent';
-import {assertForAnySeed, describeSimulation, SEEDS} from './support/simulation';
+import type { BudgetOption } from '../../src/api/generated/arcadeApi';
+import { sumNumbers } from '../../src/games/arithmetic';
+import { getItemAt } from '../../src/games/collections';
+import { createRandom, pickItem } from '../../src/games/random';
+import { calculatePayslip } from '../../src/games/survival-simulator/payslip';
+import {
+  type BudgetState,
+  calculateBudgetScore,
+  createBudgetState,
+  createScenario,
+  getFailureCause,
+  isBudgetGameOver,
+  playMonth,
+} from '../../src/games/survival-simulator/rules';
+import { content } from './support/arcadeContent';
+import {
+  assertForAnySeed,
+  describeSimulation,
+  SEEDS,
+} from './support/simulation';
 
-const {survival} = content;
+const { survival } = content;
 const POUNDS_PER_WELLBEING_POINT = 18;
 
 type ChooseOption = (options: BudgetOption[]) => BudgetOption;
 
-const createGame = (seed: number) => createScenario(content.careers, survival, seed);
+const createGame = (seed: number) =>
+  createScenario(content.careers, survival, seed);
 
 const chooseBestValue: ChooseOption = options => {
-  const values = options.map(({cost, wellbeing}) => wellbeing * POUNDS_PER_WELLBEING_POINT - cost);
+  const values = options.map(
+    ({ cost, wellbeing }) => wellbeing * POUNDS_PER_WELLBEING_POINT - cost,
+  );
   return getItemAt(options, values.indexOf(Math.max(...values)));
 };
 
-function playGame(seed: number, chooseOption: ChooseOption, home = chooseOption(survival.homes)): BudgetState {
-  const {jobOffers, surprises} = createGame(seed);
-  const payslip = calculatePayslip(getItemAt(jobOffers, 0).pay.starter, survival.taxRates);
+function playGame(
+  seed: number,
+  chooseOption: ChooseOption,
+  home = chooseOption(survival.homes),
+): BudgetState {
+  const { jobOffers, surprises } = createGame(seed);
+  const payslip = calculatePayslip(
+    getItemAt(jobOffers, 0).pay.starter,
+    survival.taxRates,
+  );
   let state = createBudgetState(payslip.takeHome, home);
   while (!isBudgetGameOver(state)) {
     state = playMonth(state, survival.monthlyBills, {
       lifestyle: chooseOption(survival.lifestyles),
-      surpriseResponse: chooseOption(getItemAt(surprises, state.statements.length).responses),
+      surpriseResponse: chooseOption(
+        getItemAt(surprises, state.statements.length).responses,
+      ),
     });
   }
   return state;
@@ -34,9 +58,18 @@ function playGame(seed: number, chooseOption: ChooseOption, home = chooseOption(
 
 describe('payslip', () => {
   it.each([
-    [12000, {gross: 1000, incomeTax: 0, nationalInsurance: 0, takeHome: 1000}],
-    [30000, {gross: 2500, incomeTax: 291, nationalInsurance: 116, takeHome: 2093}],
-    [60000, {gross: 5000, incomeTax: 953, nationalInsurance: 268, takeHome: 3779}],
+    [
+      12000,
+      { gross: 1000, incomeTax: 0, nationalInsurance: 0, takeHome: 1000 },
+    ],
+    [
+      30000,
+      { gross: 2500, incomeTax: 291, nationalInsurance: 116, takeHome: 2093 },
+    ],
+    [
+      60000,
+      { gross: 5000, incomeTax: 953, nationalInsurance: 268, takeHome: 3779 },
+    ],
   ])('deducts tax and National Insurance from £%i', (salary, expected) => {
     expect(calculatePayslip(salary, survival.taxRates)).toEqual(expected);
   });
@@ -49,8 +82,12 @@ describe('Survival Simulator', () => {
     assertForAnySeed(seed => {
       const random = createRandom(seed);
       const state = playGame(seed, options => pickItem(random, options));
-      const netChange = sumNumbers(state.statements.flat().map(({amount}) => amount));
-      expect(state.balance).toBe(createBudgetState(0, home).balance + netChange);
+      const netChange = sumNumbers(
+        state.statements.flat().map(({ amount }) => amount),
+      );
+      expect(state.balance).toBe(
+        createBudgetState(0, home).balance + netChange,
+      );
     });
   });
 
@@ -61,14 +98,19 @@ describe('Survival Simulator', () => {
   });
 
   it('charges interest on an overdraft', () => {
-    const overdrawn = {...createBudgetState(1800, home), balance: -200};
-    const {statements} = playMonth(overdrawn, 0, {lifestyle: home, surpriseResponse: home});
-    expect(statements.flat()).toContainEqual({kind: 'interest', amount: -6});
+    const overdrawn = { ...createBudgetState(1800, home), balance: -200 };
+    const { statements } = playMonth(overdrawn, 0, {
+      lifestyle: home,
+      surpriseResponse: home,
+    });
+    expect(statements.flat()).toContainEqual({ kind: 'interest', amount: -6 });
   });
 
   it('has no home that is best for every salary', () => {
     const bestHomeIndexes = SEEDS.map(seed => {
-      const scores = survival.homes.map(option => calculateBudgetScore(playGame(seed, chooseBestValue, option)));
+      const scores = survival.homes.map(option =>
+        calculateBudgetScore(playGame(seed, chooseBestValue, option)),
+      );
       return scores.indexOf(Math.max(...scores));
     });
     expect(new Set(bestHomeIndexes).size).toBe(survival.homes.length);
@@ -78,5 +120,6 @@ describe('Survival Simulator', () => {
 describeSimulation('survival-simulator', {
   createGame,
   playSensibly: seed => calculateBudgetScore(playGame(seed, chooseBestValue)),
-  playRandomly: (seed, random) => calculateBudgetScore(playGame(seed, options => pickItem(random, options))),
+  playRandomly: (seed, random) =>
+    calculateBudgetScore(playGame(seed, options => pickItem(random, options))),
 });

@@ -8,7 +8,10 @@ export function getItemAt<Item>(items: readonly Item[], index: number): Item {
 }
 
 /** Returns the element of `items` that has `id`, and throws where there is none. */
-export function getItemById<Item extends {id: string}>(items: readonly Item[], id: string): Item {
+export function getItemById<Item extends { id: string }>(
+  items: readonly Item[],
+  id: string,
+): Item {
   const item = items.find(candidate => candidate.id === id);
   if (item === undefined) {
     throw new RangeError(`no item has id "${id}"`);
@@ -17,12 +20,17 @@ export function getItemById<Item extends {id: string}>(items: readonly Item[], i
 }
 
 /** Keeps the first element for each distinct value of `getKey`. */
-export function deduplicateBy<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
+export function deduplicateBy<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Item[] {
   const keys = items.map(getKey);
   return items.filter((item, index) => keys.indexOf(getKey(item)) === index);
 }
 
 /** Removes `item` from `items` when present and appends it otherwise. */
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter(other => other !== item) : [...items, item];
+  return items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];
 }

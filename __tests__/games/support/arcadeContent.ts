@@ -1,18 +1,29 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import {parse} from 'yaml';
+import { parse } from 'yaml';
 
-import type {ArcadeCareer, ArcadeContent, ArcadePay} from '../../../src/api/generated/arcadeApi';
-import {getItemById} from '../../../src/games/collections';
+import type {
+  ArcadeCareer,
+  ArcadeContent,
+  ArcadePay,
+} from '../../../src/api/generated/arcadeApi';
+import { getItemById } from '../../../src/games/collections';
 
 const CONTENT_DIRECTORY = path.join(__dirname, '../../../server/content');
 
-interface CareerRecord extends Pick<ArcadeCareer, 'id' | 'title' | 'art' | 'schoolSubjects'> {
+interface CareerRecord extends Pick<
+  ArcadeCareer,
+  'id' | 'title' | 'art' | 'schoolSubjects'
+> {
   sector: string;
-  pay: Pick<ArcadePay, 'source' | 'year'> & {measure: string; low: number; high: number};
-  hours: {pattern: string};
-  day: {text: string}[];
+  pay: Pick<ArcadePay, 'source' | 'year'> & {
+    measure: string;
+    low: number;
+    high: number;
+  };
+  hours: { pattern: string };
+  day: { text: string }[];
 }
 
 function convertKeysToCamelCase(_key: unknown, value: unknown): unknown {
@@ -20,29 +31,40 @@ function convertKeysToCamelCase(_key: unknown, value: unknown): unknown {
     return value;
   }
   return Object.fromEntries(
-    Object.entries(value).map(([key, entry]) => [key.replace(/_(.)/g, (_, letter) => letter.toUpperCase()), entry]),
+    Object.entries(value).map(([key, entry]) => [
+      key.replace(/_(.)/g, (_, letter) => letter.toUpperCase()),
+      entry,
+    ]),
   );
 }
 
 function readContentFile<Content>(fileName: string): Content {
-  return parse(fs.readFileSync(path.join(CONTENT_DIRECTORY, fileName), 'utf8'), convertKeysToCamelCase);
+  return parse(
+    fs.readFileSync(path.join(CONTENT_DIRECTORY, fileName), 'utf8'),
+    convertKeysToCamelCase,
+  );
 }
 
 function readCareers(): ArcadeCareer[] {
   return fs
     .readdirSync(path.join(CONTENT_DIRECTORY, 'careers'))
     .flatMap(fileName => readContentFile<CareerRecord[]>(`careers/${fileName}`))
-    .map(({id, title, art, schoolSubjects, sector, pay, hours, day}) => ({
+    .map(({ id, title, art, schoolSubjects, sector, pay, hours, day }) => ({
       id,
       title,
       art,
       schoolSubjects,
       sectorId: sector,
       workPattern: hours.pattern,
-      dayMoments: day.map(({text}) => text),
+      dayMoments: day.map(({ text }) => text),
       pay:
         pay.measure === 'starter_to_experienced'
-          ? {starter: pay.low, experienced: pay.high, source: pay.source, year: pay.year}
+          ? {
+              starter: pay.low,
+              experienced: pay.high,
+              source: pay.source,
+              year: pay.year,
+            }
           : null,
     }));
 }
@@ -65,5 +87,10 @@ export const content: ArcadeContent = {
 };
 
 export function readScoreLimits(gameId: string) {
-  return getItemById(readContentFile<{id: string; maxScore: number; scoreStep: number}[]>('arcade/games.yaml'), gameId);
+  return getItemById(
+    readContentFile<{ id: string; maxScore: number; scoreStep: number }[]>(
+      'arcade/games.yaml',
+    ),
+    gameId,
+  );
 }

@@ -1,18 +1,24 @@
 import fc from 'fast-check';
 
-import {sumNumbers} from '../../../src/games/arithmetic';
-import type {GameId} from '../../../src/games/gameCatalogue';
-import {createRandom, deriveSeed, type Random} from '../../../src/games/random';
-import {readScoreLimits} from './arcadeContent';
+import { sumNumbers } from '../../../src/games/arithmetic';
+import type { GameId } from '../../../src/games/gameCatalogue';
+import {
+  createRandom,
+  deriveSeed,
+  type Random,
+} from '../../../src/games/random';
+import { readScoreLimits } from './arcadeContent';
 
-export const SEEDS = Array.from({length: 200}, (_, index) => index + 1);
+export const SEEDS = Array.from({ length: 200 }, (_, index) => index + 1);
 const MIN_SKILL_ADVANTAGE = 1.25;
 
 /** Plays the game of `seed` and returns the score. `random` is for the player's own choices. */
 export type Player = (seed: number, random: Random) => number;
 
 export function simulateScores(player: Player): number[] {
-  return SEEDS.map(seed => player(seed, createRandom(deriveSeed(seed, 'player'))));
+  return SEEDS.map(seed =>
+    player(seed, createRandom(deriveSeed(seed, 'player'))),
+  );
 }
 
 export function calculateMeanScore(player: Player): number {
@@ -20,7 +26,7 @@ export function calculateMeanScore(player: Player): number {
 }
 
 export function assertForAnySeed(assertion: (seed: number) => void): void {
-  fc.assert(fc.property(fc.nat(), assertion), {numRuns: 50});
+  fc.assert(fc.property(fc.nat(), assertion), { numRuns: 50 });
 }
 
 interface Simulation {
@@ -30,25 +36,39 @@ interface Simulation {
 }
 
 /** Declares the tests that every seeded game must pass. */
-export function describeSimulation(gameId: GameId, {createGame, playSensibly, playRandomly}: Simulation): void {
+export function describeSimulation(
+  gameId: GameId,
+  { createGame, playSensibly, playRandomly }: Simulation,
+): void {
   describe(`${gameId} simulation`, () => {
     it('creates the same game from the same seed', () => {
       expect(createGame(7)).toEqual(createGame(7));
     });
 
     it('creates ten different games from ten seeds', () => {
-      const games = SEEDS.slice(0, 10).map(seed => JSON.stringify(createGame(seed)));
+      const games = SEEDS.slice(0, 10).map(seed =>
+        JSON.stringify(createGame(seed)),
+      );
       expect(new Set(games).size).toBe(10);
     });
 
     it('scores sensible play well above random play', () => {
-      expect(calculateMeanScore(playSensibly)).toBeGreaterThan(calculateMeanScore(playRandomly) * MIN_SKILL_ADVANTAGE);
+      expect(calculateMeanScore(playSensibly)).toBeGreaterThan(
+        calculateMeanScore(playRandomly) * MIN_SKILL_ADVANTAGE,
+      );
     });
 
     it('produces only scores that the server accepts', () => {
-      const {maxScore, scoreStep} = readScoreLimits(gameId);
-      const scores = [...simulateScores(playSensibly), ...simulateScores(playRandomly)];
-      expect(scores.filter(score => score < 0 || score > maxScore || score % scoreStep !== 0)).toEqual([]);
+      const { maxScore, scoreStep } = readScoreLimits(gameId);
+      const scores = [
+        ...simulateScores(playSensibly),
+        ...simulateScores(playRandomly),
+      ];
+      expect(
+        scores.filter(
+          score => score < 0 || score > maxScore || score % scoreStep !== 0,
+        ),
+      ).toEqual([]);
     });
   });
 }

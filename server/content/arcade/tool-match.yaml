@@ -1,37 +1,38 @@
 # Jobs of one group could share a tool, so a game takes at most one pair from each group.
-- {career_id: doctor, group: medicine, tool: Stethoscope, art: stethoscope, fact: Doctors listen to the heart and lungs with a stethoscope.}
-- {career_id: radiographer, group: medicine, tool: X-ray, art: x_ray, fact: Radiographers take the X-rays and scans that show what is wrong.}
-- {career_id: nurse, group: medicine, tool: Syringe, art: syringe, fact: Nurses give vaccines and medicines by injection.}
-- {career_id: audiologist, group: medicine, tool: Hearing aid, art: ear_with_hearing_aid, fact: Audiologists test hearing and fit hearing aids.}
-- {career_id: carpenter, group: trade, tool: Saw, art: carpentry_saw, fact: 'Carpenters cut timber for roofs, stairs and kitchens.'}
-- {career_id: plumber, group: trade, tool: Plunger, art: plunger, fact: Plumbers clear blockages as well as fitting pipes and boilers.}
-- {career_id: motor-mechanic, group: trade, tool: Spanner, art: wrench, fact: Mechanics use laptops to find faults and spanners to fix them.}
-- {career_id: microbiologist, group: laboratory, tool: Petri dish, art: petri_dish, fact: Microbiologists grow bacteria in Petri dishes to study them.}
-- {career_id: chemist, group: laboratory, tool: Test tube, art: test_tube, fact: Chemists try out reactions in small amounts first.}
-- {career_id: astronomer, group: sky, tool: Telescope, art: telescope, fact: Astronomers often control telescopes from another country.}
-- {career_id: meteorologist, group: sky, tool: Weather satellite, art: satellite, fact: Meteorologists track storms with pictures from satellites.}
-- {career_id: chef, group: food, tool: Frying pan, art: cooking, fact: Chefs keep several pans going at once during service.}
-- {career_id: barista, group: food, tool: Coffee cup, art: hot_beverage, fact: Baristas adjust the grind of their coffee through the day.}
-- {career_id: photographer, group: picture, tool: Camera, art: camera, fact: Photographers spend hours editing after a shoot.}
-- {career_id: film-director, group: picture, tool: Clapper board, art: clapper_board, fact: The clap helps editors to line up sound and picture.}
-- {career_id: artist, group: picture, tool: Palette, art: artist_palette, fact: Artists mix their colours on a palette.}
-- {career_id: sound-engineer, group: sound, tool: Mixing desk, art: control_knobs, fact: Sound engineers balance every voice and instrument.}
-- {career_id: musician, group: sound, tool: Guitar, art: guitar, fact: Musicians practise for far longer than they perform.}
-- {career_id: farmer, group: land, tool: Tractor, art: tractor, fact: Many tractors steer themselves by satellite.}
-- {career_id: tree-surgeon, group: land, tool: Climbing rope, art: knot, fact: 'Tree surgeons work high up, held by ropes and a harness.'}
-- {career_id: hairdresser, group: style, tool: Scissors, art: scissors, fact: Hairdressers use different scissors to cut and to thin hair.}
-- {career_id: fashion-designer, group: style, tool: Needle, art: sewing_needle, fact: Fashion designers sew a test version of each new design.}
-- {career_id: make-up-artist, group: style, tool: Lipstick, art: lipstick, fact: Make-up artists also create scars and bruises for films.}
-- {career_id: firefighter, group: fire, tool: Extinguisher, art: fire_extinguisher, fact: Different kinds of fire need different extinguishers.}
-- {career_id: lifeguard, group: water, tool: Life ring, art: ring_buoy, fact: Lifeguards prevent far more accidents than they swim to.}
-- {career_id: marine-biologist, group: water, tool: Diving mask, art: diving_mask, fact: Marine biologists dive to count and study sea life.}
-- {career_id: software-developer, group: desk, tool: Keyboard, art: keyboard, fact: Developers read more code than they type.}
-- {career_id: accountant, group: desk, tool: Receipts, art: receipt, fact: Accountants check records against receipts.}
-- {career_id: architect, group: drawing, tool: Set square, art: triangular_ruler, fact: 'Architects draw to scale, by hand and on a computer.'}
-- {career_id: referee, group: sport, tool: Stopwatch, art: stopwatch, fact: Referees keep the time as well as the rules.}
-- {career_id: personal-trainer, group: sport, tool: Trainers, art: running_shoe, fact: Personal trainers plan exercise around each client’s goals.}
-- {career_id: deck-officer, group: navigation, tool: Anchor, art: anchor, fact: 'Deck officers steer, load and anchor ships.'}
-- {career_id: countryside-ranger, group: navigation, tool: Compass, art: compass, fact: Rangers find their way where phones have no signal.}
-- {career_id: librarian, group: books, tool: Books, art: books, fact: Librarians help people to find information that they can trust.}
-- {career_id: dog-groomer, group: animals, tool: Dog shampoo, art: lotion_bottle, fact: Dog groomers check skin and claws while they wash.}
-- {career_id: warehouse-worker, group: delivery, tool: Parcel, art: package, fact: 'Warehouse workers pick, pack and scan each order.'}
+# worker_art replaces the career's own picture, which is often the tool itself.
+- {career_id: doctor, group: medicine, worker_art: woman_health_worker_dark_skin_tone, tool: Stethoscope, art: stethoscope, fact: Doctors listen to the heart and lungs with a stethoscope.}
+- {career_id: radiographer, group: medicine, worker_art: man_health_worker_medium_skin_tone, tool: X-ray, art: x_ray, fact: Radiographers take the X-rays and scans that show what is wrong.}
+- {career_id: nurse, group: medicine, worker_art: man_health_worker_medium_dark_skin_tone, tool: Syringe, art: syringe, fact: Nurses give vaccines and medicines by injection.}
+- {career_id: audiologist, group: medicine, worker_art: woman_health_worker_light_skin_tone, tool: Hearing aid, art: ear_with_hearing_aid, fact: Audiologists test hearing and fit hearing aids.}
+- {career_id: carpenter, group: trade, worker_art: woman_construction_worker_medium_skin_tone, tool: Saw, art: carpentry_saw, fact: 'Carpenters cut timber for roofs, stairs and kitchens.'}
+- {career_id: plumber, group: trade, worker_art: woman_mechanic_light_skin_tone, tool: Plunger, art: plunger, fact: Plumbers clear blockages as well as fitting pipes and boilers.}
+- {career_id: motor-mechanic, group: trade, worker_art: woman_mechanic_dark_skin_tone, tool: Spanner, art: wrench, fact: Mechanics use laptops to find faults and spanners to fix them.}
+- {career_id: microbiologist, group: laboratory, worker_art: man_scientist_dark_skin_tone, tool: Petri dish, art: petri_dish, fact: Microbiologists grow bacteria in Petri dishes to study them.}
+- {career_id: chemist, group: laboratory, worker_art: woman_scientist_medium_skin_tone, tool: Test tube, art: test_tube, fact: Chemists try out reactions in small amounts first.}
+- {career_id: astronomer, group: sky, worker_art: woman_scientist_light_skin_tone, tool: Telescope, art: telescope, fact: Astronomers often control telescopes from another country.}
+- {career_id: meteorologist, group: sky, worker_art: man_office_worker_medium_skin_tone, tool: Weather satellite, art: satellite, fact: Meteorologists track storms with pictures from satellites.}
+- {career_id: chef, group: food, worker_art: man_cook_medium_dark_skin_tone, tool: Frying pan, art: cooking, fact: Chefs keep several pans going at once during service.}
+- {career_id: barista, group: food, worker_art: man_tipping_hand_light_skin_tone, tool: Coffee cup, art: hot_beverage, fact: Baristas adjust the grind of their coffee through the day.}
+- {career_id: photographer, group: picture, worker_art: woman_with_headscarf_medium_skin_tone, tool: Camera, art: camera, fact: Photographers spend hours editing after a shoot.}
+- {career_id: film-director, group: picture, worker_art: woman_dark_skin_tone_curly_hair, tool: Clapper board, art: clapper_board, fact: The clap helps editors to line up sound and picture.}
+- {career_id: artist, group: picture, worker_art: man_artist_medium_light_skin_tone, tool: Palette, art: artist_palette, fact: Artists mix their colours on a palette.}
+- {career_id: sound-engineer, group: sound, worker_art: woman_technologist_light_skin_tone, tool: Mixing desk, art: control_knobs, fact: Sound engineers balance every voice and instrument.}
+- {career_id: musician, group: sound, worker_art: man_singer_dark_skin_tone, tool: Guitar, art: guitar, fact: Musicians practise for far longer than they perform.}
+- {career_id: farmer, group: land, worker_art: woman_farmer_medium_skin_tone, tool: Tractor, art: tractor, fact: Many tractors steer themselves by satellite.}
+- {career_id: tree-surgeon, group: land, worker_art: woman_climbing_medium_light_skin_tone, tool: Climbing rope, art: knot, fact: 'Tree surgeons work high up, held by ropes and a harness.'}
+- {career_id: hairdresser, group: style, worker_art: man_medium_light_skin_tone_curly_hair, tool: Scissors, art: scissors, fact: Hairdressers use different scissors to cut and to thin hair.}
+- {career_id: fashion-designer, group: style, worker_art: man_artist_dark_skin_tone, tool: Needle, art: sewing_needle, fact: Fashion designers sew a test version of each new design.}
+- {career_id: make-up-artist, group: style, worker_art: man_singer_light_skin_tone, tool: Lipstick, art: lipstick, fact: Make-up artists also create scars and bruises for films.}
+- {career_id: firefighter, group: fire, worker_art: woman_firefighter_medium_dark_skin_tone, tool: Extinguisher, art: fire_extinguisher, fact: Different kinds of fire need different extinguishers.}
+- {career_id: lifeguard, group: water, worker_art: woman_swimming_medium_skin_tone, tool: Life ring, art: ring_buoy, fact: Lifeguards prevent far more accidents than they swim to.}
+- {career_id: marine-biologist, group: water, worker_art: woman_scientist_dark_skin_tone, tool: Diving mask, art: diving_mask, fact: Marine biologists dive to count and study sea life.}
+- {career_id: software-developer, group: desk, worker_art: woman_technologist_medium_dark_skin_tone, tool: Keyboard, art: keyboard, fact: Developers read more code than they type.}
+- {career_id: accountant, group: desk, worker_art: man_office_worker_dark_skin_tone, tool: Receipts, art: receipt, fact: Accountants check records against receipts.}
+- {career_id: architect, group: drawing, worker_art: woman_office_worker_medium_dark_skin_tone, tool: Set square, art: triangular_ruler, fact: 'Architects draw to scale, by hand and on a computer.'}
+- {career_id: referee, group: sport, worker_art: woman_raising_hand_light_skin_tone, tool: Stopwatch, art: stopwatch, fact: Referees keep the time as well as the rules.}
+- {career_id: personal-trainer, group: sport, worker_art: woman_lifting_weights_dark_skin_tone, tool: Trainers, art: running_shoe, fact: Personal trainers plan exercise around each client’s goals.}
+- {career_id: deck-officer, group: navigation, worker_art: woman_pilot_medium_skin_tone, tool: Anchor, art: anchor, fact: 'Deck officers steer, load and anchor ships.'}
+- {career_id: countryside-ranger, group: navigation, worker_art: man_farmer_dark_skin_tone, tool: Compass, art: compass, fact: Rangers find their way where phones have no signal.}
+- {career_id: librarian, group: books, worker_art: man_teacher_medium_skin_tone, tool: Books, art: books, fact: Librarians help people to find information that they can trust.}
+- {career_id: dog-groomer, group: animals, worker_art: man_light_skin_tone_red_hair, tool: Dog shampoo, art: lotion_bottle, fact: Dog groomers check skin and claws while they wash.}
+- {career_id: warehouse-worker, group: delivery, worker_art: woman_construction_worker_light_skin_tone, tool: Parcel, art: package, fact: 'Warehouse workers pick, pack and scan each order.'}

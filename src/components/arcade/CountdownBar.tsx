@@ -1,12 +1,15 @@
-import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import Animated, {useAnimatedReaction, useAnimatedStyle} from 'react-native-reanimated';
-import {scheduleOnRN} from 'react-native-worklets';
-import {colors, radii, spacing} from '../../theme/tokens';
-import {ThemedText} from '../common/ThemedText';
-import {Row} from '../layout/Row';
-import {useCountdown} from './useCountdown';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { colors, radii, spacing } from '../../theme/tokens';
+import { ThemedText } from '../common/ThemedText';
+import { Row } from '../layout/Row';
+import { useCountdown } from './useCountdown';
 
 const MS_PER_SECOND = 1000;
 const WARNING_SECONDS = 10;
@@ -17,12 +20,17 @@ interface CountdownBarProps {
 }
 
 /** Holds the seconds in its own state, so that a tick renders nothing else. */
-export function CountdownBar({durationMs, onElapsed}: CountdownBarProps): ReactElement {
-  const {t} = useTranslation();
+export function CountdownBar({
+  durationMs,
+  onElapsed,
+}: CountdownBarProps): ReactElement {
+  const { t } = useTranslation('arcade');
   const totalSeconds = durationMs / MS_PER_SECOND;
   const [secondsLeft, setSecondsLeft] = useState(totalSeconds);
   const elapsedFraction = useCountdown(durationMs, onElapsed);
-  const fillStyle = useAnimatedStyle(() => ({transform: [{scaleX: 1 - elapsedFraction.value}]}));
+  const fillStyle = useAnimatedStyle(() => ({
+    transform: [{ scaleX: 1 - elapsedFraction.value }],
+  }));
   const color = secondsLeft <= WARNING_SECONDS ? colors.error : colors.primary;
 
   useAnimatedReaction(
@@ -35,17 +43,31 @@ export function CountdownBar({durationMs, onElapsed}: CountdownBarProps): ReactE
   );
 
   return (
-    <Row accessible role="timer" aria-label={t('arcade.secondsLeft', {count: secondsLeft})}>
-      <ThemedText variant="subheading" color={color} style={styles.seconds}>{secondsLeft}</ThemedText>
+    <Row
+      accessible
+      role="timer"
+      aria-label={t('secondsLeft', { count: secondsLeft })}
+    >
+      <ThemedText variant="subheading" color={color} style={styles.seconds}>
+        {secondsLeft}
+      </ThemedText>
       <View style={styles.track}>
-        <Animated.View style={[styles.fill, {backgroundColor: color}, fillStyle]} />
+        <Animated.View
+          style={[styles.fill, { backgroundColor: color }, fillStyle]}
+        />
       </View>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  seconds: {minWidth: spacing.xl},
-  track: {flex: 1, height: spacing.md, overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.tabBar},
-  fill: {flex: 1, transformOrigin: 'left'},
+  seconds: { minWidth: spacing.xl },
+  track: {
+    flex: 1,
+    height: spacing.md,
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.tabBar,
+  },
+  fill: { flex: 1, transformOrigin: 'left' },
 });

@@ -1,9 +1,9 @@
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import type {ArcadeProgress} from '../../api/generated/arcadeApi';
-import {useQueuedWrites} from '../../hooks/useWrite';
-import {recordArcadePlayWrite} from '../../store/writes/arcadeWrites';
-import {StatPill} from '../common/StatPill';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ArcadeProgress } from '../../api/generated/arcadeApi';
+import { useQueuedWrites } from '../../hooks/useWrite';
+import { recordArcadePlayWrite } from '../../store/writes/arcadeWrites';
+import { StatPill } from '../common/StatPill';
 
 interface EarnedXpPillProps {
   gameId: string;
@@ -12,16 +12,27 @@ interface EarnedXpPillProps {
 }
 
 /** Shows the XP that the server paid for a play, or that the play is still queued. */
-export function EarnedXpPill({gameId, score, progress}: EarnedXpPillProps): ReactElement | null {
-  const {t} = useTranslation();
+export function EarnedXpPill({
+  gameId,
+  score,
+  progress,
+}: EarnedXpPillProps): ReactElement | null {
+  const { t } = useTranslation('arcade');
   const isQueued = useQueuedWrites(recordArcadePlayWrite).length > 0;
   const latestPlay = progress?.latestPlay;
 
   if (isQueued) {
-    return <StatPill art="hourglass_not_done" text={t('arcade.xpPending')} />;
+    return <StatPill art="hourglass_not_done" text={t('xpPending')} />;
   }
   if (latestPlay?.gameId !== gameId || latestPlay.score !== score) {
     return null;
   }
-  return <StatPill art="high_voltage" text={latestPlay.xp > 0 ? t('arcade.xpEarned', {xp: latestPlay.xp}) : t('arcade.xpCapped')} />;
+  return (
+    <StatPill
+      art="high_voltage"
+      text={
+        latestPlay.xp > 0 ? t('xpEarned', { xp: latestPlay.xp }) : t('xpCapped')
+      }
+    />
+  );
 }

@@ -1,14 +1,14 @@
 import Pause from 'lucide-react-native/icons/pause';
-import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {gamePalettes} from '../../theme/arcadePalette';
-import {spacing} from '../../theme/tokens';
-import {IconButton} from '../common/IconButton';
-import {ProgressBar} from '../common/ProgressBar';
-import {Row} from '../layout/Row';
-import {Screen} from '../layout/Screen';
-import {usePlayControls} from './PlayContext';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { gamePalettes } from '../../theme/arcadePalette';
+import { spacing } from '../../theme/tokens';
+import { IconButton } from '../common/IconButton';
+import { ProgressBar } from '../common/ProgressBar';
+import { Row } from '../layout/Row';
+import { Screen } from '../layout/Screen';
+import { usePlayControls } from './PlayContext';
 
 interface GameLayoutProps {
   /** The progress through the play, from 0 to 1. */
@@ -22,10 +22,15 @@ interface GameLayoutProps {
   children: ReactNode;
 }
 
-export function GameLayout({fraction, timer, status, ...screenProps}: GameLayoutProps): ReactElement {
-  const {t} = useTranslation();
-  const {gameId, pauseGame} = usePlayControls();
-  const {backdrop, accent} = gamePalettes[gameId];
+export function GameLayout({
+  fraction,
+  timer,
+  status,
+  ...screenProps
+}: GameLayoutProps): ReactElement {
+  const { t } = useTranslation('arcade');
+  const { gameId, pauseGame } = usePlayControls();
+  const { backdrop, accent } = gamePalettes[gameId];
 
   return (
     <Screen
@@ -36,9 +41,16 @@ export function GameLayout({fraction, timer, status, ...screenProps}: GameLayout
       headerRight={status}
       headerCenter={
         <Row gap={spacing.md}>
-          <IconButton icon={Pause} label={t('arcade.pause')} onPress={pauseGame} />
+          <IconButton icon={Pause} label={t('pause')} onPress={pauseGame} />
           <View style={styles.bar}>
-            {timer || <ProgressBar fraction={fraction} label={t('arcade.progress')} color={accent} height={spacing.md} />}
+            {timer || (
+              <ProgressBar
+                fraction={fraction}
+                label={t('progress')}
+                color={accent}
+                height={spacing.md}
+              />
+            )}
           </View>
         </Row>
       }
@@ -47,6 +59,6 @@ export function GameLayout({fraction, timer, status, ...screenProps}: GameLayout
 }
 
 const styles = StyleSheet.create({
-  content: {paddingBottom: spacing.xs},
-  bar: {flex: 1},
+  content: { paddingBottom: spacing.xs },
+  bar: { flex: 1 },
 });

@@ -1,9 +1,9 @@
-import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import type {GameEntry, GameId} from '../../games/gameCatalogue';
-import type {ArtName} from '../../theme/art.generated';
-import {colors, radii} from '../../theme/tokens';
-import {Art} from '../common/Art';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { GameEntry, GameId } from '../../games/gameCatalogue';
+import type { ArtName } from '../../theme/art.generated';
+import { colors, radii } from '../../theme/tokens';
+import { Art } from '../common/Art';
 
 const SIDE_ART: Record<GameId, [ArtName, ArtName]> = {
   'higher-or-lower': ['coin', 'money_bag'],
@@ -28,11 +28,11 @@ interface GamePictureProps {
   size: number;
 }
 
-export function GamePicture({game, size}: GamePictureProps): ReactElement {
+export function GamePicture({ game, size }: GamePictureProps): ReactElement {
   const [leftArt, rightArt] = SIDE_ART[game.id];
   return (
-    <View style={[styles.picture, {width: size * 1.8, height: size * 1.3}]}>
-      <View style={[styles.halo, {width: size * 1.3, height: size * 1.3}]} />
+    <View style={[styles.picture, { width: size * 1.8, height: size * 1.3 }]}>
+      <View style={[styles.halo, { width: size * 1.3, height: size * 1.3 }]} />
       <Art name={game.art} size={size} />
       <Art name={leftArt} size={size * 0.46} style={styles.leftArt} />
       <Art name={rightArt} size={size * 0.46} style={styles.rightArt} />
@@ -41,8 +41,22 @@ export function GamePicture({game, size}: GamePictureProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: {alignItems: 'center', justifyContent: 'center'},
-  halo: {position: 'absolute', borderRadius: radii.pill, backgroundColor: colors.glass},
-  leftArt: {position: 'absolute', left: 0, bottom: '6%', transform: [{rotate: '-12deg'}]},
-  rightArt: {position: 'absolute', right: 0, top: '4%', transform: [{rotate: '12deg'}]},
+  picture: { alignItems: 'center', justifyContent: 'center' },
+  halo: {
+    position: 'absolute',
+    borderRadius: radii.pill,
+    backgroundColor: colors.glass,
+  },
+  leftArt: {
+    position: 'absolute',
+    left: 0,
+    bottom: '6%',
+    transform: [{ rotate: '-12deg' }],
+  },
+  rightArt: {
+    position: 'absolute',
+    right: 0,
+    top: '4%',
+    transform: [{ rotate: '12deg' }],
+  },
 });

@@ -1,29 +1,32 @@
-import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import type {ArcadeCareer, ArcadeProgress} from '../../api/generated/arcadeApi';
-import type {GameEntry} from '../../games/gameCatalogue';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {gamePalettes} from '../../theme/arcadePalette';
-import {sizes, spacing} from '../../theme/tokens';
-import {formatNumber} from '../../utils/format';
-import {Art} from '../common/Art';
-import {Button} from '../common/Button';
-import {Card} from '../common/Card';
-import {Chip} from '../common/Chip';
-import {Glim} from '../common/Glim';
-import {PopIn} from '../common/PopIn';
-import {StatPill} from '../common/StatPill';
-import {ThemedText} from '../common/ThemedText';
-import {Confetti} from '../feedback/Confetti';
-import {Row} from '../layout/Row';
-import {Screen} from '../layout/Screen';
-import {Section} from '../layout/Section';
-import {EarnedXpPill} from './EarnedXpPill';
-import type {GameOutcome} from './gameTypes';
-import {GradientPanel} from './GradientPanel';
-import {useSceneScale} from './useSceneScale';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type {
+  ArcadeCareer,
+  ArcadeProgress,
+} from '../../api/generated/arcadeApi';
+import type { GameEntry } from '../../games/gameCatalogue';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { gamePalettes } from '../../theme/arcadePalette';
+import { sizes, spacing } from '../../theme/tokens';
+import { formatNumber } from '../../utils/format';
+import { Art } from '../common/Art';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Chip } from '../common/Chip';
+import { Glim } from '../common/Glim';
+import { PopIn } from '../common/PopIn';
+import { StatPill } from '../common/StatPill';
+import { ThemedText } from '../common/ThemedText';
+import { Confetti } from '../feedback/Confetti';
+import { Row } from '../layout/Row';
+import { Screen } from '../layout/Screen';
+import { Section } from '../layout/Section';
+import { EarnedXpPill } from './EarnedXpPill';
+import type { GameOutcome } from './gameTypes';
+import { GradientPanel } from './GradientPanel';
+import { useSceneScale } from './useSceneScale';
 
 const GLIM_SIZE = 112;
 const MAX_LESSON_COUNT = 3;
@@ -38,34 +41,56 @@ interface GameResultProps {
   onPlayAgain: () => void;
 }
 
-export function GameResult({game, outcome, previousBestScore, progress, careers, onPlayAgain}: GameResultProps): ReactElement {
-  const {t} = useTranslation();
+export function GameResult({
+  game,
+  outcome,
+  previousBestScore,
+  progress,
+  careers,
+  onPlayAgain,
+}: GameResultProps): ReactElement {
+  const { t } = useTranslation('arcade');
   const navigation = useNavigation();
   const sceneScale = useSceneScale();
-  const {score, summary, lessons, careerIds} = outcome;
-  const {panel, backdrop} = gamePalettes[game.id];
+  const { score, summary, lessons, careerIds } = outcome;
+  const { panel, backdrop } = gamePalettes[game.id];
   const isNewBest = score > previousBestScore;
-  const metCareers = [...new Set(careerIds)].slice(0, MAX_CAREER_COUNT).flatMap(id => careers.filter(career => career.id === id));
+  const metCareers = [...new Set(careerIds)]
+    .slice(0, MAX_CAREER_COUNT)
+    .flatMap(id => careers.filter(career => career.id === id));
   useAnnouncement(summary);
 
   return (
-    <Screen title={t(game.titleKey)} leading="close" backdrop={backdrop} footer={<Button label={t('arcade.playAgain')} onPress={onPlayAgain} />}>
+    <Screen
+      title={t(game.titleKey)}
+      leading="close"
+      backdrop={backdrop}
+      footer={<Button label={t('playAgain')} onPress={onPlayAgain} />}
+    >
       <GradientPanel stops={panel} style={styles.panel}>
         <Row gap={spacing.lg}>
-          <Glim pose={isNewBest ? 'cheer' : 'hello'} size={GLIM_SIZE * sceneScale} />
+          <Glim
+            pose={isNewBest ? 'cheer' : 'hello'}
+            size={GLIM_SIZE * sceneScale}
+          />
           <PopIn initialScale={0.5}>
-            <ThemedText variant="subheading">{t(isNewBest ? 'arcade.newBest' : 'arcade.yourScore')}</ThemedText>
+            <ThemedText variant="subheading">
+              {t(isNewBest ? 'newBest' : 'yourScore')}
+            </ThemedText>
             <ThemedText variant="display">{formatNumber(score)}</ThemedText>
           </PopIn>
         </Row>
         <ThemedText align="center">{summary}</ThemedText>
         <Row isWrapping style={styles.pills}>
-          <StatPill art="trophy" text={t('arcade.best', {score: Math.max(score, previousBestScore)})} />
+          <StatPill
+            art="trophy"
+            text={t('best', { score: Math.max(score, previousBestScore) })}
+          />
           <EarnedXpPill gameId={game.id} score={score} progress={progress} />
         </Row>
         {isNewBest && <Confetti />}
       </GradientPanel>
-      <Section title={t('arcade.whatYouLearned')}>
+      <Section title={t('whatYouLearned')}>
         <Card>
           {[...new Set(lessons)].slice(0, MAX_LESSON_COUNT).map(lesson => (
             <Row key={lesson} gap={spacing.md}>
@@ -75,10 +100,17 @@ export function GameResult({game, outcome, previousBestScore, progress, careers,
           ))}
         </Card>
       </Section>
-      <Section title={t('arcade.careersToExplore')}>
+      <Section title={t('careersToExplore')}>
         <Row isWrapping>
-          {metCareers.map(({id, title, art}) => (
-            <Chip key={id} label={title} art={art} onPress={() => navigation.navigate('CareerProfile', {careerId: id})} />
+          {metCareers.map(({ id, title, art }) => (
+            <Chip
+              key={id}
+              label={title}
+              art={art}
+              onPress={() =>
+                navigation.navigate('CareerProfile', { careerId: id })
+              }
+            />
           ))}
         </Row>
       </Section>
@@ -87,7 +119,7 @@ export function GameResult({game, outcome, previousBestScore, progress, careers,
 }
 
 const styles = StyleSheet.create({
-  panel: {flexGrow: 0, paddingVertical: spacing.lg},
-  pills: {justifyContent: 'center', marginTop: spacing.sm},
-  lesson: {flex: 1},
+  panel: { flexGrow: 0, paddingVertical: spacing.lg },
+  pills: { justifyContent: 'center', marginTop: spacing.sm },
+  lesson: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import {useCountdown} from './useCountdown';
+import { useCountdown } from './useCountdown';
 
 interface GameTimeoutProps {
   durationMs: number;
@@ -6,7 +6,7 @@ interface GameTimeoutProps {
 }
 
 /** A timeout that runs while it is mounted and the game is not paused. Change its `key` to restart it. */
-export function GameTimeout({durationMs, onElapsed}: GameTimeoutProps): null {
+export function GameTimeout({ durationMs, onElapsed }: GameTimeoutProps): null {
   useCountdown(durationMs, onElapsed);
   return null;
 }

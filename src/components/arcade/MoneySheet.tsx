@@ -1,10 +1,10 @@
-import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
-import {sceneColors} from '../../theme/arcadePalette';
-import {colors, spacing} from '../../theme/tokens';
-import {Card} from '../common/Card';
-import {ThemedText} from '../common/ThemedText';
-import {Row} from '../layout/Row';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { sceneColors } from '../../theme/arcadePalette';
+import { colors, spacing } from '../../theme/tokens';
+import { Card } from '../common/Card';
+import { ThemedText } from '../common/ThemedText';
+import { Row } from '../layout/Row';
 
 interface MoneyLine {
   label: string;
@@ -20,23 +20,58 @@ interface MoneySheetProps {
 }
 
 /** A paper payslip, statement or receipt. */
-export function MoneySheet({title, lines, total, formatAmount, note}: MoneySheetProps): ReactElement {
+export function MoneySheet({
+  title,
+  lines,
+  total,
+  formatAmount,
+  note,
+}: MoneySheetProps): ReactElement {
   return (
     <Card isPaper style={styles.sheet}>
-      <ThemedText role="heading" variant="subheading" color={colors.textOnAccent}>{title}</ThemedText>
+      <ThemedText
+        role="heading"
+        variant="subheading"
+        color={colors.textOnAccent}
+      >
+        {title}
+      </ThemedText>
       {[...lines, total].map(line => (
         <Row key={line.label} accessible style={line === total && styles.total}>
-          <ThemedText variant={line === total ? 'bodyStrong' : 'body'} color={colors.textOnAccent} style={styles.label}>{line.label}</ThemedText>
-          <ThemedText variant="bodyStrong" color={line.amount < 0 ? sceneColors.mistakeOnPaper : sceneColors.correctOnPaper}>{formatAmount(line.amount)}</ThemedText>
+          <ThemedText
+            variant={line === total ? 'bodyStrong' : 'body'}
+            color={colors.textOnAccent}
+            style={styles.label}
+          >
+            {line.label}
+          </ThemedText>
+          <ThemedText
+            variant="bodyStrong"
+            color={
+              line.amount < 0
+                ? sceneColors.mistakeOnPaper
+                : sceneColors.correctOnPaper
+            }
+          >
+            {formatAmount(line.amount)}
+          </ThemedText>
         </Row>
       ))}
-      {note !== undefined && <ThemedText variant="caption" color={colors.textMutedOnPaper}>{note}</ThemedText>}
+      {note !== undefined && (
+        <ThemedText variant="caption" color={colors.textMutedOnPaper}>
+          {note}
+        </ThemedText>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  sheet: {gap: spacing.xs},
-  label: {flex: 1},
-  total: {paddingTop: spacing.xs, borderTopWidth: 2, borderColor: colors.paperLine},
+  sheet: { gap: spacing.xs },
+  label: { flex: 1 },
+  total: {
+    paddingTop: spacing.xs,
+    borderTopWidth: 2,
+    borderColor: colors.paperLine,
+  },
 });

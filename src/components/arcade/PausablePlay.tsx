@@ -1,17 +1,25 @@
-import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, type ReactNode, Suspense, useCallback, useEffect, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {AppState} from 'react-native';
-import type {GameEntry} from '../../games/gameCatalogue';
-import {useCelebrationPause} from '../../hooks/useCelebrationPause';
-import {useHardwareBack} from '../../hooks/useHardwareBack';
-import {Button} from '../common/Button';
-import {Skeleton} from '../feedback/Skeleton';
-import {DialogPanel} from '../layout/DialogPanel';
-import {ModalLayer} from '../layout/ModalLayer';
-import {GameLayout} from './GameLayout';
-import {HowToPlay} from './HowToPlay';
-import {PlayContext} from './PlayContext';
+import { useNavigation } from '@react-navigation/native';
+import {
+  type ReactElement,
+  type ReactNode,
+  Suspense,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import type { GameEntry } from '../../games/gameCatalogue';
+import { useCelebrationPause } from '../../hooks/useCelebrationPause';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { Button } from '../common/Button';
+import { Skeleton } from '../feedback/Skeleton';
+import { DialogPanel } from '../layout/DialogPanel';
+import { ModalLayer } from '../layout/ModalLayer';
+import { GameLayout } from './GameLayout';
+import { HowToPlay } from './HowToPlay';
+import { PlayContext } from './PlayContext';
 
 const SKELETON_BLOCK_HEIGHTS = [200, 200];
 
@@ -22,13 +30,20 @@ interface PausablePlayProps {
 }
 
 /** Pauses `children` on the pause button, on Android's back button and when the app leaves the foreground. */
-export function PausablePlay({game, onRestart, children}: PausablePlayProps): ReactElement {
-  const {t} = useTranslation();
+export function PausablePlay({
+  game,
+  onRestart,
+  children,
+}: PausablePlayProps): ReactElement {
+  const { t } = useTranslation('arcade');
   const navigation = useNavigation();
   const [isPaused, setIsPaused] = useState(false);
   const pauseGame = useCallback(() => setIsPaused(true), []);
   const resumeGame = (): void => setIsPaused(false);
-  const controls = useMemo(() => ({gameId: game.id, isPaused, pauseGame}), [game.id, isPaused, pauseGame]);
+  const controls = useMemo(
+    () => ({ gameId: game.id, isPaused, pauseGame }),
+    [game.id, isPaused, pauseGame],
+  );
 
   useCelebrationPause();
   useHardwareBack(pauseGame);
@@ -43,14 +58,34 @@ export function PausablePlay({game, onRestart, children}: PausablePlayProps): Re
 
   return (
     <PlayContext value={controls}>
-      <Suspense fallback={<GameLayout fraction={0}><Skeleton blockHeights={SKELETON_BLOCK_HEIGHTS} /></GameLayout>}>
+      <Suspense
+        fallback={
+          <GameLayout fraction={0}>
+            <Skeleton blockHeights={SKELETON_BLOCK_HEIGHTS} />
+          </GameLayout>
+        }
+      >
         {children}
       </Suspense>
-      <ModalLayer label={t('arcade.paused')} isOpen={isPaused} onClose={resumeGame} position="center">
-        <DialogPanel title={t('arcade.paused')}>
-          <Button label={t('arcade.resume')} onPress={resumeGame} />
-          <Button label={t('arcade.restart')} variant="secondary" isCompact onPress={onRestart} />
-          <Button label={t('arcade.leave')} variant="link" onPress={navigation.goBack} />
+      <ModalLayer
+        label={t('paused')}
+        isOpen={isPaused}
+        onClose={resumeGame}
+        position="center"
+      >
+        <DialogPanel title={t('paused')}>
+          <Button label={t('resume')} onPress={resumeGame} />
+          <Button
+            label={t('restart')}
+            variant="secondary"
+            isCompact
+            onPress={onRestart}
+          />
+          <Button
+            label={t('leave')}
+            variant="link"
+            onPress={navigation.goBack}
+          />
           <HowToPlay gameId={game.id} />
         </DialogPanel>
       </ModalLayer>

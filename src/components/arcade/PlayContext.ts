@@ -1,5 +1,5 @@
-import {createContext, useContext} from 'react';
-import type {GameId} from '../../games/gameCatalogue';
+import { createContext, useContext } from 'react';
+import type { GameId } from '../../games/gameCatalogue';
 
 interface PlayControls {
   gameId: GameId;

@@ -1,4 +1,4 @@
-import type {ArcadeContent} from '../../api/generated/arcadeApi';
+import type { ArcadeContent } from '../../api/generated/arcadeApi';
 
 export interface GameOutcome {
   score: number;
@@ -13,6 +13,7 @@ export interface GameProps {
   seed: number;
   /** Turns the game's timers off. */
   isRelaxed: boolean;
+  /** 0 before the first play. */
   bestScore: number;
   onFinish: (outcome: GameOutcome) => void;
 }

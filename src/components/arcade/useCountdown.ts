@@ -1,20 +1,31 @@
-import {useEffect, useEffectEvent, useRef} from 'react';
-import {cancelAnimation, Easing, ReduceMotion, type SharedValue, useSharedValue, withTiming} from 'react-native-reanimated';
-import {usePlayControls} from './PlayContext';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import {
+  cancelAnimation,
+  Easing,
+  ReduceMotion,
+  type SharedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { usePlayControls } from './PlayContext';
 
 /**
  * Calls `onElapsed` after `durationMs` of unpaused play, and returns the elapsed fraction as a
  * shared value, so that no tick causes a render. Remount the caller to restart it.
  */
-export function useCountdown(durationMs: number, onElapsed: () => void, isEnabled = true): SharedValue<number> {
-  const {isPaused} = usePlayControls();
+export function useCountdown(
+  durationMs: number,
+  onElapsed: () => void,
+  isEnabled = true,
+): SharedValue<number> {
+  const { isPaused } = usePlayControls();
   const elapsedFraction = useSharedValue(0);
   const remainingMs = useRef(durationMs);
   const hasElapsed = useRef(false);
   const handleElapsed = useEffectEvent(() => {
- hasElapsed.current = true;
- onElapsed();
-});
+    hasElapsed.current = true;
+    onElapsed();
+  });
 
   useEffect(() => {
     if (isPaused || !isEnabled || hasElapsed.current) {
@@ -22,11 +33,18 @@ export function useCountdown(durationMs: number, onElapsed: () => void, isEnable
     }
     const startedAt = Date.now();
     const timeout = setTimeout(() => handleElapsed(), remainingMs.current);
-    elapsedFraction.value = withTiming(1, {duration: remainingMs.current, easing: Easing.linear, reduceMotion: ReduceMotion.Never});
+    elapsedFraction.value = withTiming(1, {
+      duration: remainingMs.current,
+      easing: Easing.linear,
+      reduceMotion: ReduceMotion.Never,
+    });
     return () => {
       clearTimeout(timeout);
       cancelAnimation(elapsedFraction);
-      remainingMs.current = Math.max(0, remainingMs.current - (Date.now() - startedAt));
+      remainingMs.current = Math.max(
+        0,
+        remainingMs.current - (Date.now() - startedAt),
+      );
     };
   }, [elapsedFraction, isEnabled, isPaused]);
 

@@ -1,5 +1,5 @@
-import {useState} from 'react';
-import {getItemAt} from '../../games/collections';
+import { useState } from 'react';
+import { getItemAt } from '../../games/collections';
 
 interface Rounds<Round> {
   rounds: Round[];
@@ -14,7 +14,10 @@ interface Rounds<Round> {
 }
 
 /** Holds the state of a game that is a fixed sequence of independent rounds. */
-export function useRounds<Round>(createRounds: () => Round[], onComplete: (rounds: Round[]) => void): Rounds<Round> {
+export function useRounds<Round>(
+  createRounds: () => Round[],
+  onComplete: (rounds: Round[]) => void,
+): Rounds<Round> {
   const [rounds, setRounds] = useState(createRounds);
   const [roundIndex, setRoundIndex] = useState(0);
 
@@ -24,7 +27,13 @@ export function useRounds<Round>(createRounds: () => Round[], onComplete: (round
     round: getItemAt(rounds, roundIndex),
     pastRounds: rounds.slice(0, roundIndex),
     fraction: roundIndex / rounds.length,
-    updateRound: updated => setRounds(rounds.map((round, index) => (index === roundIndex ? updated : round))),
-    advanceRound: () => (roundIndex === rounds.length - 1 ? onComplete(rounds) : setRoundIndex(roundIndex + 1)),
+    updateRound: updated =>
+      setRounds(
+        rounds.map((round, index) => (index === roundIndex ? updated : round)),
+      ),
+    advanceRound: () =>
+      roundIndex === rounds.length - 1
+        ? onComplete(rounds)
+        : setRoundIndex(roundIndex + 1),
   };
 }

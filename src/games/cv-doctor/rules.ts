@@ -1,5 +1,5 @@
-import type {SampleCv} from '../../api/generated/arcadeApi';
-import {createRandom, sampleItems} from '../random';
+import type { SampleCv } from '../../api/generated/arcadeApi';
+import { createRandom, sampleItems } from '../random';
 
 export const CV_COUNT = 3;
 export const MISTAKES_PER_CV = 3;
@@ -15,7 +15,10 @@ export interface CvReview {
   tappedIndexes: number[];
 }
 
-export function createReviews(cvs: readonly SampleCv[], seed: number): CvReview[] {
+export function createReviews(
+  cvs: readonly SampleCv[],
+  seed: number,
+): CvReview[] {
   const random = createRandom(seed);
   return sampleItems(random, cvs, CV_COUNT).map(cv => ({
     cv,
@@ -24,7 +27,10 @@ export function createReviews(cvs: readonly SampleCv[], seed: number): CvReview[
   }));
 }
 
-export function countFoundMistakes({mistakeIndexes, tappedIndexes}: CvReview): number {
+export function countFoundMistakes({
+  mistakeIndexes,
+  tappedIndexes,
+}: CvReview): number {
   return tappedIndexes.filter(index => mistakeIndexes.includes(index)).length;
 }
 
@@ -33,15 +39,22 @@ export function countWrongTaps(review: CvReview): number {
 }
 
 export function isReviewOver(review: CvReview): boolean {
-  return countFoundMistakes(review) === MISTAKES_PER_CV || countWrongTaps(review) === MAX_WRONG_TAPS;
+  return (
+    countFoundMistakes(review) === MISTAKES_PER_CV ||
+    countWrongTaps(review) === MAX_WRONG_TAPS
+  );
 }
 
 export function tapLine(review: CvReview, lineIndex: number): CvReview {
   return isReviewOver(review) || review.tappedIndexes.includes(lineIndex)
     ? review
-    : {...review, tappedIndexes: [...review.tappedIndexes, lineIndex]};
+    : { ...review, tappedIndexes: [...review.tappedIndexes, lineIndex] };
 }
 
 export function calculateReviewPoints(review: CvReview): number {
-  return Math.max(0, countFoundMistakes(review) * MISTAKE_POINTS - countWrongTaps(review) * WRONG_TAP_COST);
+  return Math.max(
+    0,
+    countFoundMistakes(review) * MISTAKE_POINTS -
+      countWrongTaps(review) * WRONG_TAP_COST,
+  );
 }

@@ -1,7 +1,7 @@
-import type {ArcadeCareer} from '../../api/generated/arcadeApi';
-import {type CareerWithPay, filterCareersWithPay} from '../careerPay';
-import {getItemAt} from '../collections';
-import {createRandom, shuffleItems} from '../random';
+import type { ArcadeCareer } from '../../api/generated/arcadeApi';
+import { type CareerWithPay, filterCareersWithPay } from '../careerPay';
+import { getItemAt } from '../collections';
+import { createRandom, shuffleItems } from '../random';
 
 export const MAX_STREAK = 50;
 /** The larger salary of a pair is at least this multiple of the smaller one. */
@@ -15,12 +15,20 @@ function isClearPayGap(first: CareerWithPay, second: CareerWithPay): boolean {
 }
 
 /** Orders careers so that no career repeats and no neighbours are near ties. */
-export function createCareerSequence(careers: readonly ArcadeCareer[], seed: number): CareerWithPay[] {
-  const candidates = shuffleItems(createRandom(seed), filterCareersWithPay(careers));
+export function createCareerSequence(
+  careers: readonly ArcadeCareer[],
+  seed: number,
+): CareerWithPay[] {
+  const candidates = shuffleItems(
+    createRandom(seed),
+    filterCareersWithPay(careers),
+  );
   const sequence = candidates.splice(0, 1);
   while (candidates.length > 0 && sequence.length <= MAX_STREAK) {
     const previous = getItemAt(sequence, sequence.length - 1);
-    const nextIndex = candidates.findIndex(career => isClearPayGap(previous, career));
+    const nextIndex = candidates.findIndex(career =>
+      isClearPayGap(previous, career),
+    );
     if (nextIndex === -1) {
       break;
     }
@@ -29,6 +37,9 @@ export function createCareerSequence(careers: readonly ArcadeCareer[], seed: num
   return sequence;
 }
 
-export function getCorrectGuess(known: CareerWithPay, hidden: CareerWithPay): PayGuess {
+export function getCorrectGuess(
+  known: CareerWithPay,
+  hidden: CareerWithPay,
+): PayGuess {
   return hidden.pay.experienced > known.pay.experienced ? 'higher' : 'lower';
 }

@@ -1,5 +1,5 @@
-import type {InboxMessage} from '../../api/generated/arcadeApi';
-import {createRandom, sampleItems, shuffleItems} from '../random';
+import type { InboxMessage } from '../../api/generated/arcadeApi';
+import { createRandom, sampleItems, shuffleItems } from '../random';
 
 export const INBOX_ACTIONS = ['do', 'schedule', 'delegate', 'bin'] as const;
 export const INBOX_CAPACITY = 6;
@@ -37,40 +37,62 @@ function deliverMessages(state: InboxState, count: number): InboxState {
 }
 
 function refillInbox(state: InboxState): InboxState {
-  return deliverMessages(state, Math.max(0, MIN_INBOX_SIZE - state.inbox.length));
+  return deliverMessages(
+    state,
+    Math.max(0, MIN_INBOX_SIZE - state.inbox.length),
+  );
 }
 
-export function createInboxState(messages: readonly InboxMessage[], seed: number): InboxState {
+export function createInboxState(
+  messages: readonly InboxMessage[],
+  seed: number,
+): InboxState {
   const random = createRandom(seed);
   const selection = INBOX_ACTIONS.flatMap(action =>
-    sampleItems(random, messages.filter(message => message.action === action), MESSAGES_PER_ACTION),
+    sampleItems(
+      random,
+      messages.filter(message => message.action === action),
+      MESSAGES_PER_ACTION,
+    ),
   );
-  return refillInbox({upcoming: shuffleItems(random, selection), inbox: [], handled: [], score: 0});
+  return refillInbox({
+    upcoming: shuffleItems(random, selection),
+    inbox: [],
+    handled: [],
+    score: 0,
+  });
 }
 
 export function deliverNextMessage(state: InboxState): InboxState {
   return deliverMessages(state, 1);
 }
 
-export function getArrivalIntervalMs({upcoming}: InboxState): number {
+export function getArrivalIntervalMs({ upcoming }: InboxState): number {
   const timedArrivalCount = MESSAGE_COUNT - MIN_INBOX_SIZE - upcoming.length;
-  return Math.round(FIRST_ARRIVAL_INTERVAL_MS * ARRIVAL_INTERVAL_FACTOR ** timedArrivalCount);
+  return Math.round(
+    FIRST_ARRIVAL_INTERVAL_MS * ARRIVAL_INTERVAL_FACTOR ** timedArrivalCount,
+  );
 }
 
-export function handleMessage(state: InboxState, message: InboxMessage, action: InboxAction): InboxState {
+export function handleMessage(
+  state: InboxState,
+  message: InboxMessage,
+  action: InboxAction,
+): InboxState {
   const inbox = state.inbox.filter(other => other !== message);
   const isCorrect = action === message.action;
-  const isOutOfPriority = message.action !== 'do' && inbox.some(other => other.action === 'do');
+  const isOutOfPriority =
+    message.action !== 'do' && inbox.some(other => other.action === 'do');
   const points = CORRECT_POINTS + (isOutOfPriority ? 0 : PRIORITY_BONUS);
   return refillInbox({
     ...state,
     inbox,
-    handled: [...state.handled, {message, isCorrect, isOutOfPriority}],
+    handled: [...state.handled, { message, isCorrect, isOutOfPriority }],
     score: state.score + (isCorrect ? points : 0),
   });
 }
 
-export function hasInboxOverflowed({inbox}: InboxState): boolean {
+export function hasInboxOverflowed({ inbox }: InboxState): boolean {
   return inbox.length > INBOX_CAPACITY;
 }
 

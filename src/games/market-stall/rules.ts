@@ -1,7 +1,18 @@
-import type {MarketEvent, MarketStallContent, StallProduct} from '../../api/generated/arcadeApi';
-import {clampNumber, sumNumbers} from '../arithmetic';
-import {getItemAt} from '../collections';
-import {createRandom, pickBoolean, pickInteger, pickItem, pickNumber, sampleItems} from '../random';
+import type {
+  MarketEvent,
+  MarketStallContent,
+  StallProduct,
+} from '../../api/generated/arcadeApi';
+import { clampNumber, sumNumbers } from '../arithmetic';
+import { getItemAt } from '../collections';
+import {
+  createRandom,
+  pickBoolean,
+  pickInteger,
+  pickItem,
+  pickNumber,
+  sampleItems,
+} from '../random';
 
 export const DAY_COUNT = 7;
 export const STARTING_CASH_PENCE = 6000;
@@ -45,50 +56,83 @@ export interface StallState {
   reports: DayReport[];
 }
 
-export function createStallState(content: MarketStallContent, seed: number): StallState {
+export function createStallState(
+  content: MarketStallContent,
+  seed: number,
+): StallState {
   const random = createRandom(seed);
   const days = sampleItems(random, content.events, DAY_COUNT).map(event => {
     const forecastIndex = pickInteger(random, 0, WEATHER_KINDS.length - 1);
-    const error = pickBoolean(random, FORECAST_ACCURACY) ? 0 : pickItem(random, [-1, 1]);
+    const error = pickBoolean(random, FORECAST_ACCURACY)
+      ? 0
+      : pickItem(random, [-1, 1]);
     return {
       forecast: getItemAt(WEATHER_KINDS, forecastIndex),
-      weather: getItemAt(WEATHER_KINDS, clampNumber(forecastIndex + error, 0, WEATHER_KINDS.length - 1)),
+      weather: getItemAt(
+        WEATHER_KINDS,
+        clampNumber(forecastIndex + error, 0, WEATHER_KINDS.length - 1),
+      ),
       event,
       noiseFactor: pickNumber(random, 1 - DEMAND_NOISE, 1 + DEMAND_NOISE),
     };
   });
-  return {product: pickItem(random, content.products), days, cashPence: STARTING_CASH_PENCE, reports: []};
+  return {
+    product: pickItem(random, content.products),
+    days,
+    cashPence: STARTING_CASH_PENCE,
+    reports: [],
+  };
 }
 
 export function getMaxPricePence(product: StallProduct): number {
   return product.usualPricePence * 2;
 }
 
-export function getMaxStock({cashPence, product}: StallState): number {
-  const affordableCount = Math.max(0, cashPence - PITCH_FEE_PENCE) / product.unitCostPence;
-  return Math.min(MAX_STOCK, Math.floor(affordableCount / STOCK_STEP) * STOCK_STEP);
+export function getMaxStock({ cashPence, product }: StallState): number {
+  const affordableCount =
+    Math.max(0, cashPence - PITCH_FEE_PENCE) / product.unitCostPence;
+  return Math.min(
+    MAX_STOCK,
+    Math.floor(affordableCount / STOCK_STEP) * STOCK_STEP,
+  );
 }
 
 /** Demand falls in a straight line with price. Weather that suits the product also raises the price limit. */
-export function estimateDemand(product: StallProduct, weather: Weather, event: MarketEvent, pricePence: number): number {
+export function estimateDemand(
+  product: StallProduct,
+  weather: Weather,
+  event: MarketEvent,
+  pricePence: number,
+): number {
   const appeal = product.weatherAppeal[weather];
   const priceLimit = product.usualPricePence * (1.3 + 0.5 * appeal);
-  const priceFactor = Math.max(0, priceLimit - pricePence) / (priceLimit - product.usualPricePence);
+  const priceFactor =
+    Math.max(0, priceLimit - pricePence) /
+    (priceLimit - product.usualPricePence);
   return BASE_DEMAND * appeal * event.crowdFactor * Math.min(priceFactor, 2);
 }
 
 /** Unsold stock is not carried over. `plan.stock` is limited to what the cash can buy. */
 export function playDay(state: StallState, plan: StallPlan): StallState {
-  const {weather, event, noiseFactor} = getItemAt(state.days, state.reports.length);
+  const { weather, event, noiseFactor } = getItemAt(
+    state.days,
+    state.reports.length,
+  );
   const stock = Math.min(plan.stock, getMaxStock(state));
-  const demand = Math.round(estimateDemand(state.product, weather, event, plan.pricePence) * noiseFactor);
+  const demand = Math.round(
+    estimateDemand(state.product, weather, event, plan.pricePence) *
+      noiseFactor,
+  );
   const soldCount = Math.min(stock, demand);
   const revenuePence = soldCount * plan.pricePence;
   const costPence = stock * state.product.unitCostPence + PITCH_FEE_PENCE;
   return {
     ...state,
     cashPence: state.cashPence + revenuePence - costPence,
-    reports: [...state.reports, {...plan, stock, demand, soldCount, revenuePence, costPence}],
+    reports: [
+      ...state.reports,
+      { ...plan, stock, demand, soldCount, revenuePence, costPence },
+    ],
   };
 }
 
@@ -101,6 +145,9 @@ export function isStallGameOver(state: StallState): boolean {
 }
 
 /** The week's profit in whole pounds. */
-export function calculateStallScore({reports}: StallState): number {
-  return Math.max(0, Math.floor(sumNumbers(reports.map(getProfitPence)) / PENCE_PER_POUND));
+export function calculateStallScore({ reports }: StallState): number {
+  return Math.max(
+    0,
+    Math.floor(sumNumbers(reports.map(getProfitPence)) / PENCE_PER_POUND),
+  );
 }

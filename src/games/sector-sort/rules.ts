@@ -1,6 +1,9 @@
-import type {ArcadeCareer, SectorSortContent} from '../../api/generated/arcadeApi';
-import {getItemAt} from '../collections';
-import {createRandom, pickItem, sampleItems, shuffleItems} from '../random';
+import type {
+  ArcadeCareer,
+  SectorSortContent,
+} from '../../api/generated/arcadeApi';
+import { getItemAt } from '../collections';
+import { createRandom, pickItem, sampleItems, shuffleItems } from '../random';
 
 export const STARTING_LIVES = 3;
 /** The number of target sectors in each wave. */
@@ -28,20 +31,36 @@ export interface SortState {
 /** A wave takes at most one sector from each group, because a job could fit two of a group. */
 export function createSortState(
   careers: readonly ArcadeCareer[],
-  {similarSectorGroups}: SectorSortContent,
+  { similarSectorGroups }: SectorSortContent,
   seed: number,
 ): SortState {
   const random = createRandom(seed);
   const jobs = WAVE_SECTOR_COUNTS.flatMap(sectorCount => {
-    const targetSectorIds = sampleItems(random, similarSectorGroups, sectorCount).map(group =>
-      pickItem(random, group),
-    );
+    const targetSectorIds = sampleItems(
+      random,
+      similarSectorGroups,
+      sectorCount,
+    ).map(group => pickItem(random, group));
     const waveCareers = targetSectorIds.flatMap(sectorId =>
-      sampleItems(random, careers.filter(career => career.sectorId === sectorId), JOBS_PER_SECTOR),
+      sampleItems(
+        random,
+        careers.filter(career => career.sectorId === sectorId),
+        JOBS_PER_SECTOR,
+      ),
     );
-    return shuffleItems(random, waveCareers).map(career => ({career, targetSectorIds}));
+    return shuffleItems(random, waveCareers).map(career => ({
+      career,
+      targetSectorIds,
+    }));
   });
-  return {jobs, jobIndex: 0, lives: STARTING_LIVES, combo: 0, score: 0, missedCareers: []};
+  return {
+    jobs,
+    jobIndex: 0,
+    lives: STARTING_LIVES,
+    combo: 0,
+    score: 0,
+    missedCareers: [],
+  };
 }
 
 export function getFallDurationMs(jobIndex: number): number {
@@ -50,13 +69,18 @@ export function getFallDurationMs(jobIndex: number): number {
 
 /** `sectorId` is null when the job reached the ground unsorted. */
 export function sortJob(state: SortState, sectorId: string | null): SortState {
-  const {career} = getItemAt(state.jobs, state.jobIndex);
-  const advanced = {...state, jobIndex: state.jobIndex + 1};
+  const { career } = getItemAt(state.jobs, state.jobIndex);
+  const advanced = { ...state, jobIndex: state.jobIndex + 1 };
   if (sectorId !== career.sectorId) {
-    return {...advanced, lives: state.lives - 1, combo: 0, missedCareers: [...state.missedCareers, career]};
+    return {
+      ...advanced,
+      lives: state.lives - 1,
+      combo: 0,
+      missedCareers: [...state.missedCareers, career],
+    };
   }
   const combo = Math.min(MAX_COMBO, state.combo + 1);
-  return {...advanced, combo, score: state.score + BASE_POINTS * combo};
+  return { ...advanced, combo, score: state.score + BASE_POINTS * combo };
 }
 
 export function isSortGameOver(state: SortState): boolean {

@@ -1,11 +1,16 @@
-import type {CeoDecision, CeoMeters} from '../../api/generated/arcadeApi';
-import {clampNumber} from '../arithmetic';
-import {getItemAt} from '../collections';
-import {createRandom, pickBoolean, sampleItems} from '../random';
+import type { CeoDecision, CeoMeters } from '../../api/generated/arcadeApi';
+import { clampNumber } from '../arithmetic';
+import { getItemAt } from '../collections';
+import { createRandom, pickBoolean, sampleItems } from '../random';
 
 export const TIME_LIMIT_MS = 60_000;
 export const DECISION_COUNT = 15;
-export const METER_NAMES = ['cash', 'staff', 'customers', 'reputation'] as const;
+export const METER_NAMES = [
+  'cash',
+  'staff',
+  'customers',
+  'reputation',
+] as const;
 export const MAX_METER = 100;
 const STARTING_METER = 50;
 /** Every decision lowers every meter by this much, so that no meter can be ignored. */
@@ -30,11 +35,16 @@ function mapMeters(getValue: (name: MeterName) => number): CeoMeters {
   };
 }
 
-export function createCeoState(decisions: readonly CeoDecision[], seed: number): CeoState {
+export function createCeoState(
+  decisions: readonly CeoDecision[],
+  seed: number,
+): CeoState {
   const random = createRandom(seed);
   return {
     decisions: sampleItems(random, decisions, DECISION_COUNT).map(decision =>
-      pickBoolean(random) ? {...decision, left: decision.right, right: decision.left} : decision,
+      pickBoolean(random)
+        ? { ...decision, left: decision.right, right: decision.left }
+        : decision,
     ),
     decisionIndex: 0,
     meters: mapMeters(() => STARTING_METER),
@@ -43,12 +53,14 @@ export function createCeoState(decisions: readonly CeoDecision[], seed: number):
 }
 
 export function getLowestMeter(meters: CeoMeters): MeterName {
-  return METER_NAMES.reduce((lowest, name) => (meters[name] < meters[lowest] ? name : lowest));
+  return METER_NAMES.reduce((lowest, name) =>
+    meters[name] < meters[lowest] ? name : lowest,
+  );
 }
 
 /** Each decision scores the lowest meter, which rewards balance over one high meter. */
 export function applyDecision(state: CeoState, side: Side): CeoState {
-  const {effects} = getItemAt(state.decisions, state.decisionIndex)[side];
+  const { effects } = getItemAt(state.decisions, state.decisionIndex)[side];
   const meters = mapMeters(name =>
     clampNumber(state.meters[name] + effects[name] - METER_DECAY, 0, MAX_METER),
   );
@@ -60,10 +72,12 @@ export function applyDecision(state: CeoState, side: Side): CeoState {
   };
 }
 
-export function hasCompanyFailed({meters}: CeoState): boolean {
+export function hasCompanyFailed({ meters }: CeoState): boolean {
   return meters[getLowestMeter(meters)] === 0;
 }
 
 export function isCeoGameOver(state: CeoState): boolean {
-  return hasCompanyFailed(state) || state.decisionIndex === state.decisions.length;
+  return (
+    hasCompanyFailed(state) || state.decisionIndex === state.decisions.length
+  );
 }

@@ -1,5 +1,5 @@
-import type {TaxBand, TaxRates} from '../../api/generated/arcadeApi';
-import {sumNumbers} from '../arithmetic';
+import type { TaxBand, TaxRates } from '../../api/generated/arcadeApi';
+import { sumNumbers } from '../arithmetic';
 
 const MONTHS_PER_YEAR = 12;
 
@@ -11,18 +11,38 @@ export interface Payslip {
   takeHome: number;
 }
 
-function calculateMonthlyDeduction(annualSalary: number, bands: readonly TaxBand[]): number {
+function calculateMonthlyDeduction(
+  annualSalary: number,
+  bands: readonly TaxBand[],
+): number {
   const deductions = bands.map((band, index) => {
-    const upperLimit = Math.min(annualSalary, bands[index + 1]?.threshold ?? Infinity);
+    const upperLimit = Math.min(
+      annualSalary,
+      bands[index + 1]?.threshold ?? Infinity,
+    );
     return Math.max(0, upperLimit - band.threshold) * band.rate;
   });
   return Math.round(sumNumbers(deductions) / MONTHS_PER_YEAR);
 }
 
 /** Valid for an `annualSalary` of up to £100,000, above which the personal allowance tapers. */
-export function calculatePayslip(annualSalary: number, rates: TaxRates): Payslip {
+export function calculatePayslip(
+  annualSalary: number,
+  rates: TaxRates,
+): Payslip {
   const gross = Math.round(annualSalary / MONTHS_PER_YEAR);
-  const incomeTax = calculateMonthlyDeduction(annualSalary, rates.incomeTaxBands);
-  const nationalInsurance = calculateMonthlyDeduction(annualSalary, rates.nationalInsuranceBands);
-  return {gross, incomeTax, nationalInsurance, takeHome: gross - incomeTax - nationalInsurance};
+  const incomeTax = calculateMonthlyDeduction(
+    annualSalary,
+    rates.incomeTaxBands,
+  );
+  const nationalInsurance = calculateMonthlyDeduction(
+    annualSalary,
+    rates.nationalInsuranceBands,
+  );
+  return {
+    gross,
+    incomeTax,
+    nationalInsurance,
+    takeHome: gross - incomeTax - nationalInsurance,
+  };
 }

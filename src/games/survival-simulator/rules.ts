@@ -1,7 +1,12 @@
-import type {ArcadeCareer, BudgetOption, BudgetSurprise, SurvivalContent} from '../../api/generated/arcadeApi';
-import {clampNumber} from '../arithmetic';
-import {type CareerWithPay, filterCareersWithPay} from '../careerPay';
-import {createRandom, sampleItems} from '../random';
+import type {
+  ArcadeCareer,
+  BudgetOption,
+  BudgetSurprise,
+  SurvivalContent,
+} from '../../api/generated/arcadeApi';
+import { clampNumber } from '../arithmetic';
+import { type CareerWithPay, filterCareersWithPay } from '../careerPay';
+import { createRandom, sampleItems } from '../random';
 
 export const MONTH_COUNT = 6;
 export const MAX_WELLBEING = 100;
@@ -48,7 +53,7 @@ export function createScenario(
 ): SurvivalScenario {
   const random = createRandom(seed);
   const candidates = filterCareersWithPay(careers).filter(
-    ({pay}) => pay.starter >= MIN_SALARY && pay.starter <= MAX_SALARY,
+    ({ pay }) => pay.starter >= MIN_SALARY && pay.starter <= MAX_SALARY,
   );
   return {
     jobOffers: sampleItems(random, candidates, JOB_OFFER_COUNT),
@@ -56,31 +61,51 @@ export function createScenario(
   };
 }
 
-export function createBudgetState(takeHomePay: number, home: BudgetOption): BudgetState {
-  return {takeHomePay, home, balance: STARTING_BALANCE, wellbeing: STARTING_WELLBEING, statements: []};
+export function createBudgetState(
+  takeHomePay: number,
+  home: BudgetOption,
+): BudgetState {
+  return {
+    takeHomePay,
+    home,
+    balance: STARTING_BALANCE,
+    wellbeing: STARTING_WELLBEING,
+    statements: [],
+  };
 }
 
 export function playMonth(
   state: BudgetState,
   monthlyBills: number,
-  {lifestyle, surpriseResponse}: MonthChoices,
+  { lifestyle, surpriseResponse }: MonthChoices,
 ): BudgetState {
-  const interest = Math.ceil(Math.max(0, -state.balance) * OVERDRAFT_MONTHLY_RATE);
-  const spending = state.home.cost + monthlyBills + lifestyle.cost + surpriseResponse.cost + interest;
+  const interest = Math.ceil(
+    Math.max(0, -state.balance) * OVERDRAFT_MONTHLY_RATE,
+  );
+  const spending =
+    state.home.cost +
+    monthlyBills +
+    lifestyle.cost +
+    surpriseResponse.cost +
+    interest;
   const transactions: BankTransaction[] = [
-    {kind: 'pay', amount: state.takeHomePay},
-    {kind: 'home', amount: -state.home.cost},
-    {kind: 'bills', amount: -monthlyBills},
-    {kind: 'lifestyle', amount: -lifestyle.cost},
-    {kind: 'surprise', amount: -surpriseResponse.cost},
-    {kind: 'interest', amount: -interest},
+    { kind: 'pay', amount: state.takeHomePay },
+    { kind: 'home', amount: -state.home.cost },
+    { kind: 'bills', amount: -monthlyBills },
+    { kind: 'lifestyle', amount: -lifestyle.cost },
+    { kind: 'surprise', amount: -surpriseResponse.cost },
+    { kind: 'interest', amount: -interest },
   ];
-  const wellbeingChange = state.home.wellbeing + lifestyle.wellbeing + surpriseResponse.wellbeing;
+  const wellbeingChange =
+    state.home.wellbeing + lifestyle.wellbeing + surpriseResponse.wellbeing;
   return {
     ...state,
     balance: state.balance + state.takeHomePay - spending,
     wellbeing: clampNumber(state.wellbeing + wellbeingChange, 0, MAX_WELLBEING),
-    statements: [...state.statements, transactions.filter(({amount}) => amount !== 0)],
+    statements: [
+      ...state.statements,
+      transactions.filter(({ amount }) => amount !== 0),
+    ],
   };
 }
 
@@ -92,7 +117,9 @@ export function getFailureCause(state: BudgetState): 'debt' | 'burnout' | null {
 }
 
 export function isBudgetGameOver(state: BudgetState): boolean {
-  return getFailureCause(state) !== null || state.statements.length === MONTH_COUNT;
+  return (
+    getFailureCause(state) !== null || state.statements.length === MONTH_COUNT
+  );
 }
 
 /** Half of the score is wellbeing, and half is progress towards saving one month's pay. */
@@ -101,5 +128,7 @@ export function calculateBudgetScore(state: BudgetState): number {
     return state.statements.length * POINTS_PER_MONTH_OF_FAILED_RUN;
   }
   const savingsFraction = clampNumber(state.balance / state.takeHomePay, 0, 1);
-  return Math.round(POINTS_PER_GOAL * (savingsFraction + state.wellbeing / MAX_WELLBEING));
+  return Math.round(
+    POINTS_PER_GOAL * (savingsFraction + state.wellbeing / MAX_WELLBEING),
+  );
 }

@@ -1,6 +1,12 @@
-import type {ArcadeCareer} from '../../api/generated/arcadeApi';
-import {deduplicateBy} from '../collections';
-import {createRandom, pickItem, type Random, sampleItems, shuffleItems} from '../random';
+import type { ArcadeCareer } from '../../api/generated/arcadeApi';
+import { deduplicateBy } from '../collections';
+import {
+  createRandom,
+  pickItem,
+  type Random,
+  sampleItems,
+  shuffleItems,
+} from '../random';
 
 export const MYSTERY_COUNT = 5;
 export const CLUE_KINDS = ['subjects', 'pattern', 'moment', 'sector'] as const;
@@ -29,8 +35,15 @@ export function getUsableMoments(career: ArcadeCareer): string[] {
   );
 }
 
-function createMystery(random: Random, answer: ArcadeCareer, careers: readonly ArcadeCareer[]): Mystery {
-  const candidates = deduplicateBy([answer, ...shuffleItems(random, careers)], career => career.sectorId);
+function createMystery(
+  random: Random,
+  answer: ArcadeCareer,
+  careers: readonly ArcadeCareer[],
+): Mystery {
+  const candidates = deduplicateBy(
+    [answer, ...shuffleItems(random, careers)],
+    career => career.sectorId,
+  );
   return {
     answer,
     dayMoment: pickItem(random, getUsableMoments(answer)),
@@ -41,24 +54,40 @@ function createMystery(random: Random, answer: ArcadeCareer, careers: readonly A
   };
 }
 
-export function createMysteries(careers: readonly ArcadeCareer[], seed: number): Mystery[] {
+export function createMysteries(
+  careers: readonly ArcadeCareer[],
+  seed: number,
+): Mystery[] {
   const random = createRandom(seed);
-  const candidates = careers.filter(career => getUsableMoments(career).length > 0);
+  const candidates = careers.filter(
+    career => getUsableMoments(career).length > 0,
+  );
   return sampleItems(random, candidates, MYSTERY_COUNT).map(answer =>
     createMystery(random, answer, careers),
   );
 }
 
 export function revealClue(mystery: Mystery): Mystery {
-  return {...mystery, clueCount: Math.min(CLUE_KINDS.length, mystery.clueCount + 1)};
+  return {
+    ...mystery,
+    clueCount: Math.min(CLUE_KINDS.length, mystery.clueCount + 1),
+  };
 }
 
 export function guessSuspect(mystery: Mystery, careerId: string): Mystery {
   return careerId === mystery.answer.id
-    ? {...mystery, isSolved: true}
-    : {...mystery, wrongGuessIds: [...mystery.wrongGuessIds, careerId]};
+    ? { ...mystery, isSolved: true }
+    : { ...mystery, wrongGuessIds: [...mystery.wrongGuessIds, careerId] };
 }
 
-export function calculateMysteryPoints({clueCount, wrongGuessIds}: Mystery): number {
-  return Math.max(0, MAX_POINTS - (clueCount - 1) * CLUE_COST - wrongGuessIds.length * WRONG_GUESS_COST);
+export function calculateMysteryPoints({
+  clueCount,
+  wrongGuessIds,
+}: Mystery): number {
+  return Math.max(
+    0,
+    MAX_POINTS -
+      (clueCount - 1) * CLUE_COST -
+      wrongGuessIds.length * WRONG_GUESS_COST,
+  );
 }

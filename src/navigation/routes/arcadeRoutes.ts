@@ -1,3 +1,4 @@
+import { lazy } from 'react';
 import type { ScreenMap } from '../screenMap';
 
 export type ArcadeRoutes = {
@@ -5,4 +6,12 @@ export type ArcadeRoutes = {
   ArcadeGame: { gameId: string };
 };
 
-export const arcadeScreens: ScreenMap<ArcadeRoutes> = {};
+export const arcadeScreens: ScreenMap<ArcadeRoutes> = {
+  Arcade: lazy(async () => ({
+    default: (await import('../../screens/arcade/ArcadeScreen')).ArcadeScreen,
+  })),
+  ArcadeGame: lazy(async () => ({
+    default: (await import('../../screens/arcade/ArcadeGameScreen'))
+      .ArcadeGameScreen,
+  })),
+};

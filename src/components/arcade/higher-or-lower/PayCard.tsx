@@ -1,15 +1,15 @@
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import type {CareerWithPay} from '../../../games/careerPay';
-import {sceneColors} from '../../../theme/arcadePalette';
-import {colors, spacing} from '../../../theme/tokens';
-import {formatPounds} from '../../../utils/format';
-import {Art} from '../../common/Art';
-import {PopIn} from '../../common/PopIn';
-import {ThemedText} from '../../common/ThemedText';
-import {GradientPanel} from '../GradientPanel';
-import {useSceneScale} from '../useSceneScale';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { CareerWithPay } from '../../../games/careerPay';
+import { sceneColors } from '../../../theme/arcadePalette';
+import { colors, spacing } from '../../../theme/tokens';
+import { formatPounds } from '../../../utils/format';
+import { Art } from '../../common/Art';
+import { PopIn } from '../../common/PopIn';
+import { ThemedText } from '../../common/ThemedText';
+import { GradientPanel } from '../GradientPanel';
+import { useSceneScale } from '../useSceneScale';
 
 const ART_SIZE = 104;
 
@@ -19,17 +19,31 @@ interface PayCardProps {
   isRevealed: boolean;
 }
 
-export function PayCard({career, stops, isRevealed}: PayCardProps): ReactElement {
-  const {t} = useTranslation();
+export function PayCard({
+  career,
+  stops,
+  isRevealed,
+}: PayCardProps): ReactElement {
+  const { t } = useTranslation('games');
   const sceneScale = useSceneScale();
   return (
     <PopIn initialScale={0.92} style={styles.card}>
       <GradientPanel stops={stops} style={styles.panel}>
         <Art name={career.art} size={ART_SIZE * sceneScale} />
-        <ThemedText variant={sceneScale < 0.75 ? 'subheading' : 'heading'} align="center">{career.title}</ThemedText>
+        <ThemedText
+          variant={sceneScale < 0.75 ? 'subheading' : 'heading'}
+          align="center"
+        >
+          {career.title}
+        </ThemedText>
         <PopIn key={String(isRevealed)} initialScale={1.5}>
-          <ThemedText variant={sceneScale < 0.75 ? 'title' : 'display'} color={isRevealed ? sceneColors.litWindow : colors.text}>
-            {isRevealed ? formatPounds(career.pay.experienced) : t('arcade.higherOrLower.hiddenPay')}
+          <ThemedText
+            variant={sceneScale < 0.75 ? 'title' : 'display'}
+            color={isRevealed ? sceneColors.litWindow : colors.text}
+          >
+            {isRevealed
+              ? formatPounds(career.pay.experienced)
+              : t('higherOrLower.hiddenPay')}
           </ThemedText>
         </PopIn>
       </GradientPanel>
@@ -38,6 +52,6 @@ export function PayCard({career, stops, isRevealed}: PayCardProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  card: {flexGrow: 1},
-  panel: {gap: 0, paddingVertical: spacing.lg},
+  card: { flexGrow: 1 },
+  panel: { gap: 0, paddingVertical: spacing.lg },
 });

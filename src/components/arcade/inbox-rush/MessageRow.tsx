@@ -1,11 +1,11 @@
-import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import type {InboxMessage} from '../../../api/generated/arcadeApi';
-import {colors, radii, sizes, spacing} from '../../../theme/tokens';
-import {Art} from '../../common/Art';
-import {PopIn} from '../../common/PopIn';
-import {SpringPressable} from '../../common/SpringPressable';
-import {ThemedText} from '../../common/ThemedText';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { InboxMessage } from '../../../api/generated/arcadeApi';
+import { colors, radii, sizes, spacing } from '../../../theme/tokens';
+import { Art } from '../../common/Art';
+import { PopIn } from '../../common/PopIn';
+import { SpringPressable } from '../../common/SpringPressable';
+import { ThemedText } from '../../common/ThemedText';
 
 interface MessageRowProps {
   message: InboxMessage;
@@ -13,14 +13,25 @@ interface MessageRowProps {
   onPress: () => void;
 }
 
-export function MessageRow({message, isSelected, onPress}: MessageRowProps): ReactElement {
+export function MessageRow({
+  message,
+  isSelected,
+  onPress,
+}: MessageRowProps): ReactElement {
   const textColor = isSelected ? colors.textOnAccent : colors.text;
   return (
     <PopIn initialScale={0.9}>
-      <SpringPressable role="radio" aria-checked={isSelected} onPress={onPress} style={[styles.row, isSelected && styles.selected]}>
+      <SpringPressable
+        role="radio"
+        aria-checked={isSelected}
+        onPress={onPress}
+        style={[styles.row, isSelected && styles.selected]}
+      >
         <Art name={message.art} size={sizes.touchTarget} />
         <View style={styles.text}>
-          <ThemedText variant="captionStrong" color={textColor}>{message.sender}</ThemedText>
+          <ThemedText variant="captionStrong" color={textColor}>
+            {message.sender}
+          </ThemedText>
           <ThemedText color={textColor}>{message.text}</ThemedText>
         </View>
       </SpringPressable>
@@ -29,7 +40,17 @@ export function MessageRow({message, isSelected, onPress}: MessageRowProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radii.control, borderWidth: 3, borderColor: colors.transparent, backgroundColor: colors.glass},
-  selected: {borderColor: colors.primary, backgroundColor: colors.white},
-  text: {flex: 1},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    borderWidth: 3,
+    borderColor: colors.transparent,
+    backgroundColor: colors.glass,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.white },
+  text: { flex: 1 },
 });

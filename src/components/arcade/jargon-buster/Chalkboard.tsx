@@ -1,16 +1,27 @@
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {getSpelling, isWordFull, isWordSolved, type WordPuzzle} from '../../../games/jargon-buster/rules';
-import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import {gamePalettes, sceneColors} from '../../../theme/arcadePalette';
-import {applyOpacity, colors, radii, sizes, spacing} from '../../../theme/tokens';
-import {Art, type ArtReference} from '../../common/Art';
-import {PopIn} from '../../common/PopIn';
-import {ThemedText} from '../../common/ThemedText';
-import {Row} from '../../layout/Row';
-import {GradientPanel} from '../GradientPanel';
-import {useSceneScale} from '../useSceneScale';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  getSpelling,
+  isWordFull,
+  isWordSolved,
+  type WordPuzzle,
+} from '../../../games/jargon-buster/rules';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { gamePalettes, sceneColors } from '../../../theme/arcadePalette';
+import {
+  applyOpacity,
+  colors,
+  radii,
+  sizes,
+  spacing,
+} from '../../../theme/tokens';
+import { Art, type ArtReference } from '../../common/Art';
+import { PopIn } from '../../common/PopIn';
+import { ThemedText } from '../../common/ThemedText';
+import { Row } from '../../layout/Row';
+import { GradientPanel } from '../GradientPanel';
+import { useSceneScale } from '../useSceneScale';
 
 const ART_SIZE = 96;
 
@@ -19,36 +30,80 @@ interface ChalkboardProps {
   art: ArtReference;
 }
 
-export function Chalkboard({puzzle, art}: ChalkboardProps): ReactElement {
-  const {t} = useTranslation();
+export function Chalkboard({ puzzle, art }: ChalkboardProps): ReactElement {
+  const { t } = useTranslation('games');
   const sceneScale = useSceneScale();
-  const {panel, accent} = gamePalettes['jargon-buster'];
+  const { panel, accent } = gamePalettes['jargon-buster'];
   const spelling = getSpelling(puzzle);
   const isWrong = isWordFull(puzzle) && !isWordSolved(puzzle);
-  useAnnouncement(isWrong ? t('arcade.jargonBuster.wrong') : undefined);
+  useAnnouncement(isWrong ? t('jargonBuster.wrong') : undefined);
 
   return (
     <GradientPanel stops={panel} style={styles.board}>
       <Art name={art} size={ART_SIZE * sceneScale} />
-      <ThemedText variant={sceneScale < 0.75 ? 'subheading' : 'heading'} align="center">{puzzle.term.meaning}</ThemedText>
-      <Row accessible role="img" aria-label={t('arcade.jargonBuster.spelling', {length: puzzle.answer.length, letters: [...spelling].join(' ')})} gap={spacing.xs} style={styles.word}>
+      <ThemedText
+        variant={sceneScale < 0.75 ? 'subheading' : 'heading'}
+        align="center"
+      >
+        {puzzle.term.meaning}
+      </ThemedText>
+      <Row
+        accessible
+        role="img"
+        aria-label={t('jargonBuster.spelling', {
+          length: puzzle.answer.length,
+          letters: [...spelling].join(' '),
+        })}
+        gap={spacing.xs}
+        style={styles.word}
+      >
         {[...puzzle.answer].map((_, index) => (
-          <View key={index} style={[styles.slot, index === spelling.length && {borderColor: accent}]}>
+          <View
+            key={index}
+            style={[
+              styles.slot,
+              index === spelling.length && { borderColor: accent },
+            ]}
+          >
             {index < spelling.length && (
               <PopIn initialScale={1.6}>
-                <ThemedText variant="title" color={isWordSolved(puzzle) ? colors.success : accent} maxFontSizeMultiplier={1}>{spelling[index]}</ThemedText>
+                <ThemedText
+                  variant="title"
+                  color={isWordSolved(puzzle) ? colors.success : accent}
+                  maxFontSizeMultiplier={1}
+                >
+                  {spelling[index]}
+                </ThemedText>
               </PopIn>
             )}
           </View>
         ))}
       </Row>
-      <ThemedText variant="caption" align="center">{isWrong ? t('arcade.jargonBuster.wrong') : t('arcade.jargonBuster.letterCount', {length: puzzle.answer.length})}</ThemedText>
+      <ThemedText variant="caption" align="center">
+        {isWrong
+          ? t('jargonBuster.wrong')
+          : t('jargonBuster.letterCount', { length: puzzle.answer.length })}
+      </ThemedText>
     </GradientPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  board: {justifyContent: 'space-evenly', padding: spacing.sm, borderRadius: radii.control, borderWidth: spacing.sm, borderColor: sceneColors.woodEdge},
-  word: {alignSelf: 'stretch', justifyContent: 'center'},
-  slot: {flex: 1, maxWidth: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center', borderBottomWidth: 3, borderColor: applyOpacity(colors.white, 0.6)},
+  board: {
+    justifyContent: 'space-evenly',
+    padding: spacing.sm,
+    borderRadius: radii.control,
+    borderWidth: spacing.sm,
+    borderColor: sceneColors.woodEdge,
+  },
+  word: { alignSelf: 'stretch', justifyContent: 'center' },
+  slot: {
+    flex: 1,
+    maxWidth: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderBottomWidth: 3,
+    borderColor: applyOpacity(colors.white, 0.6),
+  },
 });

@@ -1,26 +1,48 @@
 import Delete from 'lucide-react-native/icons/delete';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {sumNumbers} from '../../../games/arithmetic';
-import {getItemById} from '../../../games/collections';
-import {applyHint, calculateWordPoints, createWordPuzzles, isWordFull, isWordSolved, placeTile, removeLastTile, type WordPuzzle} from '../../../games/jargon-buster/rules';
-import {useFeedback} from '../../../hooks/useFeedback';
-import {Button} from '../../common/Button';
-import {GameLayout} from '../GameLayout';
-import type {GameProps} from '../gameTypes';
-import {KeyRow} from '../KeyRow';
-import {RoundVerdict} from '../RoundVerdict';
-import {ScorePill} from '../ScorePill';
-import {useRounds} from '../useRounds';
-import {Chalkboard} from './Chalkboard';
-import {TileRack} from './TileRack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { sumNumbers } from '../../../games/arithmetic';
+import { getItemById } from '../../../games/collections';
+import {
+  applyHint,
+  calculateWordPoints,
+  createWordPuzzles,
+  isWordFull,
+  isWordSolved,
+  placeTile,
+  removeLastTile,
+  type WordPuzzle,
+} from '../../../games/jargon-buster/rules';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { Button } from '../../common/Button';
+import { GameLayout } from '../GameLayout';
+import type { GameProps } from '../gameTypes';
+import { KeyRow } from '../KeyRow';
+import { RoundVerdict } from '../RoundVerdict';
+import { ScorePill } from '../ScorePill';
+import { useRounds } from '../useRounds';
+import { Chalkboard } from './Chalkboard';
+import { TileRack } from './TileRack';
 
-export function JargonBusterGame({content, seed, onFinish}: GameProps): ReactElement {
-  const {t} = useTranslation();
+export function JargonBusterGame({
+  content,
+  seed,
+  onFinish,
+}: GameProps): ReactElement {
+  const { t } = useTranslation('games');
   const playFeedback = useFeedback();
-  const {round: puzzle, rounds, roundIndex, fraction, updateRound, advanceRound} = useRounds(() => createWordPuzzles(content.jargonTerms, seed), finishGame);
-  const score = sumNumbers(rounds.filter(isWordSolved).map(calculateWordPoints));
+  const {
+    round: puzzle,
+    rounds,
+    roundIndex,
+    fraction,
+    updateRound,
+    advanceRound,
+  } = useRounds(() => createWordPuzzles(content.jargonTerms, seed), finishGame);
+  const score = sumNumbers(
+    rounds.filter(isWordSolved).map(calculateWordPoints),
+  );
   const career = getItemById(content.careers, puzzle.term.careerId);
 
   function applyMove(moved: WordPuzzle): void {
@@ -30,12 +52,20 @@ export function JargonBusterGame({content, seed, onFinish}: GameProps): ReactEle
   }
 
   function finishGame(): void {
-    const hardestFirst = [...rounds].sort((first, second) => calculateWordPoints(first) - calculateWordPoints(second));
+    const hardestFirst = [...rounds].sort(
+      (first, second) =>
+        calculateWordPoints(first) - calculateWordPoints(second),
+    );
     onFinish({
       score,
-      summary: t('arcade.jargonBuster.summary', {unaided: rounds.filter(({hintCount}) => hintCount === 0).length, total: rounds.length}),
-      lessons: hardestFirst.map(({answer, term}) => `${answer}: ${term.meaning}.`),
-      careerIds: rounds.map(({term}) => term.careerId),
+      summary: t('jargonBuster.summary', {
+        unaided: rounds.filter(({ hintCount }) => hintCount === 0).length,
+        total: rounds.length,
+      }),
+      lessons: hardestFirst.map(
+        ({ answer, term }) => `${answer}: ${term.meaning}.`,
+      ),
+      careerIds: rounds.map(({ term }) => term.careerId),
     });
   }
 
@@ -45,13 +75,34 @@ export function JargonBusterGame({content, seed, onFinish}: GameProps): ReactEle
       status={<ScorePill score={score} />}
       footer={
         isWordSolved(puzzle) ? (
-          <RoundVerdict isSuccess title={t('arcade.jargonBuster.solved', {points: calculateWordPoints(puzzle)})} message={t('arcade.jargonBuster.usedBy', {title: career.title})} onContinue={advanceRound} />
+          <RoundVerdict
+            isSuccess
+            title={t('jargonBuster.solved', {
+              points: calculateWordPoints(puzzle),
+            })}
+            message={t('jargonBuster.usedBy', { title: career.title })}
+            onContinue={advanceRound}
+          />
         ) : (
           <>
-            <TileRack puzzle={puzzle} onPlace={tileIndex => applyMove(placeTile(puzzle, tileIndex))} />
+            <TileRack
+              puzzle={puzzle}
+              onPlace={tileIndex => applyMove(placeTile(puzzle, tileIndex))}
+            />
             <KeyRow>
-              <Button label={t('arcade.jargonBuster.hint')} icon={Lightbulb} variant="secondary" onPress={() => applyMove(applyHint(puzzle))} />
-              <Button label={t('arcade.undo')} icon={Delete} variant="secondary" isDisabled={puzzle.placedTileIndexes.length === 0} onPress={() => applyMove(removeLastTile(puzzle))} />
+              <Button
+                label={t('jargonBuster.hint')}
+                icon={Lightbulb}
+                variant="secondary"
+                onPress={() => applyMove(applyHint(puzzle))}
+              />
+              <Button
+                label={t('undo')}
+                icon={Delete}
+                variant="secondary"
+                isDisabled={puzzle.placedTileIndexes.length === 0}
+                onPress={() => applyMove(removeLastTile(puzzle))}
+              />
             </KeyRow>
           </>
         )

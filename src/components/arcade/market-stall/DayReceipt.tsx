@@ -1,27 +1,37 @@
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {type DayReport, getProfitPence, PITCH_FEE_PENCE} from '../../../games/market-stall/rules';
-import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import {PopIn} from '../../common/PopIn';
-import {MoneySheet} from '../MoneySheet';
-import {formatPence} from './formatPence';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  type DayReport,
+  getProfitPence,
+  PITCH_FEE_PENCE,
+} from '../../../games/market-stall/rules';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { PopIn } from '../../common/PopIn';
+import { MoneySheet } from '../MoneySheet';
+import { formatPence } from './formatPence';
 
 interface DayReceiptProps {
   report: DayReport;
 }
 
-export function DayReceipt({report}: DayReceiptProps): ReactElement {
-  const {t} = useTranslation();
-  const {soldCount, stock, demand, pricePence, revenuePence, costPence} = report;
+export function DayReceipt({ report }: DayReceiptProps): ReactElement {
+  const { t } = useTranslation('games');
+  const { soldCount, stock, demand, pricePence, revenuePence, costPence } =
+    report;
   const profitPence = getProfitPence(report);
-  const title = t(profitPence < 0 ? 'arcade.marketStall.lossTitle' : 'arcade.marketStall.profitTitle', {amount: formatPence(Math.abs(profitPence))});
+  const title = t(
+    profitPence < 0 ? 'marketStall.lossTitle' : 'marketStall.profitTitle',
+    { amount: formatPence(Math.abs(profitPence)) },
+  );
   useAnnouncement(title);
 
   function describeDemand(): string {
     if (demand > stock) {
-      return t('arcade.marketStall.soldOut', {count: demand - stock});
+      return t('marketStall.soldOut', { count: demand - stock });
     }
-    return demand === stock ? t('arcade.marketStall.exactStock') : t('arcade.marketStall.leftOver', {unsold: stock - demand});
+    return demand === stock
+      ? t('marketStall.exactStock')
+      : t('marketStall.leftOver', { unsold: stock - demand });
   }
 
   return (
@@ -29,11 +39,20 @@ export function DayReceipt({report}: DayReceiptProps): ReactElement {
       <MoneySheet
         title={title}
         lines={[
-          {label: t('arcade.marketStall.sales', {sold: soldCount, price: formatPence(pricePence)}), amount: revenuePence},
-          {label: t('arcade.marketStall.stockCost', {stock}), amount: PITCH_FEE_PENCE - costPence},
-          {label: t('arcade.marketStall.pitchFee'), amount: -PITCH_FEE_PENCE},
+          {
+            label: t('marketStall.sales', {
+              sold: soldCount,
+              price: formatPence(pricePence),
+            }),
+            amount: revenuePence,
+          },
+          {
+            label: t('marketStall.stockCost', { stock }),
+            amount: PITCH_FEE_PENCE - costPence,
+          },
+          { label: t('marketStall.pitchFee'), amount: -PITCH_FEE_PENCE },
         ]}
-        total={{label: t('arcade.marketStall.profit'), amount: profitPence}}
+        total={{ label: t('marketStall.profit'), amount: profitPence }}
         formatAmount={formatPence}
         note={describeDemand()}
       />

@@ -1,35 +1,59 @@
-import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {sumNumbers} from '../../../games/arithmetic';
-import {getItemAt} from '../../../games/collections';
-import {calculateStallScore, createStallState, DAY_COUNT, getMaxPricePence, getMaxStock, getProfitPence, isStallGameOver, playDay, PRICE_STEP_PENCE, STOCK_STEP} from '../../../games/market-stall/rules';
-import {useFeedback} from '../../../hooks/useFeedback';
-import {Button} from '../../common/Button';
-import {StatPill} from '../../common/StatPill';
-import {GameLayout} from '../GameLayout';
-import type {GameProps} from '../gameTypes';
-import {DayReceipt} from './DayReceipt';
-import {formatPence} from './formatPence';
-import {PlanStepper} from './PlanStepper';
-import {StallScene} from './StallScene';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { sumNumbers } from '../../../games/arithmetic';
+import { getItemAt } from '../../../games/collections';
+import {
+  calculateStallScore,
+  createStallState,
+  DAY_COUNT,
+  getMaxPricePence,
+  getMaxStock,
+  getProfitPence,
+  isStallGameOver,
+  playDay,
+  PRICE_STEP_PENCE,
+  STOCK_STEP,
+} from '../../../games/market-stall/rules';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { Button } from '../../common/Button';
+import { StatPill } from '../../common/StatPill';
+import { GameLayout } from '../GameLayout';
+import type { GameProps } from '../gameTypes';
+import { DayReceipt } from './DayReceipt';
+import { formatPence } from './formatPence';
+import { PlanStepper } from './PlanStepper';
+import { StallScene } from './StallScene';
 
-const RELATED_CAREER_IDS = ['entrepreneur', 'retail-buyer', 'barista', 'accountant'];
+const RELATED_CAREER_IDS = [
+  'entrepreneur',
+  'retail-buyer',
+  'barista',
+  'accountant',
+];
 const INITIAL_STOCK = 30;
 
-export function MarketStallGame({content, seed, onFinish}: GameProps): ReactElement {
-  const {t} = useTranslation();
+export function MarketStallGame({
+  content,
+  seed,
+  onFinish,
+}: GameProps): ReactElement {
+  const { t } = useTranslation('games');
   const playFeedback = useFeedback();
-  const [state, setState] = useState(() => createStallState(content.marketStall, seed));
+  const [state, setState] = useState(() =>
+    createStallState(content.marketStall, seed),
+  );
   const [dayIndex, setDayIndex] = useState(0);
   const [pricePence, setPricePence] = useState(state.product.usualPricePence);
   const [preferredStock, setPreferredStock] = useState(INITIAL_STOCK);
-  const {product, reports} = state;
+  const { product, reports } = state;
   const stock = Math.min(preferredStock, getMaxStock(state));
   const report = reports[dayIndex];
 
   function openStall(): void {
-    const tradedState = playDay(state, {pricePence, stock});
-    playFeedback(tradedState.cashPence > state.cashPence ? 'correct' : 'mistake');
+    const tradedState = playDay(state, { pricePence, stock });
+    playFeedback(
+      tradedState.cashPence > state.cashPence ? 'correct' : 'mistake',
+    );
     setState(tradedState);
   }
 
@@ -37,10 +61,23 @@ export function MarketStallGame({content, seed, onFinish}: GameProps): ReactElem
     const profitPence = sumNumbers(reports.map(getProfitPence));
     onFinish({
       score: calculateStallScore(state),
-      summary: t(profitPence < 0 ? 'arcade.marketStall.summaryLoss' : 'arcade.marketStall.summaryProfit', {amount: formatPence(Math.abs(profitPence)), count: reports.length}),
+      summary: t(
+        profitPence < 0
+          ? 'marketStall.summaryLoss'
+          : 'marketStall.summaryProfit',
+        { amount: formatPence(Math.abs(profitPence)), count: reports.length },
+      ),
       lessons: [
-        t('arcade.marketStall.profitLesson', {revenue: formatPence(sumNumbers(reports.map(day => day.revenuePence))), costs: formatPence(sumNumbers(reports.map(day => day.costPence)))}),
-        t('arcade.marketStall.demandLesson', {wasted: sumNumbers(reports.map(day => day.stock - day.soldCount)), missed: sumNumbers(reports.map(day => day.demand - day.soldCount))}),
+        t('marketStall.profitLesson', {
+          revenue: formatPence(
+            sumNumbers(reports.map(day => day.revenuePence)),
+          ),
+          costs: formatPence(sumNumbers(reports.map(day => day.costPence))),
+        }),
+        t('marketStall.demandLesson', {
+          wasted: sumNumbers(reports.map(day => day.stock - day.soldCount)),
+          missed: sumNumbers(reports.map(day => day.demand - day.soldCount)),
+        }),
       ],
       careerIds: RELATED_CAREER_IDS,
     });
@@ -52,19 +89,54 @@ export function MarketStallGame({content, seed, onFinish}: GameProps): ReactElem
       status={<StatPill art="money_bag" text={formatPence(state.cashPence)} />}
       footer={
         report ? (
-          <Button label={t('arcade.continue')} onPress={isStallGameOver(state) ? finishGame : () => setDayIndex(dayIndex + 1)} />
+          <Button
+            label={t('continue')}
+            onPress={
+              isStallGameOver(state)
+                ? finishGame
+                : () => setDayIndex(dayIndex + 1)
+            }
+          />
         ) : (
-          <Button label={t('arcade.marketStall.open', {day: dayIndex + 1})} onPress={openStall} />
+          <Button
+            label={t('marketStall.open', { day: dayIndex + 1 })}
+            onPress={openStall}
+          />
         )
       }
     >
-      <StallScene day={getItemAt(state.days, dayIndex)} product={product} stock={report ? report.stock - report.soldCount : stock} hasTraded={report !== undefined} />
+      <StallScene
+        day={getItemAt(state.days, dayIndex)}
+        product={product}
+        stock={report ? report.stock - report.soldCount : stock}
+        hasTraded={report !== undefined}
+      />
       {report ? (
         <DayReceipt report={report} />
       ) : (
         <>
-          <PlanStepper kind="price" hint={t('arcade.marketStall.price.hint', {price: formatPence(product.usualPricePence)})} value={pricePence} valueText={formatPence(pricePence)} step={PRICE_STEP_PENCE} max={getMaxPricePence(product)} onChange={setPricePence} />
-          <PlanStepper kind="stock" hint={t('arcade.marketStall.stock.hint', {cost: formatPence(product.unitCostPence)})} value={stock} valueText={String(stock)} step={STOCK_STEP} max={getMaxStock(state)} onChange={setPreferredStock} />
+          <PlanStepper
+            kind="price"
+            hint={t('marketStall.price.hint', {
+              price: formatPence(product.usualPricePence),
+            })}
+            value={pricePence}
+            valueText={formatPence(pricePence)}
+            step={PRICE_STEP_PENCE}
+            max={getMaxPricePence(product)}
+            onChange={setPricePence}
+          />
+          <PlanStepper
+            kind="stock"
+            hint={t('marketStall.stock.hint', {
+              cost: formatPence(product.unitCostPence),
+            })}
+            value={stock}
+            valueText={String(stock)}
+            step={STOCK_STEP}
+            max={getMaxStock(state)}
+            onChange={setPreferredStock}
+          />
         </>
       )}
     </GameLayout>

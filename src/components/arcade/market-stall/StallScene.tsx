@@ -1,23 +1,28 @@
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import type {StallProduct} from '../../../api/generated/arcadeApi';
-import type {MarketDay, Weather} from '../../../games/market-stall/rules';
-import {sceneColors} from '../../../theme/arcadePalette';
-import type {ArtName} from '../../../theme/art.generated';
-import {colors, radii, sizes, spacing} from '../../../theme/tokens';
-import {Art} from '../../common/Art';
-import {PopIn} from '../../common/PopIn';
-import {ThemedText} from '../../common/ThemedText';
-import {Row} from '../../layout/Row';
-import {GradientPanel} from '../GradientPanel';
-import {useSceneScale} from '../useSceneScale';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { StallProduct } from '../../../api/generated/arcadeApi';
+import type { MarketDay, Weather } from '../../../games/market-stall/rules';
+import { sceneColors } from '../../../theme/arcadePalette';
+import type { ArtName } from '../../../theme/art.generated';
+import { colors, radii, sizes, spacing } from '../../../theme/tokens';
+import { Art } from '../../common/Art';
+import { PopIn } from '../../common/PopIn';
+import { ThemedText } from '../../common/ThemedText';
+import { Row } from '../../layout/Row';
+import { GradientPanel } from '../GradientPanel';
+import { useSceneScale } from '../useSceneScale';
 
 const ART_SIZE = 72;
 const STRIPE_COUNT = 7;
 const ITEMS_PER_PICTURE = 20;
 const MAX_PICTURE_COUNT = 4;
-const WEATHER_ART: Record<Weather, ArtName> = {hot: 'sun', mild: 'sun_behind_cloud', wet: 'cloud_with_rain', cold: 'snowflake'};
+const WEATHER_ART: Record<Weather, ArtName> = {
+  hot: 'sun',
+  mild: 'sun_behind_cloud',
+  wet: 'cloud_with_rain',
+  cold: 'snowflake',
+};
 
 interface StallSceneProps {
   day: MarketDay;
@@ -27,18 +32,33 @@ interface StallSceneProps {
   hasTraded: boolean;
 }
 
-export function StallScene({day, product, stock, hasTraded}: StallSceneProps): ReactElement {
-  const {t} = useTranslation();
+export function StallScene({
+  day,
+  product,
+  stock,
+  hasTraded,
+}: StallSceneProps): ReactElement {
+  const { t } = useTranslation('games');
   const sceneScale = useSceneScale();
   const weather = hasTraded ? day.weather : day.forecast;
-  const pictureCount = Math.min(MAX_PICTURE_COUNT, Math.ceil(stock / ITEMS_PER_PICTURE));
+  const pictureCount = Math.min(
+    MAX_PICTURE_COUNT,
+    Math.ceil(stock / ITEMS_PER_PICTURE),
+  );
 
   return (
     <GradientPanel stops={sceneColors.weather[weather]} style={styles.scene}>
       <Row style={styles.outlook}>
-        <Art name={WEATHER_ART[weather]} size={ART_SIZE * Math.max(0.6, sceneScale)} />
+        <Art
+          name={WEATHER_ART[weather]}
+          size={ART_SIZE * Math.max(0.6, sceneScale)}
+        />
         <View style={styles.outlookText}>
-          <ThemedText variant="subheading">{t(hasTraded ? 'arcade.marketStall.weather' : 'arcade.marketStall.forecast', {weather: t(`arcade.marketStall.weathers.${weather}`)})}</ThemedText>
+          <ThemedText variant="subheading">
+            {t(hasTraded ? 'marketStall.weather' : 'marketStall.forecast', {
+              weather: t(`marketStall.weathers.${weather}`),
+            })}
+          </ThemedText>
           <ThemedText variant="caption">{day.event.text}</ThemedText>
         </View>
         <Art name={day.event.art} size={sizes.touchTarget} />
@@ -46,18 +66,50 @@ export function StallScene({day, product, stock, hasTraded}: StallSceneProps): R
       {(sceneScale > 0.6 || !hasTraded) && (
         <View style={styles.stall}>
           <Row gap={0}>
-            {Array.from({length: STRIPE_COUNT}, (_, index) => (
-              <View key={index} style={[styles.stripe, {height: sizes.touchTarget * sceneScale, backgroundColor: index % 2 ? colors.white : sceneColors.awning}]} />
+            {Array.from({ length: STRIPE_COUNT }, (_, index) => (
+              <View
+                key={index}
+                style={[
+                  styles.stripe,
+                  {
+                    height: sizes.touchTarget * sceneScale,
+                    backgroundColor:
+                      index % 2 ? colors.white : sceneColors.awning,
+                  },
+                ]}
+              />
             ))}
           </Row>
-          <Row gap={0} style={[styles.shelf, {height: (ART_SIZE + spacing.md) * sceneScale}]}>
-            <Art name="woman_cook_medium_dark_skin_tone" size={ART_SIZE * sceneScale} />
-            {Array.from({length: pictureCount}, (_, index) => (
-              <PopIn key={index} initialScale={0.3}><Art name={product.art} size={ART_SIZE * 0.6 * sceneScale} /></PopIn>
+          <Row
+            gap={0}
+            style={[
+              styles.shelf,
+              { height: (ART_SIZE + spacing.md) * sceneScale },
+            ]}
+          >
+            <Art
+              name="woman_cook_medium_dark_skin_tone"
+              size={ART_SIZE * sceneScale}
+            />
+            {Array.from({ length: pictureCount }, (_, index) => (
+              <PopIn key={index} initialScale={0.3}>
+                <Art name={product.art} size={ART_SIZE * 0.6 * sceneScale} />
+              </PopIn>
             ))}
           </Row>
-          <View style={[styles.counter, {paddingVertical: spacing.sm * sceneScale}]}>
-            <ThemedText variant="subheading" color={colors.textOnAccent} align="center">{product.name}</ThemedText>
+          <View
+            style={[
+              styles.counter,
+              { paddingVertical: spacing.sm * sceneScale },
+            ]}
+          >
+            <ThemedText
+              variant="subheading"
+              color={colors.textOnAccent}
+              align="center"
+            >
+              {product.name}
+            </ThemedText>
           </View>
         </View>
       )}
@@ -66,11 +118,31 @@ export function StallScene({day, product, stock, hasTraded}: StallSceneProps): R
 }
 
 const styles = StyleSheet.create({
-  scene: {justifyContent: 'space-between', padding: 0},
-  outlook: {flexGrow: 1, alignSelf: 'stretch', paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
-  outlookText: {flex: 1},
-  stall: {width: '80%', maxWidth: sizes.maxDialogWidth},
-  stripe: {flex: 1, borderBottomLeftRadius: radii.control, borderBottomRightRadius: radii.control},
-  shelf: {alignItems: 'flex-end', justifyContent: 'center', marginHorizontal: spacing.sm, borderLeftWidth: spacing.xs, borderRightWidth: spacing.xs, borderColor: sceneColors.woodEdge},
-  counter: {borderTopWidth: spacing.xs, borderColor: sceneColors.woodEdge, backgroundColor: sceneColors.wood},
+  scene: { justifyContent: 'space-between', padding: 0 },
+  outlook: {
+    flexGrow: 1,
+    alignSelf: 'stretch',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  outlookText: { flex: 1 },
+  stall: { width: '80%', maxWidth: sizes.maxDialogWidth },
+  stripe: {
+    flex: 1,
+    borderBottomLeftRadius: radii.control,
+    borderBottomRightRadius: radii.control,
+  },
+  shelf: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    marginHorizontal: spacing.sm,
+    borderLeftWidth: spacing.xs,
+    borderRightWidth: spacing.xs,
+    borderColor: sceneColors.woodEdge,
+  },
+  counter: {
+    borderTopWidth: spacing.xs,
+    borderColor: sceneColors.woodEdge,
+    backgroundColor: sceneColors.wood,
+  },
 });

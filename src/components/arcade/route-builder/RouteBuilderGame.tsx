@@ -1,11 +1,15 @@
-import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import type {RouteStep} from '../../../api/generated/arcadeApi';
-import {sumNumbers} from '../../../games/arithmetic';
-import {getItemAt, getItemById} from '../../../games/collections';
-import {createRoutePuzzles, type RoutePuzzle, ROUTES_PER_PUZZLE} from '../../../games/route-builder/rules';
-import type {GameProps} from '../gameTypes';
-import {formatRoute, RouteRound} from './RouteRound';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RouteStep } from '../../../api/generated/arcadeApi';
+import { sumNumbers } from '../../../games/arithmetic';
+import { getItemAt, getItemById } from '../../../games/collections';
+import {
+  createRoutePuzzles,
+  type RoutePuzzle,
+  ROUTES_PER_PUZZLE,
+} from '../../../games/route-builder/rules';
+import type { GameProps } from '../gameTypes';
+import { formatRoute, RouteRound } from './RouteRound';
 
 interface Crossing {
   puzzle: RoutePuzzle;
@@ -13,27 +17,43 @@ interface Crossing {
   points: number;
 }
 
-export function RouteBuilderGame({content, seed, onFinish}: GameProps): ReactElement {
-  const {t} = useTranslation();
-  const [puzzles] = useState(() => createRoutePuzzles(content.routeBuilder, seed));
+export function RouteBuilderGame({
+  content,
+  seed,
+  onFinish,
+}: GameProps): ReactElement {
+  const { t } = useTranslation('games');
+  const [puzzles] = useState(() =>
+    createRoutePuzzles(content.routeBuilder, seed),
+  );
   const [crossings, setCrossings] = useState<Crossing[]>([]);
   const crossingCount = puzzles.length * ROUTES_PER_PUZZLE;
-  const puzzle = getItemAt(puzzles, Math.floor(crossings.length / ROUTES_PER_PUZZLE));
+  const puzzle = getItemAt(
+    puzzles,
+    Math.floor(crossings.length / ROUTES_PER_PUZZLE),
+  );
   const career = getItemById(content.careers, puzzle.careerId);
-  const score = sumNumbers(crossings.map(({points}) => points));
+  const score = sumNumbers(crossings.map(({ points }) => points));
 
   function completeCrossing(route: RouteStep[], points: number): void {
-    const completed = [...crossings, {puzzle, route, points}];
+    const completed = [...crossings, { puzzle, route, points }];
     if (completed.length < crossingCount) {
       setCrossings(completed);
       return;
     }
-    const {source, year} = content.routeBuilder;
+    const { source, year } = content.routeBuilder;
     onFinish({
       score: score + points,
-      summary: t('arcade.routeBuilder.summary', {found: completed.filter(crossing => crossing.points > 0).length, total: crossingCount}),
-      lessons: [t('arcade.routeBuilder.lesson'), `${career.title}: ${formatRoute(route)}.`, t('arcade.routeBuilder.source', {source, year})],
-      careerIds: puzzles.map(({careerId}) => careerId),
+      summary: t('routeBuilder.summary', {
+        found: completed.filter(crossing => crossing.points > 0).length,
+        total: crossingCount,
+      }),
+      lessons: [
+        t('routeBuilder.lesson'),
+        `${career.title}: ${formatRoute(route)}.`,
+        t('routeBuilder.source', { source, year }),
+      ],
+      careerIds: puzzles.map(({ careerId }) => careerId),
     });
   }
 
@@ -42,7 +62,9 @@ export function RouteBuilderGame({content, seed, onFinish}: GameProps): ReactEle
       key={crossings.length}
       puzzle={puzzle}
       career={career}
-      foundRoutes={crossings.filter(crossing => crossing.puzzle === puzzle).map(({route}) => route)}
+      foundRoutes={crossings
+        .filter(crossing => crossing.puzzle === puzzle)
+        .map(({ route }) => route)}
       fraction={crossings.length / crossingCount}
       score={score}
       onComplete={completeCrossing}

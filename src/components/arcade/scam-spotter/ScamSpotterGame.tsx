@@ -1,34 +1,49 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Search from 'lucide-react-native/icons/search';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import type {JobOffer} from '../../../api/generated/arcadeApi';
-import {sumNumbers} from '../../../games/arithmetic';
-import {toggleItem} from '../../../games/collections';
-import {calculateOfferPoints, createOffers, isScam, LOOKUP_COUNT} from '../../../games/scam-spotter/rules';
-import {useFeedback} from '../../../hooks/useFeedback';
-import {gamePalettes} from '../../../theme/arcadePalette';
-import type {ArtName} from '../../../theme/art.generated';
-import {colors, sizes, spacing} from '../../../theme/tokens';
-import {Art} from '../../common/Art';
-import {PopIn} from '../../common/PopIn';
-import {Tag} from '../../common/Tag';
-import {ThemedText} from '../../common/ThemedText';
-import {Row} from '../../layout/Row';
-import {GameKey} from '../GameKey';
-import {GameLayout} from '../GameLayout';
-import type {GameProps} from '../gameTypes';
-import {GradientPanel} from '../GradientPanel';
-import {KeyRow} from '../KeyRow';
-import {RoundVerdict} from '../RoundVerdict';
-import {ScorePill} from '../ScorePill';
-import {useRounds} from '../useRounds';
-import {OfferBubble} from './OfferBubble';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { JobOffer } from '../../../api/generated/arcadeApi';
+import { sumNumbers } from '../../../games/arithmetic';
+import { toggleItem } from '../../../games/collections';
+import {
+  calculateOfferPoints,
+  createOffers,
+  isScam,
+  LOOKUP_COUNT,
+} from '../../../games/scam-spotter/rules';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { gamePalettes } from '../../../theme/arcadePalette';
+import type { ArtName } from '../../../theme/art.generated';
+import { colors, sizes, spacing } from '../../../theme/tokens';
+import { Art } from '../../common/Art';
+import { PopIn } from '../../common/PopIn';
+import { Tag } from '../../common/Tag';
+import { ThemedText } from '../../common/ThemedText';
+import { Row } from '../../layout/Row';
+import { GameKey } from '../GameKey';
+import { GameLayout } from '../GameLayout';
+import type { GameProps } from '../gameTypes';
+import { GradientPanel } from '../GradientPanel';
+import { KeyRow } from '../KeyRow';
+import { RoundVerdict } from '../RoundVerdict';
+import { ScorePill } from '../ScorePill';
+import { useRounds } from '../useRounds';
+import { OfferBubble } from './OfferBubble';
 
-const RELATED_CAREER_IDS = ['cyber-security-analyst', 'digital-forensics-analyst', 'detective', 'recruitment-consultant'];
-const CHANNEL_ART: Record<JobOffer['channel'], ArtName> = {text: 'speech_balloon', email: 'e_mail', social: 'mobile_phone', advert: 'newspaper'};
+const RELATED_CAREER_IDS = [
+  'cyber-security-analyst',
+  'digital-forensics-analyst',
+  'detective',
+  'recruitment-consultant',
+];
+const CHANNEL_ART: Record<JobOffer['channel'], ArtName> = {
+  text: 'speech_balloon',
+  email: 'e_mail',
+  social: 'mobile_phone',
+  advert: 'newspaper',
+};
 
 interface Inspection {
   offer: JobOffer;
@@ -38,27 +53,49 @@ interface Inspection {
   points: number | null;
 }
 
-export function ScamSpotterGame({content, seed, onFinish}: GameProps): ReactElement {
-  const {t} = useTranslation();
+export function ScamSpotterGame({
+  content,
+  seed,
+  onFinish,
+}: GameProps): ReactElement {
+  const { t } = useTranslation('games');
   const playFeedback = useFeedback();
-  const {round, rounds, roundIndex, fraction, updateRound, advanceRound} = useRounds<Inspection>(
-    () => createOffers(content.jobOffers, seed).map(offer => ({offer, flaggedIndexes: [], isLookedUp: false, points: null})),
-    finishGame,
-  );
-  const {offer, flaggedIndexes, isLookedUp, points} = round;
+  const { round, rounds, roundIndex, fraction, updateRound, advanceRound } =
+    useRounds<Inspection>(
+      () =>
+        createOffers(content.jobOffers, seed).map(offer => ({
+          offer,
+          flaggedIndexes: [],
+          isLookedUp: false,
+          points: null,
+        })),
+      finishGame,
+    );
+  const { offer, flaggedIndexes, isLookedUp, points } = round;
   const score = sumNumbers(rounds.map(inspection => inspection.points ?? 0));
-  const remainingLookupCount = LOOKUP_COUNT - rounds.filter(inspection => inspection.isLookedUp).length;
+  const remainingLookupCount =
+    LOOKUP_COUNT - rounds.filter(inspection => inspection.isLookedUp).length;
 
   function submitVerdict(isReportedAsScam: boolean): void {
     playFeedback(isReportedAsScam === isScam(offer) ? 'correct' : 'mistake');
-    updateRound({...round, points: calculateOfferPoints(offer, flaggedIndexes, isReportedAsScam)});
+    updateRound({
+      ...round,
+      points: calculateOfferPoints(offer, flaggedIndexes, isReportedAsScam),
+    });
   }
 
   function finishGame(): void {
     onFinish({
       score,
-      summary: t('arcade.scamSpotter.summary', {correct: rounds.filter(inspection => inspection.points).length, total: rounds.length}),
-      lessons: [t('arcade.scamSpotter.lessonSigns'), t('arcade.scamSpotter.lessonCheck'), t('arcade.scamSpotter.lessonHelp')],
+      summary: t('scamSpotter.summary', {
+        correct: rounds.filter(inspection => inspection.points).length,
+        total: rounds.length,
+      }),
+      lessons: [
+        t('scamSpotter.lessonSigns'),
+        t('scamSpotter.lessonCheck'),
+        t('scamSpotter.lessonHelp'),
+      ],
       careerIds: RELATED_CAREER_IDS,
     });
   }
@@ -71,33 +108,81 @@ export function ScamSpotterGame({content, seed, onFinish}: GameProps): ReactElem
       footer={
         points === null ? (
           <KeyRow>
-            <GameKey icon={Search} color={colors.lilac} label={t('arcade.scamSpotter.lookUp', {remaining: remainingLookupCount})} isDisabled={isLookedUp || remainingLookupCount === 0} onPress={() => updateRound({...round, isLookedUp: true})} />
-            <GameKey icon={ShieldCheck} color={colors.success} label={t('arcade.scamSpotter.genuine')} onPress={() => submitVerdict(false)} />
-            <GameKey icon={Flag} color={colors.error} label={t('arcade.scamSpotter.scam')} onPress={() => submitVerdict(true)} />
+            <GameKey
+              icon={Search}
+              color={colors.lilac}
+              label={t('scamSpotter.lookUp', {
+                remaining: remainingLookupCount,
+              })}
+              isDisabled={isLookedUp || remainingLookupCount === 0}
+              onPress={() => updateRound({ ...round, isLookedUp: true })}
+            />
+            <GameKey
+              icon={ShieldCheck}
+              color={colors.success}
+              label={t('scamSpotter.genuine')}
+              onPress={() => submitVerdict(false)}
+            />
+            <GameKey
+              icon={Flag}
+              color={colors.error}
+              label={t('scamSpotter.scam')}
+              onPress={() => submitVerdict(true)}
+            />
           </KeyRow>
         ) : (
-          <RoundVerdict isSuccess={points > 0} message={t(isScam(offer) ? 'arcade.scamSpotter.wasScam' : 'arcade.scamSpotter.wasGenuine', {points})} onContinue={advanceRound} />
+          <RoundVerdict
+            isSuccess={points > 0}
+            message={t(
+              isScam(offer) ? 'scamSpotter.wasScam' : 'scamSpotter.wasGenuine',
+              { points },
+            )}
+            onContinue={advanceRound}
+          />
         )
       }
     >
-      <GradientPanel stops={gamePalettes['scam-spotter'].panel} style={styles.phone}>
+      <GradientPanel
+        stops={gamePalettes['scam-spotter'].panel}
+        style={styles.phone}
+      >
         <Row style={styles.sender}>
           <Art name={CHANNEL_ART[offer.channel]} size={sizes.touchTarget} />
           <View style={styles.senderText}>
-            <ThemedText role="heading" variant="subheading">{offer.sender}</ThemedText>
-            <ThemedText variant="caption">{t(`arcade.scamSpotter.channels.${offer.channel}`)}</ThemedText>
+            <ThemedText role="heading" variant="subheading">
+              {offer.sender}
+            </ThemedText>
+            <ThemedText variant="caption">
+              {t(`scamSpotter.channels.${offer.channel}`)}
+            </ThemedText>
           </View>
         </Row>
         <View style={styles.thread}>
           {(isLookedUp || points !== null) && (
-            <PopIn><Tag icon={Search} label={offer.lookupResult} isSolid /></PopIn>
+            <PopIn>
+              <Tag icon={Search} label={offer.lookupResult} isSolid />
+            </PopIn>
           )}
           {offer.parts.map((part, index) => (
             <PopIn key={part.text} delayMs={index * 120} initialScale={0.9}>
-              <OfferBubble part={part} isFlagged={flaggedIndexes.includes(index)} isRevealed={points !== null} onPress={() => updateRound({...round, flaggedIndexes: toggleItem(flaggedIndexes, index)})} />
+              <OfferBubble
+                part={part}
+                isFlagged={flaggedIndexes.includes(index)}
+                isRevealed={points !== null}
+                onPress={() =>
+                  updateRound({
+                    ...round,
+                    flaggedIndexes: toggleItem(flaggedIndexes, index),
+                  })
+                }
+              />
             </PopIn>
           ))}
-          {points === null && <ThemedText variant="caption" align="center">{t('arcade.scamSpotter.prompt')}</ThemedText>}
+          {points === null && (
+            <ThemedText variant="caption" align="center">
+              {t('scamSpotter.prompt')}
+            </ThemedText>
+          )}
         </View>
       </GradientPanel>
     </GameLayout>
@@ -105,8 +190,22 @@ export function ScamSpotterGame({content, seed, onFinish}: GameProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  phone: {alignItems: 'stretch', padding: 0, borderWidth: spacing.xs, borderColor: colors.borderStrong},
-  sender: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm, backgroundColor: colors.shade},
-  senderText: {flex: 1},
-  thread: {flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.sm, padding: spacing.sm},
+  phone: {
+    alignItems: 'stretch',
+    padding: 0,
+    borderWidth: spacing.xs,
+    borderColor: colors.borderStrong,
+  },
+  sender: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.shade,
+  },
+  senderText: { flex: 1 },
+  thread: {
+    flexGrow: 1,
+    justifyContent: 'space-evenly',
+    gap: spacing.sm,
+    padding: spacing.sm,
+  },
 });

@@ -1,18 +1,23 @@
-import type {ReactElement} from 'react';
-import {type LayoutRectangle, StyleSheet, View} from 'react-native';
-import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
-import Animated, {useAnimatedStyle, useReducedMotion, useSharedValue, withSpring} from 'react-native-reanimated';
-import Svg, {Path} from 'react-native-svg';
-import {scheduleOnRN} from 'react-native-worklets';
-import {clampNumber} from '../../../games/arithmetic';
-import {getItemAt} from '../../../games/collections';
-import type {FallingJob} from '../../../games/sector-sort/rules';
-import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import {sceneColors} from '../../../theme/arcadePalette';
-import {colors, radii, spacing, springConfig} from '../../../theme/tokens';
-import {Art} from '../../common/Art';
-import {ThemedText} from '../../common/ThemedText';
-import {useCountdown} from '../useCountdown';
+import type { ReactElement } from 'react';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import { scheduleOnRN } from 'react-native-worklets';
+import { clampNumber } from '../../../games/arithmetic';
+import { getItemAt } from '../../../games/collections';
+import type { FallingJob } from '../../../games/sector-sort/rules';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { sceneColors } from '../../../theme/arcadePalette';
+import { colors, radii, spacing, springConfig } from '../../../theme/tokens';
+import { Art } from '../../common/Art';
+import { ThemedText } from '../../common/ThemedText';
+import { useCountdown } from '../useCountdown';
 
 const CARD_WIDTH = 140;
 const CARD_HEIGHT = 132;
@@ -29,17 +34,34 @@ interface FallingJobCardProps {
 }
 
 /** A drag drops the job into the sector whose column it is released over. */
-export function FallingJobCard({job: {career, targetSectorIds}, area, durationMs, isFalling, onLand}: FallingJobCardProps): ReactElement {
+export function FallingJobCard({
+  job: { career, targetSectorIds },
+  area,
+  durationMs,
+  isFalling,
+  onLand,
+}: FallingJobCardProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const elapsedFraction = useCountdown(durationMs, () => onLand(null), isFalling);
+  const elapsedFraction = useCountdown(
+    durationMs,
+    () => onLand(null),
+    isFalling,
+  );
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
   const fallHeight = area.height - CARD_HEIGHT;
   useAnnouncement(career.title);
 
   function dropJob(releaseOffsetX: number): void {
-    const columnIndex = Math.floor((0.5 + releaseOffsetX / area.width) * targetSectorIds.length);
-    onLand(getItemAt(targetSectorIds, clampNumber(columnIndex, 0, targetSectorIds.length - 1)));
+    const columnIndex = Math.floor(
+      (0.5 + releaseOffsetX / area.width) * targetSectorIds.length,
+    );
+    onLand(
+      getItemAt(
+        targetSectorIds,
+        clampNumber(columnIndex, 0, targetSectorIds.length - 1),
+      ),
+    );
   }
 
   const drag = usePanGesture({
@@ -48,7 +70,10 @@ export function FallingJobCard({job: {career, targetSectorIds}, area, durationMs
       offsetY.value = event.translationY;
     },
     onDeactivate: event => {
-      if (!event.canceled && Math.hypot(offsetX.value, offsetY.value) >= MIN_DRAG_DISTANCE) {
+      if (
+        !event.canceled &&
+        Math.hypot(offsetX.value, offsetY.value) >= MIN_DRAG_DISTANCE
+      ) {
         scheduleOnRN(dropJob, offsetX.value);
       } else {
         offsetX.value = withSpring(0, springConfig);
@@ -57,23 +82,62 @@ export function FallingJobCard({job: {career, targetSectorIds}, area, durationMs
     },
   });
   const positionStyle = useAnimatedStyle(() => {
-    const fallenFraction = isFalling && !isMotionReduced ? elapsedFraction.value : 0.35;
-    return {transform: [{translateX: offsetX.value}, {translateY: Math.min(fallHeight, fallenFraction * fallHeight + offsetY.value)}]};
+    const fallenFraction =
+      isFalling && !isMotionReduced ? elapsedFraction.value : 0.35;
+    return {
+      transform: [
+        { translateX: offsetX.value },
+        {
+          translateY: Math.min(
+            fallHeight,
+            fallenFraction * fallHeight + offsetY.value,
+          ),
+        },
+      ],
+    };
   });
-  const timeLeftStyle = useAnimatedStyle(() => ({transform: [{scaleX: 1 - elapsedFraction.value}]}));
+  const timeLeftStyle = useAnimatedStyle(() => ({
+    transform: [{ scaleX: 1 - elapsedFraction.value }],
+  }));
 
   return (
     <GestureDetector gesture={drag}>
-      <Animated.View style={[styles.job, {left: (area.width - CARD_WIDTH) / 2}, positionStyle]}>
+      <Animated.View
+        style={[
+          styles.job,
+          { left: (area.width - CARD_WIDTH) / 2 },
+          positionStyle,
+        ]}
+      >
         <Svg aria-hidden width={CARD_WIDTH} height={52} viewBox="0 0 140 52">
-          <Path d="M20 30 44 52M120 30 96 52M70 30v22" stroke={colors.white} strokeWidth={1.5} />
-          <Path d="M18 32C22-10 118-10 122 32q-17-10-35 0-17-10-34 0-18-10-35 0" fill={sceneColors.awning} />
-          <Path d="M53 32Q54 4 70 .5 86 4 87 32q-17-10-34 0" fill={colors.white} />
+          <Path
+            d="M20 30 44 52M120 30 96 52M70 30v22"
+            stroke={colors.white}
+            strokeWidth={1.5}
+          />
+          <Path
+            d="M18 32C22-10 118-10 122 32q-17-10-35 0-17-10-34 0-18-10-35 0"
+            fill={sceneColors.awning}
+          />
+          <Path
+            d="M53 32Q54 4 70 .5 86 4 87 32q-17-10-34 0"
+            fill={colors.white}
+          />
         </Svg>
         <View style={styles.crate}>
           <Art name={career.art} size={spacing.xxl} />
-          <ThemedText variant="captionStrong" color={colors.textOnAccent} align="center" selectable={false} maxFontSizeMultiplier={1.3}>{career.title}</ThemedText>
-          {isFalling && <Animated.View style={[styles.timeLeft, timeLeftStyle]} />}
+          <ThemedText
+            variant="captionStrong"
+            color={colors.textOnAccent}
+            align="center"
+            selectable={false}
+            maxFontSizeMultiplier={1.3}
+          >
+            {career.title}
+          </ThemedText>
+          {isFalling && (
+            <Animated.View style={[styles.timeLeft, timeLeftStyle]} />
+          )}
         </View>
       </Animated.View>
     </GestureDetector>
@@ -81,7 +145,21 @@ export function FallingJobCard({job: {career, targetSectorIds}, area, durationMs
 }
 
 const styles = StyleSheet.create({
-  job: {position: 'absolute', top: 0, width: CARD_WIDTH},
-  crate: {alignItems: 'center', overflow: 'hidden', padding: spacing.xs, paddingBottom: spacing.sm, borderRadius: radii.control, backgroundColor: colors.paper},
-  timeLeft: {position: 'absolute', left: 0, right: 0, bottom: 0, height: spacing.xs, backgroundColor: sceneColors.awning},
+  job: { position: 'absolute', top: 0, width: CARD_WIDTH },
+  crate: {
+    alignItems: 'center',
+    overflow: 'hidden',
+    padding: spacing.xs,
+    paddingBottom: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.paper,
+  },
+  timeLeft: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: spacing.xs,
+    backgroundColor: sceneColors.awning,
+  },
 });

@@ -1,24 +1,34 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
-import Animated, {useAnimatedStyle, useSharedValue, withSpring} from 'react-native-reanimated';
-import Svg, {Path} from 'react-native-svg';
-import {scheduleOnRN} from 'react-native-worklets';
-import type {CeoDecision} from '../../../api/generated/arcadeApi';
-import type {Side} from '../../../games/sixty-second-ceo/rules';
-import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import {gamePalettes, sceneColors} from '../../../theme/arcadePalette';
-import {colors, radii, sizes, spacing, springConfig} from '../../../theme/tokens';
-import {Art} from '../../common/Art';
-import {PopIn} from '../../common/PopIn';
-import {Tag} from '../../common/Tag';
-import {ThemedText} from '../../common/ThemedText';
-import {Row} from '../../layout/Row';
-import {GradientPanel} from '../GradientPanel';
-import {useSceneScale} from '../useSceneScale';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { CeoDecision } from '../../../api/generated/arcadeApi';
+import type { Side } from '../../../games/sixty-second-ceo/rules';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { gamePalettes, sceneColors } from '../../../theme/arcadePalette';
+import {
+  colors,
+  radii,
+  sizes,
+  spacing,
+  springConfig,
+} from '../../../theme/tokens';
+import { Art } from '../../common/Art';
+import { PopIn } from '../../common/PopIn';
+import { Tag } from '../../common/Tag';
+import { ThemedText } from '../../common/ThemedText';
+import { Row } from '../../layout/Row';
+import { GradientPanel } from '../GradientPanel';
+import { useSceneScale } from '../useSceneScale';
 
 const ART_SIZE = 168;
 const SWIPE_DISTANCE = 80;
@@ -29,8 +39,11 @@ interface DecisionCardProps {
   onDecide: (side: Side) => void;
 }
 
-export function DecisionCard({decision, onDecide}: DecisionCardProps): ReactElement {
-  const {t} = useTranslation();
+export function DecisionCard({
+  decision,
+  onDecide,
+}: DecisionCardProps): ReactElement {
+  const { t } = useTranslation('games');
   const sceneScale = useSceneScale();
   const offsetX = useSharedValue(0);
   useAnnouncement(decision.text);
@@ -47,33 +60,64 @@ export function DecisionCard({decision, onDecide}: DecisionCardProps): ReactElem
       }
     },
   });
-  const cardStyle = useAnimatedStyle(() => ({transform: [{translateX: offsetX.value}, {rotate: `${offsetX.value * DEGREES_PER_POINT}deg`}]}));
-  const leftLabelStyle = useAnimatedStyle(() => ({opacity: Math.max(0, -offsetX.value / SWIPE_DISTANCE)}));
-  const rightLabelStyle = useAnimatedStyle(() => ({opacity: Math.max(0, offsetX.value / SWIPE_DISTANCE)}));
+  const cardStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: offsetX.value },
+      { rotate: `${offsetX.value * DEGREES_PER_POINT}deg` },
+    ],
+  }));
+  const leftLabelStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(0, -offsetX.value / SWIPE_DISTANCE),
+  }));
+  const rightLabelStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(0, offsetX.value / SWIPE_DISTANCE),
+  }));
 
   return (
     <PopIn initialScale={0.92} style={styles.fill}>
       <View style={styles.nextCard} />
       <GestureDetector gesture={swipe}>
         <Animated.View style={[styles.fill, cardStyle]}>
-          <GradientPanel stops={gamePalettes['sixty-second-ceo'].panel} style={styles.card}>
+          <GradientPanel
+            stops={gamePalettes['sixty-second-ceo'].panel}
+            style={styles.card}
+          >
             <View aria-hidden style={styles.skyline}>
-              <Svg width="100%" height="100%" viewBox="0 0 100 30" preserveAspectRatio="none">
-                <Path d="M0 30V14h8V6h9v12h6v-7h10v10h8V15h9v6h9V9h8v9h6V2h9v12h8v-5h10v21z" fill={sceneColors.skyline} opacity={0.4} />
+              <Svg
+                width="100%"
+                height="100%"
+                viewBox="0 0 100 30"
+                preserveAspectRatio="none"
+              >
+                <Path
+                  d="M0 30V14h8V6h9v12h6v-7h10v10h8V15h9v6h9V9h8v9h6V2h9v12h8v-5h10v21z"
+                  fill={sceneColors.skyline}
+                  opacity={0.4}
+                />
               </Svg>
             </View>
             <Art name={decision.art} size={ART_SIZE * sceneScale} />
             <Tag label={decision.speaker} isSolid />
-            <ThemedText variant="heading" align="center" selectable={false}>{decision.text}</ThemedText>
+            <ThemedText variant="heading" align="center" selectable={false}>
+              {decision.text}
+            </ThemedText>
             <Row gap={spacing.xs}>
               <ArrowLeft color={colors.lilac} size={sizes.iconSmall} />
-              <ThemedText variant="caption" selectable={false}>{t('arcade.ceo.swipeHint')}</ThemedText>
+              <ThemedText variant="caption" selectable={false}>
+                {t('ceo.swipeHint')}
+              </ThemedText>
               <ArrowRight color={colors.lilac} size={sizes.iconSmall} />
             </Row>
-            <Animated.View aria-hidden style={[styles.leftLabel, leftLabelStyle]}>
+            <Animated.View
+              aria-hidden
+              style={[styles.leftLabel, leftLabelStyle]}
+            >
               <Tag label={decision.left.label} color={colors.paper} isSolid />
             </Animated.View>
-            <Animated.View aria-hidden style={[styles.rightLabel, rightLabelStyle]}>
+            <Animated.View
+              aria-hidden
+              style={[styles.rightLabel, rightLabelStyle]}
+            >
               <Tag label={decision.right.label} isSolid />
             </Animated.View>
           </GradientPanel>
@@ -84,10 +128,22 @@ export function DecisionCard({decision, onDecide}: DecisionCardProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  fill: {flex: 1},
-  nextCard: {position: 'absolute', inset: spacing.xs, borderRadius: radii.dialog, backgroundColor: colors.surfaceRaised, transform: [{rotate: '2.5deg'}]},
-  card: {gap: spacing.sm},
-  skyline: {position: 'absolute', left: 0, right: 0, bottom: 0, height: '32%'},
-  leftLabel: {position: 'absolute', top: spacing.lg, right: spacing.lg},
-  rightLabel: {position: 'absolute', top: spacing.lg, left: spacing.lg},
+  fill: { flex: 1 },
+  nextCard: {
+    position: 'absolute',
+    inset: spacing.xs,
+    borderRadius: radii.dialog,
+    backgroundColor: colors.surfaceRaised,
+    transform: [{ rotate: '2.5deg' }],
+  },
+  card: { gap: spacing.sm },
+  skyline: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: '32%',
+  },
+  leftLabel: { position: 'absolute', top: spacing.lg, right: spacing.lg },
+  rightLabel: { position: 'absolute', top: spacing.lg, left: spacing.lg },
 });

@@ -1,19 +1,27 @@
-import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import type {BudgetOption, BudgetSurprise, SurvivalContent} from '../../../api/generated/arcadeApi';
-import {getItemAt} from '../../../games/collections';
-import {type BudgetState, MONTH_COUNT, playMonth} from '../../../games/survival-simulator/rules';
-import {sizes} from '../../../theme/tokens';
-import {formatPounds} from '../../../utils/format';
-import {Button} from '../../common/Button';
-import {Glim} from '../../common/Glim';
-import {SpeechBubble} from '../../common/SpeechBubble';
-import {StatPill} from '../../common/StatPill';
-import {GameLayout} from '../GameLayout';
-import {MoneySheet} from '../MoneySheet';
-import {BankCard} from './BankCard';
-import {BudgetOptions} from './BudgetOptions';
-import {QuestionScene} from './QuestionScene';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type {
+  BudgetOption,
+  BudgetSurprise,
+  SurvivalContent,
+} from '../../../api/generated/arcadeApi';
+import { getItemAt } from '../../../games/collections';
+import {
+  type BudgetState,
+  MONTH_COUNT,
+  playMonth,
+} from '../../../games/survival-simulator/rules';
+import { sizes } from '../../../theme/tokens';
+import { formatPounds } from '../../../utils/format';
+import { Button } from '../../common/Button';
+import { Glim } from '../../common/Glim';
+import { SpeechBubble } from '../../common/SpeechBubble';
+import { StatPill } from '../../common/StatPill';
+import { GameLayout } from '../GameLayout';
+import { MoneySheet } from '../MoneySheet';
+import { BankCard } from './BankCard';
+import { BudgetOptions } from './BudgetOptions';
+import { QuestionScene } from './QuestionScene';
 
 interface SurvivalMonthProps {
   content: SurvivalContent;
@@ -23,8 +31,13 @@ interface SurvivalMonthProps {
 }
 
 /** One month: choose a lifestyle, answer the surprise and read the statement. */
-export function SurvivalMonth({content, state, surprise, onComplete}: SurvivalMonthProps): ReactElement {
-  const {t} = useTranslation();
+export function SurvivalMonth({
+  content,
+  state,
+  surprise,
+  onComplete,
+}: SurvivalMonthProps): ReactElement {
+  const { t } = useTranslation('games');
   const [lifestyle, setLifestyle] = useState<BudgetOption | null>(null);
   const [settledState, setSettledState] = useState<BudgetState | null>(null);
   const monthIndex = state.statements.length;
@@ -34,12 +47,23 @@ export function SurvivalMonth({content, state, surprise, onComplete}: SurvivalMo
       return (
         <>
           <MoneySheet
-            title={t('arcade.survival.statement')}
-            lines={getItemAt(settledState.statements, monthIndex).map(({kind, amount}) => ({label: t(`arcade.survival.transactions.${kind}`), amount}))}
-            total={{label: t('arcade.survival.leftOver'), amount: settledState.balance - state.balance}}
+            title={t('survival.statement')}
+            lines={getItemAt(settledState.statements, monthIndex).map(
+              ({ kind, amount }) => ({
+                label: t(`survival.transactions.${kind}`),
+                amount,
+              }),
+            )}
+            total={{
+              label: t('survival.leftOver'),
+              amount: settledState.balance - state.balance,
+            }}
             formatAmount={formatPounds}
           />
-          <SpeechBubble portrait={<Glim size={sizes.control} />} text={surprise.lesson} />
+          <SpeechBubble
+            portrait={<Glim size={sizes.control} />}
+            text={surprise.lesson}
+          />
         </>
       );
     }
@@ -47,13 +71,30 @@ export function SurvivalMonth({content, state, surprise, onComplete}: SurvivalMo
       return (
         <>
           <QuestionScene art={surprise.art} question={surprise.text} />
-          <BudgetOptions options={surprise.responses} onChoose={surpriseResponse => setSettledState(playMonth(state, content.monthlyBills, {lifestyle, surpriseResponse}))} />
+          <BudgetOptions
+            options={surprise.responses}
+            onChoose={surpriseResponse =>
+              setSettledState(
+                playMonth(state, content.monthlyBills, {
+                  lifestyle,
+                  surpriseResponse,
+                }),
+              )
+            }
+          />
         </>
       );
     }
     return (
       <>
-        <QuestionScene art="spiral_calendar" question={t('arcade.survival.chooseLifestyle', {amount: formatPounds(state.takeHomePay - state.home.cost - content.monthlyBills)})} />
+        <QuestionScene
+          art="spiral_calendar"
+          question={t('survival.chooseLifestyle', {
+            amount: formatPounds(
+              state.takeHomePay - state.home.cost - content.monthlyBills,
+            ),
+          })}
+        />
         <BudgetOptions options={content.lifestyles} onChoose={setLifestyle} />
       </>
     );
@@ -62,8 +103,20 @@ export function SurvivalMonth({content, state, surprise, onComplete}: SurvivalMo
   return (
     <GameLayout
       fraction={(settledState ?? state).statements.length / MONTH_COUNT}
-      status={<StatPill art="spiral_calendar" text={t('arcade.survival.month', {number: monthIndex + 1})} />}
-      footer={settledState && <Button label={t('arcade.continue')} onPress={() => onComplete(settledState)} />}
+      status={
+        <StatPill
+          art="spiral_calendar"
+          text={t('survival.month', { number: monthIndex + 1 })}
+        />
+      }
+      footer={
+        settledState && (
+          <Button
+            label={t('continue')}
+            onPress={() => onComplete(settledState)}
+          />
+        )
+      }
     >
       <BankCard state={settledState ?? state} />
       {renderStep()}

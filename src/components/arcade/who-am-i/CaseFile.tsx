@@ -1,16 +1,20 @@
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {getItemAt} from '../../../games/collections';
-import {CLUE_KINDS, type ClueKind, type Mystery} from '../../../games/who-am-i/rules';
-import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import {sceneColors} from '../../../theme/arcadePalette';
-import {colors, radii, spacing} from '../../../theme/tokens';
-import {Art} from '../../common/Art';
-import {Card} from '../../common/Card';
-import {PopIn} from '../../common/PopIn';
-import {ThemedText} from '../../common/ThemedText';
-import {useSceneScale} from '../useSceneScale';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getItemAt } from '../../../games/collections';
+import {
+  CLUE_KINDS,
+  type ClueKind,
+  type Mystery,
+} from '../../../games/who-am-i/rules';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { sceneColors } from '../../../theme/arcadePalette';
+import { colors, radii, spacing } from '../../../theme/tokens';
+import { Art } from '../../common/Art';
+import { Card } from '../../common/Card';
+import { PopIn } from '../../common/PopIn';
+import { ThemedText } from '../../common/ThemedText';
+import { useSceneScale } from '../useSceneScale';
 
 const PORTRAIT_SIZE = 104;
 
@@ -19,11 +23,16 @@ interface CaseFileProps {
   sectorName: string;
 }
 
-export function CaseFile({mystery, sectorName}: CaseFileProps): ReactElement {
-  const {t} = useTranslation();
+export function CaseFile({ mystery, sectorName }: CaseFileProps): ReactElement {
+  const { t } = useTranslation('games');
   const sceneScale = useSceneScale();
-  const {answer, dayMoment, clueCount, isSolved} = mystery;
-  const clueValues: Record<ClueKind, string> = {subjects: answer.schoolSubjects.join(', '), pattern: answer.workPattern, moment: dayMoment, sector: sectorName};
+  const { answer, dayMoment, clueCount, isSolved } = mystery;
+  const clueValues: Record<ClueKind, string> = {
+    subjects: answer.schoolSubjects.join(', '),
+    pattern: answer.workPattern,
+    moment: dayMoment,
+    sector: sectorName,
+  };
   useAnnouncement(clueValues[getItemAt(CLUE_KINDS, clueCount - 1)]);
 
   return (
@@ -31,19 +40,33 @@ export function CaseFile({mystery, sectorName}: CaseFileProps): ReactElement {
       <Art name="paperclip" size={spacing.xxl} style={styles.clip} />
       {sceneScale > 0.6 && (
         <PopIn key={String(isSolved)} style={styles.portrait}>
-          <Art name={isSolved ? answer.art : 'bust_in_silhouette'} size={PORTRAIT_SIZE * sceneScale * 0.8} />
+          <Art
+            name={isSolved ? answer.art : 'bust_in_silhouette'}
+            size={PORTRAIT_SIZE * sceneScale * 0.8}
+          />
         </PopIn>
       )}
       {CLUE_KINDS.map((kind, index) =>
         index < clueCount ? (
           <PopIn key={kind} initialScale={0.95}>
-            <ThemedText variant={sceneScale > 0.6 ? 'body' : 'caption'} color={colors.textOnAccent}>
-              <ThemedText variant={sceneScale > 0.6 ? 'bodyStrong' : 'captionStrong'} color={sceneColors.mistakeOnPaper}>{t(`arcade.whoAmI.clues.${kind}`)} </ThemedText>
+            <ThemedText
+              variant={sceneScale > 0.6 ? 'body' : 'caption'}
+              color={colors.textOnAccent}
+            >
+              <ThemedText
+                variant={sceneScale > 0.6 ? 'bodyStrong' : 'captionStrong'}
+                color={sceneColors.mistakeOnPaper}
+              >
+                {t(`whoAmI.clues.${kind}`)}{' '}
+              </ThemedText>
               {clueValues[kind]}
             </ThemedText>
           </PopIn>
         ) : (
-          <View key={kind} style={[styles.redaction, {width: `${90 - index * 14}%`}]} />
+          <View
+            key={kind}
+            style={[styles.redaction, { width: `${90 - index * 14}%` }]}
+          />
         ),
       )}
     </Card>
@@ -51,8 +74,22 @@ export function CaseFile({mystery, sectorName}: CaseFileProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  file: {flexGrow: 1, justifyContent: 'space-evenly', paddingVertical: spacing.md, borderRadius: radii.small},
-  clip: {position: 'absolute', top: -spacing.xs, right: -spacing.xs},
-  portrait: {alignSelf: 'center', padding: spacing.sm, borderRadius: radii.small, backgroundColor: colors.paperLine},
-  redaction: {height: spacing.lg, borderRadius: spacing.xs, backgroundColor: colors.textOnAccent},
+  file: {
+    flexGrow: 1,
+    justifyContent: 'space-evenly',
+    paddingVertical: spacing.md,
+    borderRadius: radii.small,
+  },
+  clip: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
+  portrait: {
+    alignSelf: 'center',
+    padding: spacing.sm,
+    borderRadius: radii.small,
+    backgroundColor: colors.paperLine,
+  },
+  redaction: {
+    height: spacing.lg,
+    borderRadius: spacing.xs,
+    backgroundColor: colors.textOnAccent,
+  },
 });

@@ -1,28 +1,47 @@
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {sumNumbers} from '../../../games/arithmetic';
-import {getItemById} from '../../../games/collections';
-import {calculateMysteryPoints, CLUE_KINDS, createMysteries, guessSuspect, revealClue} from '../../../games/who-am-i/rules';
-import {useFeedback} from '../../../hooks/useFeedback';
-import {spacing} from '../../../theme/tokens';
-import {Button} from '../../common/Button';
-import {StatPill} from '../../common/StatPill';
-import {Grid} from '../../layout/Grid';
-import {Row} from '../../layout/Row';
-import {GameLayout} from '../GameLayout';
-import type {GameProps} from '../gameTypes';
-import {RoundVerdict} from '../RoundVerdict';
-import {ScorePill} from '../ScorePill';
-import {useRounds} from '../useRounds';
-import {CaseFile} from './CaseFile';
-import {SuspectCard} from './SuspectCard';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { sumNumbers } from '../../../games/arithmetic';
+import { getItemById } from '../../../games/collections';
+import {
+  calculateMysteryPoints,
+  CLUE_KINDS,
+  createMysteries,
+  guessSuspect,
+  revealClue,
+} from '../../../games/who-am-i/rules';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { spacing } from '../../../theme/tokens';
+import { Button } from '../../common/Button';
+import { StatPill } from '../../common/StatPill';
+import { Grid } from '../../layout/Grid';
+import { Row } from '../../layout/Row';
+import { GameLayout } from '../GameLayout';
+import type { GameProps } from '../gameTypes';
+import { RoundVerdict } from '../RoundVerdict';
+import { ScorePill } from '../ScorePill';
+import { useRounds } from '../useRounds';
+import { CaseFile } from './CaseFile';
+import { SuspectCard } from './SuspectCard';
 
-export function WhoAmIGame({content, seed, onFinish}: GameProps): ReactElement {
-  const {t} = useTranslation();
+export function WhoAmIGame({
+  content,
+  seed,
+  onFinish,
+}: GameProps): ReactElement {
+  const { t } = useTranslation('games');
   const playFeedback = useFeedback();
-  const {round: mystery, rounds, roundIndex, fraction, updateRound, advanceRound} = useRounds(() => createMysteries(content.careers, seed), finishGame);
-  const score = sumNumbers(rounds.filter(({isSolved}) => isSolved).map(calculateMysteryPoints));
+  const {
+    round: mystery,
+    rounds,
+    roundIndex,
+    fraction,
+    updateRound,
+    advanceRound,
+  } = useRounds(() => createMysteries(content.careers, seed), finishGame);
+  const score = sumNumbers(
+    rounds.filter(({ isSolved }) => isSolved).map(calculateMysteryPoints),
+  );
   const points = calculateMysteryPoints(mystery);
 
   function submitGuess(careerId: string): void {
@@ -34,9 +53,18 @@ export function WhoAmIGame({content, seed, onFinish}: GameProps): ReactElement {
   function finishGame(): void {
     onFinish({
       score,
-      summary: t('arcade.whoAmI.summary', {solved: rounds.filter(({wrongGuessIds}) => wrongGuessIds.length === 0).length, total: rounds.length}),
-      lessons: rounds.map(({answer}) => t('arcade.whoAmI.lesson', {title: answer.title, subjects: answer.schoolSubjects.join(', ')})),
-      careerIds: rounds.map(({answer}) => answer.id),
+      summary: t('whoAmI.summary', {
+        solved: rounds.filter(({ wrongGuessIds }) => wrongGuessIds.length === 0)
+          .length,
+        total: rounds.length,
+      }),
+      lessons: rounds.map(({ answer }) =>
+        t('whoAmI.lesson', {
+          title: answer.title,
+          subjects: answer.schoolSubjects.join(', '),
+        }),
+      ),
+      careerIds: rounds.map(({ answer }) => answer.id),
     });
   }
 
@@ -46,19 +74,40 @@ export function WhoAmIGame({content, seed, onFinish}: GameProps): ReactElement {
       status={<ScorePill score={score} />}
       footer={
         mystery.isSolved ? (
-          <RoundVerdict isSuccess message={t('arcade.whoAmI.solved', {title: mystery.answer.title, points})} onContinue={advanceRound} />
+          <RoundVerdict
+            isSuccess
+            message={t('whoAmI.solved', {
+              title: mystery.answer.title,
+              points,
+            })}
+            onContinue={advanceRound}
+          />
         ) : (
           <Row gap={spacing.md}>
-            <StatPill art="gem_stone" text={t('arcade.whoAmI.worth', {points})} />
-            <Button label={t('arcade.whoAmI.nextClue')} isDisabled={mystery.clueCount === CLUE_KINDS.length} onPress={() => updateRound(revealClue(mystery))} style={styles.clueButton} />
+            <StatPill art="gem_stone" text={t('whoAmI.worth', { points })} />
+            <Button
+              label={t('whoAmI.nextClue')}
+              isDisabled={mystery.clueCount === CLUE_KINDS.length}
+              onPress={() => updateRound(revealClue(mystery))}
+              style={styles.clueButton}
+            />
           </Row>
         )
       }
     >
-      <CaseFile key={roundIndex} mystery={mystery} sectorName={getItemById(content.sectors, mystery.answer.sectorId).name} />
+      <CaseFile
+        key={roundIndex}
+        mystery={mystery}
+        sectorName={getItemById(content.sectors, mystery.answer.sectorId).name}
+      />
       <Grid columnCount={2} gap={spacing.sm}>
         {mystery.suspects.map(suspect => (
-          <SuspectCard key={suspect.id} suspect={suspect} mystery={mystery} onPress={() => submitGuess(suspect.id)} />
+          <SuspectCard
+            key={suspect.id}
+            suspect={suspect}
+            mystery={mystery}
+            onPress={() => submitGuess(suspect.id)}
+          />
         ))}
       </Grid>
     </GameLayout>
@@ -66,5 +115,5 @@ export function WhoAmIGame({content, seed, onFinish}: GameProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  clueButton: {flex: 1},
+  clueButton: { flex: 1 },
 });
