@@ -43,17 +43,15 @@ function parseCommand(letter: string): Command {
 }
 
 function parseProgram(source: string): Program {
-  const blocks = source
-    .split(' ')
-    .map((token): Block =>
-      token.length === 1
-        ? { kind: 'command', command: parseCommand(token) }
-        : {
-            kind: 'loop',
-            repeatCount: Number(token[0]),
-            body: [...token.slice(1)].map(parseCommand),
-          },
-    );
+  const blocks = source.split(' ').map((token): Block =>
+    token.length === 1
+      ? { kind: 'command', command: parseCommand(token) }
+      : {
+          kind: 'loop',
+          repeatCount: Number(token[0]),
+          body: [...token.slice(1)].map(parseCommand),
+        },
+  );
   return { blocks, isLoopOpen: false };
 }
 

@@ -1,6 +1,18 @@
 from app.arcade.game_content import (
-    ArcadeCareer, ArcadeContent, ArcadePay, CeoDecision, InboxMessage, JargonTerm, JobOffer,
-    MarketStallContent, RobotLevel, RouteBuilderContent, SampleCv, SectorSortContent, SurvivalContent, ToolPair,
+    ArcadeCareer,
+    ArcadeContent,
+    ArcadePay,
+    CeoDecision,
+    InboxMessage,
+    JargonTerm,
+    JobOffer,
+    MarketStallContent,
+    RobotLevel,
+    RouteBuilderContent,
+    SampleCv,
+    SectorSortContent,
+    SurvivalContent,
+    ToolPair,
 )
 from app.arcade.schemas import ArcadeGame
 from app.careers.content import CAREERS, SECTORS, CareerContent
@@ -58,7 +70,11 @@ def _build_arcade_career(career: CareerContent) -> ArcadeCareer:
 
 def _check_career_references(reader: ContentReader, content: ArcadeContent) -> None:
     career_ids = {career.id for career in content.careers}
-    items: list[ToolPair | SampleCv | JargonTerm] = [*content.tool_pairs, *content.sample_cvs, *content.jargon_terms]
+    items: list[ToolPair | SampleCv | JargonTerm] = [
+        *content.tool_pairs,
+        *content.sample_cvs,
+        *content.jargon_terms,
+    ]
     for item in items:
         if item.career_id not in career_ids:
             reader.report_problem(item, "career_id", f"unknown career {item.career_id!r}")
@@ -77,5 +93,7 @@ def _check_sector_references(reader: ContentReader, content: ArcadeContent) -> N
 
 
 ARCADE_GAMES = ContentDocument("arcade-games", dict[str, ArcadeGame], load_games)
-ARCADE_CONTENT = ContentDocument("arcade-content", ArcadeContent, load_arcade_content, requires=(CAREERS, SECTORS))
+ARCADE_CONTENT = ContentDocument(
+    "arcade-content", ArcadeContent, load_arcade_content, requires=(CAREERS, SECTORS)
+)
 IMPORTERS = [ARCADE_GAMES.importer, ARCADE_CONTENT.importer]

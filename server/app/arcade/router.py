@@ -18,7 +18,9 @@ def get_arcade_content(session: DatabaseSession, _student: CurrentStudent) -> Ar
 
 
 @router.get("/progress")
-def get_arcade_progress(session: DatabaseSession, student: CurrentStudent, now: Now) -> ArcadeProgress:
+def get_arcade_progress(
+    session: DatabaseSession, student: CurrentStudent, now: Now
+) -> ArcadeProgress:
     return service.build_progress(session, student, now)
 
 

@@ -19,7 +19,9 @@ from app.users.models import User
 PLAY_KIND = ActivityKind.ARCADE_GAME_PLAYED
 
 
-def record_play(session: Session, user: User, play: ArcadePlay, occurred_at: datetime) -> Reward | None:
+def record_play(
+    session: Session, user: User, play: ArcadePlay, occurred_at: datetime
+) -> Reward | None:
     game = ARCADE_GAMES.get(session).get(play.game_id)
     if game is None:
         raise NotFoundError("game_not_found", "That game isn't in the arcade any more.")
@@ -27,15 +29,25 @@ def record_play(session: Session, user: User, play: ArcadePlay, occurred_at: dat
         raise InvalidInputError("impossible_score", "That score couldn't be saved.")
     xp = rules.compute_play_xp(game, play.score)
     return record_activity(
-        session, user, PLAY_KIND, game.id, game.title, occurred_at,
-        score=play.score, xp=xp, coins=xp // rules.XP_PER_COIN, skills=[game.skill],
+        session,
+        user,
+        PLAY_KIND,
+        game.id,
+        game.title,
+        occurred_at,
+        score=play.score,
+        xp=xp,
+        coins=xp // rules.XP_PER_COIN,
+        skills=[game.skill],
     )
 
 
 def build_progress(session: Session, user: User, now: datetime) -> ArcadeProgress:
     is_own_play = (LedgerEntry.user_id == user.id) & (LedgerEntry.kind == PLAY_KIND)
     best_scores = session.execute(
-        select(LedgerEntry.ref_id, func.max(LedgerEntry.score)).where(is_own_play).group_by(LedgerEntry.ref_id)
+        select(LedgerEntry.ref_id, func.max(LedgerEntry.score))
+        .where(is_own_play)
+        .group_by(LedgerEntry.ref_id)
     )
     latest_play = session.execute(
         select(LedgerEntry.ref_id.label("game_id"), LedgerEntry.score, LedgerEntry.xp)
@@ -44,7 +56,9 @@ def build_progress(session: Session, user: User, now: datetime) -> ArcadeProgres
         .limit(1)
     ).first()
     xp_today = session.scalar(
-        select(func.sum(LedgerEntry.xp)).where(is_own_play, LedgerEntry.occurred_on == to_uk_date(now))
+        select(func.sum(LedgerEntry.xp)).where(
+            is_own_play, LedgerEntry.occurred_on == to_uk_date(now)
+        )
     )
     return ArcadeProgress(
         best_scores={game_id: score or 0 for game_id, score in best_scores},

@@ -45,7 +45,9 @@ def test_pay_comes_from_one_measure_of_the_catalogue(student: UserClient, sessio
     careers = student.get("/arcade/content").json()["careers"]
 
     assert expected == {
-        career["id"]: (career["pay"]["starter"], career["pay"]["experienced"]) for career in careers if career["pay"]
+        career["id"]: (career["pay"]["starter"], career["pay"]["experienced"])
+        for career in careers
+        if career["pay"]
     }
 
 

@@ -12,7 +12,9 @@ from tests.users.factories import create_student
 PLAYS_TO_REACH_CAP = 8
 
 
-def post_play(student: UserClient, score: int, game_id: str = "higher-or-lower", **options: Any) -> Response:
+def post_play(
+    student: UserClient, score: int, game_id: str = "higher-or-lower", **options: Any
+) -> Response:
     return student.post("/arcade/plays", json={"gameId": game_id, "score": score}, **options)
 
 
@@ -26,11 +28,18 @@ def reach_daily_cap(student: UserClient) -> None:
 
 
 def test_progress_starts_empty(student: UserClient) -> None:
-    assert get_progress(student) == {"bestScores": {}, "latestPlay": None, "xpToday": 0, "dailyXpCap": 200}
+    assert get_progress(student) == {
+        "bestScores": {},
+        "latestPlay": None,
+        "xpToday": 0,
+        "dailyXpCap": 200,
+    }
 
 
 @pytest.mark.parametrize(("score", "expected_xp"), [(0, 5), (5, 15), (10, 25), (50, 25)])
-def test_xp_rises_with_the_score_up_to_the_target(student: UserClient, score: int, expected_xp: int) -> None:
+def test_xp_rises_with_the_score_up_to_the_target(
+    student: UserClient, score: int, expected_xp: int
+) -> None:
     assert post_play(student, score).json()["reward"]["xp"] == expected_xp
 
 
@@ -54,7 +63,9 @@ def test_best_score_is_the_highest_of_each_game(student: UserClient) -> None:
     assert get_progress(student)["bestScores"] == {"higher-or-lower": 7, "robot-route": 150}
 
 
-def test_progress_excludes_other_students(student: UserClient, session: Session, sign_in: SignIn) -> None:
+def test_progress_excludes_other_students(
+    student: UserClient, session: Session, sign_in: SignIn
+) -> None:
     post_play(sign_in(create_student(session)), 7)
 
     assert get_progress(student)["bestScores"] == {}
@@ -62,7 +73,12 @@ def test_progress_excludes_other_students(student: UserClient, session: Session,
 
 @pytest.mark.parametrize(
     ("game_id", "score"),
-    [("higher-or-lower", -1), ("higher-or-lower", 51), ("salary-or-bluff", 105), ("market-stall", 10**20)],
+    [
+        ("higher-or-lower", -1),
+        ("higher-or-lower", 51),
+        ("salary-or-bluff", 105),
+        ("market-stall", 10**20),
+    ],
 )
 def test_impossible_score_is_refused(student: UserClient, game_id: str, score: int) -> None:
     response = post_play(student, score, game_id)

@@ -103,6 +103,7 @@ export function FallingJobCard({
   return (
     <GestureDetector gesture={drag}>
       <Animated.View
+        testID="falling-job"
         style={[
           styles.job,
           { left: (area.width - CARD_WIDTH) / 2 },
