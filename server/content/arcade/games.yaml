@@ -17,13 +17,13 @@
   skill: leadership
   max_score: 1500
   score_step: 1
-  target_score: 650
+  target_score: 480
 - id: survival-simulator
   title: Survival Simulator
   skill: resilience
   max_score: 1000
   score_step: 1
-  target_score: 800
+  target_score: 700
 - id: who-am-i
   title: Who Am I
   skill: empathy
@@ -81,6 +81,6 @@
 - id: market-stall
   title: Market Stall
   skill: creativity
-  max_score: 2500
+  max_score: 1500
   score_step: 1
-  target_score: 350
+  target_score: 300

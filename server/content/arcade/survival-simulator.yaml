@@ -12,9 +12,9 @@ tax_rates:
     - {threshold: 50270, rate: 0.02}
 monthly_bills: 420
 homes:
-  - {label: 'Small room, long bus ride', cost: 620, wellbeing: -5, art: bus_stop}
-  - {label: House share near work, cost: 780, wellbeing: 1, art: houses}
-  - {label: Your own studio flat, cost: 1050, wellbeing: 7, art: cityscape}
+  - {label: 'Small room, long bus ride', cost: 620, wellbeing: -7, art: bus_stop}
+  - {label: House share near work, cost: 780, wellbeing: -2, art: houses}
+  - {label: Your own studio flat, cost: 960, wellbeing: 5, art: cityscape}
 lifestyles:
   - {label: Noodles and nights in, cost: 220, wellbeing: -10, art: steaming_bowl}
   - {label: Home cooking and a club, cost: 380, wellbeing: 4, art: shallow_pan_of_food}
