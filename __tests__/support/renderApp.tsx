@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import App from '../../App';
 import { createTestDevice } from './createTestDevice';
 
@@ -21,5 +21,7 @@ export async function renderApp({
   const { unmount } = render(
     <App services={device.services} initialNavigationState={navigationState} />,
   );
+  // Lets the stored session be read.
+  await act(async () => {});
   return { ...device, unmount };
 }
