@@ -48,7 +48,9 @@ test('Career Library', async ({ page }) => {
   await pressButton(page, 'Show all careers');
   await goOffline(page);
   await pressButton(page, /^Actor/);
-  await expect(page.getByText('This needs a connection')).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'This needs a connection' }),
+  ).toBeVisible();
   await captureScreen(page, 'career-profile-offline');
 });
 

@@ -70,7 +70,11 @@ async function interceptRoute(
 export function failRoute(
   page: Page,
   pathPrefix: string,
-  { status = 500, code = 'internal_error', message = 'Request failed.' } = {},
+  {
+    status = 500,
+    code = 'internal_error',
+    message = 'Something went wrong on our side. Please try again in a moment.',
+  } = {},
 ) {
   return interceptRoute(page, pathPrefix, route =>
     route.fulfill({ status, json: { code, message, fields: {} } }),

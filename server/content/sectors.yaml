@@ -1,9 +1,9 @@
 - id: healthcare
   name: Healthcare
-  art: stethoscope
+  art: ambulance
 - id: care
   name: Care and community
-  art: people_hugging
+  art: heart_hands
 - id: technology
   name: Technology
   art: laptop

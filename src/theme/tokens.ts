@@ -20,6 +20,8 @@ export const colors = {
 
   primary: '#FFC83D',
   primaryEdge: '#C98A0B',
+  secondary: '#544CAD',
+  secondaryEdge: '#322C78',
   success: '#4ADE80',
   successEdge: '#1F9D55',
   warning: '#FDBA74',

@@ -21,7 +21,7 @@ export function ArtTile({
         {
           width: size,
           height: size,
-          backgroundColor: applyOpacity(color, 0.24),
+          backgroundColor: applyOpacity(color, 0.36),
         },
       ]}
     >

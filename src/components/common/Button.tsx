@@ -18,8 +18,8 @@ const VARIANT_COLORS = {
     text: colors.textOnAccent,
   },
   secondary: {
-    face: colors.surfaceRaised,
-    edge: colors.tabBar,
+    face: colors.secondary,
+    edge: colors.secondaryEdge,
     text: colors.text,
   },
   success: {

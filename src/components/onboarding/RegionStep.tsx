@@ -1,14 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { Region, RegionOption } from '../../api/generated/onboardingApi';
 import type { Landmark } from '../../config/districts';
 import { Button } from '../common/Button';
-import { Floating } from '../common/Floating';
 import { GlimPrompt } from '../common/GlimPrompt';
 import { ThemedText } from '../common/ThemedText';
 import { PickerField } from '../forms/PickerField';
-import { Island } from '../world/Island';
+import { IslandOrnament } from '../world/IslandOrnament';
 import { OnboardingFrame } from './OnboardingFrame';
 
 const HOME_LANDMARKS: Landmark[] = [
@@ -59,13 +57,7 @@ export function RegionStep({
         error={hasSubmitted && !regionCode ? t('region.required') : undefined}
         onChange={onChange}
       />
-      <Floating style={styles.island}>
-        <Island districtId="skills" width={260} landmarks={HOME_LANDMARKS} />
-      </Floating>
+      <IslandOrnament districtId="skills" landmarks={HOME_LANDMARKS} />
     </OnboardingFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  island: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-});

@@ -9,6 +9,7 @@ import { DateField } from '../../components/forms/DateField';
 import { showFieldErrors } from '../../components/forms/showFieldErrors';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
+import { IslandOrnament } from '../../components/world/IslandOrnament';
 import type { ScreenProps } from '../../navigation/types';
 
 export function BirthDateScreen({
@@ -73,6 +74,7 @@ export function BirthDateScreen({
         error={fieldState.error?.message}
         onChange={field.onChange}
       />
+      <IslandOrnament districtId="university" />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { FormTextField } from '../../components/forms/FormTextField';
 import { showFieldErrors } from '../../components/forms/showFieldErrors';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
+import { IslandOrnament } from '../../components/world/IslandOrnament';
 import type { ScreenProps } from '../../navigation/types';
 
 export function PasswordResetScreen({
@@ -65,6 +66,7 @@ export function PasswordResetScreen({
         rules={{ required: t('fields.emailRequired') }}
         {...EMAIL_INPUT}
       />
+      <IslandOrnament districtId="skills" />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { GlimPrompt } from '../../components/common/GlimPrompt';
 import { RowCard } from '../../components/common/RowCard';
 import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
+import { IslandOrnament } from '../../components/world/IslandOrnament';
 import type { ScreenProps } from '../../navigation/types';
 import { colors } from '../../theme/tokens';
 
@@ -36,6 +37,7 @@ export function SignUpMethodScreen({
         onPress={() => navigation.navigate('EmailSignUp', route.params)}
       />
       <Notice message={t('signUp.privacy')} />
+      <IslandOrnament districtId="careers" />
     </Screen>
   );
 }

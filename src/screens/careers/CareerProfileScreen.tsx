@@ -8,6 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { PinButton } from '../../components/pins/PinButton';
 import { CareerTryIt } from '../../components/tasks/CareerTryIt';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useCelebrationPause } from '../../hooks/useCelebrationPause';
 import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
 import { exploreCareerWrite } from '../../store/writes/careersWrites';
@@ -24,6 +25,7 @@ export function CareerProfileScreen({
   const career = query.data;
   const isFirstReading = useIsFocused() && career?.isExplored === false;
 
+  useCelebrationPause();
   useEffect(() => {
     if (!isFirstReading) {
       return;
