@@ -6,7 +6,13 @@ export const APPRENTICESHIP_LEVELS = [2, 3, 4, 5, 6, 7] as const;
 export type ApprenticeshipLevel = (typeof APPRENTICESHIP_LEVELS)[number];
 
 /** The stages of a successful application, in order. */
-export const PROGRESS_STAGES: ApprenticeshipStage[] = ['interested', 'applied', 'interview', 'offer', 'accepted'];
+export const PROGRESS_STAGES: ApprenticeshipStage[] = [
+  'interested',
+  'applied',
+  'interview',
+  'offer',
+  'accepted',
+];
 
 export const STAGE_COLORS: Record<ApprenticeshipStage, string> = {
   interested: colors.lilac,

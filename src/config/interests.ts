@@ -2,7 +2,10 @@ import type { Interest } from '../api/generated/matchingApi';
 import type { ArtName } from '../theme/art.generated';
 import { colors } from '../theme/tokens';
 
-export const INTEREST_APPEARANCE: Record<Interest, { art: ArtName; color: string }> = {
+export const INTEREST_APPEARANCE: Record<
+  Interest,
+  { art: ArtName; color: string }
+> = {
   realistic: { art: 'hammer_and_wrench', color: colors.orange },
   investigative: { art: 'light_bulb', color: colors.green },
   artistic: { art: 'artist_palette', color: colors.pink },

@@ -15,7 +15,10 @@ interface ApplicationCardProps {
   onPress: () => void;
 }
 
-export function ApplicationCard({ application, onPress }: ApplicationCardProps): ReactElement {
+export function ApplicationCard({
+  application,
+  onPress,
+}: ApplicationCardProps): ReactElement {
   const { t } = useTranslation('apprenticeships');
   const { title, employer, stage, closingDate, notes } = application;
   const stageIndex = PROGRESS_STAGES.indexOf(stage);
@@ -25,19 +28,33 @@ export function ApplicationCard({ application, onPress }: ApplicationCardProps):
       <Row style={styles.header}>
         <View style={styles.names}>
           <ThemedText variant="bodyStrong">{title}</ThemedText>
-          <ThemedText variant="caption" color={colors.textMuted}>{employer}</ThemedText>
+          <ThemedText variant="caption" color={colors.textMuted}>
+            {employer}
+          </ThemedText>
         </View>
         <Tag label={t(`stages.${stage}`)} color={STAGE_COLORS[stage]} />
       </Row>
       <Row gap={spacing.xs}>
         {PROGRESS_STAGES.map((step, index) => (
-          <View key={step} style={[styles.segment, index <= stageIndex && { backgroundColor: STAGE_COLORS[stage] }]} />
+          <View
+            key={step}
+            style={[
+              styles.segment,
+              index <= stageIndex && { backgroundColor: STAGE_COLORS[stage] },
+            ]}
+          />
         ))}
       </Row>
       {stage === 'interested' && closingDate !== null && (
-        <ThemedText variant="captionStrong" color={colors.warning}>{t('tracker.closes', { date: formatDate(closingDate) })}</ThemedText>
+        <ThemedText variant="captionStrong" color={colors.warning}>
+          {t('tracker.closes', { date: formatDate(closingDate) })}
+        </ThemedText>
       )}
-      {notes !== '' && <ThemedText variant="caption" numberOfLines={2}>{notes}</ThemedText>}
+      {notes !== '' && (
+        <ThemedText variant="caption" numberOfLines={2}>
+          {notes}
+        </ThemedText>
+      )}
     </Card>
   );
 }
@@ -45,5 +62,10 @@ export function ApplicationCard({ application, onPress }: ApplicationCardProps):
 const styles = StyleSheet.create({
   header: { alignItems: 'flex-start' },
   names: { flex: 1 },
-  segment: { flex: 1, height: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.surfaceSunken },
+  segment: {
+    flex: 1,
+    height: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceSunken,
+  },
 });

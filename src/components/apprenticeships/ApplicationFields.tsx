@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ApprenticeshipStage, TrackedApplicationList } from '../../api/generated/apprenticeshipTrackerApi';
+import type {
+  ApprenticeshipStage,
+  TrackedApplicationList,
+} from '../../api/generated/apprenticeshipTrackerApi';
 import { PROGRESS_STAGES, STAGE_COLORS } from '../../config/apprenticeships';
 import { Chip } from '../common/Chip';
 import { DateField } from '../forms/DateField';
@@ -26,27 +29,76 @@ interface ApplicationFieldsProps {
   limits: Pick<TrackedApplicationList, 'maxNameLength' | 'maxNotesLength'>;
 }
 
-export function ApplicationFields({ control, limits }: ApplicationFieldsProps): ReactElement {
+export function ApplicationFields({
+  control,
+  limits,
+}: ApplicationFieldsProps): ReactElement {
   const { t } = useTranslation('apprenticeships');
   const stage = useController({ control, name: 'stage' }).field;
-  const closingDate = useController({ control, name: 'closingDate', rules: { validate: value => value !== '' || t('form.closingDateInvalid') } });
+  const closingDate = useController({
+    control,
+    name: 'closingDate',
+    rules: { validate: value => value !== '' || t('form.closingDateInvalid') },
+  });
 
   return (
     <>
-      <FormTextField control={control} name="title" label={t('form.role')} maxLength={limits.maxNameLength} rules={{ validate: value => Boolean(value?.trim()) || t('form.roleRequired') }} />
-      <FormTextField control={control} name="employer" label={t('form.employer')} autoCapitalize="words" maxLength={limits.maxNameLength} rules={{ validate: value => Boolean(value?.trim()) || t('form.employerRequired') }} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('form.role')}
+        maxLength={limits.maxNameLength}
+        rules={{
+          validate: value => Boolean(value?.trim()) || t('form.roleRequired'),
+        }}
+      />
+      <FormTextField
+        control={control}
+        name="employer"
+        label={t('form.employer')}
+        autoCapitalize="words"
+        maxLength={limits.maxNameLength}
+        rules={{
+          validate: value =>
+            Boolean(value?.trim()) || t('form.employerRequired'),
+        }}
+      />
       <FieldFrame label={t('form.stage')}>
         <Row isWrapping>
           {STAGES.map(value => (
-            <Chip key={value} role="radio" label={t(`stages.${value}`)} isSelected={value === stage.value} selectedColor={STAGE_COLORS[value]} onPress={() => stage.onChange(value)} />
+            <Chip
+              key={value}
+              role="radio"
+              label={t(`stages.${value}`)}
+              isSelected={value === stage.value}
+              selectedColor={STAGE_COLORS[value]}
+              onPress={() => stage.onChange(value)}
+            />
           ))}
         </Row>
       </FieldFrame>
-      <SwitchField label={t('form.hasClosingDate')} value={closingDate.field.value !== null} onChange={hasDate => closingDate.field.onChange(hasDate ? '' : null)} />
+      <SwitchField
+        label={t('form.hasClosingDate')}
+        value={closingDate.field.value !== null}
+        onChange={hasDate => closingDate.field.onChange(hasDate ? '' : null)}
+      />
       {closingDate.field.value !== null && (
-        <DateField isLabelHidden label={t('form.closingDate')} initialDate={closingDate.field.value} error={closingDate.fieldState.error?.message} onChange={closingDate.field.onChange} />
+        <DateField
+          isLabelHidden
+          label={t('form.closingDate')}
+          initialDate={closingDate.field.value}
+          error={closingDate.fieldState.error?.message}
+          onChange={closingDate.field.onChange}
+        />
       )}
-      <FormTextField multiline control={control} name="notes" label={t('form.notes')} placeholder={t('form.notesPlaceholder')} maxLength={limits.maxNotesLength} />
+      <FormTextField
+        multiline
+        control={control}
+        name="notes"
+        label={t('form.notes')}
+        placeholder={t('form.notesPlaceholder')}
+        maxLength={limits.maxNotesLength}
+      />
     </>
   );
 }

@@ -1,6 +1,16 @@
-import { type NavigationAction, StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  type NavigationAction,
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ComponentProps, type ReactElement, useEffect, useState } from 'react';
+import {
+  type ComponentProps,
+  type ReactElement,
+  useEffect,
+  useState,
+} from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../common/Button';
@@ -18,15 +28,24 @@ interface ApplicationFormProps {
 }
 
 /** Shows the tracker after saving or removing, and asks before discarding changes. */
-export function ApplicationForm({ initialValues, limits, onSave, onRemove }: ApplicationFormProps): ReactElement {
+export function ApplicationForm({
+  initialValues,
+  limits,
+  onSave,
+  onRemove,
+}: ApplicationFormProps): ReactElement {
   const { t } = useTranslation(['apprenticeships', 'common']);
   const navigation = useNavigation();
-  const { control, handleSubmit, formState } = useForm({ defaultValues: initialValues });
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: initialValues,
+  });
   const [isFinished, setIsFinished] = useState(false);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
-  usePreventRemove(formState.isDirty && !isFinished, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(formState.isDirty && !isFinished, ({ data }) =>
+    setBlockedAction(data.action),
+  );
   // Navigates in an effect, after the render that lifts the guard above.
   useEffect(() => {
     if (isFinished) {
@@ -56,12 +75,43 @@ export function ApplicationForm({ initialValues, limits, onSave, onRemove }: App
     <Screen
       title={t(onRemove ? 'form.editTitle' : 'form.addTitle')}
       backdrop="careers"
-      headerRight={onRemove && <IconButton icon={Trash} label={t('form.remove')} onPress={() => setIsConfirmingRemoval(true)} />}
-      footer={<Button label={t('common:actions.save')} isDisabled={isFinished} onPress={submit} />}
+      headerRight={
+        onRemove && (
+          <IconButton
+            icon={Trash}
+            label={t('form.remove')}
+            onPress={() => setIsConfirmingRemoval(true)}
+          />
+        )
+      }
+      footer={
+        <Button
+          label={t('common:actions.save')}
+          isDisabled={isFinished}
+          onPress={submit}
+        />
+      }
     >
       <ApplicationFields control={control} limits={limits} />
-      <ConfirmDialog isDestructive isOpen={isConfirmingRemoval} title={t('form.removeTitle')} message={t('form.removeMessage')} confirmLabel={t('common:actions.remove')} onConfirm={confirmRemoval} onCancel={() => setIsConfirmingRemoval(false)} />
-      <ConfirmDialog isDestructive isOpen={blockedAction !== undefined} title={t('form.discardTitle')} message={t('form.discardMessage')} confirmLabel={t('form.discard')} cancelLabel={t('form.keepEditing')} onConfirm={discardChanges} onCancel={() => setBlockedAction(undefined)} />
+      <ConfirmDialog
+        isDestructive
+        isOpen={isConfirmingRemoval}
+        title={t('form.removeTitle')}
+        message={t('form.removeMessage')}
+        confirmLabel={t('common:actions.remove')}
+        onConfirm={confirmRemoval}
+        onCancel={() => setIsConfirmingRemoval(false)}
+      />
+      <ConfirmDialog
+        isDestructive
+        isOpen={blockedAction !== undefined}
+        title={t('form.discardTitle')}
+        message={t('form.discardMessage')}
+        confirmLabel={t('form.discard')}
+        cancelLabel={t('form.keepEditing')}
+        onConfirm={discardChanges}
+        onCancel={() => setBlockedAction(undefined)}
+      />
     </Screen>
   );
 }

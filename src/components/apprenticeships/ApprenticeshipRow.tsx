@@ -7,20 +7,36 @@ import { RowCard } from '../common/RowCard';
 import { ThemedText } from '../common/ThemedText';
 import { formatDuration } from './formatDuration';
 
-export function ApprenticeshipRow({ apprenticeship }: { apprenticeship: ApprenticeshipSummary }): ReactElement {
+export function ApprenticeshipRow({
+  apprenticeship,
+}: {
+  apprenticeship: ApprenticeshipSummary;
+}): ReactElement {
   const { t } = useTranslation('apprenticeships');
   const navigation = useNavigation();
-  const { reference, title, art, level, durationMonths, includesDegree } = apprenticeship;
+  const { reference, title, art, level, durationMonths, includesDegree } =
+    apprenticeship;
 
   return (
     <RowCard
       art={art}
       accentColor={colors.blue}
       title={title}
-      subtitle={t('rowSubtitle', { level, duration: formatDuration(durationMonths) })}
-      onPress={() => navigation.dispatch(StackActions.push('ApprenticeshipDetail', { reference }))}
+      subtitle={t('rowSubtitle', {
+        level,
+        duration: formatDuration(durationMonths),
+      })}
+      onPress={() =>
+        navigation.dispatch(
+          StackActions.push('ApprenticeshipDetail', { reference }),
+        )
+      }
     >
-      {includesDegree && <ThemedText variant="captionStrong" color={colors.success}>{t('degree')}</ThemedText>}
+      {includesDegree && (
+        <ThemedText variant="captionStrong" color={colors.success}>
+          {t('degree')}
+        </ThemedText>
+      )}
     </RowCard>
   );
 }

@@ -16,10 +16,14 @@ interface FilterChipsProps {
   onChange: (filter: ApprenticeshipFilter) => void;
 }
 
-export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElement {
+export function FilterChips({
+  filter,
+  onChange,
+}: FilterChipsProps): ReactElement {
   const { t } = useTranslation('apprenticeships');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const sectors = useCachedQuery(careersApi.endpoints.listSectors, undefined).data?.items;
+  const sectors = useCachedQuery(careersApi.endpoints.listSectors, undefined)
+    .data?.items;
   const selectedSector = sectors?.find(({ id }) => id === filter.sectorId);
 
   function selectSector(sectorId: string | undefined): void {
@@ -31,17 +35,51 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElemen
     <>
       <ScrollRow>
         {sectors && (
-          <Chip label={selectedSector?.name ?? t('browser.sector')} trailingIcon={ChevronDown} isSelected={selectedSector !== undefined} selectedColor={colors.white} onPress={() => setIsSheetOpen(true)} />
+          <Chip
+            label={selectedSector?.name ?? t('browser.sector')}
+            trailingIcon={ChevronDown}
+            isSelected={selectedSector !== undefined}
+            selectedColor={colors.white}
+            onPress={() => setIsSheetOpen(true)}
+          />
         )}
         {APPRENTICESHIP_LEVELS.map(level => (
-          <Chip key={level} role="checkbox" label={t('level', { level })} isSelected={filter.level === level} selectedColor={colors.white} onPress={() => onChange({ ...filter, level: filter.level === level ? undefined : level })} />
+          <Chip
+            key={level}
+            role="checkbox"
+            label={t('level', { level })}
+            isSelected={filter.level === level}
+            selectedColor={colors.white}
+            onPress={() =>
+              onChange({
+                ...filter,
+                level: filter.level === level ? undefined : level,
+              })
+            }
+          />
         ))}
       </ScrollRow>
-      <Sheet title={t('browser.sector')} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+      <Sheet
+        title={t('browser.sector')}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      >
         <Row isWrapping>
-          <Chip role="radio" label={t('browser.allSectors')} isSelected={!selectedSector} onPress={() => selectSector(undefined)} />
+          <Chip
+            role="radio"
+            label={t('browser.allSectors')}
+            isSelected={!selectedSector}
+            onPress={() => selectSector(undefined)}
+          />
           {sectors?.map(({ id, name, art }) => (
-            <Chip key={id} role="radio" label={name} art={art} isSelected={id === filter.sectorId} onPress={() => selectSector(id)} />
+            <Chip
+              key={id}
+              role="radio"
+              label={name}
+              art={art}
+              isSelected={id === filter.sectorId}
+              onPress={() => selectSector(id)}
+            />
           ))}
         </Row>
       </Sheet>

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { APPRENTICESHIP_LEVELS, type ApprenticeshipLevel } from '../../config/apprenticeships';
+import {
+  APPRENTICESHIP_LEVELS,
+  type ApprenticeshipLevel,
+} from '../../config/apprenticeships';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { SpringPressable } from '../common/SpringPressable';
 import { ThemedText } from '../common/ThemedText';
@@ -22,22 +25,45 @@ export function LevelSteps({ level, onSelect }: LevelStepsProps): ReactElement {
   return (
     <>
       <View aria-live="polite">
-        <ThemedText variant="heading">{t('level', { level })}: {t(`levels.${level}.name`)}</ThemedText>
-        <ThemedText color={colors.textMuted}>{t(`levels.${level}.equivalent`)}</ThemedText>
+        <ThemedText variant="heading">
+          {t('level', { level })}: {t(`levels.${level}.name`)}
+        </ThemedText>
+        <ThemedText color={colors.textMuted}>
+          {t(`levels.${level}.equivalent`)}
+        </ThemedText>
       </View>
       <Row aria-hidden={!onSelect} gap={spacing.xs} style={styles.staircase}>
         {APPRENTICESHIP_LEVELS.map((step, index) => {
           const isCurrent = step === level;
-          const stepStyle = [styles.step, isCurrent && styles.currentStep, { height: sizes.touchTarget + index * STEP_RISE }];
+          const stepStyle = [
+            styles.step,
+            isCurrent && styles.currentStep,
+            { height: sizes.touchTarget + index * STEP_RISE },
+          ];
           const number = (
-            <ThemedText variant="subheading" maxFontSizeMultiplier={1.4} color={isCurrent ? colors.textOnAccent : colors.textMuted}>{step}</ThemedText>
+            <ThemedText
+              variant="subheading"
+              maxFontSizeMultiplier={1.4}
+              color={isCurrent ? colors.textOnAccent : colors.textMuted}
+            >
+              {step}
+            </ThemedText>
           );
           return onSelect ? (
-            <SpringPressable key={step} role="radio" aria-label={t('level', { level: step })} aria-checked={isCurrent} onPress={() => onSelect(step)} style={stepStyle}>
+            <SpringPressable
+              key={step}
+              role="radio"
+              aria-label={t('level', { level: step })}
+              aria-checked={isCurrent}
+              onPress={() => onSelect(step)}
+              style={stepStyle}
+            >
               {number}
             </SpringPressable>
           ) : (
-            <View key={step} style={stepStyle}>{number}</View>
+            <View key={step} style={stepStyle}>
+              {number}
+            </View>
           );
         })}
       </Row>
@@ -47,6 +73,12 @@ export function LevelSteps({ level, onSelect }: LevelStepsProps): ReactElement {
 
 const styles = StyleSheet.create({
   staircase: { alignItems: 'flex-end' },
-  step: { flex: 1, alignItems: 'center', paddingTop: spacing.sm, borderRadius: radii.small, backgroundColor: colors.surfaceRaised },
+  step: {
+    flex: 1,
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+    borderRadius: radii.small,
+    backgroundColor: colors.surfaceRaised,
+  },
   currentStep: { backgroundColor: colors.blue },
 });

@@ -25,7 +25,9 @@ export function LinkCard({ url, ...rowProps }: LinkCardProps): ReactElement {
       {...rowProps}
       accentColor={colors.lilac}
       trailing={<ExternalLink color={colors.textMuted} size={sizes.icon} />}
-      onPress={() => links.openUrl(url).catch(() => showToast('error', t('linkFailed')))}
+      onPress={() =>
+        links.openUrl(url).catch(() => showToast('error', t('linkFailed')))
+      }
     />
   );
 }

@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ApprenticeshipDetails } from '../../api/generated/apprenticeshipsApi';
-import { type ApprenticeshipLevel, VACANCY_URLS } from '../../config/apprenticeships';
+import {
+  type ApprenticeshipLevel,
+  VACANCY_URLS,
+} from '../../config/apprenticeships';
 import { colors, spacing } from '../../theme/tokens';
 import { formatDate } from '../../utils/format';
 import { CareerRow } from '../careers/CareerRow';
@@ -22,7 +25,11 @@ import { LinkCard } from './LinkCard';
 const ART_SIZE = 88;
 const AGE_RESTRICTED_LEVEL = 7;
 
-export function StandardDetails({ standard }: { standard: ApprenticeshipDetails }): ReactElement {
+export function StandardDetails({
+  standard,
+}: {
+  standard: ApprenticeshipDetails;
+}): ReactElement {
   const { t } = useTranslation('apprenticeships');
   const navigation = useNavigation();
   const { source } = standard;
@@ -33,8 +40,12 @@ export function StandardDetails({ standard }: { standard: ApprenticeshipDetails 
         <Art name={standard.art} size={ART_SIZE} />
         <View style={styles.heading}>
           <ThemedText variant="captionStrong">{t('detail.eyebrow')}</ThemedText>
-          <ThemedText role="heading" variant="heading">{standard.title}</ThemedText>
-          {standard.includesDegree && <Tag isSolid label={t('degree')} color={colors.success} />}
+          <ThemedText role="heading" variant="heading">
+            {standard.title}
+          </ThemedText>
+          {standard.includesDegree && (
+            <Tag isSolid label={t('degree')} color={colors.success} />
+          )}
         </View>
       </Row>
       <ThemedText>{standard.summary}</ThemedText>
@@ -44,29 +55,60 @@ export function StandardDetails({ standard }: { standard: ApprenticeshipDetails 
       <Card>
         <Row isWrapping style={styles.facts}>
           <View>
-            <ThemedText variant="caption" color={colors.textMuted}>{t('detail.duration')}</ThemedText>
-            <ThemedText variant="heading">{formatDuration(standard.durationMonths)}</ThemedText>
+            <ThemedText variant="caption" color={colors.textMuted}>
+              {t('detail.duration')}
+            </ThemedText>
+            <ThemedText variant="heading">
+              {formatDuration(standard.durationMonths)}
+            </ThemedText>
           </View>
           <View>
-            <ThemedText variant="caption" color={colors.textMuted}>{t('detail.cost')}</ThemedText>
+            <ThemedText variant="caption" color={colors.textMuted}>
+              {t('detail.cost')}
+            </ThemedText>
             <ThemedText variant="heading">{t('detail.free')}</ThemedText>
           </View>
         </Row>
-        <ThemedText variant="caption" color={colors.textMuted}>{t('detail.paidJob')}</ThemedText>
+        <ThemedText variant="caption" color={colors.textMuted}>
+          {t('detail.paidJob')}
+        </ThemedText>
       </Card>
-      {standard.level === AGE_RESTRICTED_LEVEL && <Notice message={t('detail.levelSevenFunding')} />}
+      {standard.level === AGE_RESTRICTED_LEVEL && (
+        <Notice message={t('detail.levelSevenFunding')} />
+      )}
       {standard.careers.length > 0 && (
         <Section title={t('detail.careers')}>
-          {standard.careers.map(career => <CareerRow key={career.id} career={career} />)}
+          {standard.careers.map(career => (
+            <CareerRow key={career.id} career={career} />
+          ))}
         </Section>
       )}
       <Section title={t('detail.nextSteps')}>
-        <LinkCard art="magnifying_glass_tilted_left" title={t('detail.vacancies')} subtitle={t('detail.vacanciesSite')} url={VACANCY_URLS.england} />
-        <LinkCard art="page_facing_up" title={t('detail.standard')} subtitle={`${source.name}, ${standard.reference}`} url={standard.url} />
-        <RowCard art="light_bulb" accentColor={colors.lilac} title={t('detail.guide')} subtitle={t('detail.guideHint')} onPress={() => navigation.navigate('ApprenticeshipGuide')} />
+        <LinkCard
+          art="magnifying_glass_tilted_left"
+          title={t('detail.vacancies')}
+          subtitle={t('detail.vacanciesSite')}
+          url={VACANCY_URLS.england}
+        />
+        <LinkCard
+          art="page_facing_up"
+          title={t('detail.standard')}
+          subtitle={`${source.name}, ${standard.reference}`}
+          url={standard.url}
+        />
+        <RowCard
+          art="light_bulb"
+          accentColor={colors.lilac}
+          title={t('detail.guide')}
+          subtitle={t('detail.guideHint')}
+          onPress={() => navigation.navigate('ApprenticeshipGuide')}
+        />
       </Section>
       <ThemedText variant="caption" color={colors.textMuted}>
-        {t('detail.source', { name: source.name, date: formatDate(source.checkedOn) })}
+        {t('detail.source', {
+          name: source.name,
+          date: formatDate(source.checkedOn),
+        })}
       </ThemedText>
     </>
   );

@@ -10,8 +10,16 @@ import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
 
 const SHORTCUTS = [
-  { screen: 'ApprenticeshipGuide', labelKey: 'browser.guide', art: 'light_bulb' satisfies ArtName },
-  { screen: 'ApprenticeshipTracker', labelKey: 'browser.tracker', art: 'clipboard' satisfies ArtName },
+  {
+    screen: 'ApprenticeshipGuide',
+    labelKey: 'browser.guide',
+    art: 'light_bulb' satisfies ArtName,
+  },
+  {
+    screen: 'ApprenticeshipTracker',
+    labelKey: 'browser.tracker',
+    art: 'clipboard' satisfies ArtName,
+  },
 ] as const;
 
 export function YardShortcuts(): ReactElement {
@@ -20,9 +28,15 @@ export function YardShortcuts(): ReactElement {
   return (
     <Row gap={spacing.md} style={styles.row}>
       {SHORTCUTS.map(({ screen, labelKey, art }) => (
-        <Card key={screen} onPress={() => navigation.navigate(screen)} style={styles.card}>
+        <Card
+          key={screen}
+          onPress={() => navigation.navigate(screen)}
+          style={styles.card}
+        >
           <Art name={art} size={sizes.artSmall} />
-          <ThemedText variant="subheading" style={styles.label}>{t(labelKey)}</ThemedText>
+          <ThemedText variant="subheading" style={styles.label}>
+            {t(labelKey)}
+          </ThemedText>
         </Card>
       ))}
     </Row>
@@ -31,6 +45,11 @@ export function YardShortcuts(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  card: { flex: 1, flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  card: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.md,
+  },
   label: { flex: 1 },
 });

@@ -20,7 +20,10 @@ interface OpenedLetterProps {
   onDelete: () => void;
 }
 
-export function OpenedLetter({ letter, onDelete }: OpenedLetterProps): ReactElement {
+export function OpenedLetter({
+  letter,
+  onDelete,
+}: OpenedLetterProps): ReactElement {
   const { t } = useTranslation('lifeDesign');
   const { capture, share } = useServices();
   const showToast = useToast();
@@ -31,7 +34,10 @@ export function OpenedLetter({ letter, onDelete }: OpenedLetterProps): ReactElem
     const title = t('letter.shareTitle');
     try {
       if (format === 'image') {
-        await share.shareImage({ title, uri: await capture.captureView(paperRef) });
+        await share.shareImage({
+          title,
+          uri: await capture.captureView(paperRef),
+        });
       } else {
         await share.shareText({ title, text: letter.text });
       }
@@ -44,11 +50,28 @@ export function OpenedLetter({ letter, onDelete }: OpenedLetterProps): ReactElem
     <Screen
       title={t('letter.title')}
       backdrop="sky"
-      headerRight={<IconButton icon={Trash} label={t('letter.delete')} onPress={() => setIsConfirmingDeletion(true)} />}
+      headerRight={
+        <IconButton
+          icon={Trash}
+          label={t('letter.delete')}
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
+      }
       footer={
         <Row style={styles.actions}>
-          <Button variant="secondary" icon={Type} label={t('letter.shareText')} onPress={() => shareLetter('text')} style={styles.action} />
-          <Button icon={ImageIcon} label={t('letter.shareImage')} onPress={() => shareLetter('image')} style={styles.action} />
+          <Button
+            variant="secondary"
+            icon={Type}
+            label={t('letter.shareText')}
+            onPress={() => shareLetter('text')}
+            style={styles.action}
+          />
+          <Button
+            icon={ImageIcon}
+            label={t('letter.shareImage')}
+            onPress={() => shareLetter('image')}
+            style={styles.action}
+          />
         </Row>
       }
     >

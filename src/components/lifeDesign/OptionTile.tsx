@@ -14,14 +14,31 @@ interface OptionTileProps {
   onPress: () => void;
 }
 
-export function OptionTile({ option, role, isSelected, onPress }: OptionTileProps): ReactElement {
+export function OptionTile({
+  option,
+  role,
+  isSelected,
+  onPress,
+}: OptionTileProps): ReactElement {
   return (
-    <SpringPressable role={role} aria-label={option.label} aria-checked={isSelected} onPress={onPress} style={[styles.tile, isSelected && styles.selectedTile]}>
+    <SpringPressable
+      role={role}
+      aria-label={option.label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.tile, isSelected && styles.selectedTile]}
+    >
       <Art name={option.art} size={sizes.control} />
-      <ThemedText variant="captionStrong" align="center">{option.label}</ThemedText>
+      <ThemedText variant="captionStrong" align="center">
+        {option.label}
+      </ThemedText>
       {isSelected && (
         <View style={styles.mark}>
-          <Check color={colors.textOnAccent} size={sizes.iconSmall} strokeWidth={3.5} />
+          <Check
+            color={colors.textOnAccent}
+            size={sizes.iconSmall}
+            strokeWidth={3.5}
+          />
         </View>
       )}
     </SpringPressable>
@@ -29,7 +46,24 @@ export function OptionTile({ option, role, isSelected, onPress }: OptionTileProp
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: spacing.md, borderRadius: radii.card, borderWidth: 2, borderColor: colors.transparent, backgroundColor: colors.glass },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 2,
+    borderColor: colors.transparent,
+    backgroundColor: colors.glass,
+  },
   selectedTile: { borderColor: colors.primary },
-  mark: { position: 'absolute', top: spacing.xs, right: spacing.xs, padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.primary },
+  mark: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
 });

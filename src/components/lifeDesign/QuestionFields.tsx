@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LifeDesignAnswer, LifeDesignQuestion } from '../../api/generated/lifeDesignApi';
+import type {
+  LifeDesignAnswer,
+  LifeDesignQuestion,
+} from '../../api/generated/lifeDesignApi';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useWindowDimensions } from 'react-native';
 import { Glim } from '../common/Glim';
@@ -22,7 +25,12 @@ interface QuestionFieldsProps {
   onChange: (answer: LifeDesignAnswer) => void;
 }
 
-export function QuestionFields({ question, answer, maxTextLength, onChange }: QuestionFieldsProps): ReactElement {
+export function QuestionFields({
+  question,
+  answer,
+  maxTextLength,
+  onChange,
+}: QuestionFieldsProps): ReactElement {
   const { t } = useTranslation('lifeDesign');
   const playFeedback = useFeedback();
   const { width, fontScale } = useWindowDimensions();
@@ -30,7 +38,9 @@ export function QuestionFields({ question, answer, maxTextLength, onChange }: Qu
   const { optionIds = [], text = '' } = answer;
   const isSingleChoice = maxChoiceCount === 1;
   const isFull = optionIds.length >= maxChoiceCount;
-  const hasThreeColumns = options.length > MAX_TWO_COLUMN_OPTION_COUNT && width / fontScale >= MIN_THREE_COLUMN_WIDTH;
+  const hasThreeColumns =
+    options.length > MAX_TWO_COLUMN_OPTION_COUNT &&
+    width / fontScale >= MIN_THREE_COLUMN_WIDTH;
 
   function toggleOption(optionId: string): void {
     playFeedback('tap');
@@ -45,15 +55,29 @@ export function QuestionFields({ question, answer, maxTextLength, onChange }: Qu
 
   return (
     <>
-      <SpeechBubble portrait={<Glim pose="think" size={PORTRAIT_SIZE} />} speakerName={question.chapter} text={question.prompt} />
+      <SpeechBubble
+        portrait={<Glim pose="think" size={PORTRAIT_SIZE} />}
+        speakerName={question.chapter}
+        text={question.prompt}
+      />
       {options.length > 0 && (
         <>
           <ThemedText variant="captionStrong" aria-live="polite">
-            {isSingleChoice ? t('questions.pickOne') : t(isFull ? 'questions.limitReached' : 'questions.pickSeveral', { count: maxChoiceCount })}
+            {isSingleChoice
+              ? t('questions.pickOne')
+              : t(isFull ? 'questions.limitReached' : 'questions.pickSeveral', {
+                  count: maxChoiceCount,
+                })}
           </ThemedText>
           <Grid columnCount={hasThreeColumns ? 3 : 2}>
             {options.map(option => (
-              <OptionTile key={option.id} option={option} role={isSingleChoice ? 'radio' : 'checkbox'} isSelected={optionIds.includes(option.id)} onPress={() => toggleOption(option.id)} />
+              <OptionTile
+                key={option.id}
+                option={option}
+                role={isSingleChoice ? 'radio' : 'checkbox'}
+                isSelected={optionIds.includes(option.id)}
+                onPress={() => toggleOption(option.id)}
+              />
             ))}
           </Grid>
         </>

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { LetterRequest, LifeDesignQuestions } from '../../api/generated/lifeDesignApi';
+import type {
+  LetterRequest,
+  LifeDesignQuestions,
+} from '../../api/generated/lifeDesignApi';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { colors } from '../../theme/tokens';
@@ -16,7 +19,11 @@ interface QuestionPagerProps extends LifeDesignQuestions {
   onComplete: (answers: LetterRequest['answers']) => void;
 }
 
-export function QuestionPager({ questions, maxAnswerLength, onComplete }: QuestionPagerProps): ReactElement {
+export function QuestionPager({
+  questions,
+  maxAnswerLength,
+  onComplete,
+}: QuestionPagerProps): ReactElement {
   const { t } = useTranslation(['lifeDesign', 'common']);
   const [draft, setDraft, clearDraft] = useLetterDraft();
   const { answers } = draft;
@@ -27,7 +34,10 @@ export function QuestionPager({ questions, maxAnswerLength, onComplete }: Questi
   const isSkippable = question.options.length === 0;
   const isLast = index === questions.length - 1;
 
-  const showPrevious = index > 0 ? () => setDraft({ answers, questionIndex: index - 1 }) : undefined;
+  const showPrevious =
+    index > 0
+      ? () => setDraft({ answers, questionIndex: index - 1 })
+      : undefined;
   useHardwareBack(showPrevious);
   useAnnouncement(question.prompt);
 
@@ -40,21 +50,53 @@ export function QuestionPager({ questions, maxAnswerLength, onComplete }: Questi
     }
   }
 
-  const nextLabel = t(isSkippable && !isAnswered ? 'questions.skip' : 'common:actions.next');
+  const nextLabel = t(
+    isSkippable && !isAnswered ? 'questions.skip' : 'common:actions.next',
+  );
   return (
     <Screen
       key={question.id}
       backdrop="sky"
       leading="close"
-      headerCenter={<ProgressBar fraction={(index + 1) / questions.length} label={t('questions.progress', { number: index + 1, total: questions.length })} color={colors.green} />}
+      headerCenter={
+        <ProgressBar
+          fraction={(index + 1) / questions.length}
+          label={t('questions.progress', {
+            number: index + 1,
+            total: questions.length,
+          })}
+          color={colors.green}
+        />
+      }
       footer={
         <Row style={styles.actions}>
-          {showPrevious && <Button variant="secondary" label={t('common:actions.back')} onPress={showPrevious} />}
-          <Button label={isLast ? t('questions.send') : nextLabel} isDisabled={!isAnswered && !isSkippable} onPress={showNext} style={styles.next} />
+          {showPrevious && (
+            <Button
+              variant="secondary"
+              label={t('common:actions.back')}
+              onPress={showPrevious}
+            />
+          )}
+          <Button
+            label={isLast ? t('questions.send') : nextLabel}
+            isDisabled={!isAnswered && !isSkippable}
+            onPress={showNext}
+            style={styles.next}
+          />
         </Row>
       }
     >
-      <QuestionFields question={question} answer={answer} maxTextLength={maxAnswerLength} onChange={nextAnswer => setDraft({ ...draft, answers: { ...answers, [question.id]: nextAnswer } })} />
+      <QuestionFields
+        question={question}
+        answer={answer}
+        maxTextLength={maxAnswerLength}
+        onChange={nextAnswer =>
+          setDraft({
+            ...draft,
+            answers: { ...answers, [question.id]: nextAnswer },
+          })
+        }
+      />
     </Screen>
   );
 }

@@ -14,21 +14,41 @@ const DISC_SIZE = 64;
 const BUTTONS = [
   { answer: 'no', Icon: X, face: colors.error, edge: colors.errorEdge },
   { answer: 'maybe', Icon: Meh, face: colors.lilac, edge: colors.borderStrong },
-  { answer: 'yes', Icon: Heart, face: colors.success, edge: colors.successEdge },
+  {
+    answer: 'yes',
+    Icon: Heart,
+    face: colors.success,
+    edge: colors.successEdge,
+  },
 ] as const;
 
-export function AnswerButtons({ onAnswer }: { onAnswer: (answer: CardAnswer) => void }): ReactElement {
+export function AnswerButtons({
+  onAnswer,
+}: {
+  onAnswer: (answer: CardAnswer) => void;
+}): ReactElement {
   const { t } = useTranslation('matching');
   return (
     <Row style={styles.row}>
       {BUTTONS.map(({ answer, Icon, face, edge }) => (
-        <SpringPressable key={answer} aria-label={t(`quiz.answers.${answer}`)} onPress={() => onAnswer(answer)} style={styles.button}>
+        <SpringPressable
+          key={answer}
+          aria-label={t(`quiz.answers.${answer}`)}
+          onPress={() => onAnswer(answer)}
+          style={styles.button}
+        >
           <View style={[styles.edge, { backgroundColor: edge }]}>
             <View style={[styles.face, { backgroundColor: face }]}>
-              <Icon color={colors.textOnAccent} size={sizes.artSmall} strokeWidth={2.6} />
+              <Icon
+                color={colors.textOnAccent}
+                size={sizes.artSmall}
+                strokeWidth={2.6}
+              />
             </View>
           </View>
-          <ThemedText variant="subheading" align="center">{t(`quiz.answers.${answer}`)}</ThemedText>
+          <ThemedText variant="subheading" align="center">
+            {t(`quiz.answers.${answer}`)}
+          </ThemedText>
         </SpringPressable>
       ))}
     </Row>
@@ -39,5 +59,11 @@ const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', paddingHorizontal: spacing.lg },
   button: { flex: 1, alignItems: 'center', gap: spacing.xs },
   edge: { paddingBottom: sizes.buttonEdge, borderRadius: radii.pill },
-  face: { width: DISC_SIZE, height: DISC_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  face: {
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
 });

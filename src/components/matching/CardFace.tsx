@@ -17,10 +17,27 @@ export function CardFace({ card }: { card: InterestCard }): ReactElement {
   const { height, fontScale } = useWindowDimensions();
 
   return (
-    <Gradient colors={[...interestGradients[card.interest]]} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.face}>
-      <Art name={card.art} size={(height * ART_SHARE_OF_WINDOW) / fontScale} style={styles.art} />
-      <ThemedText selectable={false} maxFontSizeMultiplier={MAX_FONT_SCALE}>{t('quiz.question')}</ThemedText>
-      <ThemedText role="heading" variant="heading" align="center" selectable={false} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+    <Gradient
+      colors={[...interestGradients[card.interest]]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.face}
+    >
+      <Art
+        name={card.art}
+        size={(height * ART_SHARE_OF_WINDOW) / fontScale}
+        style={styles.art}
+      />
+      <ThemedText selectable={false} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {t('quiz.question')}
+      </ThemedText>
+      <ThemedText
+        role="heading"
+        variant="heading"
+        align="center"
+        selectable={false}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {card.text}
       </ThemedText>
     </Gradient>
@@ -28,6 +45,15 @@ export function CardFace({ card }: { card: InterestCard }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  face: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs, padding: spacing.xl, borderRadius: radii.dialog, borderWidth: 1, borderColor: colors.glass },
+  face: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.xl,
+    borderRadius: radii.dialog,
+    borderWidth: 1,
+    borderColor: colors.glass,
+  },
   art: { marginBottom: spacing.lg },
 });

@@ -7,12 +7,26 @@ import { colors } from '../../theme/tokens';
 import { Tag } from '../common/Tag';
 
 /** Says why a career suits the student. Draws nothing before the quiz or for a weak match. */
-export function CareerMatchChip({ careerId }: { careerId: string }): ReactElement | null {
+export function CareerMatchChip({
+  careerId,
+}: {
+  careerId: string;
+}): ReactElement | null {
   const { t } = useTranslation('matching');
-  const { data } = useCachedQuery(matchingApi.endpoints.getCareerMatches, undefined);
+  const { data } = useCachedQuery(
+    matchingApi.endpoints.getCareerMatches,
+    undefined,
+  );
   const interest = data?.result?.interestByCareerId[careerId];
   if (!interest) {
     return null;
   }
-  return <Tag isSolid icon={Sparkles} color={colors.success} label={t('chip', { activity: t(`interests.${interest}.activity`) })} />;
+  return (
+    <Tag
+      isSolid
+      icon={Sparkles}
+      color={colors.success}
+      label={t('chip', { activity: t(`interests.${interest}.activity`) })}
+    />
+  );
 }

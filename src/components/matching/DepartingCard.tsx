@@ -1,6 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import type { CardAnswer, InterestCard } from '../../api/generated/matchingApi';
 import { CardFace } from './CardFace';
 import { getCardTransform } from './swipeGeometry';
@@ -19,7 +23,11 @@ export interface Departure {
 }
 
 /** A picture of the answered card, which flies away while the next card is already active. */
-export function DepartingCard({ card, answer, releaseX }: Departure): ReactElement {
+export function DepartingCard({
+  card,
+  answer,
+  releaseX,
+}: Departure): ReactElement {
   const { width } = useWindowDimensions();
   const direction = DIRECTIONS[answer];
   const progress = useSharedValue(0);
@@ -31,12 +39,19 @@ export function DepartingCard({ card, answer, releaseX }: Departure): ReactEleme
     const distance = progress.value * width;
     return {
       opacity: 1 - progress.value ** 3,
-      transform: getCardTransform(releaseX + direction.x * distance, direction.y * distance),
+      transform: getCardTransform(
+        releaseX + direction.x * distance,
+        direction.y * distance,
+      ),
     };
   });
 
   return (
-    <Animated.View aria-hidden pointerEvents="none" style={[StyleSheet.absoluteFill, flightStyle]}>
+    <Animated.View
+      aria-hidden
+      pointerEvents="none"
+      style={[StyleSheet.absoluteFill, flightStyle]}
+    >
       <CardFace card={card} />
     </Animated.View>
   );

@@ -2,7 +2,11 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { CardAnswer, InterestCard, InterestQuizRequest } from '../../api/generated/matchingApi';
+import type {
+  CardAnswer,
+  InterestCard,
+  InterestQuizRequest,
+} from '../../api/generated/matchingApi';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFeedback } from '../../hooks/useFeedback';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
@@ -21,7 +25,10 @@ interface InterestDeckProps {
   onComplete: (answers: InterestQuizRequest['answers']) => void;
 }
 
-export function InterestDeck({ cards, onComplete }: InterestDeckProps): ReactElement {
+export function InterestDeck({
+  cards,
+  onComplete,
+}: InterestDeckProps): ReactElement {
   const { t } = useTranslation('matching');
   const playFeedback = useFeedback();
   const [answers, setAnswers, clearAnswers] = useQuizDraft();
@@ -29,10 +36,14 @@ export function InterestDeck({ cards, onComplete }: InterestDeckProps): ReactEle
   const [isComplete, setIsComplete] = useState(false);
 
   const unansweredIndex = cards.findIndex(({ id }) => !(id in answers));
-  const index = isComplete || unansweredIndex < 0 ? cards.length - 1 : unansweredIndex;
+  const index =
+    isComplete || unansweredIndex < 0 ? cards.length - 1 : unansweredIndex;
   const card = cards[index];
   const nextCard = cards[index + 1];
-  const progressText = t('quiz.progress', { number: index + 1, total: cards.length });
+  const progressText = t('quiz.progress', {
+    number: index + 1,
+    total: cards.length,
+  });
   useAnnouncement(card.text);
 
   function recordAnswer(answer: CardAnswer, releaseX = 0): void {
@@ -53,7 +64,11 @@ export function InterestDeck({ cards, onComplete }: InterestDeckProps): ReactEle
 
   function undoAnswer(): void {
     setDeparture(undefined);
-    setAnswers(Object.fromEntries(cards.slice(0, index - 1).map(({ id }) => [id, answers[id]])));
+    setAnswers(
+      Object.fromEntries(
+        cards.slice(0, index - 1).map(({ id }) => [id, answers[id]]),
+      ),
+    );
   }
 
   return (
@@ -61,8 +76,21 @@ export function InterestDeck({ cards, onComplete }: InterestDeckProps): ReactEle
       backdrop="sky"
       leading="close"
       isScrollable={false}
-      headerCenter={<ProgressBar fraction={index / cards.length} label={progressText} color={colors.blue} />}
-      headerRight={<IconButton icon={Undo2} label={t('quiz.undo')} isDisabled={index === 0 || isComplete} onPress={undoAnswer} />}
+      headerCenter={
+        <ProgressBar
+          fraction={index / cards.length}
+          label={progressText}
+          color={colors.blue}
+        />
+      }
+      headerRight={
+        <IconButton
+          icon={Undo2}
+          label={t('quiz.undo')}
+          isDisabled={index === 0 || isComplete}
+          onPress={undoAnswer}
+        />
+      }
       footer={<AnswerButtons onAnswer={recordAnswer} />}
     >
       <View style={styles.deck}>
@@ -74,8 +102,15 @@ export function InterestDeck({ cards, onComplete }: InterestDeckProps): ReactEle
             </View>
           </>
         )}
-        {!isComplete && <SwipeCard key={card.id} card={card} onSwipe={recordAnswer} />}
-        {departure && <DepartingCard key={`departing-${departure.card.id}`} {...departure} />}
+        {!isComplete && (
+          <SwipeCard key={card.id} card={card} onSwipe={recordAnswer} />
+        )}
+        {departure && (
+          <DepartingCard
+            key={`departing-${departure.card.id}`}
+            {...departure}
+          />
+        )}
       </View>
       <ThemedText variant="caption" align="center">
         {index === 0 ? t('quiz.hint') : progressText}
@@ -85,6 +120,18 @@ export function InterestDeck({ cards, onComplete }: InterestDeckProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  deck: { flex: 1, width: '96%', maxWidth: sizes.maxDialogWidth, alignSelf: 'center', marginVertical: spacing.sm },
-  bottomCard: { position: 'absolute', inset: 0, borderRadius: radii.dialog, backgroundColor: colors.glass, transform: [{ rotate: '-3deg' }] },
+  deck: {
+    flex: 1,
+    width: '96%',
+    maxWidth: sizes.maxDialogWidth,
+    alignSelf: 'center',
+    marginVertical: spacing.sm,
+  },
+  bottomCard: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.dialog,
+    backgroundColor: colors.glass,
+    transform: [{ rotate: '-3deg' }],
+  },
 });

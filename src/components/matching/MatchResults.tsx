@@ -17,18 +17,26 @@ import { MatchRow } from './MatchRow';
 
 const HEADLINE_INTEREST_COUNT = 2;
 
-export function MatchResults({ result }: { result: MatchResult }): ReactElement {
+export function MatchResults({
+  result,
+}: {
+  result: MatchResult;
+}): ReactElement {
   const { t } = useTranslation('matching');
   const navigation = useNavigation();
   const { topInterests, matches, surprises } = result;
-  const names = topInterests.slice(0, HEADLINE_INTEREST_COUNT).map(({ interest }) => t(`interests.${interest}.name`));
+  const names = topInterests
+    .slice(0, HEADLINE_INTEREST_COUNT)
+    .map(({ interest }) => t(`interests.${interest}.name`));
   const isLevel = names.length === 0;
 
   return (
     <>
       <View>
         <ThemedText align="center">{t('results.eyebrow')}</ThemedText>
-        <ThemedText role="heading" variant="title" align="center">{isLevel ? t('results.evenTitle') : names.join(' + ')}</ThemedText>
+        <ThemedText role="heading" variant="title" align="center">
+          {isLevel ? t('results.evenTitle') : names.join(' + ')}
+        </ThemedText>
       </View>
       <Card style={styles.chartCard}>
         <InterestChart scores={result.scores} />
@@ -38,20 +46,35 @@ export function MatchResults({ result }: { result: MatchResult }): ReactElement 
       ) : (
         <>
           <Section title={t('results.matches')}>
-            {matches.map(match => <MatchRow key={match.career.id} match={match} />)}
+            {matches.map(match => (
+              <MatchRow key={match.career.id} match={match} />
+            ))}
           </Section>
           {surprises.length > 0 && (
-            <Section title={t('results.surprises')} note={t('results.surprisesNote')}>
-              {surprises.map(match => <MatchRow key={match.career.id} match={match} />)}
+            <Section
+              title={t('results.surprises')}
+              note={t('results.surprisesNote')}
+            >
+              {surprises.map(match => (
+                <MatchRow key={match.career.id} match={match} />
+              ))}
             </Section>
           )}
           <Section title={t('results.interests')}>
             {topInterests.map(({ interest, likedCardTexts }) => {
               const { art, color } = INTEREST_APPEARANCE[interest];
               return (
-                <RowCard key={interest} art={art} accentColor={color} title={t(`interests.${interest}.name`)} subtitle={t(`interests.${interest}.description`)}>
+                <RowCard
+                  key={interest}
+                  art={art}
+                  accentColor={color}
+                  title={t(`interests.${interest}.name`)}
+                  subtitle={t(`interests.${interest}.description`)}
+                >
                   {likedCardTexts.length > 0 && (
-                    <ThemedText variant="captionStrong" color={color}>{t('results.likedCard', { text: likedCardTexts[0] })}</ThemedText>
+                    <ThemedText variant="captionStrong" color={color}>
+                      {t('results.likedCard', { text: likedCardTexts[0] })}
+                    </ThemedText>
                   )}
                 </RowCard>
               );
@@ -59,10 +82,20 @@ export function MatchResults({ result }: { result: MatchResult }): ReactElement 
           </Section>
         </>
       )}
-      <Button variant={isLevel ? 'primary' : 'secondary'} icon={RotateCcw} label={t('results.retake')} onPress={() => navigation.navigate('InterestQuiz')} />
-      <Button variant="link" label={t('results.browse')} onPress={() => navigation.navigate('CareerBrowser')} />
+      <Button
+        variant={isLevel ? 'primary' : 'secondary'}
+        icon={RotateCcw}
+        label={t('results.retake')}
+        onPress={() => navigation.navigate('InterestQuiz')}
+      />
+      <Button
+        variant="link"
+        label={t('results.browse')}
+        onPress={() => navigation.navigate('CareerBrowser')}
+      />
       <ThemedText variant="caption" color={colors.textMuted}>
-        {t('results.takenOn', { date: formatDate(result.completedAt) })} {t('results.credit')}
+        {t('results.takenOn', { date: formatDate(result.completedAt) })}{' '}
+        {t('results.credit')}
       </ThemedText>
     </>
   );

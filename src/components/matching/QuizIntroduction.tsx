@@ -22,7 +22,8 @@ const SAMPLE_CARDS: { interest: Interest; art: ArtName; side: number }[] = [
 export function QuizIntroduction(): ReactElement {
   const { t } = useTranslation('matching');
   const { Gradient } = useServices();
-  const width = Math.min(useContentLayout().contentWidth, sizes.maxDialogWidth) * 0.36;
+  const width =
+    Math.min(useContentLayout().contentWidth, sizes.maxDialogWidth) * 0.36;
   const height = width * CARD_ASPECT_RATIO;
 
   return (
@@ -32,21 +33,46 @@ export function QuizIntroduction(): ReactElement {
           <Gradient
             key={interest}
             colors={[...interestGradients[interest]]}
-            style={[styles.card, { transform: [{ translateX: side * width * 0.72 }, { translateY: Math.abs(side) * spacing.lg }, { rotate: `${side * 14}deg` }] }]}
+            style={[
+              styles.card,
+              {
+                transform: [
+                  { translateX: side * width * 0.72 },
+                  { translateY: Math.abs(side) * spacing.lg },
+                  { rotate: `${side * 14}deg` },
+                ],
+              },
+            ]}
           >
             <Art name={art} size={width * 0.6} />
           </Gradient>
         ))}
       </Floating>
-      <ThemedText role="heading" variant="title" align="center">{t('intro.heading')}</ThemedText>
+      <ThemedText role="heading" variant="title" align="center">
+        {t('intro.heading')}
+      </ThemedText>
       <ThemedText align="center">{t('intro.message')}</ThemedText>
-      <ThemedText variant="caption" color={colors.textMuted} align="center">{t('intro.reassurance')}</ThemedText>
+      <ThemedText variant="caption" color={colors.textMuted} align="center">
+        {t('intro.reassurance')}
+      </ThemedText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   introduction: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
-  fan: { alignSelf: 'center', marginTop: spacing.sm, marginBottom: spacing.xxl },
-  card: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', borderRadius: radii.card, borderWidth: 2, borderColor: colors.glass },
+  fan: {
+    alignSelf: 'center',
+    marginTop: spacing.sm,
+    marginBottom: spacing.xxl,
+  },
+  card: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    borderWidth: 2,
+    borderColor: colors.glass,
+  },
 });

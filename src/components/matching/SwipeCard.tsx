@@ -2,13 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { CardAnswer, InterestCard } from '../../api/generated/matchingApi';
 import { colors, radii, spacing, springConfig } from '../../theme/tokens';
 import { ThemedText } from '../common/ThemedText';
 import { CardFace } from './CardFace';
-import { getCardTransform, resolveSwipe, SWIPE_DISTANCE } from './swipeGeometry';
+import {
+  getCardTransform,
+  resolveSwipe,
+  SWIPE_DISTANCE,
+} from './swipeGeometry';
 
 interface SwipeCardProps {
   card: InterestCard;
@@ -25,7 +33,9 @@ export function SwipeCard({ card, onSwipe }: SwipeCardProps): ReactElement {
       dragX.value = translationX;
     },
     onDeactivate: ({ canceled, velocityX }) => {
-      const answer = canceled ? undefined : resolveSwipe(dragX.value, velocityX);
+      const answer = canceled
+        ? undefined
+        : resolveSwipe(dragX.value, velocityX);
       if (answer) {
         scheduleOnRN(onSwipe, answer, dragX.value);
       } else {
@@ -33,19 +43,43 @@ export function SwipeCard({ card, onSwipe }: SwipeCardProps): ReactElement {
       }
     },
   });
-  const dragStyle = useAnimatedStyle(() => ({ transform: getCardTransform(dragX.value, 0) }));
-  const yesStyle = useAnimatedStyle(() => ({ opacity: Math.max(0, dragX.value) / SWIPE_DISTANCE }));
-  const noStyle = useAnimatedStyle(() => ({ opacity: Math.max(0, -dragX.value) / SWIPE_DISTANCE }));
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: getCardTransform(dragX.value, 0),
+  }));
+  const yesStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(0, dragX.value) / SWIPE_DISTANCE,
+  }));
+  const noStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(0, -dragX.value) / SWIPE_DISTANCE,
+  }));
 
   return (
     <GestureDetector gesture={pan}>
       <Animated.View style={[styles.card, dragStyle]}>
         <CardFace card={card} />
-        <Animated.View aria-hidden style={[styles.stamp, styles.yesStamp, yesStyle]}>
-          <ThemedText variant="heading" color={colors.textOnAccent} selectable={false}>{t('quiz.answers.yes')}</ThemedText>
+        <Animated.View
+          aria-hidden
+          style={[styles.stamp, styles.yesStamp, yesStyle]}
+        >
+          <ThemedText
+            variant="heading"
+            color={colors.textOnAccent}
+            selectable={false}
+          >
+            {t('quiz.answers.yes')}
+          </ThemedText>
         </Animated.View>
-        <Animated.View aria-hidden style={[styles.stamp, styles.noStamp, noStyle]}>
-          <ThemedText variant="heading" color={colors.textOnAccent} selectable={false}>{t('quiz.answers.no')}</ThemedText>
+        <Animated.View
+          aria-hidden
+          style={[styles.stamp, styles.noStamp, noStyle]}
+        >
+          <ThemedText
+            variant="heading"
+            color={colors.textOnAccent}
+            selectable={false}
+          >
+            {t('quiz.answers.no')}
+          </ThemedText>
         </Animated.View>
       </Animated.View>
     </GestureDetector>
@@ -54,7 +88,21 @@ export function SwipeCard({ card, onSwipe }: SwipeCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flex: 1 },
-  stamp: { position: 'absolute', top: spacing.xl, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderRadius: radii.control },
-  yesStamp: { left: spacing.xl, backgroundColor: colors.success, transform: [{ rotate: '-12deg' }] },
-  noStamp: { right: spacing.xl, backgroundColor: colors.error, transform: [{ rotate: '12deg' }] },
+  stamp: {
+    position: 'absolute',
+    top: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+  },
+  yesStamp: {
+    left: spacing.xl,
+    backgroundColor: colors.success,
+    transform: [{ rotate: '-12deg' }],
+  },
+  noStamp: {
+    right: spacing.xl,
+    backgroundColor: colors.error,
+    transform: [{ rotate: '12deg' }],
+  },
 });

@@ -1,11 +1,14 @@
 import type { CardAnswer } from '../../api/generated/matchingApi';
 
-export const SWIPE_DISTANCE = 96;
+export const SWIPE_DISTANCE = 80;
 const MOMENTUM_SECONDS = 0.1;
 const POINTS_PER_DEGREE = 18;
 
 /** Returns the answer of a drag that ended at `offsetX`, counting its momentum, or undefined if it was too short. */
-export function resolveSwipe(offsetX: number, velocityX: number): CardAnswer | undefined {
+export function resolveSwipe(
+  offsetX: number,
+  velocityX: number,
+): CardAnswer | undefined {
   'worklet';
   const projectedX = offsetX + velocityX * MOMENTUM_SECONDS;
   const isReturning = Math.sign(projectedX) !== Math.sign(offsetX);
@@ -15,7 +18,14 @@ export function resolveSwipe(offsetX: number, velocityX: number): CardAnswer | u
   return projectedX > 0 ? 'yes' : 'no';
 }
 
-export function getCardTransform(offsetX: number, offsetY: number): [{ translateX: number }, { translateY: number }, { rotate: string }] {
+export function getCardTransform(
+  offsetX: number,
+  offsetY: number,
+): [{ translateX: number }, { translateY: number }, { rotate: string }] {
   'worklet';
-  return [{ translateX: offsetX }, { translateY: offsetY }, { rotate: `${offsetX / POINTS_PER_DEGREE}deg` }];
+  return [
+    { translateX: offsetX },
+    { translateY: offsetY },
+    { rotate: `${offsetX / POINTS_PER_DEGREE}deg` },
+  ];
 }

@@ -11,7 +11,10 @@ export type ApprenticeshipsRoutes = {
   ApprenticeshipGuide: undefined;
   ApprenticeshipTracker: undefined;
   /** Edits `applicationId`, or adds an application, which `standard` fills in. */
-  ApprenticeshipApplication: { applicationId?: string; standard?: { reference: string; title: string } };
+  ApprenticeshipApplication: {
+    applicationId?: string;
+    standard?: { reference: string; title: string };
+  };
 };
 
 export const apprenticeshipsScreens: ScreenMap<ApprenticeshipsRoutes> = {

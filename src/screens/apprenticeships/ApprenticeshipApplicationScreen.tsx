@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
-import { type ApprenticeshipApplicationRequest, apprenticeshipTrackerApi } from '../../api/generated/apprenticeshipTrackerApi';
+import {
+  type ApprenticeshipApplicationRequest,
+  apprenticeshipTrackerApi,
+} from '../../api/generated/apprenticeshipTrackerApi';
 import { ApplicationForm } from '../../components/apprenticeships/ApplicationForm';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
@@ -8,16 +11,35 @@ import { useDraft } from '../../hooks/useDraft';
 import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
-import { deleteApplicationWrite, REJECTED_APPLICATION_KEY, saveApplicationWrite } from '../../store/writes/apprenticeshipsWrites';
+import {
+  deleteApplicationWrite,
+  REJECTED_APPLICATION_KEY,
+  saveApplicationWrite,
+} from '../../store/writes/apprenticeshipsWrites';
 
-const BLANK_APPLICATION: ApprenticeshipApplicationRequest = { reference: null, title: '', employer: '', stage: 'interested', closingDate: null, notes: '' };
+const BLANK_APPLICATION: ApprenticeshipApplicationRequest = {
+  reference: null,
+  title: '',
+  employer: '',
+  stage: 'interested',
+  closingDate: null,
+  notes: '',
+};
 
-export function ApprenticeshipApplicationScreen({ route }: ScreenProps<'ApprenticeshipApplication'>): ReactElement {
+export function ApprenticeshipApplicationScreen({
+  route,
+}: ScreenProps<'ApprenticeshipApplication'>): ReactElement {
   const { applicationId, standard } = route.params;
-  const query = useCachedQuery(apprenticeshipTrackerApi.endpoints.listApprenticeshipApplications, undefined);
+  const query = useCachedQuery(
+    apprenticeshipTrackerApi.endpoints.listApprenticeshipApplications,
+    undefined,
+  );
   const saveApplication = useWrite(saveApplicationWrite);
   const deleteApplication = useWrite(deleteApplicationWrite);
-  const [draft, , clearDraft] = useDraft(REJECTED_APPLICATION_KEY, BLANK_APPLICATION);
+  const [draft, , clearDraft] = useDraft(
+    REJECTED_APPLICATION_KEY,
+    BLANK_APPLICATION,
+  );
   const { ids } = useServices();
 
   if (!query.data) {
@@ -29,18 +51,26 @@ export function ApprenticeshipApplicationScreen({ route }: ScreenProps<'Apprenti
   }
 
   const application = query.data.items.find(({ id }) => id === applicationId);
-  const { reference, title, employer, stage, closingDate, notes } = application ?? { ...draft, ...standard };
+  const { reference, title, employer, stage, closingDate, notes } =
+    application ?? { ...draft, ...standard };
   return (
     <ApplicationForm
       initialValues={{ title, employer, stage, closingDate, notes }}
       limits={query.data}
       onSave={values => {
-        saveApplication({ applicationId: applicationId ?? ids.createUuid(), body: { ...values, reference } });
+        saveApplication({
+          applicationId: applicationId ?? ids.createUuid(),
+          body: { ...values, reference },
+        });
         if (!application) {
           clearDraft();
         }
       }}
-      onRemove={applicationId === undefined ? undefined : () => deleteApplication({ applicationId })}
+      onRemove={
+        applicationId === undefined
+          ? undefined
+          : () => deleteApplication({ applicationId })
+      }
     />
   );
 }

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ApprenticeshipRow } from '../../components/apprenticeships/ApprenticeshipRow';
 import { FilterChips } from '../../components/apprenticeships/FilterChips';
-import { type ApprenticeshipFilter, useApprenticeshipSearch } from '../../components/apprenticeships/useApprenticeshipSearch';
+import {
+  type ApprenticeshipFilter,
+  useApprenticeshipSearch,
+} from '../../components/apprenticeships/useApprenticeshipSearch';
 import { YardShortcuts } from '../../components/apprenticeships/YardShortcuts';
 import { ThemedText } from '../../components/common/ThemedText';
 import { QueryContent } from '../../components/feedback/QueryContent';
@@ -28,22 +31,35 @@ export function ApprenticeshipBrowserScreen(): ReactElement {
 
   return (
     <Screen title={t('browser.title')} backdrop="careers" isScrollable={false}>
-      <SearchField key={resetCount} label={t('browser.search')} onSearch={setQuery} />
+      <SearchField
+        key={resetCount}
+        label={t('browser.search')}
+        onSearch={setQuery}
+      />
       <FilterChips filter={filter} onChange={setFilter} />
       <QueryContent query={results}>
         {items =>
           items.length === 0 ? (
-            <StateMessage art="toolbox" title={t('browser.emptyTitle')} message={t('browser.emptyMessage')} action={{ label: t('browser.clear'), onPress: resetSearch }} />
+            <StateMessage
+              art="toolbox"
+              title={t('browser.emptyTitle')}
+              message={t('browser.emptyMessage')}
+              action={{ label: t('browser.clear'), onPress: resetSearch }}
+            />
           ) : (
             <VirtualList
               key={[query, filter.level, filter.sectorId].join('/')}
               data={items}
               keyExtractor={({ reference }) => reference}
-              renderItem={({ item }) => <ApprenticeshipRow apprenticeship={item} />}
+              renderItem={({ item }) => (
+                <ApprenticeshipRow apprenticeship={item} />
+              )}
               ListHeaderComponent={
                 <View style={styles.listHeader}>
                   {query === '' && <YardShortcuts />}
-                  <ThemedText variant="caption" aria-live="polite">{t('browser.count', { count: items.length })}</ThemedText>
+                  <ThemedText variant="caption" aria-live="polite">
+                    {t('browser.count', { count: items.length })}
+                  </ThemedText>
                 </View>
               }
             />

@@ -9,7 +9,10 @@ import { SpeechBubble } from '../../components/common/SpeechBubble';
 import { ThemedText } from '../../components/common/ThemedText';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
-import { type ApprenticeshipLevel, VACANCY_URLS } from '../../config/apprenticeships';
+import {
+  type ApprenticeshipLevel,
+  VACANCY_URLS,
+} from '../../config/apprenticeships';
 import type { ArtName } from '../../theme/art.generated';
 import { colors } from '../../theme/tokens';
 
@@ -32,25 +35,49 @@ export function ApprenticeshipGuideScreen(): ReactElement {
 
   return (
     <Screen title={t('guide.title')} backdrop="careers">
-      <SpeechBubble portrait={<Art name="woman_mechanic_medium_dark_skin_tone" size={PORTRAIT_SIZE} />} text={t('guide.welcome')} />
+      <SpeechBubble
+        portrait={
+          <Art
+            name="woman_mechanic_medium_dark_skin_tone"
+            size={PORTRAIT_SIZE}
+          />
+        }
+        text={t('guide.welcome')}
+      />
       {BASICS.map(({ topic, art }) => (
-        <RowCard key={topic} art={art} accentColor={colors.blue} title={t(`guide.basics.${topic}.title`)} subtitle={t(`guide.basics.${topic}.text`)} />
+        <RowCard
+          key={topic}
+          art={art}
+          accentColor={colors.blue}
+          title={t(`guide.basics.${topic}.title`)}
+          subtitle={t(`guide.basics.${topic}.text`)}
+        />
       ))}
       <Section title={t('guide.levelsTitle')} note={t('guide.levelsNote')}>
         <Card>
           <LevelSteps level={level} onSelect={setLevel} />
-          <ThemedText variant="caption" color={colors.textMuted}>{t('guide.foundation')}</ThemedText>
+          <ThemedText variant="caption" color={colors.textMuted}>
+            {t('guide.foundation')}
+          </ThemedText>
         </Card>
       </Section>
       <Section title={t('guide.tLevelsTitle')}>
         <Card>
-          <ThemedText variant="subheading" color={colors.blue}>{t('guide.tLevels.title')}</ThemedText>
+          <ThemedText variant="subheading" color={colors.blue}>
+            {t('guide.tLevels.title')}
+          </ThemedText>
           <ThemedText>{t('guide.tLevels.text')}</ThemedText>
         </Card>
       </Section>
       <Section title={t('guide.nationsTitle')}>
         {NATIONS.map(({ nation, art }) => (
-          <LinkCard key={nation} art={art} title={t(`guide.nations.${nation}.title`)} subtitle={t(`guide.nations.${nation}.text`)} url={VACANCY_URLS[nation]} />
+          <LinkCard
+            key={nation}
+            art={art}
+            title={t(`guide.nations.${nation}.title`)}
+            subtitle={t(`guide.nations.${nation}.text`)}
+            url={VACANCY_URLS[nation]}
+          />
         ))}
       </Section>
     </Screen>

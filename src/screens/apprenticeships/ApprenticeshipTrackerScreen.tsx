@@ -12,27 +12,53 @@ import { VirtualList } from '../../components/layout/VirtualList';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import type { ScreenProps } from '../../navigation/types';
 
-export function ApprenticeshipTrackerScreen({ navigation }: ScreenProps<'ApprenticeshipTracker'>): ReactElement {
+export function ApprenticeshipTrackerScreen({
+  navigation,
+}: ScreenProps<'ApprenticeshipTracker'>): ReactElement {
   const { t } = useTranslation('apprenticeships');
-  const query = useCachedQuery(apprenticeshipTrackerApi.endpoints.listApprenticeshipApplications, undefined);
+  const query = useCachedQuery(
+    apprenticeshipTrackerApi.endpoints.listApprenticeshipApplications,
+    undefined,
+  );
 
   return (
     <Screen
       title={t('tracker.title')}
       backdrop="careers"
       isScrollable={false}
-      footer={query.data && <Button icon={Plus} label={t('tracker.add')} onPress={() => navigation.navigate('ApprenticeshipApplication', {})} />}
+      footer={
+        query.data && (
+          <Button
+            icon={Plus}
+            label={t('tracker.add')}
+            onPress={() => navigation.navigate('ApprenticeshipApplication', {})}
+          />
+        )
+      }
     >
       <QueryContent query={query}>
         {({ items }) =>
           items.length === 0 ? (
-            <StateMessage art="clipboard" title={t('tracker.emptyTitle')} message={t('tracker.emptyMessage')} />
+            <StateMessage
+              art="clipboard"
+              title={t('tracker.emptyTitle')}
+              message={t('tracker.emptyMessage')}
+            />
           ) : (
             <VirtualList
               data={items}
               keyExtractor={({ id }) => id}
               ListHeaderComponent={<StageTotals applications={items} />}
-              renderItem={({ item }) => <ApplicationCard application={item} onPress={() => navigation.navigate('ApprenticeshipApplication', { applicationId: item.id })} />}
+              renderItem={({ item }) => (
+                <ApplicationCard
+                  application={item}
+                  onPress={() =>
+                    navigation.navigate('ApprenticeshipApplication', {
+                      applicationId: item.id,
+                    })
+                  }
+                />
+              )}
             />
           )
         }

@@ -10,8 +10,13 @@ import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
 import { createLetterWrite } from '../../store/writes/lifeDesignWrites';
 
-export function LifeDesignQuestionsScreen({ navigation }: ScreenProps<'LifeDesignQuestions'>): ReactElement {
-  const query = useCachedQuery(lifeDesignApi.endpoints.getLifeDesignQuestions, undefined);
+export function LifeDesignQuestionsScreen({
+  navigation,
+}: ScreenProps<'LifeDesignQuestions'>): ReactElement {
+  const query = useCachedQuery(
+    lifeDesignApi.endpoints.getLifeDesignQuestions,
+    undefined,
+  );
   const createLetter = useWrite(createLetterWrite);
   const { ids } = useServices();
   useCelebrationPause();

@@ -18,7 +18,9 @@ import { createLetterWrite } from '../../store/writes/lifeDesignWrites';
 import { colors } from '../../theme/tokens';
 import { formatDate } from '../../utils/format';
 
-export function LifeDesignScreen({ navigation }: ScreenProps<'LifeDesign'>): ReactElement {
+export function LifeDesignScreen({
+  navigation,
+}: ScreenProps<'LifeDesign'>): ReactElement {
   const { t } = useTranslation('lifeDesign');
   const query = useCachedQuery(lifeDesignApi.endpoints.listLetters, undefined);
   // Stores the questions, so that they can be answered offline.
@@ -33,24 +35,63 @@ export function LifeDesignScreen({ navigation }: ScreenProps<'LifeDesign'>): Rea
     }
     const startLabel = t(letterCount > 0 ? 'home.again' : 'home.start');
     const hasDraft = Object.keys(draft.answers).length > 0;
-    return <Button label={hasDraft ? t('home.resume') : startLabel} onPress={() => navigation.navigate('LifeDesignQuestions')} />;
+    return (
+      <Button
+        label={hasDraft ? t('home.resume') : startLabel}
+        onPress={() => navigation.navigate('LifeDesignQuestions')}
+      />
+    );
   }
 
   return (
-    <Screen title={t('title')} backdrop="sky" footer={query.data && renderFooter(query.data.maxCount)}>
-      <QueryContent query={query} skeleton={<Skeleton blockHeights={[200, 80, 80]} />}>
+    <Screen
+      title={t('title')}
+      backdrop="sky"
+      footer={query.data && renderFooter(query.data.maxCount)}
+    >
+      <QueryContent
+        query={query}
+        skeleton={<Skeleton blockHeights={[200, 80, 80]} />}
+      >
         {({ items }) => (
           <>
-            <EnvelopeScene title={t('home.heading')} message={t('home.message')}>
-              <ThemedText variant="caption" color={colors.textMuted} align="center">{t('home.privacy')}</ThemedText>
+            <EnvelopeScene
+              title={t('home.heading')}
+              message={t('home.message')}
+            >
+              <ThemedText
+                variant="caption"
+                color={colors.textMuted}
+                align="center"
+              >
+                {t('home.privacy')}
+              </ThemedText>
             </EnvelopeScene>
             {letterCount > 0 && (
               <Section title={t('home.letters')}>
                 {queuedLetters.map(({ letterId }) => (
-                  <RowCard key={letterId} art="postbox" accentColor={colors.pink} title={t('home.letterTitle')} subtitle={t('home.inPost')} onPress={() => navigation.navigate('Letter', { letterId, isNew: true })} />
+                  <RowCard
+                    key={letterId}
+                    art="postbox"
+                    accentColor={colors.pink}
+                    title={t('home.letterTitle')}
+                    subtitle={t('home.inPost')}
+                    onPress={() =>
+                      navigation.navigate('Letter', { letterId, isNew: true })
+                    }
+                  />
                 ))}
                 {items.map(({ id, createdAt }) => (
-                  <RowCard key={id} art="love_letter" accentColor={colors.pink} title={t('home.letterTitle')} subtitle={formatDate(createdAt)} onPress={() => navigation.navigate('Letter', { letterId: id })} />
+                  <RowCard
+                    key={id}
+                    art="love_letter"
+                    accentColor={colors.pink}
+                    title={t('home.letterTitle')}
+                    subtitle={formatDate(createdAt)}
+                    onPress={() =>
+                      navigation.navigate('Letter', { letterId: id })
+                    }
+                  />
                 ))}
               </Section>
             )}

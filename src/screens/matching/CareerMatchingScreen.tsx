@@ -14,9 +14,14 @@ import { useQueuedWrites } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
 import { saveInterestAnswersWrite } from '../../store/writes/matchingWrites';
 
-export function CareerMatchingScreen({ navigation }: ScreenProps<'CareerMatching'>): ReactElement {
+export function CareerMatchingScreen({
+  navigation,
+}: ScreenProps<'CareerMatching'>): ReactElement {
   const { t } = useTranslation('matching');
-  const query = useCachedQuery(matchingApi.endpoints.getCareerMatches, undefined);
+  const query = useCachedQuery(
+    matchingApi.endpoints.getCareerMatches,
+    undefined,
+  );
   // Stores the cards, so that the quiz can be started offline.
   useCachedQuery(matchingApi.endpoints.getInterestQuiz, undefined);
   const [answers] = useQuizDraft();
@@ -26,9 +31,17 @@ export function CareerMatchingScreen({ navigation }: ScreenProps<'CareerMatching
     return (
       <Screen title={t('title')} backdrop="careers">
         {query.isOffline ? (
-          <StateMessage art="compass" title={t('pending.offlineTitle')} message={t('pending.offlineMessage')} />
+          <StateMessage
+            art="compass"
+            title={t('pending.offlineTitle')}
+            message={t('pending.offlineMessage')}
+          />
         ) : (
-          <StateMessage pose="think" title={t('pending.title')} message={t('pending.message')} />
+          <StateMessage
+            pose="think"
+            title={t('pending.title')}
+            message={t('pending.message')}
+          />
         )}
       </Screen>
     );
@@ -36,12 +49,20 @@ export function CareerMatchingScreen({ navigation }: ScreenProps<'CareerMatching
 
   const hasDraft = Object.keys(answers).length > 0;
   const footer = (hasDraft || query.data?.result === null) && (
-    <Button label={t(hasDraft ? 'intro.resume' : 'intro.start')} onPress={() => navigation.navigate('InterestQuiz')} />
+    <Button
+      label={t(hasDraft ? 'intro.resume' : 'intro.start')}
+      onPress={() => navigation.navigate('InterestQuiz')}
+    />
   );
   return (
     <Screen title={t('title')} backdrop="careers" footer={footer}>
-      <QueryContent query={query} skeleton={<Skeleton blockHeights={[56, 320, 96, 96]} />}>
-        {({ result }) => (result ? <MatchResults result={result} /> : <QuizIntroduction />)}
+      <QueryContent
+        query={query}
+        skeleton={<Skeleton blockHeights={[56, 320, 96, 96]} />}
+      >
+        {({ result }) =>
+          result ? <MatchResults result={result} /> : <QuizIntroduction />
+        }
       </QueryContent>
     </Screen>
   );

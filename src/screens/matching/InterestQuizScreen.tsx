@@ -10,15 +10,25 @@ import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
 import { saveInterestAnswersWrite } from '../../store/writes/matchingWrites';
 
-export function InterestQuizScreen({ navigation }: ScreenProps<'InterestQuiz'>): ReactElement {
-  const query = useCachedQuery(matchingApi.endpoints.getInterestQuiz, undefined);
+export function InterestQuizScreen({
+  navigation,
+}: ScreenProps<'InterestQuiz'>): ReactElement {
+  const query = useCachedQuery(
+    matchingApi.endpoints.getInterestQuiz,
+    undefined,
+  );
   const saveAnswers = useWrite(saveInterestAnswersWrite);
   useCelebrationPause();
 
   if (!query.data) {
     return (
       <Screen backdrop="sky" leading="close">
-        <QueryContent query={query} skeleton={<Skeleton blockHeights={[400, 72]} />}>{() => null}</QueryContent>
+        <QueryContent
+          query={query}
+          skeleton={<Skeleton blockHeights={[400, 72]} />}
+        >
+          {() => null}
+        </QueryContent>
       </Screen>
     );
   }

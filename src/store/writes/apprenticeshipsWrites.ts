@@ -1,19 +1,33 @@
 import { apprenticeshipsApi } from '../../api/generated/apprenticeshipsApi';
 import { apprenticeshipTrackerApi } from '../../api/generated/apprenticeshipTrackerApi';
 import { patchQuery } from '../writeQueue/queryPatch';
-import { defineWrite, type WriteDefinition } from '../writeQueue/writeDefinition';
+import {
+  defineWrite,
+  type WriteDefinition,
+} from '../writeQueue/writeDefinition';
 
 export const REJECTED_APPLICATION_KEY = 'apprenticeshipApplication';
 
-const { listApprenticeshipApplications, saveApprenticeshipApplication, deleteApprenticeshipApplication } = apprenticeshipTrackerApi.endpoints;
+const {
+  listApprenticeshipApplications,
+  saveApprenticeshipApplication,
+  deleteApprenticeshipApplication,
+} = apprenticeshipTrackerApi.endpoints;
 
-export const exploreApprenticeshipWrite = defineWrite(apprenticeshipsApi.endpoints.exploreApprenticeship, {
-  getPatches: ({ reference }) => [
-    patchQuery(apprenticeshipsApi.endpoints.getApprenticeship, { reference }, details => {
-      details.isExplored = true;
-    }),
-  ],
-});
+export const exploreApprenticeshipWrite = defineWrite(
+  apprenticeshipsApi.endpoints.exploreApprenticeship,
+  {
+    getPatches: ({ reference }) => [
+      patchQuery(
+        apprenticeshipsApi.endpoints.getApprenticeship,
+        { reference },
+        details => {
+          details.isExplored = true;
+        },
+      ),
+    ],
+  },
+);
 
 export const saveApplicationWrite = defineWrite(saveApprenticeshipApplication, {
   getPatches: ({ applicationId, body }) => [
@@ -29,12 +43,19 @@ export const saveApplicationWrite = defineWrite(saveApprenticeshipApplication, {
   getDraft: ({ body }) => ({ key: REJECTED_APPLICATION_KEY, value: body }),
 });
 
-export const deleteApplicationWrite = defineWrite(deleteApprenticeshipApplication, {
-  getPatches: ({ applicationId }) => [
-    patchQuery(listApprenticeshipApplications, undefined, list => {
-      list.items = list.items.filter(({ id }) => id !== applicationId);
-    }),
-  ],
-});
+export const deleteApplicationWrite = defineWrite(
+  deleteApprenticeshipApplication,
+  {
+    getPatches: ({ applicationId }) => [
+      patchQuery(listApprenticeshipApplications, undefined, list => {
+        list.items = list.items.filter(({ id }) => id !== applicationId);
+      }),
+    ],
+  },
+);
 
-export const apprenticeshipsWrites: WriteDefinition[] = [exploreApprenticeshipWrite, saveApplicationWrite, deleteApplicationWrite];
+export const apprenticeshipsWrites: WriteDefinition[] = [
+  exploreApprenticeshipWrite,
+  saveApplicationWrite,
+  deleteApplicationWrite,
+];
