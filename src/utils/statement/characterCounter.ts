@@ -1,6 +1,5 @@
 export type EditResult =
-  | { isAccepted: true }
-  | { isAccepted: false; excessCount: number };
+  { isAccepted: true } | { isAccepted: false; excessCount: number };
 
 /** Counts Unicode code points, as the server does. `text.length` counts UTF-16 units. */
 export function countCharacters(text: string): number {

@@ -1,0 +1,11 @@
+import type { ReactElement, ReactNode } from 'react';
+import { colors } from '../../theme/tokens';
+import { ThemedText } from '../common/ThemedText';
+
+export function Footnote({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ThemedText variant="caption" color={colors.textMuted}>
+      {children}
+    </ThemedText>
+  );
+}

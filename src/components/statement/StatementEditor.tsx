@@ -1,0 +1,112 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import type {
+  StatementAnswers,
+  StatementStudio,
+} from '../../api/generated/statementApi';
+import { useToast } from '../../hooks/useToast';
+import { useServices } from '../../services/ServicesContext';
+import { countCharacters } from '../../utils/statement/characterCounter';
+import { Button } from '../common/Button';
+import { Notice } from '../feedback/Notice';
+import { TextField } from '../forms/TextField';
+import { Row } from '../layout/Row';
+import { GuideSheet } from './GuideSheet';
+import { QuestionTab } from './QuestionTab';
+
+// The field scrolls inside this height, so that the caret stays above the keyboard.
+const FIELD_HEIGHT_FRACTION = 0.36;
+
+interface StatementEditorProps {
+  studio: StatementStudio;
+  answers: StatementAnswers;
+  onEdit: (questionId: keyof StatementAnswers, text: string) => void;
+}
+
+export function StatementEditor({
+  studio,
+  answers,
+  onEdit,
+}: StatementEditorProps): ReactElement {
+  const { t } = useTranslation('statement');
+  const { clipboard } = useServices();
+  const showToast = useToast();
+  const { height: windowHeight } = useWindowDimensions();
+  const [questionIndex, setQuestionIndex] = useState(0);
+  const [isGuideOpen, setIsGuideOpen] = useState(false);
+  const { questions, limits } = studio;
+  const question = questions[questionIndex];
+  const minimum = limits.minAnswerCharacters;
+  const counts = questions.map(item => countCharacters(answers[item.id]));
+  const count = counts[questionIndex];
+
+  function copyAnswer(): void {
+    clipboard.copyText(answers[question.id]);
+    showToast('success', t('editor.copied'));
+  }
+
+  return (
+    <>
+      <Row role="tablist">
+        {questions.map((item, index) => (
+          <QuestionTab
+            key={item.id}
+            question={item}
+            number={index + 1}
+            fraction={counts[index] / minimum}
+            isSelected={index === questionIndex}
+            onPress={() => setQuestionIndex(index)}
+          />
+        ))}
+      </Row>
+      <TextField
+        key={question.id}
+        label={question.title}
+        placeholder={question.prompts[0]}
+        hint={
+          count >= minimum
+            ? t('editor.longEnough', { count })
+            : t('editor.needsMore', { count: minimum - count, minimum })
+        }
+        multiline
+        value={answers[question.id]}
+        onChangeText={text => onEdit(question.id, text)}
+        style={{ height: windowHeight * FIELD_HEIGHT_FRACTION }}
+      />
+      <Row isWrapping>
+        <Button
+          label={t('editor.guide')}
+          icon={Lightbulb}
+          variant="secondary"
+          isCompact
+          onPress={() => setIsGuideOpen(true)}
+          style={styles.action}
+        />
+        <Button
+          label={t('editor.copy')}
+          icon={Copy}
+          variant="secondary"
+          isCompact
+          isDisabled={count === 0}
+          onPress={copyAnswer}
+          style={styles.action}
+        />
+      </Row>
+      {Math.min(...counts) >= minimum && (
+        <Notice tone="success" message={t('editor.ready')} />
+      )}
+      <GuideSheet
+        question={question}
+        isOpen={isGuideOpen}
+        onClose={() => setIsGuideOpen(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type {
+  StatementAnswers,
+  StatementQuestion,
+} from '../../api/generated/statementApi';
+import { ThemedText } from '../common/ThemedText';
+import { Footnote } from '../courses/Footnote';
+
+interface StatementPreviewProps {
+  questions: readonly StatementQuestion[];
+  answers: StatementAnswers;
+}
+
+export function StatementPreview({
+  questions,
+  answers,
+}: StatementPreviewProps): ReactElement {
+  const { t } = useTranslation('statement');
+
+  return (
+    <>
+      {questions.map(question => (
+        <View key={question.id}>
+          <Footnote>{question.title}</Footnote>
+          <ThemedText selectable>
+            {answers[question.id] || t('editor.emptyAnswer')}
+          </ThemedText>
+        </View>
+      ))}
+    </>
+  );
+}

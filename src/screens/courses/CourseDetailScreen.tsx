@@ -1,0 +1,76 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { coursesApi } from '../../api/generated/coursesApi';
+import { AddChoiceButton } from '../../components/choices/AddChoiceButton';
+import { CompareButton } from '../../components/courses/CompareButton';
+import { CourseSections } from '../../components/courses/CourseSections';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { Row } from '../../components/layout/Row';
+import { Screen } from '../../components/layout/Screen';
+import { PinButton } from '../../components/pins/PinButton';
+import { useRecentCourses } from '../../hooks/courses/useRecentCourses';
+import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useWrite } from '../../hooks/useWrite';
+import type { ScreenProps } from '../../navigation/types';
+import { exploreCourseWrite } from '../../store/writes/coursesWrites';
+
+/** How long a course is on screen before it counts as explored. */
+const READING_TIME_MS = 3000;
+const SKELETON_HEIGHTS = [96, 180, 200, 96];
+
+export function CourseDetailScreen({
+  route,
+}: ScreenProps<'CourseDetail'>): ReactElement {
+  const { courseId } = route.params;
+  const query = useCachedQuery(coursesApi.endpoints.getCourse, { courseId });
+  const exploreCourse = useWrite(exploreCourseWrite);
+  const [, addRecentCourse] = useRecentCourses();
+  const course = query.data;
+  const isFirstReading = useIsFocused() && course?.isExplored === false;
+
+  const rememberCourse = useEffectEvent(
+    () => course && addRecentCourse(course),
+  );
+  useEffect(() => {
+    rememberCourse();
+  }, [course?.id]);
+
+  useEffect(() => {
+    if (isFirstReading) {
+      const timer = setTimeout(
+        () => exploreCourse({ courseId }),
+        READING_TIME_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [courseId, exploreCourse, isFirstReading]);
+
+  return (
+    <Screen
+      backdrop="university"
+      headerRight={
+        course && (
+          <Row>
+            <CompareButton course={course} />
+            <PinButton
+              kind="course"
+              refId={course.id}
+              title={course.title}
+              subtitle={course.providerName}
+              art={course.art}
+            />
+          </Row>
+        )
+      }
+      footer={course && <AddChoiceButton course={course} />}
+    >
+      <QueryContent
+        query={query}
+        skeleton={<Skeleton blockHeights={SKELETON_HEIGHTS} />}
+      >
+        {data => <CourseSections course={data} />}
+      </QueryContent>
+    </Screen>
+  );
+}
