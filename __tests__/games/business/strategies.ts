@@ -101,7 +101,7 @@ export function raiseFunds(
   funding: Settings['funding'],
 ): Business {
   if (funding === 'none') {
-    return recordPitch(business, []);
+    return closeRound(recordPitch(business, []), null);
   }
   const pitch = {
     angles: [funding, funding, funding],

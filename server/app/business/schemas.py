@@ -11,12 +11,13 @@ from app.progression.schemas import WriteResponse
 
 MONTH_COUNT = 24
 FUNDING_ROUND_COUNT = 2
-MAX_OFFER_COUNT = 3
+ROUND_INVESTOR_COUNT = 3
 MAX_BRAND_TEST_COUNT = 3
 MAX_PAST_BUSINESS_COUNT = 10
 MAX_AMOUNT = 10_000_000
 
 IdeaId = Literal["brownies", "tshirts", "dog-treats", "plants", "bikes", "board-game"]
+InvestorId = Literal["amara", "jonah", "wen", "ruth", "kofi", "isla"]
 BusinessName = Annotated[str, Field(min_length=1, max_length=24)]
 Amount = Annotated[int, Field(ge=0, le=MAX_AMOUNT)]
 SignedAmount = Annotated[int, Field(ge=-MAX_AMOUNT, le=MAX_AMOUNT)]
@@ -33,14 +34,28 @@ class Brand(RequestModel):
 
 
 class Deal(RequestModel):
-    investor_id: Literal["amara", "jonah", "wen", "ruth", "kofi", "isla"]
+    investor_id: InvestorId
     amount: Amount
     equity_percent: Percent
 
 
+class InterestPoints(RequestModel):
+    slides: SignedAmount
+    numbers: SignedAmount
+    answer: SignedAmount
+    price: SignedAmount
+
+
+class InvestorResponse(RequestModel):
+    investor_id: InvestorId
+    interest: Percent
+    points: InterestPoints
+    offer: Deal | None
+
+
 class FundingRound(RequestModel):
-    # Emptied when the founder accepts one or declines them all.
-    offers: list[Deal] = Field(max_length=MAX_OFFER_COUNT)
+    responses: list[InvestorResponse] = Field(max_length=ROUND_INVESTOR_COUNT)
+    is_closed: bool
     deal: Deal | None
 
 

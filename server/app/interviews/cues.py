@@ -94,6 +94,8 @@ INVITATION = re.compile(
     re.IGNORECASE,
 )
 NEXT_STEP = compile_phrases(f"next|then|after that|trial|measure|start by|by (?:{_PERIOD})")
-SEQUENCE = compile_phrases(
+_SEQUENCE_WORD = compile_phrases(
     "first|firstly|then|next|after that|finally|second|secondly|lastly|step|so|imagine"
 )
+# The technical room sends its steps as lines that start with "1) ", "2) " and so on.
+SEQUENCE = re.compile(rf"^\d\) .*|{_SEQUENCE_WORD.pattern}", re.IGNORECASE | re.MULTILINE)

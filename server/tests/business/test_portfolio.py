@@ -86,7 +86,8 @@ def test_save_from_an_old_revision_conflicts(student: UserClient) -> None:
 
 
 def test_one_save_pays_every_step_taken_offline(student: UserClient) -> None:
-    business = build_business(3, brandTestCount=2, rounds=[{"offers": [], "deal": None}])
+    funding_round = {"responses": [], "isClosed": True, "deal": None}
+    business = build_business(3, brandTestCount=2, rounds=[funding_round])
 
     assert save_portfolio(student, business).json()["reward"]["xp"] == 30 + 50 + 3 * MONTH_XP
 

@@ -99,6 +99,12 @@ def test_number_in_a_key_point_must_match_whole() -> None:
     assert get_finding(feedback, "Work out the area").rating is Rating.MISSING
 
 
+def test_numbered_steps_count_as_an_ordered_answer() -> None:
+    feedback = review_answer("1) Swap the battery\n2) Check the bulb", "technical", "torch-fault")
+
+    assert get_finding(feedback, "Step by step").rating is Rating.MET
+
+
 WORDS = " ".join(answer["text"] for answer in STUDENT_ANSWERS).split()
 TEXTS = st.text(max_size=2000) | st.lists(st.sampled_from([*WORDS, "\n"])).map(" ".join)
 

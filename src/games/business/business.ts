@@ -58,7 +58,7 @@ export function getStage(business: Business): Stage {
   if (FUNDING_MONTHS[business.rounds.length] === business.months.length) {
     return 'pitch';
   }
-  return business.rounds.some(round => round.offers.length > 0)
+  return business.rounds.some(round => !round.isClosed)
     ? 'offers'
     : 'trading';
 }

@@ -8,7 +8,7 @@ import {
 } from './business';
 import { IDEAS } from './ideas';
 import { INVESTORS, ROUND_INVESTOR_IDS } from './investors';
-import type { Business, Deal, InvestorId, PitchAngle, Priority } from './types';
+import type { Business, Deal, InvestorId, InvestorResponse, PitchAngle, Priority } from './types';
 
 export const SLIDE_IDS = ['opening', 'proof', 'plan'] as const;
 export const PITCH_ANGLES: PitchAngle[] = [
@@ -49,13 +49,6 @@ export interface InvestorQuestion {
   operands: [number, number];
   options: number[];
   correctOption: number;
-}
-
-export interface InvestorResponse {
-  investorId: InvestorId;
-  interest: number;
-  points: Record<'slides' | 'numbers' | 'answer' | 'price', number>;
-  offer: Deal | null;
 }
 
 export function listAskAmounts(business: Business): number[] {
@@ -246,19 +239,15 @@ export function evaluatePitch(
   });
 }
 
-export function recordPitch(
-  business: Business,
-  responses: InvestorResponse[],
-): Business {
-  const offers = responses.flatMap(({ offer }) => (offer ? [offer] : []));
-  return { ...business, rounds: [...business.rounds, { offers, deal: null }] };
+export function recordPitch(business: Business, responses: InvestorResponse[]): Business {
+  return { ...business, rounds: [...business.rounds, { responses, isClosed: false, deal: null }] };
 }
 
 /** Closes the open round with `deal`, or without investment when `deal` is null. */
 export function closeRound(business: Business, deal: Deal | null): Business {
   return {
     ...business,
-    rounds: [...business.rounds.slice(0, -1), { offers: [], deal }],
+    rounds: business.rounds.map(round => (round.isClosed ? round : { ...round, isClosed: true, deal })),
     cash: business.cash + (deal?.amount ?? 0),
   };
 }

@@ -12,6 +12,7 @@ export type {
   BusinessPortfolio,
   Deal,
   MonthDecision,
+  InvestorResponse,
   MonthReport,
   PastBusiness,
 } from '../../api/generated/businessApi';

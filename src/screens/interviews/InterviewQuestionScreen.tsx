@@ -1,0 +1,82 @@
+import { type ComponentType, type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
+import type { InterviewFormatId } from '../../api/generated/interviewsApi';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { removeEmptyLines } from '../../components/interviews/answerText';
+import { getFollowingPrompt } from '../../components/interviews/promptProgress';
+import type { RoomProps } from '../../components/interviews/roomProps';
+import { CompetencyRoom } from '../../components/interviews/rooms/CompetencyRoom';
+import { GroupRoom } from '../../components/interviews/rooms/GroupRoom';
+import { StrengthsRoom } from '../../components/interviews/rooms/StrengthsRoom';
+import { TechnicalRoom } from '../../components/interviews/rooms/TechnicalRoom';
+import { VideoRoom } from '../../components/interviews/rooms/VideoRoom';
+import { SelfRatingSheet } from '../../components/interviews/SelfRatingSheet';
+import { UnavailableMessage } from '../../components/interviews/UnavailableMessage';
+import { useInterviewFormats } from '../../components/interviews/useInterviewQueries';
+import { Screen } from '../../components/layout/Screen';
+import { useCelebrationPause } from '../../hooks/useCelebrationPause';
+import { useDraft } from '../../hooks/useDraft';
+import { useWrite } from '../../hooks/useWrite';
+import type { ScreenProps } from '../../navigation/types';
+import { useServices } from '../../services/ServicesContext';
+import { getAnswerDraftKey, submitAnswerWrite } from '../../store/writes/interviewsWrites';
+import { roomPalettes } from '../../theme/interviewPalette';
+
+const ROOMS: Record<InterviewFormatId, ComponentType<RoomProps>> = {
+  competency: CompetencyRoom,
+  strengths: StrengthsRoom,
+  video: VideoRoom,
+  group: GroupRoom,
+  technical: TechnicalRoom,
+};
+
+export function InterviewQuestionScreen({ navigation, route }: ScreenProps<'InterviewQuestion'>): ReactElement {
+  const { formatId, promptId } = route.params;
+  const { ids } = useServices();
+  const formatsQuery = useInterviewFormats();
+  const submitAnswer = useWrite(submitAnswerWrite);
+  const [text, setText, clearText] = useDraft(getAnswerDraftKey(formatId, promptId), '');
+  const [isRating, setIsRating] = useState(false);
+  useCelebrationPause();
+
+  const format = formatsQuery.data?.items.find(({ id }) => id === formatId);
+  const prompt = format?.prompts.find(({ id }) => id === promptId);
+  if (!formatsQuery.data || !format || !prompt) {
+    return (
+      <Screen leading="close" backdrop={roomPalettes[formatId].backdrop}>
+        <QueryContent query={formatsQuery}>{() => <UnavailableMessage />}</QueryContent>
+      </Screen>
+    );
+  }
+  const { maxAnswerLength } = formatsQuery.data;
+
+  function startRating() {
+    Keyboard.dismiss();
+    setIsRating(true);
+  }
+
+  function submitRatedAnswer(selfRating: number) {
+    const id = ids.createUuid();
+    submitAnswer({ body: { id, formatId, promptId, selfRating, text: removeEmptyLines(text) } });
+    clearText();
+    navigation.replace('InterviewFeedback', { attemptId: id });
+  }
+
+  const Room = ROOMS[formatId];
+  return (
+    <>
+      <Room
+        key={promptId}
+        format={format}
+        prompt={prompt}
+        text={text}
+        maxLength={maxAnswerLength}
+        isRating={isRating}
+        onChangeText={changedText => changedText.length <= maxAnswerLength && setText(changedText)}
+        onFinish={startRating}
+        onSwapPrompt={() => navigation.setParams({ promptId: getFollowingPrompt(format.prompts, promptId).id })}
+      />
+      <SelfRatingSheet isOpen={isRating} onClose={() => setIsRating(false)} onSubmit={submitRatedAnswer} />
+    </>
+  );
+}
