@@ -61,13 +61,26 @@ export type Brand = {
   tagline: string;
   audienceId: 'students' | 'families' | 'professionals' | 'eco-shoppers';
 };
+export type InterestPoints = {
+  slides: number;
+  numbers: number;
+  answer: number;
+  price: number;
+};
 export type Deal = {
   investorId: 'amara' | 'jonah' | 'wen' | 'ruth' | 'kofi' | 'isla';
   amount: number;
   equityPercent: number;
 };
+export type InvestorResponse = {
+  investorId: 'amara' | 'jonah' | 'wen' | 'ruth' | 'kofi' | 'isla';
+  interest: number;
+  points: InterestPoints;
+  offer: Deal | null;
+};
 export type FundingRound = {
-  offers: Deal[];
+  responses: InvestorResponse[];
+  isClosed: boolean;
   deal: Deal | null;
 };
 export type MonthDecision = {
