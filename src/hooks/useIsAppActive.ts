@@ -7,7 +7,10 @@ function subscribeToAppState(onChange: () => void): () => void {
 }
 
 function getIsAppActive(): boolean {
-  return AppState.currentState !== 'background' && AppState.currentState !== 'inactive';
+  return (
+    AppState.currentState !== 'background' &&
+    AppState.currentState !== 'inactive'
+  );
 }
 
 export function useIsAppActive(): boolean {

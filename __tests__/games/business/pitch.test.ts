@@ -84,7 +84,9 @@ describe('pitch', () => {
   });
 
   it('starts trading when the round closes without a deal', () => {
-    expect(getStage(closeRound(recordPitch(business, []), null))).toBe('trading');
+    expect(getStage(closeRound(recordPitch(business, []), null))).toBe(
+      'trading',
+    );
   });
 });
 

@@ -20,11 +20,20 @@ interface ExerciseBriefingProps {
   onStart: () => void;
 }
 
-export function ExerciseBriefing({ scenario, title, onStart }: ExerciseBriefingProps): ReactElement {
+export function ExerciseBriefing({
+  scenario,
+  title,
+  onStart,
+}: ExerciseBriefingProps): ReactElement {
   const { t } = useTranslation('interviews');
   const formatId = EXERCISE_ROOMS[scenario.exercise];
   return (
-    <Screen leading="close" title={title} backdrop={roomPalettes[formatId].backdrop} footer={<Button label={t('run.start')} onPress={onStart} />}>
+    <Screen
+      leading="close"
+      title={title}
+      backdrop={roomPalettes[formatId].backdrop}
+      footer={<Button label={t('run.start')} onPress={onStart} />}
+    >
       <RoomWall formatId={formatId} style={styles.poster}>
         <Floating>
           <Art name={scenario.art} size={128} />
@@ -45,5 +54,11 @@ export function ExerciseBriefing({ scenario, title, onStart }: ExerciseBriefingP
 }
 
 const styles = StyleSheet.create({
-  poster: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
+  poster: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
 });

@@ -9,7 +9,11 @@ import { ThemedText } from '../common/ThemedText';
 import { RoomWall } from '../interviews/RoomWall';
 import { EXERCISE_KINDS } from './exerciseProps';
 
-export const EXERCISE_ART: Record<ExerciseKind, ArtName> = { in_tray: 'inbox_tray', group: 'speech_balloon', presentation: 'bar_chart' };
+export const EXERCISE_ART: Record<ExerciseKind, ArtName> = {
+  in_tray: 'inbox_tray',
+  group: 'speech_balloon',
+  presentation: 'bar_chart',
+};
 
 const STOP_SIZE = 64;
 
@@ -27,7 +31,11 @@ export function FullRunCard(): ReactElement {
               <View style={styles.disc}>
                 <Art name={EXERCISE_ART[kind]} size={sizes.art - 6} />
               </View>
-              <ThemedText variant="captionStrong" align="center" maxFontSizeMultiplier={1.2}>
+              <ThemedText
+                variant="captionStrong"
+                align="center"
+                maxFontSizeMultiplier={1.2}
+              >
                 {t(`exercises.${kind}.name`)}
               </ThemedText>
             </View>
@@ -43,6 +51,22 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg },
   path: { flexDirection: 'row' },
   stop: { alignItems: 'center', gap: spacing.xs },
-  disc: { width: STOP_SIZE, height: STOP_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, borderWidth: 3, borderColor: colors.primary, backgroundColor: colors.surface },
-  link: { flex: 1, height: spacing.xs, marginTop: STOP_SIZE / 2, marginHorizontal: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.primary },
+  disc: {
+    width: STOP_SIZE,
+    height: STOP_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 3,
+    borderColor: colors.primary,
+    backgroundColor: colors.surface,
+  },
+  link: {
+    flex: 1,
+    height: spacing.xs,
+    marginTop: STOP_SIZE / 2,
+    marginHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
 });

@@ -17,16 +17,30 @@ import { StepOptions } from './StepOptions';
 
 const REACTION_DELAY_MS = 500;
 
-export function GroupExercise({ scenario, submission, finishLabel, onChange, onFinish }: ExerciseProps): ReactElement {
+export function GroupExercise({
+  scenario,
+  submission,
+  finishLabel,
+  onChange,
+  onFinish,
+}: ExerciseProps): ReactElement {
   const { t } = useTranslation('interviews');
   const { avatar } = useProfile();
   const lastIndex = scenario.steps.length - 1;
-  const [stepIndex, setStepIndex] = useState(Math.min(submission.choices.length, lastIndex));
+  const [stepIndex, setStepIndex] = useState(
+    Math.min(submission.choices.length, lastIndex),
+  );
   const [optionId, setOptionId] = useState<string>();
 
   const step = scenario.steps[stepIndex];
-  const spokenOption = step.options.find(({ id }) => id === findChoice(submission, step.id)?.optionId);
-  const people = [...new Map(scenario.steps.map(({ speaker }) => [speaker.name, speaker])).values()];
+  const spokenOption = step.options.find(
+    ({ id }) => id === findChoice(submission, step.id)?.optionId,
+  );
+  const people = [
+    ...new Map(
+      scenario.steps.map(({ speaker }) => [speaker.name, speaker]),
+    ).values(),
+  ];
   const portrait = <Art name={step.speaker.art} size={sizes.art} />;
   const { accent, backdrop } = roomPalettes.group;
   useAnnouncement(spokenOption?.reaction ?? step.text);
@@ -38,28 +52,79 @@ export function GroupExercise({ scenario, submission, finishLabel, onChange, onF
 
   function renderAction() {
     if (!spokenOption) {
-      return <Button label={t('discussion.speak')} isDisabled={!optionId} onPress={() => optionId && onChange(setChoice(submission, { stepId: step.id, optionId, urgency: null }))} />;
+      return (
+        <Button
+          label={t('discussion.speak')}
+          isDisabled={!optionId}
+          onPress={() =>
+            optionId &&
+            onChange(
+              setChoice(submission, {
+                stepId: step.id,
+                optionId,
+                urgency: null,
+              }),
+            )
+          }
+        />
+      );
     }
-    return stepIndex === lastIndex ? <Button label={finishLabel} onPress={onFinish} /> : <Button label={t('discussion.continue')} onPress={startNextTurn} />;
+    return stepIndex === lastIndex ? (
+      <Button label={finishLabel} onPress={onFinish} />
+    ) : (
+      <Button label={t('discussion.continue')} onPress={startNextTurn} />
+    );
   }
 
   return (
-    <Screen leading="close" backdrop={backdrop} headerCenter={<TimerBar durationSeconds={scenario.durationSeconds} color={accent} />} footer={renderAction()}>
-      <DeskScene formatId="group" people={people} speakerName={step.speaker.name} height={144} />
+    <Screen
+      leading="close"
+      backdrop={backdrop}
+      headerCenter={
+        <TimerBar durationSeconds={scenario.durationSeconds} color={accent} />
+      }
+      footer={renderAction()}
+    >
+      <DeskScene
+        formatId="group"
+        people={people}
+        speakerName={step.speaker.name}
+        height={144}
+      />
       <PopIn key={step.id}>
-        <SpeechBubble portrait={portrait} speakerName={step.speaker.name} text={step.text} />
+        <SpeechBubble
+          portrait={portrait}
+          speakerName={step.speaker.name}
+          text={step.text}
+        />
       </PopIn>
       {spokenOption ? (
         <>
-          <SpeechBubble portrait={<PlayerAvatar avatar={avatar} size={sizes.art} />} speakerName={t('discussion.you')} text={spokenOption.text} />
+          <SpeechBubble
+            portrait={<PlayerAvatar avatar={avatar} size={sizes.art} />}
+            speakerName={t('discussion.you')}
+            text={spokenOption.text}
+          />
           {spokenOption.reaction !== null && (
             <PopIn delayMs={REACTION_DELAY_MS}>
-              <SpeechBubble portrait={portrait} speakerName={step.speaker.name} text={spokenOption.reaction} />
+              <SpeechBubble
+                portrait={portrait}
+                speakerName={step.speaker.name}
+                text={spokenOption.reaction}
+              />
             </PopIn>
           )}
         </>
       ) : (
-        <StepOptions title={t('discussion.turn', { number: stepIndex + 1, total: scenario.steps.length })} step={step} optionId={optionId} onSelect={setOptionId} />
+        <StepOptions
+          title={t('discussion.turn', {
+            number: stepIndex + 1,
+            total: scenario.steps.length,
+          })}
+          step={step}
+          optionId={optionId}
+          onSelect={setOptionId}
+        />
       )}
     </Screen>
   );

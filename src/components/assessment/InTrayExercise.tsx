@@ -16,7 +16,13 @@ import { Screen } from '../layout/Screen';
 import { type ExerciseProps, findChoice, setChoice } from './exerciseProps';
 import { MessageSheet, URGENCIES, URGENCY_APPEARANCES } from './MessageSheet';
 
-export function InTrayExercise({ scenario, submission, finishLabel, onChange, onFinish }: ExerciseProps): ReactElement {
+export function InTrayExercise({
+  scenario,
+  submission,
+  finishLabel,
+  onChange,
+  onFinish,
+}: ExerciseProps): ReactElement {
   const { t } = useTranslation('interviews');
   const [openStep, setOpenStep] = useState<ScenarioStep>();
   const { accent, backdrop } = roomPalettes.competency;
@@ -26,15 +32,40 @@ export function InTrayExercise({ scenario, submission, finishLabel, onChange, on
     <Screen
       leading="close"
       backdrop={backdrop}
-      headerCenter={<TimerBar durationSeconds={scenario.durationSeconds} color={accent} />}
-      footer={<Button label={remainingCount > 0 ? t('inTray.remaining', { count: remainingCount }) : finishLabel} isDisabled={remainingCount > 0} onPress={onFinish} />}
+      headerCenter={
+        <TimerBar durationSeconds={scenario.durationSeconds} color={accent} />
+      }
+      footer={
+        <Button
+          label={
+            remainingCount > 0
+              ? t('inTray.remaining', { count: remainingCount })
+              : finishLabel
+          }
+          isDisabled={remainingCount > 0}
+          onPress={onFinish}
+        />
+      }
     >
       <Row style={styles.trays}>
         {URGENCIES.map(urgency => (
-          <Card key={urgency} outlineColor={URGENCY_APPEARANCES[urgency].color} style={styles.tray}>
+          <Card
+            key={urgency}
+            outlineColor={URGENCY_APPEARANCES[urgency].color}
+            style={styles.tray}
+          >
             <Row gap={spacing.xs}>
-              <Art name={URGENCY_APPEARANCES[urgency].art} size={sizes.artSmall + 4} />
-              <ThemedText variant="heading">{submission.choices.filter(choice => choice.urgency === urgency).length}</ThemedText>
+              <Art
+                name={URGENCY_APPEARANCES[urgency].art}
+                size={sizes.artSmall + 4}
+              />
+              <ThemedText variant="heading">
+                {
+                  submission.choices.filter(
+                    choice => choice.urgency === urgency,
+                  ).length
+                }
+              </ThemedText>
             </Row>
             <ThemedText variant="captionStrong" align="center">
               {t(`inTray.urgencies.${urgency}`)}
@@ -51,7 +82,16 @@ export function InTrayExercise({ scenario, submission, finishLabel, onChange, on
             accentColor={accent}
             title={step.title}
             subtitle={step.speaker.name}
-            trailing={urgency ? <Tag label={t(`inTray.urgencies.${urgency}`)} color={URGENCY_APPEARANCES[urgency].color} /> : <Tag isSolid label={t('inTray.unread')} color={colors.blue} />}
+            trailing={
+              urgency ? (
+                <Tag
+                  label={t(`inTray.urgencies.${urgency}`)}
+                  color={URGENCY_APPEARANCES[urgency].color}
+                />
+              ) : (
+                <Tag isSolid label={t('inTray.unread')} color={colors.blue} />
+              )
+            }
             onPress={() => setOpenStep(step)}
           />
         );

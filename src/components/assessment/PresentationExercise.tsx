@@ -13,30 +13,82 @@ import { SurveyCard } from './SurveyCard';
 
 type Phase = 'slides' | 'talk' | 'question';
 
-export function PresentationExercise({ scenario, submission, maxReplyLength, finishLabel, onChange, onFinish }: ExerciseProps): ReactElement {
+export function PresentationExercise({
+  scenario,
+  submission,
+  maxReplyLength,
+  finishLabel,
+  onChange,
+  onFinish,
+}: ExerciseProps): ReactElement {
   const { t } = useTranslation('interviews');
-  const [phase, setPhase] = useState<Phase>(submission.reply === '' ? 'slides' : 'question');
+  const [phase, setPhase] = useState<Phase>(
+    submission.reply === '' ? 'slides' : 'question',
+  );
   const { backdrop } = roomPalettes.strengths;
   const survey = scenario.chart && <SurveyCard chart={scenario.chart} />;
-  const slideTexts = scenario.steps.flatMap(step => step.options.find(({ id }) => id === findChoice(submission, step.id)?.optionId)?.text ?? []);
+  const slideTexts = scenario.steps.flatMap(
+    step =>
+      step.options.find(
+        ({ id }) => id === findChoice(submission, step.id)?.optionId,
+      )?.text ?? [],
+  );
 
   if (phase === 'talk') {
-    return <PresentationStage scenario={scenario} slideTexts={slideTexts} onFinish={() => setPhase('question')} />;
+    return (
+      <PresentationStage
+        scenario={scenario}
+        slideTexts={slideTexts}
+        onFinish={() => setPhase('question')}
+      />
+    );
   }
 
   if (phase === 'question') {
     const assessor = scenario.steps[0].speaker;
     return (
-      <Screen leading="close" title={t('presentation.questionTitle')} backdrop={backdrop} footer={<Button label={finishLabel} isDisabled={submission.reply.trim() === ''} onPress={onFinish} />}>
-        <SpeechBubble portrait={<Art name={assessor.art} size={64} />} speakerName={assessor.name} text={scenario.question} />
-        <AnswerField label={t('presentation.replyLabel')} placeholder={t('presentation.replyPlaceholder')} text={submission.reply} maxLength={maxReplyLength} onChangeText={reply => onChange({ ...submission, reply })} />
+      <Screen
+        leading="close"
+        title={t('presentation.questionTitle')}
+        backdrop={backdrop}
+        footer={
+          <Button
+            label={finishLabel}
+            isDisabled={submission.reply.trim() === ''}
+            onPress={onFinish}
+          />
+        }
+      >
+        <SpeechBubble
+          portrait={<Art name={assessor.art} size={64} />}
+          speakerName={assessor.name}
+          text={scenario.question}
+        />
+        <AnswerField
+          label={t('presentation.replyLabel')}
+          placeholder={t('presentation.replyPlaceholder')}
+          text={submission.reply}
+          maxLength={maxReplyLength}
+          onChangeText={reply => onChange({ ...submission, reply })}
+        />
         {survey}
       </Screen>
     );
   }
 
   return (
-    <Screen leading="close" title={t('presentation.slidesTitle')} backdrop={backdrop} footer={<Button label={t('presentation.present')} isDisabled={slideTexts.length < scenario.steps.length} onPress={() => setPhase('talk')} />}>
+    <Screen
+      leading="close"
+      title={t('presentation.slidesTitle')}
+      backdrop={backdrop}
+      footer={
+        <Button
+          label={t('presentation.present')}
+          isDisabled={slideTexts.length < scenario.steps.length}
+          onPress={() => setPhase('talk')}
+        />
+      }
+    >
       {survey}
       {scenario.steps.map((step, index) => (
         <StepOptions
@@ -44,7 +96,15 @@ export function PresentationExercise({ scenario, submission, maxReplyLength, fin
           title={`${index + 1}. ${step.text}`}
           step={step}
           optionId={findChoice(submission, step.id)?.optionId}
-          onSelect={optionId => onChange(setChoice(submission, { stepId: step.id, optionId, urgency: null }))}
+          onSelect={optionId =>
+            onChange(
+              setChoice(submission, {
+                stepId: step.id,
+                optionId,
+                urgency: null,
+              }),
+            )
+          }
         />
       ))}
     </Screen>

@@ -14,7 +14,11 @@ import { TimerBar } from '../interviews/TimerBar';
 import { Row } from '../layout/Row';
 import { Screen } from '../layout/Screen';
 
-const AUDIENCE_ART: ArtName[] = ['man_light_skin_tone_white_hair', 'woman_office_worker_dark_skin_tone', 'man_medium_skin_tone_curly_hair'];
+const AUDIENCE_ART: ArtName[] = [
+  'man_light_skin_tone_white_hair',
+  'woman_office_worker_dark_skin_tone',
+  'man_medium_skin_tone_curly_hair',
+];
 
 interface PresentationStageProps {
   scenario: AssessmentScenario;
@@ -22,7 +26,11 @@ interface PresentationStageProps {
   onFinish: () => void;
 }
 
-export function PresentationStage({ scenario, slideTexts, onFinish }: PresentationStageProps): ReactElement {
+export function PresentationStage({
+  scenario,
+  slideTexts,
+  onFinish,
+}: PresentationStageProps): ReactElement {
   const { t } = useTranslation('interviews');
   const [slideIndex, setSlideIndex] = useState(0);
   const isLastSlide = slideIndex === slideTexts.length - 1;
@@ -32,18 +40,36 @@ export function PresentationStage({ scenario, slideTexts, onFinish }: Presentati
     <Screen
       leading="close"
       backdrop={backdrop}
-      headerCenter={<TimerBar durationSeconds={scenario.durationSeconds} color={accent} />}
-      footer={<Button label={t(isLastSlide ? 'presentation.takeQuestion' : 'presentation.nextSlide')} onPress={isLastSlide ? onFinish : () => setSlideIndex(slideIndex + 1)} />}
+      headerCenter={
+        <TimerBar durationSeconds={scenario.durationSeconds} color={accent} />
+      }
+      footer={
+        <Button
+          label={t(
+            isLastSlide
+              ? 'presentation.takeQuestion'
+              : 'presentation.nextSlide',
+          )}
+          onPress={isLastSlide ? onFinish : () => setSlideIndex(slideIndex + 1)}
+        />
+      }
     >
       <RoomWall formatId="strengths" style={styles.stage}>
         <View style={styles.projection}>
           <PopIn key={slideIndex} style={styles.slide}>
             <Art name={scenario.art} size={72} />
-            <ThemedText variant="heading" color={colors.textOnAccent} align="center">
+            <ThemedText
+              variant="heading"
+              color={colors.textOnAccent}
+              align="center"
+            >
               {slideTexts[slideIndex]}
             </ThemedText>
             <ThemedText variant="caption" color={colors.textMutedOnPaper}>
-              {t('presentation.slide', { number: slideIndex + 1, total: slideTexts.length })}
+              {t('presentation.slide', {
+                number: slideIndex + 1,
+                total: slideTexts.length,
+              })}
             </ThemedText>
           </PopIn>
         </View>
@@ -61,8 +87,19 @@ export function PresentationStage({ scenario, slideTexts, onFinish }: Presentati
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.sm },
+  stage: {
+    flexGrow: 1,
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
   projection: { flexGrow: 1, justifyContent: 'center' },
-  slide: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg, borderRadius: radii.small, backgroundColor: colors.white },
+  slide: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radii.small,
+    backgroundColor: colors.white,
+  },
   audience: { justifyContent: 'space-evenly' },
 });

@@ -10,7 +10,11 @@ import { Card } from '../common/Card';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
 
-export function SkillReport({ report }: { report: AssessmentReport }): ReactElement {
+export function SkillReport({
+  report,
+}: {
+  report: AssessmentReport;
+}): ReactElement {
   const { t } = useTranslation(['interviews', 'common']);
   const strongest = report.skills[0];
   const weakest = report.skills[report.skills.length - 1];
@@ -20,13 +24,31 @@ export function SkillReport({ report }: { report: AssessmentReport }): ReactElem
       <Row gap={spacing.lg}>
         <ScoreRing isLarge score={report.score} />
         <View style={styles.summary}>
-          <ThemedText variant="heading">{strongest.score >= 50 ? t('report.strongest', { skill: t(`common:skills.${strongest.skill}`) }) : t('report.noStrength')}</ThemedText>
-          <ThemedText color={colors.textMuted}>{weakest.score < 100 ? t('report.weakest', { skill: t(`common:skills.${weakest.skill}`) }) : t('report.noWeakness')}</ThemedText>
+          <ThemedText variant="heading">
+            {strongest.score >= 50
+              ? t('report.strongest', {
+                  skill: t(`common:skills.${strongest.skill}`),
+                })
+              : t('report.noStrength')}
+          </ThemedText>
+          <ThemedText color={colors.textMuted}>
+            {weakest.score < 100
+              ? t('report.weakest', {
+                  skill: t(`common:skills.${weakest.skill}`),
+                })
+              : t('report.noWeakness')}
+          </ThemedText>
         </View>
       </Row>
       <Card>
         {report.skills.map(({ skill, score }) => (
-          <LabelledBar key={skill} {...SKILL_APPEARANCE[skill]} label={t(`common:skills.${skill}`)} valueText={String(score)} fraction={score / 100} />
+          <LabelledBar
+            key={skill}
+            {...SKILL_APPEARANCE[skill]}
+            label={t(`common:skills.${skill}`)}
+            valueText={String(score)}
+            fraction={score / 100}
+          />
         ))}
       </Card>
     </>

@@ -10,11 +10,21 @@ interface StepOptionsProps {
   onSelect: (optionId: string) => void;
 }
 
-export function StepOptions({ title, step, optionId, onSelect }: StepOptionsProps): ReactElement {
+export function StepOptions({
+  title,
+  step,
+  optionId,
+  onSelect,
+}: StepOptionsProps): ReactElement {
   return (
     <Section title={title}>
       {step.options.map(option => (
-        <OptionCard key={option.id} label={option.text} isSelected={option.id === optionId} onPress={() => onSelect(option.id)} />
+        <OptionCard
+          key={option.id}
+          label={option.text}
+          isSelected={option.id === optionId}
+          onPress={() => onSelect(option.id)}
+        />
       ))}
     </Section>
   );

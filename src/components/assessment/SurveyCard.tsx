@@ -11,7 +11,13 @@ export function SurveyCard({ chart }: { chart: SurveyChart }): ReactElement {
     <Card>
       <ThemedText variant="subheading">{chart.title}</ThemedText>
       {chart.bars.map(bar => (
-        <LabelledBar key={bar.label} label={bar.label} valueText={String(bar.value)} fraction={bar.value / maxValue} color={colors.pink} />
+        <LabelledBar
+          key={bar.label}
+          label={bar.label}
+          valueText={String(bar.value)}
+          fraction={bar.value / maxValue}
+          color={colors.pink}
+        />
       ))}
     </Card>
   );

@@ -1,4 +1,9 @@
-import type { AssessmentScenario, ExerciseKind, ExerciseSubmission, StepChoice } from '../../api/generated/assessmentsApi';
+import type {
+  AssessmentScenario,
+  ExerciseKind,
+  ExerciseSubmission,
+  StepChoice,
+} from '../../api/generated/assessmentsApi';
 import type { InterviewFormatId } from '../../api/generated/interviewsApi';
 
 /** What the run screen passes to each exercise. */
@@ -11,15 +16,35 @@ export interface ExerciseProps {
   onFinish: () => void;
 }
 
-export const EXERCISE_KINDS: ExerciseKind[] = ['in_tray', 'group', 'presentation'];
+export const EXERCISE_KINDS: ExerciseKind[] = [
+  'in_tray',
+  'group',
+  'presentation',
+];
 
 /** Each exercise borrows the colours of one interview room. */
-export const EXERCISE_ROOMS: Record<ExerciseKind, InterviewFormatId> = { in_tray: 'competency', group: 'group', presentation: 'strengths' };
+export const EXERCISE_ROOMS: Record<ExerciseKind, InterviewFormatId> = {
+  in_tray: 'competency',
+  group: 'group',
+  presentation: 'strengths',
+};
 
-export function findChoice(submission: ExerciseSubmission, stepId: string): StepChoice | undefined {
+export function findChoice(
+  submission: ExerciseSubmission,
+  stepId: string,
+): StepChoice | undefined {
   return submission.choices.find(choice => choice.stepId === stepId);
 }
 
-export function setChoice(submission: ExerciseSubmission, choice: StepChoice): ExerciseSubmission {
-  return { ...submission, choices: [...submission.choices.filter(({ stepId }) => stepId !== choice.stepId), choice] };
+export function setChoice(
+  submission: ExerciseSubmission,
+  choice: StepChoice,
+): ExerciseSubmission {
+  return {
+    ...submission,
+    choices: [
+      ...submission.choices.filter(({ stepId }) => stepId !== choice.stepId),
+      choice,
+    ],
+  };
 }

@@ -15,7 +15,13 @@ interface LabelledBarProps {
   art?: ArtReference;
 }
 
-export function LabelledBar({ label, valueText, fraction, color, art }: LabelledBarProps): ReactElement {
+export function LabelledBar({
+  label,
+  valueText,
+  fraction,
+  color,
+  art,
+}: LabelledBarProps): ReactElement {
   return (
     <Row>
       {art !== undefined && <Art name={art} size={sizes.artSmall} />}
@@ -26,7 +32,12 @@ export function LabelledBar({ label, valueText, fraction, color, art }: Labelled
           </ThemedText>
           <ThemedText variant="captionStrong">{valueText}</ThemedText>
         </Row>
-        <ProgressBar fraction={fraction} label={label} color={color} height={spacing.sm} />
+        <ProgressBar
+          fraction={fraction}
+          label={label}
+          color={color}
+          height={spacing.sm}
+        />
       </View>
     </Row>
   );

@@ -15,13 +15,31 @@ interface RingGaugeProps {
   children: ReactNode;
 }
 
-export function RingGauge({ fraction, color, size, children }: RingGaugeProps): ReactElement {
+export function RingGauge({
+  fraction,
+  color,
+  size,
+  children,
+}: RingGaugeProps): ReactElement {
   const ring = { cx: 50, cy: 50, r: RADIUS, strokeWidth: 10, fill: 'none' };
   return (
     <View style={[styles.gauge, { width: size, height: size }]}>
-      <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100" style={styles.ring}>
+      <Svg
+        aria-hidden
+        width={size}
+        height={size}
+        viewBox="0 0 100 100"
+        style={styles.ring}
+      >
         <Circle {...ring} stroke={colors.glass} />
-        {fraction > 0 && <Circle {...ring} stroke={color} strokeLinecap="round" strokeDasharray={[CIRCUMFERENCE * fraction, CIRCUMFERENCE]} />}
+        {fraction > 0 && (
+          <Circle
+            {...ring}
+            stroke={color}
+            strokeLinecap="round"
+            strokeDasharray={[CIRCUMFERENCE * fraction, CIRCUMFERENCE]}
+          />
+        )}
       </Svg>
       {children}
     </View>

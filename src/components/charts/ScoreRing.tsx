@@ -19,10 +19,20 @@ interface ScoreRingProps {
   isLarge?: boolean;
 }
 
-export function ScoreRing({ score, isLarge = false }: ScoreRingProps): ReactElement {
+export function ScoreRing({
+  score,
+  isLarge = false,
+}: ScoreRingProps): ReactElement {
   return (
-    <RingGauge fraction={score / 100} color={getScoreColor(score)} size={isLarge ? 104 : 48}>
-      <ThemedText variant={isLarge ? 'title' : 'captionStrong'} maxFontSizeMultiplier={1.2}>
+    <RingGauge
+      fraction={score / 100}
+      color={getScoreColor(score)}
+      size={isLarge ? 104 : 48}
+    >
+      <ThemedText
+        variant={isLarge ? 'title' : 'captionStrong'}
+        maxFontSizeMultiplier={1.2}
+      >
         {score}
       </ThemedText>
     </RingGauge>

@@ -10,7 +10,10 @@ interface AnswerComparisonProps {
   modelAnswer: string | undefined;
 }
 
-export function AnswerComparison({ text, modelAnswer }: AnswerComparisonProps): ReactElement {
+export function AnswerComparison({
+  text,
+  modelAnswer,
+}: AnswerComparisonProps): ReactElement {
   const { t } = useTranslation('interviews');
   return (
     <>
@@ -20,7 +23,10 @@ export function AnswerComparison({ text, modelAnswer }: AnswerComparisonProps): 
         </Card>
       </Section>
       {modelAnswer !== undefined && (
-        <Section title={t('feedback.modelAnswer')} note={t('feedback.modelAnswerNote')}>
+        <Section
+          title={t('feedback.modelAnswer')}
+          note={t('feedback.modelAnswerNote')}
+        >
           <Card isPaper>
             <ThemedText color={colors.textOnAccent}>{modelAnswer}</ThemedText>
           </Card>

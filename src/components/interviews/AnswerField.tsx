@@ -11,8 +11,27 @@ interface AnswerFieldProps {
   onChangeText: (text: string) => void;
 }
 
-export function AnswerField({ label, placeholder, text, maxLength, onChangeText }: AnswerFieldProps): ReactElement {
+export function AnswerField({
+  label,
+  placeholder,
+  text,
+  maxLength,
+  onChangeText,
+}: AnswerFieldProps): ReactElement {
   const { t } = useTranslation('interviews');
-  const hint = text.length >= maxLength ? t('question.full') : t('question.wordCount', { count: countWords(text) });
-  return <TextField multiline label={label} placeholder={placeholder} hint={hint} value={text} maxLength={maxLength} onChangeText={onChangeText} />;
+  const hint =
+    text.length >= maxLength
+      ? t('question.full')
+      : t('question.wordCount', { count: countWords(text) });
+  return (
+    <TextField
+      multiline
+      label={label}
+      placeholder={placeholder}
+      hint={hint}
+      value={text}
+      maxLength={maxLength}
+      onChangeText={onChangeText}
+    />
+  );
 }

@@ -8,5 +8,11 @@ import { StateMessage } from '../feedback/StateMessage';
 export function AwaitingFeedback(): ReactElement {
   const { t } = useTranslation('interviews');
   const state = useAppSelector(selectIsOffline) ? 'offline' : 'online';
-  return <StateMessage pose={state === 'offline' ? 'rest' : 'think'} title={t(`awaiting.${state}.title`)} message={t(`awaiting.${state}.message`)} />;
+  return (
+    <StateMessage
+      pose={state === 'offline' ? 'rest' : 'think'}
+      title={t(`awaiting.${state}.title`)}
+      message={t(`awaiting.${state}.message`)}
+    />
+  );
 }

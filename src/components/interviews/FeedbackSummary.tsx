@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { InterviewAttemptDetail, Interviewer } from '../../api/generated/interviewsApi';
+import type {
+  InterviewAttemptDetail,
+  Interviewer,
+} from '../../api/generated/interviewsApi';
 import { colors, spacing } from '../../theme/tokens';
 import { ScoreRing } from '../charts/ScoreRing';
 import { Art } from '../common/Art';
@@ -17,7 +20,10 @@ interface FeedbackSummaryProps {
   interviewer: Interviewer;
 }
 
-export function FeedbackSummary({ attempt: { feedback, selfRating }, interviewer }: FeedbackSummaryProps): ReactElement {
+export function FeedbackSummary({
+  attempt: { feedback, selfRating },
+  interviewer,
+}: FeedbackSummaryProps): ReactElement {
   const { t } = useTranslation('interviews');
   const feeling = SELF_RATINGS[selfRating - 1];
   const isUnderconfident = feedback.verdict === 'strong' && selfRating <= 2;
@@ -25,16 +31,34 @@ export function FeedbackSummary({ attempt: { feedback, selfRating }, interviewer
   return (
     <>
       <Row gap={spacing.lg}>
-        <PopIn>{feedback.verdict === 'unrated' ? <Art name="thinking_face" size={96} /> : <ScoreRing isLarge score={feedback.score} />}</PopIn>
+        <PopIn>
+          {feedback.verdict === 'unrated' ? (
+            <Art name="thinking_face" size={96} />
+          ) : (
+            <ScoreRing isLarge score={feedback.score} />
+          )}
+        </PopIn>
         <View style={styles.verdict}>
-          <ThemedText variant="title">{t(`feedback.verdicts.${feedback.verdict}`)}</ThemedText>
-          <Tag art={feeling.art} color={colors.white} label={t('feedback.selfRating', { level: t(`selfRating.levels.${feeling.id}`) })} />
+          <ThemedText variant="title">
+            {t(`feedback.verdicts.${feedback.verdict}`)}
+          </ThemedText>
+          <Tag
+            art={feeling.art}
+            color={colors.white}
+            label={t('feedback.selfRating', {
+              level: t(`selfRating.levels.${feeling.id}`),
+            })}
+          />
         </View>
       </Row>
       <SpeechBubble
         portrait={<Art name={interviewer.art} size={56} />}
         speakerName={interviewer.name}
-        text={isUnderconfident ? t('feedback.underconfident', { summary: feedback.summary }) : feedback.summary}
+        text={
+          isUnderconfident
+            ? t('feedback.underconfident', { summary: feedback.summary })
+            : feedback.summary
+        }
       />
     </>
   );

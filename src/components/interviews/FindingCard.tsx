@@ -29,7 +29,11 @@ export function FindingCard({ finding }: { finding: Finding }): ReactElement {
         </ThemedText>
         <Tag label={t(`feedback.ratings.${finding.rating}`)} {...appearance} />
       </Row>
-      {finding.quote !== null && <ThemedText style={[styles.quote, { borderColor: appearance.color }]}>{t('feedback.quote', { quote: finding.quote })}</ThemedText>}
+      {finding.quote !== null && (
+        <ThemedText style={[styles.quote, { borderColor: appearance.color }]}>
+          {t('feedback.quote', { quote: finding.quote })}
+        </ThemedText>
+      )}
       <ThemedText color={colors.textMuted}>{finding.advice}</ThemedText>
     </Card>
   );

@@ -21,12 +21,25 @@ interface RoomDoorProps {
   onPress: () => void;
 }
 
-export function RoomDoor({ formatId, name, summary, personArt, objectArt, doneCount, totalCount, onPress }: RoomDoorProps): ReactElement {
+export function RoomDoor({
+  formatId,
+  name,
+  summary,
+  personArt,
+  objectArt,
+  doneCount,
+  totalCount,
+  onPress,
+}: RoomDoorProps): ReactElement {
   const { t } = useTranslation('interviews');
   const progressText = t('rooms.progress', { doneCount, totalCount });
 
   return (
-    <Card onPress={onPress} accessibilityLabel={`${name}. ${summary} ${progressText}`} style={styles.card}>
+    <Card
+      onPress={onPress}
+      accessibilityLabel={`${name}. ${summary} ${progressText}`}
+      style={styles.card}
+    >
       <RoomWall formatId={formatId} style={styles.doorway}>
         <Art name={personArt} size={76} />
       </RoomWall>
@@ -37,14 +50,26 @@ export function RoomDoor({ formatId, name, summary, personArt, objectArt, doneCo
           {summary}
         </ThemedText>
       </View>
-      <ProgressBar fraction={doneCount / totalCount} label={progressText} color={roomPalettes[formatId].accent} height={6} />
+      <ProgressBar
+        fraction={doneCount / totalCount}
+        label={progressText}
+        color={roomPalettes[formatId].accent}
+        height={6}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: spacing.md },
-  doorway: { height: 88, alignItems: 'center', justifyContent: 'flex-end', borderRadius: radii.small, borderTopLeftRadius: 64, borderTopRightRadius: 64 },
+  doorway: {
+    height: 88,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderRadius: radii.small,
+    borderTopLeftRadius: 64,
+    borderTopRightRadius: 64,
+  },
   object: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   text: { flexGrow: 1 },
 });

@@ -7,13 +7,23 @@ import { countWords } from './answerText';
 import type { RoomProps } from './roomProps';
 import { TimerBar } from './TimerBar';
 
-interface RoomFrameProps extends Pick<RoomProps, 'format' | 'text' | 'isRating' | 'onFinish'> {
+interface RoomFrameProps extends Pick<
+  RoomProps,
+  'format' | 'text' | 'isRating' | 'onFinish'
+> {
   isTimed?: boolean;
   children: ReactNode;
 }
 
 /** The screen in which an answer is typed. */
-export function RoomFrame({ format, text, isRating, onFinish, isTimed = true, children }: RoomFrameProps): ReactElement {
+export function RoomFrame({
+  format,
+  text,
+  isRating,
+  onFinish,
+  isTimed = true,
+  children,
+}: RoomFrameProps): ReactElement {
   const { t } = useTranslation('interviews');
   const { accent, backdrop } = roomPalettes[format.id];
   return (
@@ -21,8 +31,22 @@ export function RoomFrame({ format, text, isRating, onFinish, isTimed = true, ch
       leading="close"
       title={isTimed ? undefined : format.name}
       backdrop={backdrop}
-      headerCenter={isTimed ? <TimerBar durationSeconds={format.answerSeconds} color={accent} isPaused={isRating} /> : undefined}
-      footer={<Button label={t('question.finish')} isDisabled={countWords(text) === 0} onPress={onFinish} />}
+      headerCenter={
+        isTimed ? (
+          <TimerBar
+            durationSeconds={format.answerSeconds}
+            color={accent}
+            isPaused={isRating}
+          />
+        ) : undefined
+      }
+      footer={
+        <Button
+          label={t('question.finish')}
+          isDisabled={countWords(text) === 0}
+          onPress={onFinish}
+        />
+      }
     >
       {children}
     </Screen>

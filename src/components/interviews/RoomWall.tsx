@@ -12,11 +12,18 @@ interface RoomWallProps {
 }
 
 /** A panel in the wall colours of a format's room. */
-export function RoomWall({ formatId, children, style }: RoomWallProps): ReactElement {
+export function RoomWall({
+  formatId,
+  children,
+  style,
+}: RoomWallProps): ReactElement {
   const { Gradient } = useServices();
   return (
     <View style={[styles.wall, style]}>
-      <Gradient colors={roomPalettes[formatId].wall} style={StyleSheet.absoluteFill} />
+      <Gradient
+        colors={roomPalettes[formatId].wall}
+        style={StyleSheet.absoluteFill}
+      />
       {children}
     </View>
   );

@@ -24,16 +24,42 @@ interface SelfRatingSheetProps {
   onSubmit: (selfRating: number) => void;
 }
 
-export function SelfRatingSheet({ isOpen, onClose, onSubmit }: SelfRatingSheetProps): ReactElement {
+export function SelfRatingSheet({
+  isOpen,
+  onClose,
+  onSubmit,
+}: SelfRatingSheetProps): ReactElement {
   const { t } = useTranslation('interviews');
   const [selfRating, setSelfRating] = useState(0);
 
   return (
-    <Sheet title={t('selfRating.title')} isOpen={isOpen} onClose={onClose} footer={<Button label={t('selfRating.submit')} isDisabled={selfRating === 0} onPress={() => onSubmit(selfRating)} />}>
-      <ThemedText color={colors.textMuted}>{t('selfRating.message')}</ThemedText>
+    <Sheet
+      title={t('selfRating.title')}
+      isOpen={isOpen}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('selfRating.submit')}
+          isDisabled={selfRating === 0}
+          onPress={() => onSubmit(selfRating)}
+        />
+      }
+    >
+      <ThemedText color={colors.textMuted}>
+        {t('selfRating.message')}
+      </ThemedText>
       <Row role="radiogroup" gap={spacing.xs}>
         {SELF_RATINGS.map(({ id, art }, index) => (
-          <SpringPressable key={id} role="radio" aria-checked={selfRating === index + 1} onPress={() => setSelfRating(index + 1)} style={[styles.option, selfRating === index + 1 && styles.selectedOption]}>
+          <SpringPressable
+            key={id}
+            role="radio"
+            aria-checked={selfRating === index + 1}
+            onPress={() => setSelfRating(index + 1)}
+            style={[
+              styles.option,
+              selfRating === index + 1 && styles.selectedOption,
+            ]}
+          >
             <Art name={art} size={42} />
             <ThemedText variant="captionStrong" maxFontSizeMultiplier={1.2}>
               {t(`selfRating.levels.${id}`)}
@@ -46,6 +72,17 @@ export function SelfRatingSheet({ isOpen, onClose, onSubmit }: SelfRatingSheetPr
 }
 
 const styles = StyleSheet.create({
-  option: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm, borderRadius: radii.control, borderWidth: 2, borderColor: colors.transparent },
-  selectedOption: { borderColor: colors.primary, backgroundColor: colors.glass },
+  option: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    borderWidth: 2,
+    borderColor: colors.transparent,
+  },
+  selectedOption: {
+    borderColor: colors.primary,
+    backgroundColor: colors.glass,
+  },
 });

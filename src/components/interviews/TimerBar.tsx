@@ -19,19 +19,44 @@ interface TimerBarProps {
 }
 
 /** A header timer. Running out discards nothing: the player can finish or add time. */
-export function TimerBar({ durationSeconds, color, isPaused }: TimerBarProps): ReactElement {
+export function TimerBar({
+  durationSeconds,
+  color,
+  isPaused,
+}: TimerBarProps): ReactElement {
   const { t } = useTranslation('interviews');
-  const { remainingSeconds, totalSeconds, extend } = useAnswerTimer(durationSeconds, isPaused);
+  const { remainingSeconds, totalSeconds, extend } = useAnswerTimer(
+    durationSeconds,
+    isPaused,
+  );
   const hasExpired = remainingSeconds === 0;
   useAnnouncement(hasExpired ? t('timer.expiredAnnouncement') : undefined);
 
   return (
     <Row style={styles.fill}>
-      <ProgressBar fraction={remainingSeconds / totalSeconds} label={t('timer.label')} color={color} style={styles.fill} />
-      <ThemedText role="timer" variant="subheading" color={hasExpired ? colors.warning : colors.text} align="center" style={styles.time}>
-        {hasExpired ? t('timer.expired') : formatMinutesAndSeconds(remainingSeconds)}
+      <ProgressBar
+        fraction={remainingSeconds / totalSeconds}
+        label={t('timer.label')}
+        color={color}
+        style={styles.fill}
+      />
+      <ThemedText
+        role="timer"
+        variant="subheading"
+        color={hasExpired ? colors.warning : colors.text}
+        align="center"
+        style={styles.time}
+      >
+        {hasExpired
+          ? t('timer.expired')
+          : formatMinutesAndSeconds(remainingSeconds)}
       </ThemedText>
-      <Chip label={t('timer.addMinute')} trailingIcon={Plus} isSelected={hasExpired} onPress={() => extend(EXTENSION_SECONDS)} />
+      <Chip
+        label={t('timer.addMinute')}
+        trailingIcon={Plus}
+        isSelected={hasExpired}
+        onPress={() => extend(EXTENSION_SECONDS)}
+      />
     </Row>
   );
 }

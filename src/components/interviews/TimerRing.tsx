@@ -16,9 +16,14 @@ interface TimerRingProps {
   onExpire: () => void;
 }
 
-export function TimerRing({ durationSeconds, color, onExpire }: TimerRingProps): ReactElement {
+export function TimerRing({
+  durationSeconds,
+  color,
+  onExpire,
+}: TimerRingProps): ReactElement {
   const { t } = useTranslation('interviews');
-  const { remainingSeconds, totalSeconds, extend } = useAnswerTimer(durationSeconds);
+  const { remainingSeconds, totalSeconds, extend } =
+    useAnswerTimer(durationSeconds);
   const reportExpiry = useEffectEvent(onExpire);
 
   useEffect(() => {
@@ -29,12 +34,20 @@ export function TimerRing({ durationSeconds, color, onExpire }: TimerRingProps):
 
   return (
     <View style={styles.timer}>
-      <RingGauge fraction={remainingSeconds / totalSeconds} color={color} size={104}>
+      <RingGauge
+        fraction={remainingSeconds / totalSeconds}
+        color={color}
+        size={104}
+      >
         <ThemedText role="timer" variant="title" maxFontSizeMultiplier={1.1}>
           {formatMinutesAndSeconds(remainingSeconds)}
         </ThemedText>
       </RingGauge>
-      <Chip label={t('timer.addHalfMinute')} trailingIcon={Plus} onPress={() => extend(EXTENSION_SECONDS)} />
+      <Chip
+        label={t('timer.addHalfMinute')}
+        trailingIcon={Plus}
+        onPress={() => extend(EXTENSION_SECONDS)}
+      />
     </View>
   );
 }

@@ -7,5 +7,12 @@ import { StateMessage } from '../feedback/StateMessage';
 export function UnavailableMessage(): ReactElement {
   const { t } = useTranslation('interviews');
   const navigation = useNavigation();
-  return <StateMessage art="door" title={t('unavailable.title')} message={t('unavailable.message')} action={{ label: t('unavailable.action'), onPress: navigation.goBack }} />;
+  return (
+    <StateMessage
+      art="door"
+      title={t('unavailable.title')}
+      message={t('unavailable.message')}
+      action={{ label: t('unavailable.action'), onPress: navigation.goBack }}
+    />
+  );
 }

@@ -14,7 +14,9 @@ export function splitSteps(text: string): string[] {
 
 /** Numbers each step on a line of its own, which the server recognises as an ordered answer. */
 export function joinSteps(steps: string[]): string {
-  return steps.map((step, index) => `${index + 1}) ${step.replace(/\n/g, ' ')}`).join('\n');
+  return steps
+    .map((step, index) => `${index + 1}) ${step.replace(/\n/g, ' ')}`)
+    .join('\n');
 }
 
 export function removeEmptyLines(text: string): string {

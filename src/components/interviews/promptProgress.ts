@@ -1,17 +1,38 @@
-import type { InterviewFormatId, InterviewHistory, InterviewPrompt } from '../../api/generated/interviewsApi';
+import type {
+  InterviewFormatId,
+  InterviewHistory,
+  InterviewPrompt,
+} from '../../api/generated/interviewsApi';
 
 /** Returns the best score of each practised prompt of `formatId`, by prompt id. */
-export function getBestScores(history: InterviewHistory | undefined, formatId: InterviewFormatId): Map<string, number> {
-  const practisedPrompts = history?.practisedPrompts.filter(prompt => prompt.formatId === formatId) ?? [];
-  return new Map(practisedPrompts.map(prompt => [prompt.promptId, prompt.bestScore]));
+export function getBestScores(
+  history: InterviewHistory | undefined,
+  formatId: InterviewFormatId,
+): Map<string, number> {
+  const practisedPrompts =
+    history?.practisedPrompts.filter(prompt => prompt.formatId === formatId) ??
+    [];
+  return new Map(
+    practisedPrompts.map(prompt => [prompt.promptId, prompt.bestScore]),
+  );
 }
 
 /** Returns the first prompt without a score, or else the one with the lowest. */
-export function recommendPrompt(prompts: InterviewPrompt[], bestScores: Map<string, number>): InterviewPrompt {
+export function recommendPrompt(
+  prompts: InterviewPrompt[],
+  bestScores: Map<string, number>,
+): InterviewPrompt {
   const getScore = (prompt: InterviewPrompt) => bestScores.get(prompt.id) ?? -1;
-  return prompts.reduce((weakest, prompt) => (getScore(prompt) < getScore(weakest) ? prompt : weakest));
+  return prompts.reduce((weakest, prompt) =>
+    getScore(prompt) < getScore(weakest) ? prompt : weakest,
+  );
 }
 
-export function getFollowingPrompt(prompts: InterviewPrompt[], promptId: string): InterviewPrompt {
-  return prompts[(prompts.findIndex(prompt => prompt.id === promptId) + 1) % prompts.length];
+export function getFollowingPrompt(
+  prompts: InterviewPrompt[],
+  promptId: string,
+): InterviewPrompt {
+  return prompts[
+    (prompts.findIndex(prompt => prompt.id === promptId) + 1) % prompts.length
+  ];
 }

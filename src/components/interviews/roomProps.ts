@@ -1,4 +1,7 @@
-import type { InterviewFormat, InterviewPrompt } from '../../api/generated/interviewsApi';
+import type {
+  InterviewFormat,
+  InterviewPrompt,
+} from '../../api/generated/interviewsApi';
 
 /** What the question screen passes to the room of each format. */
 export interface RoomProps {

@@ -58,9 +58,7 @@ export function getStage(business: Business): Stage {
   if (FUNDING_MONTHS[business.rounds.length] === business.months.length) {
     return 'pitch';
   }
-  return business.rounds.some(round => !round.isClosed)
-    ? 'offers'
-    : 'trading';
+  return business.rounds.some(round => !round.isClosed) ? 'offers' : 'trading';
 }
 
 export function getLastReport(business: Business): MonthReport | undefined {

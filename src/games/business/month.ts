@@ -34,6 +34,8 @@ export interface MonthPlan {
   /** Wages and rent are paid at the end of the month, so sales can cover them. */
   monthEndCost: number;
   isAffordable: boolean;
+  /** The closing cash if demand is at the bottom of the forecast. */
+  minClosingCash: number;
 }
 
 export function getDecisionLimits(business: Business) {
@@ -67,20 +69,25 @@ export function planMonth(
   const staffCost =
     decision.staffCount * MONTHLY_WAGE + hireCount * HIRING_COST;
   const expectedDemand = getExpectedDemand(business, decision);
+  const minDemandCount = Math.round(expectedDemand * (1 - DEMAND_VARIATION));
+  const capacityCount = Math.round(
+    idea.capacityPerPerson * (1 + decision.staffCount) * effect.capacityFactor,
+  );
+  const availableCount = position.stockCount + decision.orderCount;
+  const minRevenue =
+    Math.min(minDemandCount, capacityCount, availableCount) * decision.price;
+  const monthEndCost = staffCost + idea.rent;
   return {
-    minDemandCount: Math.round(expectedDemand * (1 - DEMAND_VARIATION)),
+    minDemandCount,
     maxDemandCount: Math.round(expectedDemand * (1 + DEMAND_VARIATION)),
-    capacityCount: Math.round(
-      idea.capacityPerPerson *
-        (1 + decision.staffCount) *
-        effect.capacityFactor,
-    ),
-    availableCount: position.stockCount + decision.orderCount,
+    capacityCount,
+    availableCount,
     stockPurchaseCost,
     upfrontCost,
     staffCost,
-    monthEndCost: staffCost + idea.rent,
+    monthEndCost,
     isAffordable: upfrontCost <= business.cash,
+    minClosingCash: business.cash - upfrontCost + minRevenue - monthEndCost,
   };
 }
 

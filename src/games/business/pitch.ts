@@ -8,7 +8,14 @@ import {
 } from './business';
 import { IDEAS } from './ideas';
 import { INVESTORS, ROUND_INVESTOR_IDS } from './investors';
-import type { Business, Deal, InvestorId, InvestorResponse, PitchAngle, Priority } from './types';
+import type {
+  Business,
+  Deal,
+  InvestorId,
+  InvestorResponse,
+  PitchAngle,
+  Priority,
+} from './types';
 
 export const SLIDE_IDS = ['opening', 'proof', 'plan'] as const;
 export const PITCH_ANGLES: PitchAngle[] = [
@@ -239,15 +246,23 @@ export function evaluatePitch(
   });
 }
 
-export function recordPitch(business: Business, responses: InvestorResponse[]): Business {
-  return { ...business, rounds: [...business.rounds, { responses, isClosed: false, deal: null }] };
+export function recordPitch(
+  business: Business,
+  responses: InvestorResponse[],
+): Business {
+  return {
+    ...business,
+    rounds: [...business.rounds, { responses, isClosed: false, deal: null }],
+  };
 }
 
 /** Closes the open round with `deal`, or without investment when `deal` is null. */
 export function closeRound(business: Business, deal: Deal | null): Business {
   return {
     ...business,
-    rounds: business.rounds.map(round => (round.isClosed ? round : { ...round, isClosed: true, deal })),
+    rounds: business.rounds.map(round =>
+      round.isClosed ? round : { ...round, isClosed: true, deal },
+    ),
     cash: business.cash + (deal?.amount ?? 0),
   };
 }

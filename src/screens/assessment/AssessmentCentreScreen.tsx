@@ -1,9 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AssessmentScenario } from '../../api/generated/assessmentsApi';
-import { EXERCISE_KINDS, EXERCISE_ROOMS } from '../../components/assessment/exerciseProps';
-import { EXERCISE_ART, FullRunCard } from '../../components/assessment/FullRunCard';
-import { useAssessmentHistory, useScenarios } from '../../components/assessment/useAssessmentQueries';
+import {
+  EXERCISE_KINDS,
+  EXERCISE_ROOMS,
+} from '../../components/assessment/exerciseProps';
+import {
+  EXERCISE_ART,
+  FullRunCard,
+} from '../../components/assessment/FullRunCard';
+import {
+  useAssessmentHistory,
+  useScenarios,
+} from '../../components/assessment/useAssessmentQueries';
 import { ScoreRing } from '../../components/charts/ScoreRing';
 import { Button } from '../../components/common/Button';
 import { RowCard } from '../../components/common/RowCard';
@@ -17,25 +26,43 @@ import { roomPalettes } from '../../theme/interviewPalette';
 import { formatShortDate } from '../../utils/format';
 
 /** Each full run takes the next scenario of every exercise, so that two runs in a row differ. */
-function pickFullRunIds(scenarios: AssessmentScenario[], fullRunCount: number): string[] {
+function pickFullRunIds(
+  scenarios: AssessmentScenario[],
+  fullRunCount: number,
+): string[] {
   return EXERCISE_KINDS.map(kind => {
     const candidates = scenarios.filter(({ exercise }) => exercise === kind);
     return candidates[fullRunCount % candidates.length].id;
   });
 }
 
-export function AssessmentCentreScreen({ navigation }: ScreenProps<'AssessmentCentre'>): ReactElement {
+export function AssessmentCentreScreen({
+  navigation,
+}: ScreenProps<'AssessmentCentre'>): ReactElement {
   const { t } = useTranslation('interviews');
   const scenariosQuery = useScenarios();
   const attempts = useAssessmentHistory().data?.items ?? [];
   const queuedWrites = useQueuedWrites(submitAssessmentWrite);
   const scenarios = scenariosQuery.data?.items;
   const fullRunCount = attempts.filter(({ report }) => report.isFullRun).length;
-  const startRun = (scenarioIds: string[]) => navigation.navigate('AssessmentRun', { scenarioIds });
-  const openReport = (attemptId: string) => navigation.navigate('AssessmentReport', { attemptId });
+  const startRun = (scenarioIds: string[]) =>
+    navigation.navigate('AssessmentRun', { scenarioIds });
+  const openReport = (attemptId: string) =>
+    navigation.navigate('AssessmentReport', { attemptId });
 
   return (
-    <Screen title={t('centre.title')} backdrop="careers" footer={scenarios && <Button label={t('centre.startFullRun')} onPress={() => startRun(pickFullRunIds(scenarios, fullRunCount))} />}>
+    <Screen
+      title={t('centre.title')}
+      backdrop="careers"
+      footer={
+        scenarios && (
+          <Button
+            label={t('centre.startFullRun')}
+            onPress={() => startRun(pickFullRunIds(scenarios, fullRunCount))}
+          />
+        )
+      }
+    >
       <QueryContent query={scenariosQuery}>
         {({ items }) => (
           <>
@@ -45,7 +72,9 @@ export function AssessmentCentreScreen({ navigation }: ScreenProps<'AssessmentCe
                 <RowCard
                   key={scenario.id}
                   art={scenario.art}
-                  accentColor={roomPalettes[EXERCISE_ROOMS[scenario.exercise]].accent}
+                  accentColor={
+                    roomPalettes[EXERCISE_ROOMS[scenario.exercise]].accent
+                  }
                   title={scenario.title}
                   subtitle={t(`exercises.${scenario.exercise}.summary`)}
                   onPress={() => startRun([scenario.id])}
@@ -55,13 +84,27 @@ export function AssessmentCentreScreen({ navigation }: ScreenProps<'AssessmentCe
             {attempts.length + queuedWrites.length > 0 && (
               <Section title={t('centre.reports')}>
                 {queuedWrites.map(({ body }) => (
-                  <RowCard key={body.id} art="hourglass_not_done" title={t('report.title')} subtitle={t('awaiting.row')} onPress={() => openReport(body.id)} />
+                  <RowCard
+                    key={body.id}
+                    art="hourglass_not_done"
+                    title={t('report.title')}
+                    subtitle={t('awaiting.row')}
+                    onPress={() => openReport(body.id)}
+                  />
                 ))}
                 {attempts.map(({ id, report, completedAt }) => (
                   <RowCard
                     key={id}
-                    art={report.isFullRun ? 'sports_medal' : EXERCISE_ART[report.exercises[0].exercise]}
-                    title={report.isFullRun ? t('centre.fullRun') : report.exercises[0].title}
+                    art={
+                      report.isFullRun
+                        ? 'sports_medal'
+                        : EXERCISE_ART[report.exercises[0].exercise]
+                    }
+                    title={
+                      report.isFullRun
+                        ? t('centre.fullRun')
+                        : report.exercises[0].title
+                    }
                     subtitle={formatShortDate(completedAt)}
                     trailing={<ScoreRing score={report.score} />}
                     onPress={() => openReport(id)}

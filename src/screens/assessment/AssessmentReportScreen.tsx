@@ -17,46 +17,89 @@ import { useQueuedWrites } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
 import { submitAssessmentWrite } from '../../store/writes/interviewsWrites';
 
-function ExerciseFindings({ exercises }: Pick<AssessmentReport, 'exercises'>): ReactElement {
+function ExerciseFindings({
+  exercises,
+}: Pick<AssessmentReport, 'exercises'>): ReactElement {
   const { t } = useTranslation('interviews');
   const [kind, setKind] = useState(exercises[0].exercise);
-  const shown = exercises.find(({ exercise }) => exercise === kind) ?? exercises[0];
+  const shown =
+    exercises.find(({ exercise }) => exercise === kind) ?? exercises[0];
 
   return (
     <>
-      {exercises.length > 1 && <SegmentedTabs tabs={exercises.map(({ exercise }) => ({ value: exercise, label: t(`exercises.${exercise}.name`) }))} value={kind} onChange={setKind} />}
-      <Section title={shown.title} note={t('report.score', { score: shown.score })}>
+      {exercises.length > 1 && (
+        <SegmentedTabs
+          tabs={exercises.map(({ exercise }) => ({
+            value: exercise,
+            label: t(`exercises.${exercise}.name`),
+          }))}
+          value={kind}
+          onChange={setKind}
+        />
+      )}
+      <Section
+        title={shown.title}
+        note={t('report.score', { score: shown.score })}
+      >
         {shown.findings.map(finding => (
           <FindingCard key={finding.label} finding={finding} />
         ))}
       </Section>
-      {shown.reply !== '' && <AnswerComparison text={shown.reply} modelAnswer={shown.modelAnswer} />}
+      {shown.reply !== '' && (
+        <AnswerComparison text={shown.reply} modelAnswer={shown.modelAnswer} />
+      )}
     </>
   );
 }
 
-export function AssessmentReportScreen({ navigation, route }: ScreenProps<'AssessmentReport'>): ReactElement {
+export function AssessmentReportScreen({
+  navigation,
+  route,
+}: ScreenProps<'AssessmentReport'>): ReactElement {
   const { t } = useTranslation(['interviews', 'common']);
   const { attemptId } = route.params;
   const historyQuery = useAssessmentHistory();
-  const isQueued = useQueuedWrites(submitAssessmentWrite).some(({ body }) => body.id === attemptId);
-  const report = historyQuery.data?.items.find(({ id }) => id === attemptId)?.report;
+  const isQueued = useQueuedWrites(submitAssessmentWrite).some(
+    ({ body }) => body.id === attemptId,
+  );
+  const report = historyQuery.data?.items.find(
+    ({ id }) => id === attemptId,
+  )?.report;
 
   function renderContent() {
     if (!report) {
-      return isQueued ? <AwaitingFeedback /> : <QueryContent query={historyQuery}>{() => <UnavailableMessage />}</QueryContent>;
+      return isQueued ? (
+        <AwaitingFeedback />
+      ) : (
+        <QueryContent query={historyQuery}>
+          {() => <UnavailableMessage />}
+        </QueryContent>
+      );
     }
     return (
       <>
         <SkillReport report={report} />
-        {report.isFullRun && <RowCard art="blue_book" title={t('report.passportTitle')} subtitle={t('report.passportMessage')} onPress={() => navigation.navigate('CareerPassport')} />}
+        {report.isFullRun && (
+          <RowCard
+            art="blue_book"
+            title={t('report.passportTitle')}
+            subtitle={t('report.passportMessage')}
+            onPress={() => navigation.navigate('CareerPassport')}
+          />
+        )}
         <ExerciseFindings exercises={report.exercises} />
       </>
     );
   }
 
   return (
-    <Screen title={t('report.title')} backdrop="careers" footer={<Button label={t('common:actions.done')} onPress={navigation.goBack} />}>
+    <Screen
+      title={t('report.title')}
+      backdrop="careers"
+      footer={
+        <Button label={t('common:actions.done')} onPress={navigation.goBack} />
+      }
+    >
       {renderContent()}
     </Screen>
   );

@@ -1,6 +1,9 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ExerciseKind, ExerciseSubmission } from '../../api/generated/assessmentsApi';
+import type {
+  ExerciseKind,
+  ExerciseSubmission,
+} from '../../api/generated/assessmentsApi';
 import { ExerciseBriefing } from '../../components/assessment/ExerciseBriefing';
 import type { ExerciseProps } from '../../components/assessment/exerciseProps';
 import { GroupExercise } from '../../components/assessment/GroupExercise';
@@ -15,7 +18,10 @@ import { useDraft } from '../../hooks/useDraft';
 import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
-import { getAssessmentDraftKey, submitAssessmentWrite } from '../../store/writes/interviewsWrites';
+import {
+  getAssessmentDraftKey,
+  submitAssessmentWrite,
+} from '../../store/writes/interviewsWrites';
 
 const EXERCISES: Record<ExerciseKind, ComponentType<ExerciseProps>> = {
   in_tray: InTrayExercise,
@@ -30,33 +36,59 @@ interface RunDraft {
 
 const EMPTY_RUN: RunDraft = { exerciseIndex: 0, submissions: [] };
 
-export function AssessmentRunScreen({ navigation, route }: ScreenProps<'AssessmentRun'>): ReactElement {
+export function AssessmentRunScreen({
+  navigation,
+  route,
+}: ScreenProps<'AssessmentRun'>): ReactElement {
   const { t } = useTranslation('interviews');
   const { scenarioIds } = route.params;
   const { ids } = useServices();
   const scenariosQuery = useScenarios();
   const submitAssessment = useWrite(submitAssessmentWrite);
-  const [run, setRun, clearRun] = useDraft(getAssessmentDraftKey(scenarioIds), EMPTY_RUN);
+  const [run, setRun, clearRun] = useDraft(
+    getAssessmentDraftKey(scenarioIds),
+    EMPTY_RUN,
+  );
   const [isBriefing, setIsBriefing] = useState(true);
   useCelebrationPause();
 
   const { exerciseIndex } = run;
-  const scenario = scenariosQuery.data?.items.find(({ id }) => id === scenarioIds[exerciseIndex]);
+  const scenario = scenariosQuery.data?.items.find(
+    ({ id }) => id === scenarioIds[exerciseIndex],
+  );
   if (!scenariosQuery.data || !scenario) {
     return (
       <Screen leading="close" backdrop="careers">
-        <QueryContent query={scenariosQuery}>{() => <UnavailableMessage />}</QueryContent>
+        <QueryContent query={scenariosQuery}>
+          {() => <UnavailableMessage />}
+        </QueryContent>
       </Screen>
     );
   }
 
   if (isBriefing) {
     const name = t(`exercises.${scenario.exercise}.name`);
-    const title = scenarioIds.length > 1 ? t('run.position', { name, number: exerciseIndex + 1, total: scenarioIds.length }) : name;
-    return <ExerciseBriefing scenario={scenario} title={title} onStart={() => setIsBriefing(false)} />;
+    const title =
+      scenarioIds.length > 1
+        ? t('run.position', {
+            name,
+            number: exerciseIndex + 1,
+            total: scenarioIds.length,
+          })
+        : name;
+    return (
+      <ExerciseBriefing
+        scenario={scenario}
+        title={title}
+        onStart={() => setIsBriefing(false)}
+      />
+    );
   }
 
-  const submissions = scenarioIds.map((scenarioId, index) => run.submissions[index] ?? { scenarioId, choices: [], reply: '' });
+  const submissions = scenarioIds.map(
+    (scenarioId, index) =>
+      run.submissions[index] ?? { scenarioId, choices: [], reply: '' },
+  );
   const isLastExercise = exerciseIndex === scenarioIds.length - 1;
 
   function startNextExercise() {
@@ -78,7 +110,14 @@ export function AssessmentRunScreen({ navigation, route }: ScreenProps<'Assessme
       submission={submissions[exerciseIndex]}
       maxReplyLength={scenariosQuery.data.maxAnswerLength}
       finishLabel={t(isLastExercise ? 'run.submit' : 'run.next')}
-      onChange={changed => setRun({ exerciseIndex, submissions: submissions.map((submission, index) => (index === exerciseIndex ? changed : submission)) })}
+      onChange={changed =>
+        setRun({
+          exerciseIndex,
+          submissions: submissions.map((submission, index) =>
+            index === exerciseIndex ? changed : submission,
+          ),
+        })
+      }
       onFinish={isLastExercise ? submitRun : startNextExercise}
     />
   );

@@ -11,36 +11,59 @@ import { FeedbackSummary } from '../../components/interviews/FeedbackSummary';
 import { FindingCard } from '../../components/interviews/FindingCard';
 import { getFollowingPrompt } from '../../components/interviews/promptProgress';
 import { UnavailableMessage } from '../../components/interviews/UnavailableMessage';
-import { useInterviewFormats, useInterviewHistory } from '../../components/interviews/useInterviewQueries';
+import {
+  useInterviewFormats,
+  useInterviewHistory,
+} from '../../components/interviews/useInterviewQueries';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { useDraft } from '../../hooks/useDraft';
 import { useQueuedWrites } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
-import { getAnswerDraftKey, submitAnswerWrite } from '../../store/writes/interviewsWrites';
+import {
+  getAnswerDraftKey,
+  submitAnswerWrite,
+} from '../../store/writes/interviewsWrites';
 import { roomPalettes } from '../../theme/interviewPalette';
 
-export function InterviewFeedbackScreen({ navigation, route }: ScreenProps<'InterviewFeedback'>): ReactElement {
+export function InterviewFeedbackScreen({
+  navigation,
+  route,
+}: ScreenProps<'InterviewFeedback'>): ReactElement {
   const { t } = useTranslation('interviews');
   const { attemptId } = route.params;
   const formatsQuery = useInterviewFormats();
   const historyQuery = useInterviewHistory();
-  const queuedAnswer = useQueuedWrites(submitAnswerWrite).find(({ body }) => body.id === attemptId)?.body;
+  const queuedAnswer = useQueuedWrites(submitAnswerWrite).find(
+    ({ body }) => body.id === attemptId,
+  )?.body;
   const attempt = historyQuery.data?.items.find(({ id }) => id === attemptId);
   const answer = attempt ?? queuedAnswer;
-  const format = formatsQuery.data?.items.find(({ id }) => id === answer?.formatId);
-  const [draftText, setDraftText] = useDraft(answer ? getAnswerDraftKey(answer.formatId, answer.promptId) : '', '');
+  const format = formatsQuery.data?.items.find(
+    ({ id }) => id === answer?.formatId,
+  );
+  const [draftText, setDraftText] = useDraft(
+    answer ? getAnswerDraftKey(answer.formatId, answer.promptId) : '',
+    '',
+  );
 
   if (!answer || !format) {
     return (
       <Screen title={t('feedback.title')} backdrop="careers">
-        <QueryContent query={formatsQuery}>{() => <QueryContent query={historyQuery}>{() => <UnavailableMessage />}</QueryContent>}</QueryContent>
+        <QueryContent query={formatsQuery}>
+          {() => (
+            <QueryContent query={historyQuery}>
+              {() => <UnavailableMessage />}
+            </QueryContent>
+          )}
+        </QueryContent>
       </Screen>
     );
   }
 
   const prompt = format.prompts.find(({ id }) => id === answer.promptId);
-  const openPrompt = (promptId: string) => navigation.replace('InterviewQuestion', { formatId: format.id, promptId });
+  const openPrompt = (promptId: string) =>
+    navigation.replace('InterviewQuestion', { formatId: format.id, promptId });
   const improveAnswer = () => {
     setDraftText(draftText || answer.text);
     openPrompt(answer.promptId);
@@ -52,14 +75,33 @@ export function InterviewFeedbackScreen({ navigation, route }: ScreenProps<'Inte
       backdrop={roomPalettes[format.id].backdrop}
       footer={
         <Row style={styles.actions}>
-          {prompt && <Button label={t('feedback.improve')} variant="secondary" onPress={improveAnswer} style={styles.action} />}
-          <Button label={t('feedback.next')} onPress={() => openPrompt(getFollowingPrompt(format.prompts, answer.promptId).id)} style={styles.action} />
+          {prompt && (
+            <Button
+              label={t('feedback.improve')}
+              variant="secondary"
+              onPress={improveAnswer}
+              style={styles.action}
+            />
+          )}
+          <Button
+            label={t('feedback.next')}
+            onPress={() =>
+              openPrompt(getFollowingPrompt(format.prompts, answer.promptId).id)
+            }
+            style={styles.action}
+          />
         </Row>
       }
     >
-      {attempt ? <FeedbackSummary attempt={attempt} interviewer={format.interviewer} /> : <AwaitingFeedback />}
+      {attempt ? (
+        <FeedbackSummary attempt={attempt} interviewer={format.interviewer} />
+      ) : (
+        <AwaitingFeedback />
+      )}
       {prompt && <ThemedText variant="subheading">{prompt.text}</ThemedText>}
-      {attempt?.feedback.findings.map(finding => <FindingCard key={finding.label} finding={finding} />)}
+      {attempt?.feedback.findings.map(finding => (
+        <FindingCard key={finding.label} finding={finding} />
+      ))}
       <AnswerComparison text={answer.text} modelAnswer={prompt?.modelAnswer} />
       <Notice message={t('feedback.disclosure')} />
     </Screen>

@@ -1,13 +1,19 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { InterviewAnswer, InterviewFormatId } from '../../api/generated/interviewsApi';
+import type {
+  InterviewAnswer,
+  InterviewFormatId,
+} from '../../api/generated/interviewsApi';
 import { ScoreRing } from '../../components/charts/ScoreRing';
 import { Chip } from '../../components/common/Chip';
 import { RowCard } from '../../components/common/RowCard';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { StateMessage } from '../../components/feedback/StateMessage';
 import { ScoreTrend } from '../../components/interviews/ScoreTrend';
-import { useInterviewFormats, useInterviewHistory } from '../../components/interviews/useInterviewQueries';
+import {
+  useInterviewFormats,
+  useInterviewHistory,
+} from '../../components/interviews/useInterviewQueries';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollRow } from '../../components/layout/ScrollRow';
 import { useQueuedWrites } from '../../hooks/useWrite';
@@ -16,25 +22,34 @@ import { submitAnswerWrite } from '../../store/writes/interviewsWrites';
 import { roomPalettes } from '../../theme/interviewPalette';
 import { formatShortDate } from '../../utils/format';
 
-export function InterviewHistoryScreen({ navigation }: ScreenProps<'InterviewHistory'>): ReactElement {
+export function InterviewHistoryScreen({
+  navigation,
+}: ScreenProps<'InterviewHistory'>): ReactElement {
   const { t } = useTranslation('interviews');
   const formats = useInterviewFormats().data?.items ?? [];
   const historyQuery = useInterviewHistory();
   const queuedWrites = useQueuedWrites(submitAnswerWrite);
   const [formatId, setFormatId] = useState<InterviewFormatId>();
 
-  const isInFilter = (answer: InterviewAnswer) => formatId === undefined || answer.formatId === formatId;
+  const isInFilter = (answer: InterviewAnswer) =>
+    formatId === undefined || answer.formatId === formatId;
   const queuedAnswers = queuedWrites.map(({ body }) => body).filter(isInFilter);
   const attempts = historyQuery.data?.items.filter(isInFilter) ?? [];
-  const startPractice = () => (formatId ? navigation.navigate('InterviewLobby', { formatId }) : navigation.popTo('InterviewRooms'));
+  const startPractice = () =>
+    formatId
+      ? navigation.navigate('InterviewLobby', { formatId })
+      : navigation.popTo('InterviewRooms');
 
   function getRowProps(answer: InterviewAnswer) {
     const format = formats.find(({ id }) => id === answer.formatId);
     return {
       art: format?.art,
       accentColor: roomPalettes[answer.formatId].accent,
-      title: format?.prompts.find(({ id }) => id === answer.promptId)?.text ?? t('history.retiredPrompt'),
-      onPress: () => navigation.navigate('InterviewFeedback', { attemptId: answer.id }),
+      title:
+        format?.prompts.find(({ id }) => id === answer.promptId)?.text ??
+        t('history.retiredPrompt'),
+      onPress: () =>
+        navigation.navigate('InterviewFeedback', { attemptId: answer.id }),
     };
   }
 
@@ -44,24 +59,54 @@ export function InterviewHistoryScreen({ navigation }: ScreenProps<'InterviewHis
         {() => (
           <>
             <ScrollRow>
-              <Chip role="radio" label={t('history.allFormats')} isSelected={formatId === undefined} onPress={() => setFormatId(undefined)} />
+              <Chip
+                role="radio"
+                label={t('history.allFormats')}
+                isSelected={formatId === undefined}
+                onPress={() => setFormatId(undefined)}
+              />
               {formats.map(format => (
-                <Chip key={format.id} role="radio" label={format.name} isSelected={format.id === formatId} onPress={() => setFormatId(format.id)} />
+                <Chip
+                  key={format.id}
+                  role="radio"
+                  label={format.name}
+                  isSelected={format.id === formatId}
+                  onPress={() => setFormatId(format.id)}
+                />
               ))}
             </ScrollRow>
             {attempts.length + queuedAnswers.length === 0 && (
-              <StateMessage art="microphone" title={t('history.emptyTitle')} message={t('history.emptyMessage')} action={{ label: t('history.emptyAction'), onPress: startPractice }} />
+              <StateMessage
+                art="microphone"
+                title={t('history.emptyTitle')}
+                message={t('history.emptyMessage')}
+                action={{
+                  label: t('history.emptyAction'),
+                  onPress: startPractice,
+                }}
+              />
             )}
             <ScoreTrend attempts={attempts} />
             {queuedAnswers.map(answer => (
-              <RowCard key={answer.id} {...getRowProps(answer)} subtitle={t('awaiting.row')} />
+              <RowCard
+                key={answer.id}
+                {...getRowProps(answer)}
+                subtitle={t('awaiting.row')}
+              />
             ))}
             {attempts.map(attempt => (
               <RowCard
                 key={attempt.id}
                 {...getRowProps(attempt)}
-                subtitle={t('history.row', { date: formatShortDate(attempt.answeredAt), verdict: t(`feedback.verdicts.${attempt.feedback.verdict}`) })}
-                trailing={attempt.feedback.verdict === 'unrated' ? undefined : <ScoreRing score={attempt.feedback.score} />}
+                subtitle={t('history.row', {
+                  date: formatShortDate(attempt.answeredAt),
+                  verdict: t(`feedback.verdicts.${attempt.feedback.verdict}`),
+                })}
+                trailing={
+                  attempt.feedback.verdict === 'unrated' ? undefined : (
+                    <ScoreRing score={attempt.feedback.score} />
+                  )
+                }
               />
             ))}
           </>

@@ -8,9 +8,15 @@ import { RowCard } from '../../components/common/RowCard';
 import { SpeechBubble } from '../../components/common/SpeechBubble';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { DeskScene } from '../../components/interviews/DeskScene';
-import { getBestScores, recommendPrompt } from '../../components/interviews/promptProgress';
+import {
+  getBestScores,
+  recommendPrompt,
+} from '../../components/interviews/promptProgress';
 import { UnavailableMessage } from '../../components/interviews/UnavailableMessage';
-import { useInterviewFormats, useInterviewHistory } from '../../components/interviews/useInterviewQueries';
+import {
+  useInterviewFormats,
+  useInterviewHistory,
+} from '../../components/interviews/useInterviewQueries';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollRow } from '../../components/layout/ScrollRow';
 import { Section } from '../../components/layout/Section';
@@ -18,7 +24,10 @@ import { SKILL_APPEARANCE } from '../../config/skills';
 import type { ScreenProps } from '../../navigation/types';
 import { roomPalettes } from '../../theme/interviewPalette';
 
-export function InterviewLobbyScreen({ navigation, route }: ScreenProps<'InterviewLobby'>): ReactElement {
+export function InterviewLobbyScreen({
+  navigation,
+  route,
+}: ScreenProps<'InterviewLobby'>): ReactElement {
   const { t } = useTranslation(['interviews', 'common']);
   const { formatId } = route.params;
   const formatsQuery = useInterviewFormats();
@@ -30,24 +39,66 @@ export function InterviewLobbyScreen({ navigation, route }: ScreenProps<'Intervi
   if (!format) {
     return (
       <Screen title={t('rooms.title')} backdrop={backdrop}>
-        <QueryContent query={formatsQuery}>{() => <UnavailableMessage />}</QueryContent>
+        <QueryContent query={formatsQuery}>
+          {() => <UnavailableMessage />}
+        </QueryContent>
       </Screen>
     );
   }
 
-  const sectorId = chosenSectorId ?? recommendPrompt(format.prompts, bestScores).sectorId;
+  const sectorId =
+    chosenSectorId ?? recommendPrompt(format.prompts, bestScores).sectorId;
   const prompts = format.prompts.filter(prompt => prompt.sectorId === sectorId);
-  const openPrompt = (promptId: string) => navigation.navigate('InterviewQuestion', { formatId, promptId });
+  const openPrompt = (promptId: string) =>
+    navigation.navigate('InterviewQuestion', { formatId, promptId });
 
   return (
-    <Screen title={format.name} backdrop={backdrop} footer={<Button label={t('lobby.start')} onPress={() => openPrompt(recommendPrompt(prompts, bestScores).id)} />}>
-      <DeskScene formatId={formatId} people={format.candidates.length > 0 ? format.candidates : [format.interviewer]} />
-      <SpeechBubble portrait={format.candidates.length > 0 && <Art name={format.interviewer.art} size={56} />} speakerName={t('lobby.interviewer', format.interviewer)} text={format.tip} />
-      <Section title={t('lobby.questions')} note={t('rooms.progress', { doneCount: bestScores.size, totalCount: format.prompts.length })}>
+    <Screen
+      title={format.name}
+      backdrop={backdrop}
+      footer={
+        <Button
+          label={t('lobby.start')}
+          onPress={() => openPrompt(recommendPrompt(prompts, bestScores).id)}
+        />
+      }
+    >
+      <DeskScene
+        formatId={formatId}
+        people={
+          format.candidates.length > 0
+            ? format.candidates
+            : [format.interviewer]
+        }
+      />
+      <SpeechBubble
+        portrait={
+          format.candidates.length > 0 && (
+            <Art name={format.interviewer.art} size={56} />
+          )
+        }
+        speakerName={t('lobby.interviewer', format.interviewer)}
+        text={format.tip}
+      />
+      <Section
+        title={t('lobby.questions')}
+        note={t('rooms.progress', {
+          doneCount: bestScores.size,
+          totalCount: format.prompts.length,
+        })}
+      >
         {format.sectors.length > 0 && (
           <ScrollRow>
             {format.sectors.map(sector => (
-              <Chip key={sector.id} role="radio" label={sector.name} art={sector.art} selectedColor={accent} isSelected={sector.id === sectorId} onPress={() => setChosenSectorId(sector.id)} />
+              <Chip
+                key={sector.id}
+                role="radio"
+                label={sector.name}
+                art={sector.art}
+                selectedColor={accent}
+                isSelected={sector.id === sectorId}
+                onPress={() => setChosenSectorId(sector.id)}
+              />
             ))}
           </ScrollRow>
         )}
@@ -60,7 +111,11 @@ export function InterviewLobbyScreen({ navigation, route }: ScreenProps<'Intervi
               accentColor={accent}
               title={prompt.text}
               subtitle={t(`common:skills.${prompt.skill}`)}
-              trailing={bestScore === undefined ? undefined : <ScoreRing score={bestScore} />}
+              trailing={
+                bestScore === undefined ? undefined : (
+                  <ScoreRing score={bestScore} />
+                )
+              }
               onPress={() => openPrompt(prompt.id)}
             />
           );

@@ -19,7 +19,10 @@ import { useDraft } from '../../hooks/useDraft';
 import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
-import { getAnswerDraftKey, submitAnswerWrite } from '../../store/writes/interviewsWrites';
+import {
+  getAnswerDraftKey,
+  submitAnswerWrite,
+} from '../../store/writes/interviewsWrites';
 import { roomPalettes } from '../../theme/interviewPalette';
 
 const ROOMS: Record<InterviewFormatId, ComponentType<RoomProps>> = {
@@ -30,12 +33,18 @@ const ROOMS: Record<InterviewFormatId, ComponentType<RoomProps>> = {
   technical: TechnicalRoom,
 };
 
-export function InterviewQuestionScreen({ navigation, route }: ScreenProps<'InterviewQuestion'>): ReactElement {
+export function InterviewQuestionScreen({
+  navigation,
+  route,
+}: ScreenProps<'InterviewQuestion'>): ReactElement {
   const { formatId, promptId } = route.params;
   const { ids } = useServices();
   const formatsQuery = useInterviewFormats();
   const submitAnswer = useWrite(submitAnswerWrite);
-  const [text, setText, clearText] = useDraft(getAnswerDraftKey(formatId, promptId), '');
+  const [text, setText, clearText] = useDraft(
+    getAnswerDraftKey(formatId, promptId),
+    '',
+  );
   const [isRating, setIsRating] = useState(false);
   useCelebrationPause();
 
@@ -44,7 +53,9 @@ export function InterviewQuestionScreen({ navigation, route }: ScreenProps<'Inte
   if (!formatsQuery.data || !format || !prompt) {
     return (
       <Screen leading="close" backdrop={roomPalettes[formatId].backdrop}>
-        <QueryContent query={formatsQuery}>{() => <UnavailableMessage />}</QueryContent>
+        <QueryContent query={formatsQuery}>
+          {() => <UnavailableMessage />}
+        </QueryContent>
       </Screen>
     );
   }
@@ -57,7 +68,15 @@ export function InterviewQuestionScreen({ navigation, route }: ScreenProps<'Inte
 
   function submitRatedAnswer(selfRating: number) {
     const id = ids.createUuid();
-    submitAnswer({ body: { id, formatId, promptId, selfRating, text: removeEmptyLines(text) } });
+    submitAnswer({
+      body: {
+        id,
+        formatId,
+        promptId,
+        selfRating,
+        text: removeEmptyLines(text),
+      },
+    });
     clearText();
     navigation.replace('InterviewFeedback', { attemptId: id });
   }
@@ -72,11 +91,21 @@ export function InterviewQuestionScreen({ navigation, route }: ScreenProps<'Inte
         text={text}
         maxLength={maxAnswerLength}
         isRating={isRating}
-        onChangeText={changedText => changedText.length <= maxAnswerLength && setText(changedText)}
+        onChangeText={changedText =>
+          changedText.length <= maxAnswerLength && setText(changedText)
+        }
         onFinish={startRating}
-        onSwapPrompt={() => navigation.setParams({ promptId: getFollowingPrompt(format.prompts, promptId).id })}
+        onSwapPrompt={() =>
+          navigation.setParams({
+            promptId: getFollowingPrompt(format.prompts, promptId).id,
+          })
+        }
       />
-      <SelfRatingSheet isOpen={isRating} onClose={() => setIsRating(false)} onSubmit={submitRatedAnswer} />
+      <SelfRatingSheet
+        isOpen={isRating}
+        onClose={() => setIsRating(false)}
+        onSubmit={submitRatedAnswer}
+      />
     </>
   );
 }

@@ -1,7 +1,10 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAssessmentHistory, useScenarios } from '../../components/assessment/useAssessmentQueries';
+import {
+  useAssessmentHistory,
+  useScenarios,
+} from '../../components/assessment/useAssessmentQueries';
 import { Glim } from '../../components/common/Glim';
 import { IconButton } from '../../components/common/IconButton';
 import { SpeechBubble } from '../../components/common/SpeechBubble';
@@ -9,25 +12,50 @@ import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { getBestScores } from '../../components/interviews/promptProgress';
 import { RoomDoor } from '../../components/interviews/RoomDoor';
-import { useInterviewFormats, useInterviewHistory } from '../../components/interviews/useInterviewQueries';
+import {
+  useInterviewFormats,
+  useInterviewHistory,
+} from '../../components/interviews/useInterviewQueries';
 import { Grid } from '../../components/layout/Grid';
 import { Screen } from '../../components/layout/Screen';
 import type { ScreenProps } from '../../navigation/types';
 
-export function InterviewRoomsScreen({ navigation }: ScreenProps<'InterviewRooms'>): ReactElement {
+export function InterviewRoomsScreen({
+  navigation,
+}: ScreenProps<'InterviewRooms'>): ReactElement {
   const { t } = useTranslation('interviews');
   const formatsQuery = useInterviewFormats();
   const history = useInterviewHistory().data;
   const scenarios = useScenarios().data?.items ?? [];
   const assessments = useAssessmentHistory().data?.items ?? [];
-  const playedScenarioIds = new Set(assessments.flatMap(({ report }) => report.exercises.map(exercise => exercise.scenarioId)));
+  const playedScenarioIds = new Set(
+    assessments.flatMap(({ report }) =>
+      report.exercises.map(exercise => exercise.scenarioId),
+    ),
+  );
 
   return (
-    <Screen title={t('rooms.title')} backdrop="careers" headerRight={<IconButton icon={ChartLine} label={t('history.title')} onPress={() => navigation.navigate('InterviewHistory')} />}>
-      <QueryContent query={formatsQuery} skeleton={<Skeleton blockHeights={[64, 190, 190, 190]} />}>
+    <Screen
+      title={t('rooms.title')}
+      backdrop="careers"
+      headerRight={
+        <IconButton
+          icon={ChartLine}
+          label={t('history.title')}
+          onPress={() => navigation.navigate('InterviewHistory')}
+        />
+      }
+    >
+      <QueryContent
+        query={formatsQuery}
+        skeleton={<Skeleton blockHeights={[64, 190, 190, 190]} />}
+      >
         {formats => (
           <>
-            <SpeechBubble portrait={<Glim pose="point" size={56} />} text={t('rooms.welcome')} />
+            <SpeechBubble
+              portrait={<Glim pose="point" size={56} />}
+              text={t('rooms.welcome')}
+            />
             <Grid columnCount={2}>
               {formats.items.map(format => (
                 <RoomDoor
@@ -39,7 +67,11 @@ export function InterviewRoomsScreen({ navigation }: ScreenProps<'InterviewRooms
                   objectArt={format.art}
                   doneCount={getBestScores(history, format.id).size}
                   totalCount={format.prompts.length}
-                  onPress={() => navigation.navigate('InterviewLobby', { formatId: format.id })}
+                  onPress={() =>
+                    navigation.navigate('InterviewLobby', {
+                      formatId: format.id,
+                    })
+                  }
                 />
               ))}
               <RoomDoor

@@ -1,3 +1,12 @@
-import type { WriteDefinition } from '../writeQueue/writeDefinition';
+import { businessApi } from '../../api/generated/businessApi';
+import {
+  defineDocument,
+  type WriteDefinition,
+} from '../writeQueue/writeDefinition';
 
-export const businessWrites: WriteDefinition[] = [];
+export const businessDocument = defineDocument(
+  businessApi.endpoints.getBusiness,
+  businessApi.endpoints.saveBusiness,
+);
+
+export const businessWrites: WriteDefinition[] = [businessDocument.write];

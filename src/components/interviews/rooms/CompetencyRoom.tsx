@@ -25,7 +25,11 @@ export function CompetencyRoom(props: RoomProps): ReactElement {
 
   return (
     <RoomFrame {...props}>
-      <DeskScene formatId="competency" people={[format.interviewer]} height={140} />
+      <DeskScene
+        formatId="competency"
+        people={[format.interviewer]}
+        height={140}
+      />
       <Card isPaper>
         <ThemedText variant="heading" color={colors.textOnAccent}>
           {prompt.text}
@@ -34,17 +38,31 @@ export function CompetencyRoom(props: RoomProps): ReactElement {
           {prompt.hint}
         </ThemedText>
       </Card>
-      <AnswerField {...props} label={t('competency.label')} placeholder={t('competency.placeholder')} />
+      <AnswerField
+        {...props}
+        label={t('competency.label')}
+        placeholder={t('competency.placeholder')}
+      />
       <Row style={styles.parts}>
         {STORY_PARTS.map(({ id, color }) => {
           const name = t(`competency.parts.${id}.name`);
           const starter = t(`competency.parts.${id}.starter`);
           return (
-            <SpringPressable key={id} aria-label={t('competency.addStarter', { name, starter })} onPress={() => onChangeText(appendPhrase(text, starter))} style={[styles.part, { backgroundColor: color }]}>
+            <SpringPressable
+              key={id}
+              aria-label={t('competency.addStarter', { name, starter })}
+              onPress={() => onChangeText(appendPhrase(text, starter))}
+              style={[styles.part, { backgroundColor: color }]}
+            >
               <ThemedText variant="heading" color={colors.textOnAccent}>
                 {name[0]}
               </ThemedText>
-              <ThemedText variant="captionStrong" color={colors.textOnAccent} align="center" maxFontSizeMultiplier={1.2}>
+              <ThemedText
+                variant="captionStrong"
+                color={colors.textOnAccent}
+                align="center"
+                maxFontSizeMultiplier={1.2}
+              >
                 {name}
               </ThemedText>
             </SpringPressable>
@@ -57,5 +75,11 @@ export function CompetencyRoom(props: RoomProps): ReactElement {
 
 const styles = StyleSheet.create({
   parts: { alignItems: 'stretch' },
-  part: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', paddingVertical: spacing.sm, borderRadius: radii.control },
+  part: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+  },
 });

@@ -20,16 +20,34 @@ export function GroupRoom(props: RoomProps): ReactElement {
 
   return (
     <RoomFrame {...props}>
-      <RowCard art={format.interviewer.art} accentColor={colors.green} title={prompt.text} subtitle={prompt.hint} />
+      <RowCard
+        art={format.interviewer.art}
+        accentColor={colors.green}
+        title={prompt.text}
+        subtitle={prompt.hint}
+      />
       {format.candidates.map((candidate, index) => (
         <PopIn key={candidate.name} delayMs={index * REMARK_DELAY_MS}>
-          <SpeechBubble portrait={<Art name={candidate.art} size={sizes.art + 8} />} speakerName={candidate.name} text={prompt.remarks[index]} />
+          <SpeechBubble
+            portrait={<Art name={candidate.art} size={sizes.art + 8} />}
+            speakerName={candidate.name}
+            text={prompt.remarks[index]}
+          />
         </PopIn>
       ))}
-      <AnswerField {...props} label={t('group.label')} placeholder={t('group.placeholder')} />
+      <AnswerField
+        {...props}
+        label={t('group.label')}
+        placeholder={t('group.placeholder')}
+      />
       <Row isWrapping>
         {format.candidates.map(({ name, art }) => (
-          <Chip key={name} art={art} label={name} onPress={() => onChangeText(appendPhrase(text, `${name},`))} />
+          <Chip
+            key={name}
+            art={art}
+            label={name}
+            onPress={() => onChangeText(appendPhrase(text, `${name},`))}
+          />
         ))}
       </Row>
     </RoomFrame>

@@ -33,14 +33,24 @@ export function StrengthsRoom(props: RoomProps): ReactElement {
             {prompt.text}
           </ThemedText>
           <ThemedText align="center">{prompt.hint}</ThemedText>
-          <Chip label={t('strengths.swap')} trailingIcon={Shuffle} onPress={onSwapPrompt} />
+          <Chip
+            label={t('strengths.swap')}
+            trailingIcon={Shuffle}
+            onPress={onSwapPrompt}
+          />
         </RoomWall>
       </PopIn>
       <AnswerField {...props} label={t('strengths.label')} />
       <Row isWrapping>
         {STARTER_IDS.map(id => {
           const starter = t(`strengths.starters.${id}`);
-          return <Chip key={id} label={`${starter}…`} onPress={() => onChangeText(appendPhrase(text, starter))} />;
+          return (
+            <Chip
+              key={id}
+              label={`${starter}…`}
+              onPress={() => onChangeText(appendPhrase(text, starter))}
+            />
+          );
         })}
       </Row>
     </RoomFrame>
@@ -49,6 +59,17 @@ export function StrengthsRoom(props: RoomProps): ReactElement {
 
 const styles = StyleSheet.create({
   deck: { margin: spacing.sm },
-  cardBehind: { position: 'absolute', inset: 0, borderRadius: radii.dialog, backgroundColor: applyOpacity(colors.pink, 0.45), transform: [{ rotate: '3deg' }] },
-  card: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg, transform: [{ rotate: '-1.5deg' }] },
+  cardBehind: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.dialog,
+    backgroundColor: applyOpacity(colors.pink, 0.45),
+    transform: [{ rotate: '3deg' }],
+  },
+  card: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    transform: [{ rotate: '-1.5deg' }],
+  },
 });

@@ -21,7 +21,9 @@ export function VideoRoom(props: RoomProps): ReactElement {
   const { t } = useTranslation('interviews');
   const { format, prompt, text } = props;
   // Saved notes mean that the take has already happened.
-  const [phase, setPhase] = useState<Phase>(text === '' ? 'preparation' : 'notes');
+  const [phase, setPhase] = useState<Phase>(
+    text === '' ? 'preparation' : 'notes',
+  );
   useAnnouncement(t(`video.${phase}.status`));
 
   if (phase === 'notes') {
@@ -31,8 +33,16 @@ export function VideoRoom(props: RoomProps): ReactElement {
         <ThemedText variant="title" align="center">
           {t('video.notes.status')}
         </ThemedText>
-        <SpeechBubble portrait={<Art name={format.interviewer.art} size={56} />} speakerName={format.interviewer.name} text={prompt.text} />
-        <AnswerField {...props} label={t('video.notes.label')} placeholder={t('video.notes.placeholder')} />
+        <SpeechBubble
+          portrait={<Art name={format.interviewer.art} size={56} />}
+          speakerName={format.interviewer.name}
+          text={prompt.text}
+        />
+        <AnswerField
+          {...props}
+          label={t('video.notes.label')}
+          placeholder={t('video.notes.placeholder')}
+        />
       </RoomFrame>
     );
   }
@@ -40,7 +50,18 @@ export function VideoRoom(props: RoomProps): ReactElement {
   const isTake = phase === 'take';
   const advancePhase = () => setPhase(isTake ? 'notes' : 'take');
   return (
-    <Screen leading="close" title={format.name} backdrop={roomPalettes.video.backdrop} footer={<Button label={t(`video.${phase}.action`)} variant={isTake ? 'danger' : 'primary'} onPress={advancePhase} />}>
+    <Screen
+      leading="close"
+      title={format.name}
+      backdrop={roomPalettes.video.backdrop}
+      footer={
+        <Button
+          label={t(`video.${phase}.action`)}
+          variant={isTake ? 'danger' : 'primary'}
+          onPress={advancePhase}
+        />
+      }
+    >
       <View style={styles.question}>
         <ThemedText variant="heading" align="center">
           {prompt.text}
@@ -49,8 +70,19 @@ export function VideoRoom(props: RoomProps): ReactElement {
           {isTake ? t('video.take.hint') : prompt.hint}
         </ThemedText>
       </View>
-      <Viewfinder status={t(`video.${phase}.status`)} isLive={isTake} interviewerArt={format.interviewer.art}>
-        <TimerRing key={phase} durationSeconds={isTake ? format.answerSeconds : format.preparationSeconds} color={isTake ? colors.error : colors.primary} onExpire={advancePhase} />
+      <Viewfinder
+        status={t(`video.${phase}.status`)}
+        isLive={isTake}
+        interviewerArt={format.interviewer.art}
+      >
+        <TimerRing
+          key={phase}
+          durationSeconds={
+            isTake ? format.answerSeconds : format.preparationSeconds
+          }
+          color={isTake ? colors.error : colors.primary}
+          onExpire={advancePhase}
+        />
       </Viewfinder>
     </Screen>
   );

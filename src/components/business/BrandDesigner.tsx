@@ -1,0 +1,181 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  GROUP_IDS,
+  GROUPS,
+  MARK_IDS,
+  MARKS,
+  MAX_TAGLINE_LENGTH,
+  PALETTE_IDS,
+  PALETTE_STYLES,
+  PROMISE_IDS,
+} from '../../games/business/brand';
+import { IDEAS } from '../../games/business/ideas';
+import type { Brand, IdeaId } from '../../games/business/types';
+import { useServices } from '../../services/ServicesContext';
+import { brandPalettes } from '../../theme/businessPalette';
+import { colors, radii, sizes, spacing } from '../../theme/tokens';
+import { Art } from '../common/Art';
+import { Chip } from '../common/Chip';
+import { OptionCard } from '../common/OptionCard';
+import { ThemedText } from '../common/ThemedText';
+import { TextField } from '../forms/TextField';
+import { Grid } from '../layout/Grid';
+import { Row } from '../layout/Row';
+import { ChoiceTile } from './ChoiceTile';
+
+export const BRAND_PARTS = ['audience', 'mark', 'palette', 'tagline'] as const;
+
+export type BrandPart = (typeof BRAND_PARTS)[number];
+
+interface BrandPartProps {
+  ideaId: IdeaId;
+  brand: Brand;
+  onChange: (changes: Partial<Brand>) => void;
+}
+
+function getGroupSize(relativeDemand: number): 'large' | 'medium' | 'small' {
+  if (relativeDemand >= 1.1) {
+    return 'large';
+  }
+  return relativeDemand >= 0.95 ? 'medium' : 'small';
+}
+
+function AudiencePicker({
+  ideaId,
+  brand,
+  onChange,
+}: BrandPartProps): ReactElement {
+  const { t } = useTranslation('business');
+  return (
+    <>
+      {GROUP_IDS.map(audienceId => (
+        <OptionCard
+          key={audienceId}
+          art={GROUPS[audienceId].art}
+          label={t(`groups.${audienceId}.name`)}
+          description={`${t(`brand.groupSizes.${getGroupSize(IDEAS[ideaId].groupDemand[audienceId])}`)} ${t(`groups.${audienceId}.description`)}`}
+          isSelected={brand.audienceId === audienceId}
+          onPress={() => onChange({ audienceId })}
+        />
+      ))}
+    </>
+  );
+}
+
+function MarkPicker({ brand, onChange }: BrandPartProps): ReactElement {
+  const { t } = useTranslation('business');
+  return (
+    <Grid columnCount={4} gap={spacing.sm}>
+      {MARK_IDS.map(markId => {
+        const style = t(`brand.styles.${MARKS[markId].style}`);
+        return (
+          <ChoiceTile
+            key={markId}
+            label={`${t(`brand.marks.${markId}`)}, ${style}`}
+            isSelected={brand.markId === markId}
+            onPress={() => onChange({ markId })}
+          >
+            <Art name={MARKS[markId].art} size={sizes.art} />
+            <ThemedText variant="caption" maxFontSizeMultiplier={1.1}>
+              {style}
+            </ThemedText>
+          </ChoiceTile>
+        );
+      })}
+    </Grid>
+  );
+}
+
+function PalettePicker({ brand, onChange }: BrandPartProps): ReactElement {
+  const { t } = useTranslation('business');
+  const { Gradient } = useServices();
+  return (
+    <Grid columnCount={4} gap={spacing.sm}>
+      {PALETTE_IDS.map(paletteId => {
+        const style = t(`brand.styles.${PALETTE_STYLES[paletteId]}`);
+        return (
+          <ChoiceTile
+            key={paletteId}
+            label={`${t(`brand.palettes.${paletteId}`)}, ${style}`}
+            isSelected={brand.paletteId === paletteId}
+            onPress={() => onChange({ paletteId })}
+          >
+            <Gradient
+              colors={brandPalettes[paletteId].gradient}
+              style={styles.swatch}
+            />
+            <ThemedText variant="caption" maxFontSizeMultiplier={1.1}>
+              {style}
+            </ThemedText>
+          </ChoiceTile>
+        );
+      })}
+    </Grid>
+  );
+}
+
+function TaglineEditor({ brand, onChange }: BrandPartProps): ReactElement {
+  const { t } = useTranslation('business');
+  const isSuggestedTagline =
+    brand.tagline === '' ||
+    brand.tagline === t(`brand.promises.${brand.promiseId}.tagline`);
+  return (
+    <>
+      <Row isWrapping>
+        {PROMISE_IDS.map(promiseId => (
+          <Chip
+            key={promiseId}
+            role="radio"
+            label={t(`brand.promises.${promiseId}.name`)}
+            selectedColor={colors.orange}
+            isSelected={brand.promiseId === promiseId}
+            onPress={() =>
+              onChange({
+                promiseId,
+                tagline: isSuggestedTagline
+                  ? t(`brand.promises.${promiseId}.tagline`)
+                  : brand.tagline,
+              })
+            }
+          />
+        ))}
+      </Row>
+      <TextField
+        label={t('brand.taglineLabel')}
+        hint={t('brand.taglineHint')}
+        value={brand.tagline}
+        maxLength={MAX_TAGLINE_LENGTH}
+        onChangeText={tagline => onChange({ tagline })}
+      />
+    </>
+  );
+}
+
+const PART_EDITORS = {
+  audience: AudiencePicker,
+  mark: MarkPicker,
+  palette: PalettePicker,
+  tagline: TaglineEditor,
+};
+
+export function BrandDesigner({
+  part,
+  ...props
+}: BrandPartProps & { part: BrandPart }): ReactElement {
+  const { t } = useTranslation('business');
+  const Editor = PART_EDITORS[part];
+  return (
+    <>
+      <ThemedText variant="heading">
+        {t(`brand.parts.${part}.question`)}
+      </ThemedText>
+      <Editor {...props} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatch: { width: sizes.art, height: sizes.art, borderRadius: radii.pill },
+});

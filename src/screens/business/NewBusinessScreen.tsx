@@ -1,0 +1,130 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceTile } from '../../components/business/ChoiceTile';
+import { Art } from '../../components/common/Art';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { Tag } from '../../components/common/Tag';
+import { ThemedText } from '../../components/common/ThemedText';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { TextField } from '../../components/forms/TextField';
+import { Grid } from '../../components/layout/Grid';
+import { Row } from '../../components/layout/Row';
+import { Screen } from '../../components/layout/Screen';
+import { createBusiness, MAX_NAME_LENGTH } from '../../games/business/business';
+import { IDEA_IDS, IDEAS } from '../../games/business/ideas';
+import { archiveBusiness } from '../../games/business/portfolio';
+import type { BusinessPortfolio, IdeaId } from '../../games/business/types';
+import { createSeed } from '../../games/random';
+import { useDocument } from '../../hooks/useDocument';
+import { useDraft } from '../../hooks/useDraft';
+import type { ScreenProps } from '../../navigation/types';
+import { useServices } from '../../services/ServicesContext';
+import { businessDocument } from '../../store/writes/businessWrites';
+import { colors, spacing } from '../../theme/tokens';
+import { formatPounds } from '../../utils/format';
+
+const INITIAL_DRAFT: { ideaId: IdeaId; name: string } = {
+  ideaId: IDEA_IDS[0],
+  name: '',
+};
+
+export function NewBusinessScreen({
+  navigation,
+}: ScreenProps<'NewBusiness'>): ReactElement {
+  const { t } = useTranslation('business');
+  const { ids } = useServices();
+  const { query, saveContent } = useDocument(businessDocument);
+  const [{ ideaId, name }, setDraft, clearDraft] = useDraft(
+    'business:new',
+    INITIAL_DRAFT,
+  );
+  const portfolio = query.data?.content;
+  const idea = IDEAS[ideaId];
+  const suggestedName = t(`ideas.${ideaId}.suggestedName`);
+
+  function startBusiness(previousPortfolio: BusinessPortfolio) {
+    const current = createBusiness(
+      ids.createUuid(),
+      createSeed(),
+      ideaId,
+      name.trim() || suggestedName,
+    );
+    saveContent({ ...archiveBusiness(previousPortfolio), current });
+    clearDraft();
+    navigation.replace('BrandStudio');
+  }
+
+  return (
+    <Screen
+      title={t('newBusiness.title')}
+      backdrop="startup"
+      footer={
+        portfolio && (
+          <Button
+            label={t('newBusiness.start')}
+            onPress={() => startBusiness(portfolio)}
+          />
+        )
+      }
+    >
+      <QueryContent query={query}>
+        {() => (
+          <>
+            <Grid columnCount={3} gap={spacing.sm}>
+              {IDEA_IDS.map(id => (
+                <ChoiceTile
+                  key={id}
+                  label={t(`ideas.${id}.name`)}
+                  isSelected={id === ideaId}
+                  onPress={() => setDraft({ name, ideaId: id })}
+                >
+                  <Art name={IDEAS[id].art} size={64} />
+                  <ThemedText variant="captionStrong" align="center">
+                    {t(`ideas.${id}.name`)}
+                  </ThemedText>
+                </ChoiceTile>
+              ))}
+            </Grid>
+            <Card>
+              <ThemedText variant="subheading">
+                {t(`ideas.${ideaId}.problem`)}
+              </ThemedText>
+              <ThemedText color={colors.textMuted}>
+                {t(`ideas.${ideaId}.challenge`)}
+              </ThemedText>
+              <Row isWrapping gap={spacing.xs}>
+                <Tag
+                  color={colors.warning}
+                  label={t('newBusiness.unitCost', {
+                    amount: formatPounds(idea.unitCost),
+                  })}
+                />
+                <Tag
+                  color={colors.success}
+                  label={t('newBusiness.typicalPrice', {
+                    amount: formatPounds(idea.typicalPrice),
+                  })}
+                />
+                <Tag
+                  label={t('newBusiness.rent', {
+                    amount: formatPounds(idea.rent),
+                  })}
+                />
+              </Row>
+            </Card>
+            <TextField
+              label={t('newBusiness.name')}
+              hint={t('newBusiness.nameHint')}
+              placeholder={suggestedName}
+              autoCapitalize="words"
+              value={name}
+              maxLength={MAX_NAME_LENGTH}
+              onChangeText={text => setDraft({ ideaId, name: text })}
+            />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
