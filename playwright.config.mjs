@@ -55,6 +55,7 @@ export default defineConfig({
     command: 'node e2e/serve.mjs',
     url: `${previewUrl}/api/health`,
     reuseExistingServer: !process.env.CI,
-    timeout: 180_000,
+    // Covers the import of a full course archive on a slow machine.
+    timeout: 600_000,
   },
 });

@@ -49,7 +49,7 @@ export function PhoneFrame({ services }: PhoneFrameProps) {
       <iframe key={launchCount} title="Someday Isles" src={appUrl.href} />
       <aside>
         <h1>Someday Isles</h1>
-        <p>Browser preview. Sign in with a demo account:</p>
+        <p>Sign in with a demo account:</p>
         {accounts.map(account => (
           <button key={account.email} onClick={() => signIn(account)}>
             {account.role}
