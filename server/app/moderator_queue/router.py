@@ -1,0 +1,73 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from app.core.clock import Now
+from app.core.database import DatabaseSession
+from app.core.pagination import Page, Pagination
+from app.moderator_queue import queries, service
+from app.moderator_queue.schemas import (
+    MuteRequest,
+    QueueDecisionRequest,
+    QueueItem,
+    QueueItemDetail,
+    QueueLogEntry,
+    QueueStatus,
+)
+from app.users.dependencies import CurrentModerator
+
+router = APIRouter(prefix="/moderation", tags=["moderation"])
+
+
+@router.get("/items")
+def list_moderation_items(
+    moderator: CurrentModerator,
+    session: DatabaseSession,
+    now: Now,
+    page_range: Pagination,
+    status: QueueStatus = QueueStatus.OPEN,
+) -> Page[QueueItem]:
+    return queries.list_items(session, moderator, status, page_range, now)
+
+
+@router.get("/items/{item_id}")
+def get_moderation_item(
+    item_id: UUID, moderator: CurrentModerator, session: DatabaseSession, now: Now
+) -> QueueItemDetail:
+    return queries.build_item_detail(session, queries.get_item(session, moderator, item_id), now)
+
+
+@router.post("/items/{item_id}/decisions")
+def decide_moderation_item(
+    item_id: UUID,
+    body: QueueDecisionRequest,
+    moderator: CurrentModerator,
+    session: DatabaseSession,
+    now: Now,
+) -> QueueItemDetail:
+    return service.decide_item(session, moderator, item_id, body.decision, now)
+
+
+@router.put("/items/{item_id}/mute")
+def mute_item_author(
+    item_id: UUID,
+    body: MuteRequest,
+    moderator: CurrentModerator,
+    session: DatabaseSession,
+    now: Now,
+) -> QueueItemDetail:
+    return service.set_author_mute(session, moderator, item_id, body.period, now)
+
+
+@router.delete("/items/{item_id}/mute")
+def unmute_item_author(
+    item_id: UUID, moderator: CurrentModerator, session: DatabaseSession, now: Now
+) -> QueueItemDetail:
+    return service.set_author_mute(session, moderator, item_id, None, now)
+
+
+@router.get("/log-entries")
+def list_moderation_log_entries(
+    moderator: CurrentModerator, session: DatabaseSession, page_range: Pagination
+) -> Page[QueueLogEntry]:
+    return queries.list_log_entries(session, moderator, page_range)
