@@ -2,6 +2,7 @@
 
 import pkgutil
 import sys
+from datetime import datetime
 from importlib import import_module
 from urllib.parse import urlsplit
 
@@ -20,7 +21,7 @@ from app.core.settings import CONTENT_DIRECTORY, get_settings
 from app.schools.service import find_school_by_code
 from dev import seeds
 from dev.courses import load_courses
-from dev.demo_world import SCHOOL_CODE, create_demo_world
+from dev.demo_world import SCHOOL_CODE, DemoWorld, create_demo_world
 
 
 def connect_to_services() -> None:
@@ -41,12 +42,13 @@ def connect_to_services() -> None:
         sys.exit(f"Cannot use Redis at {address}: start it or set REDIS_URL.")
 
 
-def seed_demo_data(session: Session) -> None:
+def seed_demo_data(session: Session, now: datetime) -> DemoWorld:
     """Call `seed(session, demo)` of each module in dev/seeds/, in alphabetical order."""
-    demo = create_demo_world(session, SystemClock().now())
+    demo = create_demo_world(session, now)
     for module in pkgutil.iter_modules(seeds.__path__):
         import_module(f"{seeds.__name__}.{module.name}").seed(session, demo)
         session.flush()
+    return demo
 
 
 def main() -> None:
@@ -60,7 +62,7 @@ def main() -> None:
     load_courses()
     with open_transaction() as session:
         if find_school_by_code(session, SCHOOL_CODE) is None:
-            seed_demo_data(session)
+            seed_demo_data(session, SystemClock().now())
     print(f"The database is ready. The demo school's code is {SCHOOL_CODE}.")
 
 

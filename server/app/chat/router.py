@@ -1,27 +1,26 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Depends, Query, WebSocket
+from sqlalchemy.orm import Session
 
-from app.chat import queries, review, service
+from app.chat import events, queries, review, service
 from app.chat.models import RoomId
 from app.chat.rooms import get_open_room
 from app.chat.schemas import (
     ChatHistory,
-    ChatMessageView,
     ChatOverview,
     ChatPlayer,
-    ChatReactionChoice,
-    NewChatMessage,
     NewChatReport,
     SchoolChatChange,
     SchoolChatState,
-    SentChatMessage,
 )
 from app.core.clock import Now
 from app.core.database import DatabaseSession
 from app.core.pagination import Page, Pagination
-from app.users.dependencies import CurrentStudent, LockedStudent, SignedInUser
+from app.realtime.sockets import serve_socket
+from app.users.dependencies import CurrentStudent, SignedInUser
 from app.users.models import Role, User
 from app.users.service import authorize_user
 
@@ -52,26 +51,13 @@ def list_chat_messages(
     return queries.load_history(session, student, room, before_id)
 
 
-@router.post("/rooms/{room_id}/messages", status_code=201)
-def send_chat_message(
-    room_id: RoomId,
-    body: NewChatMessage,
-    student: LockedStudent,
-    session: DatabaseSession,
-    now: Now,
-) -> SentChatMessage:
-    return service.send_message(session, student, room_id, body, now)
+@router.websocket("/rooms/{room_id}/socket")
+async def watch_chat_room(websocket: WebSocket, room_id: RoomId) -> None:
+    def select_topics(session: Session, user: User, now: datetime) -> list[str]:
+        room = get_open_room(session, authorize_user(user, Role.STUDENT), room_id, now)
+        return events.list_topics(room, user.id)
 
-
-@router.put("/messages/{message_id}/reaction")
-def set_chat_reaction(
-    message_id: int,
-    body: ChatReactionChoice,
-    student: LockedStudent,
-    session: DatabaseSession,
-    now: Now,
-) -> ChatMessageView:
-    return service.set_reaction(session, student, message_id, body.kind, now)
+    await serve_socket(websocket, select_topics)
 
 
 @router.post("/messages/{message_id}/reports", status_code=204)

@@ -96,7 +96,8 @@ def set_own_school_chat(
     store_closure(session, school_id, is_open, now)
     action = ModerationAction.OPEN_CHAT if is_open else ModerationAction.CLOSE_CHAT
     log_action(session, staff, action, now, school_id=school_id)
-    events.publish_school_change(session, school_id)
+    if not is_open:
+        events.close_school_sockets(session, school_id)
     return get_school_chat_state(session, school_id)
 
 

@@ -5,13 +5,15 @@ from fastapi import APIRouter
 from app.core.clock import Now
 from app.core.database import DatabaseSession
 from app.core.pagination import Page, Pagination
-from app.moderator_queue import queries, service
+from app.moderator_queue import queries, questions, service
 from app.moderator_queue.schemas import (
     MuteRequest,
+    QuestionAnswerRequest,
     QueueDecisionRequest,
     QueueItem,
     QueueItemDetail,
     QueueLogEntry,
+    QueueQuestion,
     QueueStatus,
 )
 from app.users.dependencies import CurrentModerator
@@ -71,3 +73,29 @@ def list_moderation_log_entries(
     moderator: CurrentModerator, session: DatabaseSession, page_range: Pagination
 ) -> Page[QueueLogEntry]:
     return queries.list_log_entries(session, moderator, page_range)
+
+
+@router.get("/questions")
+def list_moderation_questions(
+    moderator: CurrentModerator, session: DatabaseSession, now: Now
+) -> Page[QueueQuestion]:
+    items = questions.list_questions(session, moderator, now)
+    return Page(items=items, total_count=len(items))
+
+
+@router.post("/questions/{question_id}/answer", status_code=204)
+def answer_moderation_question(
+    question_id: UUID,
+    body: QuestionAnswerRequest,
+    moderator: CurrentModerator,
+    session: DatabaseSession,
+    now: Now,
+) -> None:
+    questions.answer_question(session, moderator, question_id, body.text, now)
+
+
+@router.post("/questions/{question_id}/rejection", status_code=204)
+def reject_moderation_question(
+    question_id: UUID, moderator: CurrentModerator, session: DatabaseSession, now: Now
+) -> None:
+    questions.reject_question(session, moderator, question_id, now)

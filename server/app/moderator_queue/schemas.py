@@ -7,6 +7,7 @@ from pydantic import StringConstraints
 
 from app.chat.models import MessageState, ReportReason, RoomId
 from app.core.schemas import ApiModel, RequestModel
+from app.employers.models import ANSWER_LENGTH
 from app.moderation.models import ItemSource, ModerationAction
 from app.moderation.text_filter import FlagReason
 from app.users.avatar import Avatar
@@ -103,4 +104,6 @@ class QueueQuestion(ApiModel):
 
 
 class QuestionAnswerRequest(RequestModel):
-    text: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=1000)]
+    text: Annotated[
+        str, StringConstraints(strip_whitespace=True, min_length=1, max_length=ANSWER_LENGTH)
+    ]

@@ -11,11 +11,15 @@ from app.onboarding.schemas import HouseQuestion, OnboardingChoices, OnboardingR
 from app.users.models import User
 
 
+def list_regions() -> list[RegionOption]:
+    return [RegionOption(code=code, name=name) for code, name in REGION_NAMES.items()]
+
+
 def list_choices(session: Session) -> OnboardingChoices:
     return OnboardingChoices(
         questions=[HouseQuestion.model_validate(question) for question in HOUSE_QUIZ.get(session)],
         avatar_options=list_starter_options(session),
-        regions=[RegionOption(code=code, name=name) for code, name in REGION_NAMES.items()],
+        regions=list_regions(),
     )
 
 
