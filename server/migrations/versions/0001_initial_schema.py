@@ -85,6 +85,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_careers")),
     )
     op.create_table(
+        "chat_closures",
+        sa.Column("school_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"],
+            ["schools.id"],
+            name=op.f("fk_chat_closures_school_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("school_id", name=op.f("pk_chat_closures")),
+    )
+    op.create_table(
         "courses",
         sa.Column("id", sa.String(length=36), nullable=False),
         sa.Column("provider_ukprn", sa.String(length=8), nullable=False),
@@ -264,6 +276,22 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_business_portfolios")),
+    )
+    op.create_table(
+        "chat_blocks",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("blocked_user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["blocked_user_id"],
+            ["users.id"],
+            name=op.f("fk_chat_blocks_blocked_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_chat_blocks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "blocked_user_id", name=op.f("pk_chat_blocks")),
     )
     op.create_table(
         "course_requirements",
@@ -687,6 +715,45 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "chat_messages",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("client_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("room_id", sa.String(length=40), nullable=False),
+        sa.Column("room_key", sa.String(length=80), nullable=False),
+        sa.Column("text", sa.String(length=300), nullable=False),
+        sa.Column("state", sa.String(length=40), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("school_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("moderation_item_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["moderation_item_id"],
+            ["moderation_items.id"],
+            name=op.f("fk_chat_messages_moderation_item_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"],
+            ["schools.id"],
+            name=op.f("fk_chat_messages_school_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_chat_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+        sa.UniqueConstraint("moderation_item_id", name=op.f("uq_chat_messages_moderation_item_id")),
+        sa.UniqueConstraint(
+            "user_id", "client_id", name=op.f("uq_chat_messages_user_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_chat_messages_created_at"), "chat_messages", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_chat_messages_room_key_id"), "chat_messages", ["room_key", "id"], unique=False
+    )
+    op.create_table(
         "moderation_log_entries",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("action", sa.String(length=40), nullable=False),
@@ -728,10 +795,47 @@ def upgrade() -> None:
         ["created_at"],
         unique=False,
     )
+    op.create_table(
+        "chat_reactions",
+        sa.Column("message_id", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("kind", sa.String(length=40), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["chat_messages.id"],
+            name=op.f("fk_chat_reactions_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_chat_reactions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("message_id", "user_id", name=op.f("pk_chat_reactions")),
+    )
+    op.create_table(
+        "chat_reports",
+        sa.Column("message_id", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("reason", sa.String(length=40), nullable=False),
+        sa.Column("is_overruled", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["chat_messages.id"],
+            name=op.f("fk_chat_reports_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_chat_reports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("message_id", "user_id", name=op.f("pk_chat_reports")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("chat_reports")
+    op.drop_table("chat_reactions")
     op.drop_table("moderation_log_entries")
+    op.drop_table("chat_messages")
     op.drop_table("weekly_scores")
     op.drop_table("user_skills")
     op.drop_table("user_badges")
@@ -754,6 +858,7 @@ def downgrade() -> None:
     op.drop_table("employer_questions")
     op.drop_table("device_sessions")
     op.drop_table("course_requirements")
+    op.drop_table("chat_blocks")
     op.drop_table("business_portfolios")
     op.drop_table("assessment_attempts")
     op.drop_table("apprenticeship_applications")
@@ -763,6 +868,7 @@ def downgrade() -> None:
     op.drop_table("open_days")
     op.drop_table("league_entries")
     op.drop_table("courses")
+    op.drop_table("chat_closures")
     op.drop_table("careers")
     op.drop_table("sectors")
     op.drop_table("schools")
