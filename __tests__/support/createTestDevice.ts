@@ -1,5 +1,6 @@
 import '../../src/i18n';
 import { createFakeApi } from '../../dev/fakeApi/createFakeApi';
+import { FakeSocket } from '../../dev/fakeApi/FakeSocket';
 import { createProfile } from '../../dev/fakeApi/records';
 import { createMemoryServices } from '../../dev/services/createMemoryServices';
 import { createStore } from '../../src/store/createStore';
@@ -15,6 +16,7 @@ export function createTestDevice() {
   const services = createMemoryServices();
   const { api, records } = createFakeApi(services.apiBaseUrl);
   globalThis.fetch = api.fetch;
+  FakeSocket.install();
 
   function setOnline(isOnline) {
     api.isReachable = isOnline;

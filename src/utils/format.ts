@@ -46,3 +46,8 @@ export function formatShortDate(isoDate: string): string {
 export function formatTime(isoTimestamp: string): string {
   return timeFormat.format(new Date(isoTimestamp));
 }
+
+/** Formats an ISO timestamp as "5 Mar, 14:05", in UK time. */
+export function formatDateTime(isoTimestamp: string): string {
+  return `${formatShortDate(isoTimestamp)}, ${formatTime(isoTimestamp)}`;
+}

@@ -6,6 +6,7 @@ import { SchoolSignUpScreen } from '../../screens/account/SchoolSignUpScreen';
 import { SignInScreen } from '../../screens/account/SignInScreen';
 import { SignUpMethodScreen } from '../../screens/account/SignUpMethodScreen';
 import { WelcomeScreen } from '../../screens/account/WelcomeScreen';
+import { ChangePasswordScreen } from '../../screens/settings/ChangePasswordScreen';
 import type { ScreenMap } from '../screenMap';
 
 interface SignUpParams {
@@ -39,4 +40,6 @@ export const consentScreens: ScreenMap<AccountRoutes> = {
   ConsentWait: ConsentWaitScreen,
 };
 
-export const passwordChangeScreens: ScreenMap<AccountRoutes> = {};
+export const passwordChangeScreens: ScreenMap<AccountRoutes> = {
+  RequiredPasswordChange: ChangePasswordScreen,
+};

@@ -1,3 +1,23 @@
-import type { WriteDefinition } from '../writeQueue/writeDefinition';
+import { settingsApi } from '../../api/generated/settingsApi';
+import { patchQuery } from '../writeQueue/queryPatch';
+import {
+  defineWrite,
+  type WriteDefinition,
+} from '../writeQueue/writeDefinition';
 
-export const settingsWrites: WriteDefinition[] = [];
+export const changeSettingsWrite = defineWrite(
+  settingsApi.endpoints.changeAccountSettings,
+  {
+    getPatches: ({ body }) => [
+      patchQuery(
+        settingsApi.endpoints.getAccountSettings,
+        undefined,
+        settings => {
+          Object.assign(settings, body);
+        },
+      ),
+    ],
+  },
+);
+
+export const settingsWrites: WriteDefinition[] = [changeSettingsWrite];
