@@ -1,5 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 
@@ -9,7 +13,7 @@ function ItemSeparator(): ReactElement {
 
 /** The list for any long or unbounded set of rows. Its `Screen` must have `isScrollable={false}`. */
 export function VirtualList<Item>(
-  listProps: FlashListProps<Item>,
+  listProps: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactElement {
   return (
     <FlashList
