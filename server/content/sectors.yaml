@@ -54,7 +54,7 @@
   art: deciduous_tree
 - id: animals
   name: Animals
-  art: paw_prints
+  art: dog_face
 - id: energy
   name: Energy and water
   art: high_voltage

@@ -32,11 +32,11 @@ class ApprenticeshipSource(ContentModel):
 def load_standards(
     reader: ContentReader, sectors: list[SectorSummary], careers: list[CareerContent]
 ) -> dict[str, StandardContent]:
-    """Return the standards by reference, ordered by title."""
+    """Return the standards by reference, ordered by level and title."""
     sector_ids = {sector.id for sector in sectors}
     standards: dict[str, StandardContent] = {}
     items = reader.read_items("apprenticeships/*.yaml", StandardContent)
-    for standard in sorted(items, key=lambda item: item.title.lower()):
+    for standard in sorted(items, key=lambda item: (item.level, item.title.lower())):
         if standard.reference in standards:
             reader.report_problem(standard, "reference", f"duplicate {standard.reference!r}")
         if standard.sector not in sector_ids:

@@ -26,12 +26,11 @@ def get_standard(session: Session, reference: str) -> StandardContent:
 def search_standards(
     session: Session, query: str, career_id: str | None
 ) -> list[ApprenticeshipSummary]:
-    """Order by relevance with a `query`, by level with a `career_id`, and otherwise by title."""
+    """Order by relevance with a `query`, and otherwise by level and title."""
     standards = list(STANDARDS.get(session).values())
     if career_id is not None:
         references = get_career(session, career_id).apprenticeship_references
         standards = [standard for standard in standards if standard.reference in references]
-        standards.sort(key=lambda standard: standard.level)
     if query.strip():
         standards = _rank_standards(session, query, standards)
     return [ApprenticeshipSummary.model_validate(standard) for standard in standards]

@@ -28,6 +28,7 @@ class InterestResult(ApiModel):
 
 class CareerMatch(ApiModel):
     career: CareerSummary
+    career_summary: str
     strength: MatchStrength
     shared_interests: list[Interest]
 

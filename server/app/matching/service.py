@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from app.careers.models import Career
-from app.careers.service import list_career_summaries
+from app.careers.service import get_career, list_career_summaries
 from app.core.errors import InvalidInputError
 from app.matching import rules
 from app.matching.content import INTEREST_CARDS
@@ -111,6 +111,7 @@ def _describe_matches(session: Session, user: User, matches: Sequence[Match]) ->
     return [
         CareerMatch(
             career=careers_by_id[match.career_id],
+            career_summary=get_career(session, match.career_id).summary,
             strength=match.strength,
             shared_interests=match.shared_interests,
         )

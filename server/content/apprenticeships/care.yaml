@@ -51,7 +51,7 @@
 - reference: ST0510
   title: Social worker
   sector: care
-  art: people_hugging
+  art: open_hands_medium_skin_tone
   level: 6
   duration_months: 36
   includes_degree: true

@@ -21,7 +21,7 @@
 - reference: ST0024
   title: Electrical and electronic engineer
   sector: engineering
-  art: electric_plug
+  art: high_voltage
   level: 6
   duration_months: 42
   includes_degree: true
@@ -151,7 +151,7 @@
 - reference: ST0475
   title: Electrical power networks engineer
   sector: engineering
-  art: electric_plug
+  art: high_voltage
   level: 4
   duration_months: 30
   includes_degree: false

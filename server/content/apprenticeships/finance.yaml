@@ -31,7 +31,7 @@
 - reference: ST0004
   title: Actuarial technician
   sector: finance
-  art: game_die
+  art: chart_decreasing
   level: 4
   duration_months: 24
   includes_degree: false
@@ -111,7 +111,7 @@
 - reference: ST0502
   title: Actuary
   sector: finance
-  art: game_die
+  art: chart_decreasing
   level: 7
   duration_months: 39
   includes_degree: false

@@ -145,7 +145,7 @@
   level: 6
   duration_months: 48
   includes_degree: true
-  summary: Qualify to care for patients before, during and after surgery.
+  summary: Join an operating theatre team and qualify while you work.
   url: https://skillsengland.education.gov.uk/apprenticeships/st0582-v2-0
 
 - reference: ST0599
@@ -171,7 +171,7 @@
 - reference: ST0618
   title: Speech and language therapist
   sector: healthcare
-  art: speaking_head
+  art: left_speech_bubble
   level: 6
   duration_months: 48
   includes_degree: true

@@ -99,7 +99,7 @@
   url: https://skillsengland.education.gov.uk/apprenticeships/st1318-v1-0
 
 - reference: ST1325
-  title: 'Junior visual effects: VFX artist or assistant technical director: ATD'
+  title: 'Junior visual effects: VFX artist or assistant technical director'
   sector: media
   art: magic_wand
   level: 4

@@ -41,7 +41,7 @@
 - reference: ST0494
   title: Probation service practitioner
   sector: public-service
-  art: footprints
+  art: seedling
   level: 3
   duration_months: 18
   includes_degree: false

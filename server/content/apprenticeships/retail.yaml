@@ -25,7 +25,7 @@
   level: 2
   duration_months: 12
   includes_degree: false
-  summary: Learn to help customers well in person, on the phone and online.
+  summary: Learn to answer customers’ questions and put their problems right.
   url: https://skillsengland.education.gov.uk/apprenticeships/st0072-v1-1
 
 - reference: ST0077

@@ -96,7 +96,7 @@
   title: Social worker
   alternative_titles: [Children’s social worker]
   sector: care
-  art: people_hugging
+  art: open_hands_medium_skin_tone
   summary: Protect children and adults at risk, and help families through their hardest times.
   soc_code: '2461'
   pay:
@@ -316,7 +316,7 @@
     - kind: apprenticeship
       detail: The early years educator apprenticeship trains you in a nursery from 16.
     - kind: college
-      detail: A T Level in education and early years includes a long placement.
+      detail: The early years T Level mixes college with a long nursery placement.
   similar_career_ids: [early-years-teacher, nanny, teaching-assistant]
   interests:
     realistic: 3.08

@@ -97,7 +97,7 @@
   title: Electrical engineer
   alternative_titles: [Power engineer]
   sector: engineering
-  art: electric_plug
+  art: high_voltage
   summary: Design the systems that move electricity safely to trains, hospitals and cities.
   soc_code: '2123'
   pay:

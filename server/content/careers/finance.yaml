@@ -96,7 +96,7 @@
   title: Actuary
   alternative_titles: [Risk analyst]
   sector: finance
-  art: game_die
+  art: chart_decreasing
   summary: Use probability to put a price on things that might happen.
   soc_code: '2433'
   pay:

@@ -661,7 +661,7 @@
   title: Speech and language therapist
   alternative_titles: [Speech therapist]
   sector: healthcare
-  art: speaking_head
+  art: left_speech_bubble
   summary: Help children and adults who find it hard to talk, understand or swallow.
   soc_code: '2223'
   pay:

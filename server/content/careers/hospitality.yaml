@@ -419,7 +419,7 @@
   title: Tour guide
   alternative_titles: [Tourist guide]
   sector: hospitality
-  art: mount_fuji
+  art: castle
   summary: Bring a place to life for people who are seeing it for the first time.
   soc_code: '6219'
   pay:

@@ -260,7 +260,7 @@
   title: Probation officer
   alternative_titles: [Probation practitioner]
   sector: public-service
-  art: footprints
+  art: seedling
   summary: Supervise people who have broken the law, and protect the public while they change.
   soc_code: '2462'
   pay:

@@ -1,5 +1,5 @@
 greeting: Dear younger me,
-opening: It’s me, which is to say it’s you, at 25. I have been meaning to write for ages.
+opening: It’s you here, aged 25. I have been meaning to write for ages.
 pins_paragraph: 3
 career_pins_sentence: Remember pinning {titles} to your mood board? I won’t spoil where I ended up, but being curious was the right start.
 no_career_pins_sentence: I won’t spoil which job I do. Finding out is the best part.
@@ -12,15 +12,15 @@ signature: 'See you soon,
   You, at 25'
 questions:
   - id: values
-    chapter: What matters
+    chapter: You today
     prompt: What matters most to you?
     paragraph: 1
     max_choice_count: 3
-    choice_sentence: A lot has changed, but I still care about {choices}. That came from you, and it has settled more decisions than you would guess.
+    choice_sentence: A lot has changed, but I still care about {choices}. I got that from you, and it has settled more decisions than you would guess.
     options:
       - id: kindness
         label: Kindness
-        art: people_hugging
+        art: sparkling_heart
         phrase: treating people kindly
       - id: freedom
         label: Freedom
@@ -58,8 +58,16 @@ questions:
         label: Fun
         art: party_popper
         phrase: making time for fun
+      - id: friendship
+        label: Friendship
+        art: handshake
+        phrase: being a good friend
+      - id: creativity
+        label: Creativity
+        art: rainbow
+        phrase: having room to be creative
   - id: interests
-    chapter: What matters
+    chapter: You today
     prompt: What makes you lose track of time?
     paragraph: 1
     max_choice_count: 3
@@ -91,7 +99,7 @@ questions:
         phrase: building something
       - id: animals-and-nature
         label: Animals and nature
-        art: paw_prints
+        art: fox
         phrase: watching wildlife
       - id: talking
         label: Talking
@@ -105,6 +113,14 @@ questions:
         label: Puzzles and code
         art: puzzle_piece
         phrase: a tricky problem
+      - id: science
+        label: Science
+        art: test_tube
+        phrase: finding out how things work
+      - id: performing
+        label: Performing
+        art: performing_arts
+        phrase: a rehearsal
   - id: home
     chapter: A good day at 25
     prompt: You are 25. Where do you wake up?
@@ -233,7 +249,7 @@ questions:
     chapter: Looking ahead
     prompt: What would you love to be proud of by 25?
     paragraph: 4
-    text_placeholder: 'For example: I learned to sail'
+    text_placeholder: Big or small. It could be something you made, someone you helped or a fear you faced.
     text_sentence: 'When you were asked what you would love to be proud of, you wrote: {text} I have never forgotten it.'
   - id: worry
     chapter: Looking ahead
@@ -256,7 +272,7 @@ questions:
         phrase: I know that money worries you. It helped to ask early about paid training and what support there was, and it was never silly to ask.
       - id: what-people-expect-of-me
         label: What people expect of me
-        art: busts_in_silhouette
+        art: eyes
         phrase: I know how heavy other people’s hopes can feel. It got lighter once I told them, honestly, about my own.
       - id: having-no-idea-yet
         label: Having no idea yet
@@ -271,26 +287,26 @@ questions:
     prompt: What is one small step you could take?
     paragraph: 5
     max_choice_count: 1
-    choice_sentence: 'It all started with one small step: you {choices}.'
+    choice_sentence: It all starts with one small step, when you {choices}.
     text_placeholder: Or write your own step
-    text_sentence: 'You set yourself a first step, in your own words: {text}'
+    text_sentence: 'You set yourself a step in your own words: {text}'
     options:
       - id: ask-someone-about-their-job
         label: Ask someone about their job
         art: speech_balloon
-        phrase: asked someone what their job was really like
+        phrase: ask someone what their job is really like
       - id: join-a-club
         label: Join a club
         art: basketball
-        phrase: walked into a club where you knew nobody
+        phrase: walk into a club where you know nobody
       - id: talk-to-a-teacher-or-adviser
         label: Talk to a teacher or adviser
         art: teacher
-        phrase: told a teacher or adviser what you were thinking about
+        phrase: tell a teacher or adviser what you are thinking about
       - id: start-a-small-project
         label: Start a small project
         art: rocket
-        phrase: started a small project before you felt ready
+        phrase: start a small project before you feel ready
   - id: start-time
     chapter: Your first step
     prompt: When will you take it?
@@ -302,6 +318,10 @@ questions:
         label: Today
         art: high_voltage
         phrase: You said that you would do it today, so put this letter down and go.
+      - id: tomorrow
+        label: Tomorrow
+        art: sunrise
+        phrase: You said that you would do it tomorrow. I’ll be cheering you on.
       - id: this-week
         label: This week
         art: spiral_calendar

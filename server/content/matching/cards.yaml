@@ -30,7 +30,7 @@
 
 - id: listen-friend
   interest: social
-  art: people_hugging
+  art: hot_beverage
   text: Listen to someone who is having a hard week
 
 - id: build-treehouse

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type {
   LifeDesignAnswer,
   LifeDesignQuestion,
 } from '../../api/generated/lifeDesignApi';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useWindowDimensions } from 'react-native';
+import { colors, spacing } from '../../theme/tokens';
 import { Glim } from '../common/Glim';
-import { SpeechBubble } from '../common/SpeechBubble';
 import { ThemedText } from '../common/ThemedText';
 import { TextField } from '../forms/TextField';
 import { Grid } from '../layout/Grid';
+import { Row } from '../layout/Row';
 import { OptionTile } from './OptionTile';
 
 const MAX_TWO_COLUMN_OPTION_COUNT = 6;
@@ -55,11 +56,17 @@ export function QuestionFields({
 
   return (
     <>
-      <SpeechBubble
-        portrait={<Glim pose="think" size={PORTRAIT_SIZE} />}
-        speakerName={question.chapter}
-        text={question.prompt}
-      />
+      <Row gap={spacing.md}>
+        <Glim pose="point" size={PORTRAIT_SIZE} />
+        <View style={styles.prompt}>
+          <ThemedText variant="captionStrong" color={colors.green}>
+            {question.chapter}
+          </ThemedText>
+          <ThemedText role="heading" variant="heading">
+            {question.prompt}
+          </ThemedText>
+        </View>
+      </Row>
       {options.length > 0 && (
         <>
           <ThemedText variant="captionStrong" aria-live="polite">
@@ -95,3 +102,7 @@ export function QuestionFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  prompt: { flex: 1 },
+});

@@ -14,7 +14,7 @@ const MAX_WIDTH = 380;
 const LABEL_WIDTH = 76;
 const LABEL_HEIGHT = 48;
 /** From a corner of the hexagon to the centre of its label, in points. */
-const LABEL_DISTANCE = 34;
+const LABEL_DISTANCE = 44;
 const RING_FRACTIONS = [1, 0.7, 0.4];
 /** Keeps a score of 0 off the centre, so that the shape always has an area. */
 const MIN_FRACTION = 0.1;

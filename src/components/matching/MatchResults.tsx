@@ -13,7 +13,7 @@ import { RowCard } from '../common/RowCard';
 import { ThemedText } from '../common/ThemedText';
 import { Section } from '../layout/Section';
 import { InterestChart } from './InterestChart';
-import { MatchRow } from './MatchRow';
+import { MatchCard } from './MatchCard';
 
 const HEADLINE_INTEREST_COUNT = 2;
 
@@ -47,7 +47,7 @@ export function MatchResults({
         <>
           <Section title={t('results.matches')}>
             {matches.map(match => (
-              <MatchRow key={match.career.id} match={match} />
+              <MatchCard key={match.career.id} match={match} />
             ))}
           </Section>
           {surprises.length > 0 && (
@@ -56,7 +56,7 @@ export function MatchResults({
               note={t('results.surprisesNote')}
             >
               {surprises.map(match => (
-                <MatchRow key={match.career.id} match={match} />
+                <MatchCard key={match.career.id} match={match} />
               ))}
             </Section>
           )}

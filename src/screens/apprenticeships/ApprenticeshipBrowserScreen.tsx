@@ -37,6 +37,7 @@ export function ApprenticeshipBrowserScreen(): ReactElement {
         onSearch={setQuery}
       />
       <FilterChips filter={filter} onChange={setFilter} />
+      {!results.data && query === '' && <YardShortcuts />}
       <QueryContent query={results}>
         {items =>
           items.length === 0 ? (

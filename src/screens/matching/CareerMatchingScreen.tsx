@@ -58,7 +58,7 @@ export function CareerMatchingScreen({
     <Screen title={t('title')} backdrop="careers" footer={footer}>
       <QueryContent
         query={query}
-        skeleton={<Skeleton blockHeights={[56, 320, 96, 96]} />}
+        skeleton={<Skeleton blockHeights={[380, 120, 120]} />}
       >
         {({ result }) =>
           result ? <MatchResults result={result} /> : <QuizIntroduction />
