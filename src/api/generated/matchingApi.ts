@@ -159,6 +159,7 @@ export type CareerSummary = {
 export type MatchStrength = 'great' | 'good' | 'possible';
 export type CareerMatch = {
   career: CareerSummary;
+  careerSummary: string;
   strength: MatchStrength;
   sharedInterests: Interest[];
 };
