@@ -1,5 +1,6 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { type ScrollView, View } from 'react-native';
 import { employersApi } from '../../api/generated/employersApi';
 import { RowCard } from '../../components/common/RowCard';
 import { QueryContent } from '../../components/feedback/QueryContent';
@@ -35,6 +36,8 @@ export function EmployerBoothScreen({
   );
   const { programme, state } = useProgramme(employerId);
   const visitBooth = useWrite(visitBoothWrite);
+  const scrollRef = useRef<ScrollView>(null);
+  const questionsOffset = useRef(0);
   const booth = boothsQuery.data?.items.find(item => item.id === employerId);
   const isFirstVisit = booth?.isVisited === false;
 
@@ -65,12 +68,16 @@ export function EmployerBoothScreen({
   return (
     <Screen
       title={booth.sectorName}
+      scrollRef={scrollRef}
       backdrop="careers"
       footer={
         questionsQuery.data && (
           <AskQuestionButton
             employerId={employerId}
             questions={questionsQuery.data}
+            onAsked={() =>
+              scrollRef.current?.scrollTo({ y: questionsOffset.current })
+            }
           />
         )
       }
@@ -81,26 +88,32 @@ export function EmployerBoothScreen({
           <ProgrammeCard programme={programme} state={state} />
         </Section>
       )}
-      <Section title={t('questions.title')}>
-        <QueryContent
-          query={questionsQuery}
-          skeleton={<Skeleton blockHeights={[80]} />}
-        >
-          {({ items }) =>
-            items.length === 0 ? (
-              <RowCard
-                art="speech_balloon"
-                title={t('questions.emptyTitle')}
-                subtitle={t('questions.emptyMessage')}
-              />
-            ) : (
-              items.map(question => (
-                <QuestionCard key={question.id} question={question} />
-              ))
-            )
-          }
-        </QueryContent>
-      </Section>
+      <View
+        onLayout={event => {
+          questionsOffset.current = event.nativeEvent.layout.y;
+        }}
+      >
+        <Section title={t('questions.title')}>
+          <QueryContent
+            query={questionsQuery}
+            skeleton={<Skeleton blockHeights={[80]} />}
+          >
+            {({ items }) =>
+              items.length === 0 ? (
+                <RowCard
+                  art="speech_balloon"
+                  title={t('questions.emptyTitle')}
+                  subtitle={t('questions.emptyMessage')}
+                />
+              ) : (
+                items.map(question => (
+                  <QuestionCard key={question.id} question={question} />
+                ))
+              )
+            }
+          </QueryContent>
+        </Section>
+      </View>
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BoothQuestionList } from '../../../api/generated/employersApi';
 import { useDraft } from '../../../hooks/useDraft';
-import { useToast } from '../../../hooks/useToast';
 import { useWrite } from '../../../hooks/useWrite';
 import { useServices } from '../../../services/ServicesContext';
 import {
@@ -17,15 +16,16 @@ import { Sheet } from '../../layout/Sheet';
 interface AskQuestionButtonProps {
   employerId: string;
   questions: BoothQuestionList;
+  onAsked: () => void;
 }
 
 export function AskQuestionButton({
   employerId,
   questions: { remainingCount, maxLength },
+  onAsked,
 }: AskQuestionButtonProps): ReactElement {
   const { t } = useTranslation('tasks');
   const { ids } = useServices();
-  const showToast = useToast();
   const askQuestion = useWrite(askQuestionWrite);
   const [isOpen, setIsOpen] = useState(false);
   const [text, setText, clearText] = useDraft(
@@ -41,7 +41,7 @@ export function AskQuestionButton({
     });
     clearText();
     setIsOpen(false);
-    showToast('success', t('questions.queued'));
+    onAsked();
   }
 
   return (
