@@ -9,6 +9,7 @@ export const EMPLOYER: Employer = {
   id: 'bbc',
   name: 'BBC',
   monogram: 'B',
+  art: 'star',
   sectorId: 'media',
   sectorName: 'Media',
   sectorArt: 'star',

@@ -6,7 +6,7 @@ from app.careers.schemas import SectorSummary
 from app.catalogue.documents import ContentDocument
 from app.catalogue.reader import ContentModel, ContentReader
 from app.core.errors import NotFoundError
-from app.core.schemas import Slug
+from app.core.schemas import ArtName, Slug
 from app.employers.schemas import Employer, Opportunity
 
 
@@ -14,6 +14,7 @@ class EmployerContent(ContentModel):
     id: Slug
     name: str = Field(min_length=1, max_length=60)
     monogram: str = Field(min_length=1, max_length=3)
+    art: ArtName
     sector: Slug
     website: str = Field(pattern=r"^https://[a-z0-9.-]+(/\S*)?$")
     description: str = Field(min_length=1, max_length=200)

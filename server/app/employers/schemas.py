@@ -18,6 +18,7 @@ class Employer(ApiModel):
     id: str
     name: str
     monogram: str
+    art: str
     sector_id: str
     sector_name: str
     sector_art: str

@@ -1,6 +1,6 @@
 id: customer
 title: Know your customer
-art: busts_in_silhouette
+art: bullseye
 brief: Work out who you’re for, and ask questions that get true answers.
 skills: [empathy, communication]
 career_ids: []

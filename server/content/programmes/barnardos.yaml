@@ -1,7 +1,7 @@
 employer_id: barnardos
 title: Someone to listen
 role: Young carers’ support worker
-art: people_hugging
+art: teddy_bear
 brief: Find out why a 13-year-old keeps missing school and build a plan with her family.
 skills: [empathy, leadership]
 career_ids:

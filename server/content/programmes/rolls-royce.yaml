@@ -46,7 +46,7 @@ steps:
     incorrect:
       - Run it at full power and listen closely
       - Shine a torch through the fan at the front
-    explanation: It’s called a borescope. It goes in through small ports that are designed into the casing.
+    explanation: A thin camera called a borescope goes in through small ports that are designed into the casing.
   - read: What does the manual require?
     document:
       title: Inspection of blade 41

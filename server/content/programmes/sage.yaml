@@ -13,7 +13,7 @@ career_ids:
 host:
   name: Mei
   role: Senior developer
-  art: woman_technologist_medium_light_skin_tone
+  art: woman_technologist_light_skin_tone
 steps:
   - scene: A bakery says our app sometimes forgets its bulk discount. “Sometimes” is the interesting word. Developers spend more time reading code than writing it, so let’s read.
   - read: Which order shows the bug?

@@ -145,7 +145,7 @@ days:
           - Links it to dishonesty
     ending: You’ve found the gaps in their case. Tomorrow you learn to use them.
   - title: The art of argument
-    art: speaking_head
+    art: speech_balloon
     steps:
       - scene: Advocacy isn’t shouting “Objection!” We don’t even do that here. It’s building a path of small steps, so that the court arrives at your answer by itself.
       - order: Lawyers structure an argument in four moves. Put these in order.

@@ -107,7 +107,7 @@ days:
         explanation: Correlation isn’t causation. Stress or poor sleep could lead to more scrolling and lower grades.
     ending: Your study is designed. First, though, a look at how other people sway us.
   - title: Following the crowd
-    art: busts_in_silhouette
+    art: ewe
     steps:
       - scene: Would you give an answer that you knew was wrong, just because everyone else did? Most people say never. In the 1950s, Solomon Asch found that many do.
       - read: What does a single ally do?

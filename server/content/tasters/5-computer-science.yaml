@@ -34,8 +34,8 @@ days:
       - read: Findr needs a different code for each of 60 lockers. How many bits is enough?
         chart:
           style: bar
-          title: Patterns that you can make
-          unit: patterns
+          title: Codes that you can make
+          unit: total
           points:
             - { label: 1 bit, value: 2 }
             - { label: 2 bits, value: 4 }
@@ -45,7 +45,7 @@ days:
         incorrect:
           - '5'
           - '30'
-        explanation: Each extra bit doubles the patterns. Five gives 32 and six gives 64.
+        explanation: Each extra bit doubles the number of codes. Five gives 32 and six gives 64.
       - sort: Choose a data type for each thing that Findr stores.
         groups:
           Number:

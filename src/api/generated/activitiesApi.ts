@@ -63,6 +63,7 @@ export type Employer = {
   id: string;
   name: string;
   monogram: string;
+  art: string;
   sectorId: string;
   sectorName: string;
   sectorArt: string;

@@ -76,6 +76,7 @@ export type Booth = {
   id: string;
   name: string;
   monogram: string;
+  art: string;
   sectorId: string;
   sectorName: string;
   sectorArt: string;

@@ -12,6 +12,7 @@ import { RowCard } from '../common/RowCard';
 import { QueryContent } from '../feedback/QueryContent';
 import { Section } from '../layout/Section';
 import { Sheet } from '../layout/Sheet';
+import { SectorGames } from './SectorGames';
 
 /** The footer button of a career's profile, and its sheet of things to try. */
 export function CareerTryIt({ careerId }: { careerId: string }): ReactElement {
@@ -31,6 +32,11 @@ export function CareerTryIt({ careerId }: { careerId: string }): ReactElement {
     } else {
       navigation.navigate('StartupLessons');
     }
+  }
+
+  function openGame(gameId: string): void {
+    setIsOpen(false);
+    navigation.navigate('ArcadeGame', { gameId });
   }
 
   function renderSuggestions(
@@ -66,7 +72,7 @@ export function CareerTryIt({ careerId }: { careerId: string }): ReactElement {
         onClose={() => setIsOpen(false)}
       >
         <QueryContent query={query}>
-          {({ items }) => (
+          {({ items, sectorId }) => (
             <>
               {renderSuggestions(
                 t('tryIt.careerMatches'),
@@ -76,6 +82,7 @@ export function CareerTryIt({ careerId }: { careerId: string }): ReactElement {
                 t('tryIt.sectorMatches'),
                 items.filter(item => !item.isCareerMatch),
               )}
+              <SectorGames sectorId={sectorId} onSelect={openGame} />
             </>
           )}
         </QueryContent>

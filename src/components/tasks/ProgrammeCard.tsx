@@ -50,11 +50,14 @@ export function ProgrammeCard({
           icon={Award}
           label={t('programme.certified')}
           color={colors.success}
-          style={styles.status}
+          style={styles.tag}
         />
       )}
     </RowCard>
   );
 }
 
-const styles = StyleSheet.create({ status: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({
+  status: { marginTop: spacing.xs },
+  tag: { alignSelf: 'flex-start', marginTop: spacing.xs },
+});

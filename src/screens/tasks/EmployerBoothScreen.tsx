@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, View } from 'react-native';
@@ -39,7 +40,7 @@ export function EmployerBoothScreen({
   const scrollRef = useRef<ScrollView>(null);
   const questionsOffset = useRef(0);
   const booth = boothsQuery.data?.items.find(item => item.id === employerId);
-  const isFirstVisit = booth?.isVisited === false;
+  const isFirstVisit = useIsFocused() && booth?.isVisited === false;
 
   useEffect(() => {
     if (!isFirstVisit) {

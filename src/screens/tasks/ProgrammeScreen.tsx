@@ -104,9 +104,7 @@ export function ProgrammeScreen({
           navigation.navigate('EmployerBooth', { employerId: employer.id })
         }
       />
-      <Notice
-        message={t('programme.disclaimer', { employer: employer.name })}
-      />
+      <Notice message={t('programme.disclaimer')} />
       <RelatedCareers careers={programme.careers} />
     </Screen>
   );

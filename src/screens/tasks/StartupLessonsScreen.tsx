@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { activitiesApi, type Lesson } from '../../api/generated/activitiesApi';
 import { Button } from '../../components/common/Button';
+import { GlimPrompt } from '../../components/common/GlimPrompt';
 import { Notice } from '../../components/feedback/Notice';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
@@ -69,10 +70,7 @@ export function StartupLessonsScreen({
         {() => (
           <>
             {nextLesson ? (
-              <Notice
-                title={nextLesson.activity.title}
-                message={nextLesson.brief}
-              />
+              <GlimPrompt pose="point" text={nextLesson.brief} />
             ) : (
               <Notice
                 tone="success"

@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { activitiesApi } from '../../api/generated/activitiesApi';
 import type { StepAnswer } from '../../api/generated/activityProgressApi';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
+import { StateMessage } from '../../components/feedback/StateMessage';
 import { Screen } from '../../components/layout/Screen';
 import { ActivityResult } from '../../components/tasks/player/ActivityResult';
 import { markAnswers } from '../../components/tasks/player/stepAnswers';
@@ -18,8 +20,10 @@ import {
 } from '../../store/writes/tasksWrites';
 
 export function TaskPlayerScreen({
+  navigation,
   route,
 }: ScreenProps<'TaskPlayer'>): ReactElement {
+  const { t } = useTranslation('tasks');
   const { activityId } = route.params;
   const query = useActivityStates(
     useCachedQuery(activitiesApi.endpoints.getActivity, { activityId }),
@@ -34,9 +38,21 @@ export function TaskPlayerScreen({
   // Badges wait until the player has read the result and left.
   useCelebrationPause();
 
+  if (query.error?.code === 'taster_day_locked') {
+    return (
+      <Screen leading="close" backdrop="sky">
+        <StateMessage
+          art="crescent_moon"
+          title={t('taster.lockedTitle')}
+          message={query.error.message}
+          action={{ label: t('missing.action'), onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
   if (!query.data) {
     return (
-      <Screen leading="close">
+      <Screen leading="close" backdrop="sky">
         <QueryContent
           query={query}
           skeleton={<Skeleton blockHeights={[140, 64, 64, 64]} />}

@@ -75,10 +75,7 @@ export function WorkExperienceScreen({
                 {startedProgrammes.map(renderProgramme)}
               </Section>
             )}
-            <Section
-              title={t('workExperience.programmes')}
-              note={t('workExperience.duration')}
-            >
+            <Section title={t('workExperience.programmes')}>
               <SectorFilter
                 employers={programmes.map(programme => programme.employer)}
                 sectorId={sectorId}

@@ -44,7 +44,7 @@ export function BoothDetails({ booth }: { booth: Booth }): ReactElement {
         </ThemedText>
         <ThemedText align="center">{booth.description}</ThemedText>
         <ThemedText variant="caption" align="center" color={colors.textMuted}>
-          {t('booth.disclaimer', { employer: booth.name })}
+          {t('booth.disclaimer')}
         </ThemedText>
       </Card>
       <Section title={t('booth.opportunities')}>

@@ -34,7 +34,7 @@ export function BoothFront({
       </View>
       <Row style={styles.counter}>
         <EmployerMonogram employer={employer} />
-        <Art name={employer.sectorArt} size={44} />
+        <Art name={employer.art} size={44} />
       </Row>
     </>
   );

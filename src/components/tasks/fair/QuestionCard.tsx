@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BoothQuestion } from '../../../api/generated/employersApi';
 import { colors, spacing } from '../../../theme/tokens';
-import { formatDate } from '../../../utils/format';
+import { formatShortDate } from '../../../utils/format';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { Tag } from '../../common/Tag';
@@ -30,6 +30,7 @@ export function QuestionCard({
           icon={Lock}
           label={t(`questions.${state}`)}
           color={colors.warning}
+          style={styles.tag}
         />
       )}
       {answer && (
@@ -42,7 +43,7 @@ export function QuestionCard({
                 : 'questions.platformAnswer',
               {
                 name: answer.moderatorName ?? t('questions.formerModerator'),
-                date: formatDate(answer.answeredAt),
+                date: formatShortDate(answer.answeredAt),
               },
             )}
           </ThemedText>
@@ -63,6 +64,7 @@ export function QuestionCard({
 }
 
 const styles = StyleSheet.create({
+  tag: { alignSelf: 'flex-start' },
   answer: {
     gap: spacing.xs,
     paddingLeft: spacing.md,

@@ -9,12 +9,12 @@ import { Art } from '../../common/Art';
 import { Button } from '../../common/Button';
 import { Glim } from '../../common/Glim';
 import { PopIn } from '../../common/PopIn';
+import { RowCard } from '../../common/RowCard';
 import { ThemedText } from '../../common/ThemedText';
 import { Confetti } from '../../feedback/Confetti';
 import { Notice } from '../../feedback/Notice';
 import { Row } from '../../layout/Row';
 import { Screen } from '../../layout/Screen';
-import { HostBubble } from '../HostBubble';
 import { SkillTags } from '../SkillTags';
 
 const STAR_INTERVAL_MS = 140;
@@ -87,7 +87,9 @@ export function ActivityResult({
         </ThemedText>
       </View>
       <SkillTags skills={activity.skills} isCentered />
-      <HostBubble host={activity.host} text={activity.ending} />
+      <RowCard art={activity.art} title={activity.title}>
+        <ThemedText>{activity.ending}</ThemedText>
+      </RowCard>
       {isRewardDelayed && <Notice message={t('result.rewardDelayed')} />}
       <Confetti />
     </Screen>

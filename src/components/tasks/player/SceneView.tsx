@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Activity } from '../../../api/generated/activitiesApi';
 import { colors, spacing } from '../../../theme/tokens';
@@ -14,12 +15,15 @@ export function SceneView({
   activity: Activity;
   text: string;
 }): ReactElement {
+  const { t } = useTranslation('tasks');
   const { height } = useWindowDimensions();
   return (
     <View style={styles.scene}>
       <View>
         <ThemedText variant="captionStrong" align="center">
-          {activity.context}
+          {activity.kind === 'programme'
+            ? t('player.simulation', { employer: activity.context })
+            : activity.context}
         </ThemedText>
         <ThemedText role="heading" variant="title" align="center">
           {activity.title}

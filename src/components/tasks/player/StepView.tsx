@@ -10,10 +10,7 @@ import { Button } from '../../common/Button';
 import { ProgressBar } from '../../common/ProgressBar';
 import { ThemedText } from '../../common/ThemedText';
 import { Screen } from '../../layout/Screen';
-import { HostBubble } from '../HostBubble';
 import { ACTIVITY_BACKDROPS } from './activityBackdrops';
-import { ChartExhibit } from './ChartExhibit';
-import { DocumentExhibit } from './DocumentExhibit';
 import { OptionList } from './OptionList';
 import { OrderList } from './OrderList';
 import { SceneView } from './SceneView';
@@ -25,6 +22,7 @@ import {
   matchesSolution,
 } from './stepAnswers';
 import { StepFeedback } from './StepFeedback';
+import { StepPrompt } from './StepPrompt';
 
 /** Long enough for the feedback to be laid out. */
 const SCROLL_DELAY_MS = 80;
@@ -121,26 +119,11 @@ export function StepView({
         >{`${stepNumber} / ${activity.stepCount}`}</ThemedText>
       }
     >
-      {step.type === 'scene' && (
+      {step.type === 'scene' ? (
         <SceneView activity={activity} text={step.text} />
+      ) : (
+        <StepPrompt activity={activity} step={step} />
       )}
-      {step.type === 'quiz' && step.chart && (
-        <ChartExhibit chart={step.chart} />
-      )}
-      {step.type === 'quiz' && step.document && (
-        <DocumentExhibit exhibit={step.document} />
-      )}
-      {step.type !== 'scene' && (
-        <HostBubble host={activity.host} text={step.prompt} />
-      )}
-      {(step.type === 'order' ||
-        step.type === 'sort' ||
-        step.type === 'choice') &&
-        !isChecked && (
-          <ThemedText variant="captionStrong" align="center">
-            {t(`player.instructions.${step.type}`)}
-          </ThemedText>
-        )}
       {(step.type === 'quiz' || step.type === 'choice') && (
         <OptionList step={step} {...inputProps} />
       )}
