@@ -12,3 +12,5 @@ export const SKILL_APPEARANCE = {
 } as const satisfies Record<string, { art: ArtName; color: string }>;
 
 export type SkillId = keyof typeof SKILL_APPEARANCE;
+
+export const SKILL_IDS = Object.keys(SKILL_APPEARANCE) as SkillId[];

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { draftCleared, draftSaved } from '../store/draftsSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 
-/** State that is stored on the device under `key` until it is cleared. `initialValue` must keep its identity. */
+/** State that is stored on the device under `key` until it is cleared. */
 export function useDraft<Value>(
   key: string,
   initialValue: Value,

@@ -1,0 +1,48 @@
+from datetime import date
+
+from pydantic import Field
+
+from app.catalogue.reader import ContentModel
+from app.core.schemas import ApiModel, ArtName, RequestModel
+from app.core.vocabulary import Skill
+from app.skills.models import GardenTheme
+
+
+class SkillSuggestion(ContentModel):
+    """`screen` is a route name of the app, and `id` is that route's only parameter."""
+
+    title: str
+    art: ArtName
+    screen: str
+    id: str | None = None
+
+
+class SkillGuide(ContentModel):
+    id: Skill
+    description: str
+    suggestions: list[SkillSuggestion] = Field(min_length=1)
+
+
+class SkillProgress(SkillGuide):
+    """`nextLevelXp` is null at the highest level."""
+
+    xp: int
+    level: int
+    level_start_xp: int
+    next_level_xp: int | None
+
+
+class SkillsGarden(ApiModel):
+    theme: GardenTheme
+    max_level: int
+    skills: list[SkillProgress]
+
+
+class SkillEvidence(ApiModel):
+    title: str
+    xp: int
+    occurred_on: date
+
+
+class GardenThemeRequest(RequestModel):
+    theme: GardenTheme

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../services/ServicesContext';
+import { useToast } from './useToast';
+
+interface PdfDocument {
+  title: string;
+  /** Without an extension. */
+  fileName: string;
+  html: string;
+}
+
+interface PdfExport {
+  exportPdf: (pdfDocument: PdfDocument) => Promise<void>;
+  isExporting: boolean;
+}
+
+/** Renders HTML to a PDF and opens the share sheet with it. */
+export function usePdfExport(): PdfExport {
+  const { t } = useTranslation();
+  const { pdf, share } = useServices();
+  const showToast = useToast();
+  const [isExporting, setIsExporting] = useState(false);
+
+  async function exportPdf({
+    title,
+    fileName,
+    html,
+  }: PdfDocument): Promise<void> {
+    setIsExporting(true);
+    try {
+      const uri = await pdf.createPdf({ html, fileName });
+      await share.shareFile({ title, uri, mimeType: 'application/pdf' });
+    } catch {
+      showToast('error', t('errors.pdf'));
+    } finally {
+      setIsExporting(false);
+    }
+  }
+
+  return { exportPdf, isExporting };
+}
