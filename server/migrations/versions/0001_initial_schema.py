@@ -370,6 +370,15 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "gardens",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("theme", sa.String(length=40), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_gardens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_gardens")),
+    )
+    op.create_table(
         "grades",
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
@@ -585,6 +594,23 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_passport_entries_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_passport_entries")),
+    )
+    op.create_table(
+        "passport_experiences",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("category", sa.String(length=40), nullable=False),
+        sa.Column("skill", sa.String(length=40), nullable=False),
+        sa.Column("title", sa.String(length=80), nullable=False),
+        sa.Column("note", sa.String(length=400), nullable=False),
+        sa.Column("occurred_on", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_passport_experiences_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_passport_experiences")),
     )
     op.create_table(
         "password_resets",
@@ -844,6 +870,7 @@ def downgrade() -> None:
     op.drop_table("placements")
     op.drop_table("pins")
     op.drop_table("password_resets")
+    op.drop_table("passport_experiences")
     op.drop_table("passport_entries")
     op.drop_table("parent_consents")
     op.drop_table("outgoing_mail")
@@ -855,6 +882,7 @@ def downgrade() -> None:
     op.drop_table("interest_quiz_results")
     op.drop_table("idempotency_records")
     op.drop_table("grades")
+    op.drop_table("gardens")
     op.drop_table("employer_questions")
     op.drop_table("device_sessions")
     op.drop_table("course_requirements")
