@@ -9,7 +9,7 @@ const GLOW_HEIGHT = 440;
 /** The night sky, a district's glow, or the colours of a full-height gradient. */
 export type BackdropStyle = keyof typeof gradients | readonly string[];
 
-export const Backdrop = memo(function Backdrop({
+export const Backdrop = memo(function GradientBackdrop({
   backdrop,
 }: {
   backdrop: BackdropStyle;

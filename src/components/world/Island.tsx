@@ -35,7 +35,7 @@ interface IslandProps {
   landmarks?: Landmark[];
 }
 
-export const Island = memo(function Island({
+export const Island = memo(function DistrictIsland({
   districtId,
   width,
   landmarks = DISTRICTS[districtId].landmarks,
