@@ -5,7 +5,6 @@ from datetime import datetime
 from sqlalchemy.orm import Session
 
 from app.activities.catalogue import ActivityCatalogue
-from app.activities.content import ACTIVITIES
 from app.activities.schemas import Activity, ActivitySummary, AssignableActivity, Taster
 from app.progression.rules import ActivityKind
 from app.progression.schemas import BadgeSummary, Reward
@@ -39,9 +38,8 @@ def _describe_taster(taster: Taster) -> AssignableActivity:
     )
 
 
-def list_assignable_activities(session: Session) -> list[AssignableActivity]:
+def list_assignable_activities(catalogue: ActivityCatalogue) -> list[AssignableActivity]:
     """Return what a teacher can set as a quest, with the ledger entry that completes each."""
-    catalogue = ACTIVITIES.get(session)
     return [
         *(_describe_activity(programme.activity) for programme in catalogue.programmes),
         *(_describe_taster(taster) for taster in catalogue.tasters),

@@ -69,6 +69,7 @@ class WeeklyScore(Base):
         Index(None, "week_start", "house_id", "is_hidden", "xp"),
         Index(None, "school_id", "week_start", "is_hidden", "xp"),
         Index(None, "week_start", "region_code", "is_hidden", "xp"),
+        Index(None, "week_start", "is_hidden", "statement_item_count"),
     )
 
     user_id: Mapped[UUID] = user_id_column(primary_key=True)
@@ -78,6 +79,7 @@ class WeeklyScore(Base):
     region_code: Mapped[Region | None]
     is_hidden: Mapped[bool] = mapped_column(default=False)
     xp: Mapped[int]
+    statement_item_count: Mapped[int] = mapped_column(default=0)
 
 
 class Badge(Base):

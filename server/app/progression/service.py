@@ -21,7 +21,7 @@ from app.progression.models import TITLE_LENGTH, LedgerEntry, PassportEntry, Use
 from app.progression.queries import build_player_stats, has_activity
 from app.progression.rules import ACTIVITY_RULES, ActivityKind, Streak
 from app.progression.schemas import BadgeSummary, Reward, SkillGain
-from app.progression.weekly_scores import add_weekly_xp
+from app.progression.weekly_scores import add_weekly_score
 from app.users.models import User
 
 STREAK_KINDS = [kind for kind, rule in ACTIVITY_RULES.items() if rule.counts_for_streak]
@@ -156,7 +156,7 @@ def _post_entry(session: Session, user: User, entry: LedgerEntry) -> None:
             .on_duplicate_key_update(xp=UserSkill.xp + xp)
         )
     if entry.xp > 0:
-        add_weekly_xp(session, user, entry.xp, entry.occurred_at)
+        add_weekly_score(session, user, entry)
 
 
 def _sum_daily_xp(session: Session, user: User, kind: ActivityKind, day: date) -> int:

@@ -6,16 +6,28 @@ from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
 from app.core.clock import get_uk_week_start
-from app.progression.models import WeeklyScore
+from app.progression.models import LedgerEntry, WeeklyScore
+from app.progression.rules import ActivityKind
 from app.users.models import User, UserStatus
 
 
-def add_weekly_xp(session: Session, user: User, xp: int, occurred_at: datetime) -> None:
+def add_weekly_score(session: Session, user: User, entry: LedgerEntry) -> None:
     groups = _get_groups(user)
+    item_count = 1 if entry.kind == ActivityKind.STATEMENT_CHALLENGE_ITEM else 0
     session.execute(
         insert(WeeklyScore)
-        .values(user_id=user.id, week_start=get_uk_week_start(occurred_at), xp=xp, **groups)
-        .on_duplicate_key_update(xp=WeeklyScore.xp + xp, **groups)
+        .values(
+            user_id=user.id,
+            week_start=get_uk_week_start(entry.occurred_at),
+            xp=entry.xp,
+            statement_item_count=item_count,
+            **groups,
+        )
+        .on_duplicate_key_update(
+            xp=WeeklyScore.xp + entry.xp,
+            statement_item_count=WeeklyScore.statement_item_count + item_count,
+            **groups,
+        )
     )
 
 
@@ -32,7 +44,7 @@ def sync_weekly_scores(session: Session, user: User, now: datetime) -> None:
 def _get_groups(user: User) -> dict[str, Any]:
     return {
         "house_id": user.house_id,
-        "school_id": user.school_id,
+        "school_id": user.school_id if user.school_confirmed_at else None,
         "region_code": user.region_code,
         "is_hidden": user.is_hidden_from_leaderboards or user.status != UserStatus.ACTIVE,
     }

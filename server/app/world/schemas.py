@@ -17,7 +17,7 @@ class NextUp(ApiModel):
 
 
 class QuestCounts(ApiModel):
-    """`total` includes quests that belong to no district."""
+    """A district counts its available quests. `total` leaves out unfinished challenges."""
 
     total: int = 0
     careers: int = 0

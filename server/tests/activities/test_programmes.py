@@ -5,6 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from app.activities.models import ActivityProgress
+from app.activities.content import ACTIVITIES
 from app.activities.rewards import list_assignable_activities
 from app.activities.steps import StepAnswer
 from app.progression.models import LedgerEntry, PassportEntry, UserBadge
@@ -156,5 +157,6 @@ def test_an_assignable_activity_names_its_ledger_entry(
     complete_activity(student, PROGRAMME_ID)
 
     entry = session.scalars(select(LedgerEntry).filter_by(user_id=student.user.id)).one()
-    references = [(item.ledger_kind, item.ref_id) for item in list_assignable_activities(session)]
+    activities = list_assignable_activities(ACTIVITIES.get(session))
+    references = [(item.ledger_kind, item.ref_id) for item in activities]
     assert (entry.kind, entry.ref_id) in references

@@ -1,6 +1,7 @@
 {% extends "pages/templates/base.html" %} {% block content %}
 <form method="post">
   <section>
+    {% block fields %}{% endblock %}
     <label for="password">New password</label>
     <p id="hint" class="muted">
       Use at least {{ min_length }} characters. Three random words work well.
@@ -26,6 +27,6 @@
     <p class="error" role="alert">{{ error }}</p>
     {% endif %}
   </section>
-  <button>Save password</button>
+  <button>{% block action %}Save password{% endblock %}</button>
 </form>
 {% endblock %}
