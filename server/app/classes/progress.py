@@ -36,7 +36,7 @@ def build_overview(session: Session, teacher: User, now: datetime) -> schemas.Te
             func.count(case((is_active, 1))).label("active_student_count"),
             func.count(case((~is_confirmed, User.id))).label("unconfirmed_student_count"),
         )
-        .outerjoin(SchoolMember)
+        .outerjoin(SchoolMember, SchoolMember.class_id == SchoolClass.id)
         .outerjoin(User, (User.id == SchoolMember.user_id) & (User.status != UserStatus.DISABLED))
         .where(SchoolClass.teacher_id == teacher.id)
         .group_by(SchoolClass.id, SchoolClass.name, SchoolClass.code)

@@ -43,7 +43,7 @@ def load_standings(session: Session, group: PlayerGroup, week_start: date) -> St
         .where(*_build_conditions(group, week_start))
         .group_by(group.score_column)
     )
-    score_counts = dict(rows.tuples().all())
+    score_counts = dict(rows.all())
     return Standings(
         player_count=sum(score_counts.values()),
         top_players=_list_top_players(session, group, week_start, TOP_PLAYER_COUNT),

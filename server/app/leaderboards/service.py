@@ -30,7 +30,8 @@ def build_leaderboard(session: Session, student: User, board: Board, now: dateti
     resets_at = get_uk_day_start(week_start + ONE_WEEK)
     group = find_group(board, student)
     if group is None:
-        is_unconfirmed = board == Board.SCHOOL and session.get(SchoolMember, student.id)
+        is_member = session.get(SchoolMember, student.id) is not None
+        is_unconfirmed = board == Board.SCHOOL and is_member
         status = BoardStatus.UNCONFIRMED if is_unconfirmed else BoardStatus.NO_GROUP
         return Leaderboard(status=status, resets_at=resets_at)
 

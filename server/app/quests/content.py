@@ -12,7 +12,8 @@ from app.careers.content import CAREERS, CareerContent
 from app.catalogue.documents import ContentDocument
 from app.catalogue.reader import ContentModel, ContentReader
 from app.core.schemas import ArtName, Slug
-from app.employers.content import EMPLOYERS, Employer
+from app.employers.content import EMPLOYERS
+from app.employers.schemas import Employer
 from app.progression.rules import ACTIVITY_RULES, ActivityKind
 from app.quests.catalogue import (
     ActivityItem,

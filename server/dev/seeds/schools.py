@@ -19,7 +19,7 @@ from app.users.service import create_user
 from dev.demo_world import DemoWorld
 
 CLASSMATE_NAMES = (
-    "Aisha Rahman", "Ben Whitaker", "Chloe Nguyen", "Daniel Osei", "Ella Kowalski", "Finn Gallagher",
+    "Aisha Rahman", "Ben Whitaker", "Chloe Nguyen", "Daniel Osei", "Ella Kowalski", "Finn Doherty",
     "Grace Adeyemi", "Harvey Price", "Isla MacLeod", "Jayden Clarke", "Kiran Sandhu", "Leah Cohen",
     "Mateo Silva", "Niamh O'Connor", "Omar Haddad", "Priya Patel", "Rhys Llewellyn", "Siân Davies",
     "Tom Hartley", "Umaira Begum", "Viktor Petrov", "Willow Chen", "Yusuf Ali", "Zoë Fairweather",
