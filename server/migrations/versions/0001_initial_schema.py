@@ -159,6 +159,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("provider_ukprn", "day", name=op.f("pk_open_days")),
     )
     op.create_table(
+        "staff_invitations",
+        sa.Column("email", sa.String(length=254), nullable=False),
+        sa.Column("role", sa.String(length=40), nullable=False),
+        sa.Column("school_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("token_hash", sa.String(length=64), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"],
+            ["schools.id"],
+            name=op.f("fk_staff_invitations_school_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_staff_invitations")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_staff_invitations_token_hash")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("role", sa.String(length=40), nullable=False),
@@ -654,6 +670,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_placements")),
     )
     op.create_table(
+        "school_classes",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("school_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("teacher_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("name", sa.String(length=40), nullable=False),
+        sa.Column("code", sa.String(length=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"],
+            ["schools.id"],
+            name=op.f("fk_school_classes_school_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"],
+            ["users.id"],
+            name=op.f("fk_school_classes_teacher_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_school_classes")),
+        sa.UniqueConstraint("code", name=op.f("uq_school_classes_code")),
+    )
+    op.create_table(
         "statement_rubric_ticks",
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("item_id", sa.String(length=80), nullable=False),
@@ -677,6 +715,26 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_statements_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_statements")),
+    )
+    op.create_table(
+        "teacher_password_resets",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("teacher_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("reset_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"],
+            ["users.id"],
+            name=op.f("fk_teacher_password_resets_teacher_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_teacher_password_resets_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_teacher_password_resets")),
     )
     op.create_table(
         "user_badges",
@@ -711,6 +769,7 @@ def upgrade() -> None:
         sa.Column("region_code", sa.String(length=40), nullable=True),
         sa.Column("is_hidden", sa.Boolean(), nullable=False),
         sa.Column("xp", sa.Integer(), nullable=False),
+        sa.Column("statement_item_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["school_id"],
             ["schools.id"],
@@ -732,6 +791,12 @@ def upgrade() -> None:
         op.f("ix_weekly_scores_week_start_house_id_is_hidden_xp"),
         "weekly_scores",
         ["week_start", "house_id", "is_hidden", "xp"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_weekly_scores_week_start_is_hidden_statement_item_count"),
+        "weekly_scores",
+        ["week_start", "is_hidden", "statement_item_count"],
         unique=False,
     )
     op.create_index(
@@ -780,6 +845,27 @@ def upgrade() -> None:
         op.f("ix_chat_messages_room_key_id"), "chat_messages", ["room_key", "id"], unique=False
     )
     op.create_table(
+        "class_quests",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("class_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("title", sa.String(length=200), nullable=False),
+        sa.Column("art", sa.String(length=80), nullable=False),
+        sa.Column("note", sa.String(length=200), nullable=False),
+        sa.Column("goals", sa.JSON(), nullable=False),
+        sa.Column("lesson_id", sa.String(length=80), nullable=True),
+        sa.Column("xp", sa.Integer(), nullable=False),
+        sa.Column("coins", sa.Integer(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("due_on", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["class_id"],
+            ["school_classes.id"],
+            name=op.f("fk_class_quests_class_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_class_quests")),
+    )
+    op.create_table(
         "moderation_log_entries",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("action", sa.String(length=40), nullable=False),
@@ -822,6 +908,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "school_members",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("class_id", sa.Uuid(native_uuid=False), nullable=True),
+        sa.Column("first_name", sa.String(length=60), nullable=False),
+        sa.Column("last_name", sa.String(length=60), nullable=False),
+        sa.Column("joined_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["class_id"],
+            ["school_classes.id"],
+            name=op.f("fk_school_members_class_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_school_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_school_members")),
+    )
+    op.create_table(
         "chat_reactions",
         sa.Column("message_id", sa.Integer(), nullable=False),
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
@@ -860,13 +964,17 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("chat_reports")
     op.drop_table("chat_reactions")
+    op.drop_table("school_members")
     op.drop_table("moderation_log_entries")
+    op.drop_table("class_quests")
     op.drop_table("chat_messages")
     op.drop_table("weekly_scores")
     op.drop_table("user_skills")
     op.drop_table("user_badges")
+    op.drop_table("teacher_password_resets")
     op.drop_table("statements")
     op.drop_table("statement_rubric_ticks")
+    op.drop_table("school_classes")
     op.drop_table("placements")
     op.drop_table("pins")
     op.drop_table("password_resets")
@@ -893,6 +1001,7 @@ def downgrade() -> None:
     op.drop_table("application_choices")
     op.drop_table("activity_progress")
     op.drop_table("users")
+    op.drop_table("staff_invitations")
     op.drop_table("open_days")
     op.drop_table("league_entries")
     op.drop_table("courses")
