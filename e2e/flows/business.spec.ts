@@ -1,8 +1,18 @@
-import { createTradingBusiness, playSensibly } from '../../__tests__/games/business/strategies';
+import {
+  createTradingBusiness,
+  playSensibly,
+} from '../../__tests__/games/business/strategies';
 import { pressButton } from '../support/accountSteps';
 import { signIn, signInAsNewStudent } from '../support/accounts';
 import { callApi } from '../support/api';
-import { admitNotKnowing, chooseOption, chooseProfitSlides, openSavedBusiness, playMonth, truncateBusiness } from '../support/businessSteps';
+import {
+  admitNotKnowing,
+  chooseOption,
+  chooseProfitSlides,
+  openSavedBusiness,
+  playMonth,
+  truncateBusiness,
+} from '../support/businessSteps';
 import { openScreen } from '../support/navigation';
 import { goOffline, goOnline } from '../support/network';
 import { expect, test } from '../support/test';
@@ -11,10 +21,16 @@ const completedBusiness = playSensibly(3);
 
 test.beforeEach(async ({ page }) => {
   const celebrationButton = page.getByRole('button', { name: 'Nice!' });
-  await page.addLocatorHandler(celebrationButton, () => celebrationButton.click(), { noWaitAfter: true });
+  await page.addLocatorHandler(
+    celebrationButton,
+    () => celebrationButton.click(),
+    { noWaitAfter: true },
+  );
 });
 
-test('a founder goes from an idea to a funded first month', async ({ page }) => {
+test('a founder goes from an idea to a funded first month', async ({
+  page,
+}) => {
   await signInAsNewStudent(page);
   await openScreen(page, 'Business');
   await pressButton(page, 'Start a business');
@@ -33,10 +49,14 @@ test('a founder goes from an idea to a funded first month', async ({ page }) => 
   await pressButton(page, 'Shake on it');
   await pressButton(page, 'Open for January');
 
-  await expect(page.getByText('Cash at the start').locator('..')).toContainText('£5,000');
+  await expect(page.getByText('Cash at the start').locator('..')).toContainText(
+    '£5,000',
+  );
 });
 
-test('a business trades through the second round to its valuation', async ({ page }) => {
+test('a business trades through the second round to its valuation', async ({
+  page,
+}) => {
   await openSavedBusiness(page, truncateBusiness(completedBusiness, 11));
   await playMonth(page, 12);
   await pressButton(page, 'Pitch to investors');
@@ -50,13 +70,19 @@ test('a business trades through the second round to its valuation', async ({ pag
   }
   await pressButton(page, 'See how it ended');
 
-  await expect(page.getByText('Two years on, your share is worth')).toBeVisible();
+  await expect(
+    page.getByText('Two years on, your share is worth'),
+  ).toBeVisible();
 });
 
-test('a business that runs out of cash can be started again', async ({ page }) => {
+test('a business that runs out of cash can be started again', async ({
+  page,
+}) => {
   await openSavedBusiness(page, createTradingBusiness(3));
   await pressButton(page, 'Plan month 1');
-  await page.getByRole('button', { name: 'Increase Helpers' }).click({ delay: 1200 });
+  await page
+    .getByRole('button', { name: 'Increase Helpers' })
+    .click({ delay: 1200 });
   await pressButton(page, 'Open for January');
   await pressButton(page, 'See how it ended');
   await pressButton(page, 'Start again');
@@ -66,7 +92,9 @@ test('a business that runs out of cash can be started again', async ({ page }) =
   await expect(page.getByText('Ran out of cash after 1 month')).toBeVisible();
 });
 
-test('months played offline survive a restart and reach the server', async ({ page }) => {
+test('months played offline survive a restart and reach the server', async ({
+  page,
+}) => {
   const session = await openSavedBusiness(page, createTradingBusiness(3));
   await goOffline(page);
   await playMonth(page, 1);
@@ -74,10 +102,19 @@ test('months played offline survive a restart and reach the server', async ({ pa
   await playMonth(page, 2);
   await goOnline(page);
 
-  await expect.poll(async () => (await callApi(session, 'GET', '/business')).content.current.months.length).toBe(2);
+  await expect
+    .poll(
+      async () =>
+        (await callApi(session, 'GET', '/business')).content.current.months
+          .length,
+    )
+    .toBe(2);
 });
 
-test('a business played on two devices lets the founder choose a version', async ({ page, openSecondDevice }) => {
+test('a business played on two devices lets the founder choose a version', async ({
+  page,
+  openSecondDevice,
+}) => {
   const session = await openSavedBusiness(page, createTradingBusiness(3));
   await goOffline(page);
   await playMonth(page, 1);
@@ -86,7 +123,9 @@ test('a business played on two devices lets the founder choose a version', async
   await signIn(tablet, session);
   await openScreen(tablet, 'Business');
   await playMonth(tablet, 1);
-  await expect.poll(async () => (await callApi(session, 'GET', '/business')).revision).toBe(2);
+  await expect
+    .poll(async () => (await callApi(session, 'GET', '/business')).revision)
+    .toBe(2);
 
   await openScreen(page, 'Business');
   await goOnline(page);

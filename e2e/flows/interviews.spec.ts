@@ -1,11 +1,18 @@
 import { pressButton } from '../support/accountSteps';
 import { signInAsNewStudent } from '../support/accounts';
-import { chooseSlides, fileMessages, presentSlides, rateAndSubmitAnswer, takeFurtherTurns, takeTurn, TEAMWORK_ANSWER } from '../support/interviewSteps';
+import {
+  chooseSlides,
+  fileMessages,
+  presentSlides,
+  rateAndSubmitAnswer,
+  takeFurtherTurns,
+  takeTurn,
+  TEAMWORK_ANSWER,
+} from '../support/interviewSteps';
 import { openScreen } from '../support/navigation';
 import { goOffline, goOnline } from '../support/network';
 import { expect, test } from '../support/test';
 
-const TEAMWORK_PROMPT = { formatId: 'competency', promptId: 'teamwork' };
 const RESULT_QUOTE = '“In the end we came second out of 12 teams.”';
 
 test.beforeEach(async ({ page }) => {
@@ -23,15 +30,25 @@ test('a competency answer gets feedback that quotes it', async ({ page }) => {
 });
 
 test('a nonsense strengths answer gets no score', async ({ page }) => {
-  await openScreen(page, 'InterviewQuestion', { formatId: 'strengths', promptId: 'energy' });
-  await page.getByLabel('Your first honest answer').fill('sdfg hjkl qwrt zxcv bnm dfgh');
+  await openScreen(page, 'InterviewQuestion', {
+    formatId: 'strengths',
+    promptId: 'energy',
+  });
+  await page
+    .getByLabel('Your first honest answer')
+    .fill('sdfg hjkl qwrt zxcv bnm dfgh');
   await rateAndSubmitAnswer(page);
 
   await expect(page.getByText('No score yet')).toBeVisible();
 });
 
-test('a video answer goes from preparation to a take to notes', async ({ page }) => {
-  await openScreen(page, 'InterviewQuestion', { formatId: 'video', promptId: 'different-people' });
+test('a video answer goes from preparation to a take to notes', async ({
+  page,
+}) => {
+  await openScreen(page, 'InterviewQuestion', {
+    formatId: 'video',
+    promptId: 'different-people',
+  });
   await pressButton(page, "I'm ready");
   await pressButton(page, 'End my take');
   await page.getByLabel('What did you say?').fill(TEAMWORK_ANSWER);
@@ -41,8 +58,13 @@ test('a video answer goes from preparation to a take to notes', async ({ page })
 });
 
 test('an unkind group answer is told its effect', async ({ page }) => {
-  await openScreen(page, 'InterviewQuestion', { formatId: 'group', promptId: 'advert' });
-  await page.getByLabel('Your turn to speak').fill('Zara that is stupid and we should use a footballer.');
+  await openScreen(page, 'InterviewQuestion', {
+    formatId: 'group',
+    promptId: 'advert',
+  });
+  await page
+    .getByLabel('Your turn to speak')
+    .fill('Zara that is stupid and we should use a footballer.');
   await rateAndSubmitAnswer(page);
 
   await expect(page.getByText(/This would shut someone down/)).toBeVisible();
@@ -56,10 +78,14 @@ test('a technical answer is sent as numbered steps', async ({ page }) => {
   await page.getByLabel('Step 2').fill('Look at the bulb');
   await rateAndSubmitAnswer(page);
 
-  await expect(page.getByText('Your steps come in a clear order.')).toBeVisible();
+  await expect(
+    page.getByText('Your steps come in a clear order.'),
+  ).toBeVisible();
 });
 
-test('an answer typed offline survives a restart and gets feedback after syncing', async ({ page }) => {
+test('an answer typed offline survives a restart and gets feedback after syncing', async ({
+  page,
+}) => {
   await openScreen(page, 'InterviewRooms');
   await pressButton(page, /^Competency/);
   await goOffline(page);
@@ -75,17 +101,23 @@ test('an answer typed offline survives a restart and gets feedback after syncing
   await expect(page.getByText(RESULT_QUOTE).first()).toBeVisible();
 });
 
-test('an unfinished answer is kept when the room is closed', async ({ page }) => {
-  await openScreen(page, 'InterviewLobby', TEAMWORK_PROMPT);
+test('an unfinished answer is kept when the room is closed', async ({
+  page,
+}) => {
+  await openScreen(page, 'InterviewLobby', { formatId: 'competency' });
   await pressButton(page, 'Ask me a question');
   await page.getByLabel('Your story').fill('Last term our group');
   await pressButton(page, 'Close');
   await pressButton(page, 'Ask me a question');
 
-  await expect(page.getByLabel('Your story')).toHaveValue('Last term our group');
+  await expect(page.getByLabel('Your story')).toHaveValue(
+    'Last term our group',
+  );
 });
 
-test('a full assessment ends in a report by skill and a passport stamp', async ({ page }) => {
+test('a full assessment ends in a report by skill and a passport stamp', async ({
+  page,
+}) => {
   await openScreen(page, 'AssessmentCentre');
   await pressButton(page, 'Start the full assessment');
   await pressButton(page, 'Begin');

@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { playRandomly, playSensibly } from '../../__tests__/games/business/strategies';
+import { playSensibly } from '../../__tests__/games/business/strategies';
 import { scheduleEvents } from '../../src/games/business/events';
 import { archiveBusiness } from '../../src/games/business/portfolio';
 import { pressButton } from '../support/accountSteps';
 import { signInAsNewStudent } from '../support/accounts';
-import { admitNotKnowing, chooseOption, chooseProfitSlides, openSavedBusiness, truncateBusiness } from '../support/businessSteps';
+import {
+  admitNotKnowing,
+  chooseOption,
+  chooseProfitSlides,
+  openSavedBusiness,
+  truncateBusiness,
+} from '../support/businessSteps';
 import { captureScreen } from '../support/captureScreen';
 import { openScreen } from '../support/navigation';
 import { goOffline } from '../support/network';
@@ -65,7 +71,10 @@ test('business trading', async ({ page }) => {
 
 test('business event', async ({ page }) => {
   const eventMonth = Math.max(...scheduleEvents(completedBusiness.seed).keys());
-  await openSavedBusiness(page, truncateBusiness(completedBusiness, eventMonth - 1));
+  await openSavedBusiness(
+    page,
+    truncateBusiness(completedBusiness, eventMonth - 1),
+  );
   await pressButton(page, /^Plan month/);
   await captureScreen(page, 'business-trading-3-event');
   await page.getByRole('radio').first().click();
@@ -85,8 +94,11 @@ test('business completed', async ({ page }) => {
 });
 
 test('business failed', async ({ page }) => {
-  const { past } = archiveBusiness({ current: { ...completedBusiness, id: randomUUID() }, past: [] });
-  await openSavedBusiness(page, playRandomly(5, 'growth'), past);
+  const { past } = archiveBusiness({
+    current: { ...completedBusiness, id: randomUUID() },
+    past: [],
+  });
+  await openSavedBusiness(page, playSensibly(3, { priceRatio: 0.7 }), past);
   await captureScreen(page, 'business-trading-7-failed');
   await page.getByText('Earlier businesses').scrollIntoViewIfNeeded();
   await captureScreen(page, 'business-trading-8-earlier');

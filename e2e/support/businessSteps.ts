@@ -7,15 +7,30 @@ import { callApi } from './api';
 import { openScreen } from './navigation';
 import { expect } from './test';
 
-export function truncateBusiness(business: Business, monthCount: number): Business {
+export function truncateBusiness(
+  business: Business,
+  monthCount: number,
+): Business {
   const months = business.months.slice(0, monthCount);
-  return { ...business, months, rounds: business.rounds.slice(0, monthCount > 12 ? 2 : 1), cash: months[monthCount - 1].closingCash };
+  return {
+    ...business,
+    months,
+    rounds: business.rounds.slice(0, monthCount > 12 ? 2 : 1),
+    cash: months[monthCount - 1].closingCash,
+  };
 }
 
 /** Opens the business screen as a new student who owns `business`. */
-export async function openSavedBusiness(page: Page, business: Business, past: PastBusiness[] = []): Promise<Session> {
+export async function openSavedBusiness(
+  page: Page,
+  business: Business,
+  past: PastBusiness[] = [],
+): Promise<Session> {
   const session = await signInAsNewStudent(page);
-  await callApi(session, 'PUT', '/business', { baseRevision: 0, content: { current: { ...business, id: randomUUID() }, past } });
+  await callApi(session, 'PUT', '/business', {
+    baseRevision: 0,
+    content: { current: { ...business, id: randomUUID() }, past },
+  });
   await openScreen(page, 'Business');
   await expect(page.getByText(business.name).first()).toBeVisible();
   return session;
@@ -26,7 +41,11 @@ export function chooseOption(page: Page, name: string | RegExp) {
 }
 
 export async function chooseProfitSlides(page: Page) {
-  for (const slide of [/more than twice|every pound goes/, /We keep about|Our result/, /in bulk/]) {
+  for (const slide of [
+    /more than twice|every pound goes/,
+    /We keep about|Our result/,
+    /in bulk/,
+  ]) {
     await chooseOption(page, slide);
     await pressButton(page, 'Next');
   }

@@ -6,6 +6,7 @@ import {
 import {
   closeRound,
   evaluatePitch,
+  getInitialPitch,
   listQuestions,
   recordPitch,
   type Pitch,
@@ -61,6 +62,14 @@ describe('pitch', () => {
     expect(
       getProfitInvestorResponse({ equityPercent: 5 }).points.price,
     ).toBeLessThan(0);
+  });
+
+  it('starts from a share that investors think fair', () => {
+    const { amount, equityPercent } = getInitialPitch(business);
+
+    expect(
+      getProfitInvestorResponse({ amount, equityPercent }).points.price,
+    ).toBeGreaterThanOrEqual(-1);
   });
 
   it('takes the whole share when the founder offers more than was needed', () => {

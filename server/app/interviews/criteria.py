@@ -35,7 +35,7 @@ def rate_situation(answer: AnswerText) -> Finding:
 
 def rate_task(answer: AnswerText) -> Finding:
     label = "Task"
-    if quote := find_quote(answer, cues.TASK):
+    if quote := find_quote(answer, cues.TASK) or find_quote(answer, cues.GROUP_TASK):
         return Finding(label, Rating.MET, quote, "This makes it clear what needed doing.")
     if quote := find_quote(answer, cues.VAGUE_TASK):
         return Finding(label, Rating.PARTIAL, quote, "There is a goal here. Which part was yours?")

@@ -41,10 +41,11 @@ SITUATION = compile_phrases(
 VAGUE_SITUATION = compile_phrases("once|when|there was|sometimes|always|usually")
 TASK = compile_phrases(
     "(?:my|our|the) (?:job|role|task|aim|goal|target|challenge|responsibility|part)",
-    "(?:i|we) (?:had|needed|wanted) to|i (?:needed|wanted)",
+    "i (?:had to|needed|wanted)",
     "i was (?:asked|responsible|in charge|chosen|picked|meant|supposed|the [a-z]+)",
     "(?:asked|told) (?:me|us) to",
 )
+GROUP_TASK = compile_phrases("(?:we|our [a-z]+) (?:had|needed|wanted) to")
 VAGUE_TASK = compile_phrases("had to|needed|problem|trying to|supposed to")
 OWN_ACTION = compile_phrases(f"i {_ACTION_VERB}")
 FURTHER_ACTION = compile_phrases(f"(?:i|and|then) {_ACTION_VERB}")

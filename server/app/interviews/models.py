@@ -23,4 +23,6 @@ class InterviewAttempt(Base):
     self_rating: Mapped[int]
     score: Mapped[int]
     feedback: Mapped[AnswerFeedback] = mapped_column(PydanticJson(AnswerFeedback))
+    # The text suggested distress, so the feedback opens with help lines.
+    is_support_offered: Mapped[bool]
     answered_at: Mapped[datetime]

@@ -31,6 +31,7 @@ class InterviewAttemptDetail(ApiModel):
     text: str
     self_rating: int
     feedback: AnswerFeedback
+    is_support_offered: bool
     answered_at: datetime
 
 

@@ -17,9 +17,13 @@ from app.interviews.schemas import (
     InterviewHistory,
     PractisedPrompt,
 )
+from app.moderation.text_filter import moderate_text
 from app.progression.rules import ActivityKind
 from app.progression.service import record_activity
 from app.users.models import User
+
+WEAK_ANSWER_XP = 20
+WEAK_ANSWER_COINS = 5
 
 
 def list_formats(session: Session) -> InterviewFormatList:
@@ -59,6 +63,7 @@ def submit_answer(
 
     reward = None
     if feedback.verdict is not AnswerVerdict.UNRATED and not _is_repeated(session, user, answer):
+        is_weak = feedback.verdict is AnswerVerdict.WEAK
         reward = record_activity(
             session,
             user,
@@ -67,6 +72,8 @@ def submit_answer(
             f"{format_.name} interview",
             occurred_at,
             score=feedback.score,
+            xp=WEAK_ANSWER_XP if is_weak else None,
+            coins=WEAK_ANSWER_COINS if is_weak else None,
             skills=[Skill.COMMUNICATION, prompt.skill],
         )
     attempt = InterviewAttempt(
@@ -74,6 +81,7 @@ def submit_answer(
         user_id=user.id,
         score=feedback.score,
         feedback=feedback,
+        is_support_offered=moderate_text(answer.text).is_distress,
         answered_at=occurred_at,
     )
     session.add(attempt)

@@ -48,6 +48,19 @@ def test_answer_trains_communication_and_the_skill_of_the_prompt(student: UserCl
     ]
 
 
+def test_weak_answer_earns_less(student: UserClient) -> None:
+    assert student.post(URL, json=build_answer(text=WEAK_TEXT)).json()["reward"]["xp"] == 20
+
+
+@pytest.mark.parametrize(
+    ("text", "is_expected"), [("It all went wrong and I want to die", True), (STRONG_TEXT, False)]
+)
+def test_support_is_offered_for_distress(student: UserClient, text: str, is_expected: bool) -> None:
+    attempt = student.post(URL, json=build_answer(text=text)).json()["attempt"]
+
+    assert attempt["isSupportOffered"] is is_expected
+
+
 def test_nonsense_earns_no_reward(student: UserClient) -> None:
     response = student.post(URL, json=build_answer(text="sdfg hjkl qwrt zxcv bnm dfgh"))
 

@@ -146,6 +146,7 @@ export type InterviewAttemptDetail = {
   text: string;
   selfRating: number;
   feedback: AnswerFeedback;
+  isSupportOffered: boolean;
   answeredAt: string;
 };
 export type PractisedPrompt = {

@@ -15,9 +15,9 @@ import { Row } from '../layout/Row';
 import { Screen } from '../layout/Screen';
 
 const AUDIENCE_ART: ArtName[] = [
-  'man_light_skin_tone_white_hair',
+  'man_office_worker_light_skin_tone',
   'woman_office_worker_dark_skin_tone',
-  'man_medium_skin_tone_curly_hair',
+  'man_teacher_medium_dark_skin_tone',
 ];
 
 interface PresentationStageProps {

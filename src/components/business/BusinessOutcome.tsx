@@ -15,6 +15,7 @@ import { Glim } from '../common/Glim';
 import { SpeechBubble } from '../common/SpeechBubble';
 import { Tag } from '../common/Tag';
 import { ThemedText } from '../common/ThemedText';
+import { AdviceList } from './AdviceList';
 import { formatPercent } from './formatBusiness';
 import { Statement } from './Statement';
 
@@ -30,13 +31,12 @@ export function BusinessOutcome({
   const { t } = useTranslation('business');
   const hasFailed = getStage(business) === 'failed';
   const valuation = getValuation(business);
-  const lessons = listLessons(business).map(({ kind, monthCount }) =>
-    t(`lessons.${kind}`, { months: t('monthCount', { count: monthCount }) }),
-  );
-  const advice = [
-    t(hasFailed ? 'outcome.failedMessage' : 'outcome.completedMessage'),
-    ...lessons,
-  ].join('\n\n');
+  const lessons = listLessons(business).map(({ kind, monthCount }) => ({
+    kind,
+    text: t(`lessons.${kind}`, {
+      months: t('monthCount', { count: monthCount }),
+    }),
+  }));
 
   return (
     <>
@@ -63,8 +63,11 @@ export function BusinessOutcome({
       </View>
       <SpeechBubble
         portrait={<Glim pose={hasFailed ? 'think' : 'cheer'} size={56} />}
-        text={advice}
+        text={t(
+          hasFailed ? 'outcome.failedMessage' : 'outcome.completedMessage',
+        )}
       />
+      {lessons.length > 0 && <AdviceList items={lessons} />}
       {!hasFailed && (
         <Statement
           title={t('outcome.valuation')}

@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -33,7 +32,7 @@ export function TimerBar({
   useAnnouncement(hasExpired ? t('timer.expiredAnnouncement') : undefined);
 
   return (
-    <Row style={styles.fill}>
+    <Row>
       <ProgressBar
         fraction={remainingSeconds / totalSeconds}
         label={t('timer.label')}
@@ -53,7 +52,7 @@ export function TimerBar({
       </ThemedText>
       <Chip
         label={t('timer.addMinute')}
-        trailingIcon={Plus}
+
         isSelected={hasExpired}
         onPress={() => extend(EXTENSION_SECONDS)}
       />

@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -45,7 +44,7 @@ export function TimerRing({
       </RingGauge>
       <Chip
         label={t('timer.addHalfMinute')}
-        trailingIcon={Plus}
+
         onPress={() => extend(EXTENSION_SECONDS)}
       />
     </View>

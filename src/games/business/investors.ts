@@ -6,11 +6,11 @@ export const INVESTORS: Record<
   InvestorId,
   { art: ArtName; priority: Priority }
 > = {
-  amara: { art: 'woman_dark_skin_tone_curly_hair', priority: 'profit' },
+  amara: { art: 'woman_office_worker_dark_skin_tone', priority: 'profit' },
   jonah: { art: 'man_technologist_light_skin_tone', priority: 'growth' },
-  wen: { art: 'older_person_medium_light_skin_tone', priority: 'customers' },
-  ruth: { art: 'woman_light_skin_tone_white_hair', priority: 'profit' },
-  kofi: { art: 'man_dark_skin_tone_beard', priority: 'growth' },
+  wen: { art: 'cook_medium_dark_skin_tone', priority: 'customers' },
+  ruth: { art: 'woman_teacher_light_skin_tone', priority: 'profit' },
+  kofi: { art: 'man_office_worker_dark_skin_tone', priority: 'growth' },
   isla: { art: 'woman_with_headscarf_medium_skin_tone', priority: 'customers' },
 };
 

@@ -33,11 +33,10 @@ const ASK_AMOUNTS = [
 ];
 const UNTRADED_BASE_VALUE = 8000;
 const VALUE_PER_BRAND_POINT = 100;
-const BASE_INTEREST = 10;
-const MATCHING_SLIDE_POINTS = 12;
-const OTHER_SLIDE_POINTS = 4;
+const MATCHING_SLIDE_POINTS = 15;
+const OTHER_SLIDE_POINTS = 6;
 const HYPE_SLIDE_POINTS = -6;
-const MAX_NUMBERS_POINTS = 30;
+const MAX_NUMBERS_POINTS = 35;
 const ANSWER_POINTS = { correct: 20, unsure: 5, wrong: -10 };
 const MAX_OVERPRICING_PENALTY = 40;
 
@@ -80,6 +79,22 @@ export function getImpliedValue({
   equityPercent,
 }: Pick<Deal, 'amount' | 'equityPercent'>): number {
   return Math.round((amount * 100) / equityPercent);
+}
+
+/** Starts from the middle amount, at the share that matches the investors' estimate. */
+export function getInitialPitch(business: Business): Pitch {
+  const amount = listAskAmounts(business)[1];
+  const fairPercent = Math.round(
+    (amount * 100) / (estimateValue(business) + amount),
+  );
+  return {
+    angles: [],
+    amount,
+    equityPercent: Math.min(
+      MAX_EQUITY_PERCENT,
+      Math.max(MIN_EQUITY_PERCENT, fairPercent),
+    ),
+  };
 }
 
 function buildSum(
@@ -224,11 +239,8 @@ export function evaluatePitch(
     };
     const interest = Math.max(
       0,
-      BASE_INTEREST +
-        points.slides +
-        points.numbers +
-        points.answer +
-        points.price,
+
+      points.slides + points.numbers + points.answer + points.price,
     );
     const investorValue = value * (0.3 + interest / 80);
     const requiredPercent = Math.ceil(

@@ -11,6 +11,7 @@ import {
   BusinessGate,
   type BusinessStepProps,
 } from '../../components/business/BusinessGate';
+import { Shopfront } from '../../components/business/Shopfront';
 import { Button } from '../../components/common/Button';
 import { SegmentedTabs } from '../../components/common/SegmentedTabs';
 import { Screen } from '../../components/layout/Screen';
@@ -111,7 +112,7 @@ function BrandStudio({
         )
       }
     >
-      <BrandSign name={business.name} brand={brand} />
+      <Shopfront business={business} brand={brand} />
       <SegmentedTabs
         tabs={BRAND_PARTS.map(value => ({
           value,

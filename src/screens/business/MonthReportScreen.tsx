@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AdviceList } from '../../components/business/AdviceList';
 import { BusinessGate } from '../../components/business/BusinessGate';
 import { CashChart } from '../../components/business/CashChart';
 import { formatMonthName } from '../../components/business/formatBusiness';
@@ -9,9 +10,7 @@ import { MonthAccounts } from '../../components/business/MonthAccounts';
 import { STAGE_ROUTES } from '../../components/business/stageRoutes';
 import { Art } from '../../components/common/Art';
 import { Button } from '../../components/common/Button';
-import { Glim } from '../../components/common/Glim';
 import { PopIn } from '../../components/common/PopIn';
-import { SpeechBubble } from '../../components/common/SpeechBubble';
 import { ThemedText } from '../../components/common/ThemedText';
 import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
@@ -53,8 +52,10 @@ export function MonthReportScreen({
         const report = business.months[month - 1];
         const isLoss = report.profit < 0;
         const explanations = listInsights(business, month).map(
-          ({ kind, value }) =>
-            t(`insights.${kind}`, { value: formatNumber(value) }),
+          ({ kind, value }) => ({
+            kind,
+            text: t(`insights.${kind}`, { value: formatNumber(value) }),
+          }),
         );
         return (
           <Screen
@@ -88,10 +89,7 @@ export function MonthReportScreen({
                 })}
               />
             )}
-            <SpeechBubble
-              portrait={<Glim pose={isLoss ? 'think' : 'point'} size={56} />}
-              text={explanations.join('\n\n')}
-            />
+            <AdviceList items={explanations} />
             <MarketStanding report={report} />
             <MonthAccounts report={report} />
             <CashChart months={business.months.slice(0, month)} />

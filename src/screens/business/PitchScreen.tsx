@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AskEditor } from '../../components/business/AskEditor';
 import {
   BusinessGate,
@@ -15,8 +14,8 @@ import { Screen } from '../../components/layout/Screen';
 import { getStage } from '../../games/business/business';
 import {
   evaluatePitch,
+  getInitialPitch,
   type InvestorQuestion,
-  listAskAmounts,
   listQuestions,
   type Pitch,
   recordPitch,
@@ -33,7 +32,6 @@ import { colors } from '../../theme/tokens';
 
 // The steps are the slides, then the ask, then one question from each investor.
 const ASK_STEP_INDEX = SLIDE_IDS.length;
-const INITIAL_EQUITY_PERCENT = 20;
 
 interface PitchDraft {
   stepIndex: number;
@@ -55,11 +53,7 @@ function PitchBuilder({
     INITIAL_DRAFT,
   );
   const { stepIndex, answers } = draft;
-  const pitch = draft.pitch ?? {
-    angles: [],
-    amount: listAskAmounts(business)[1],
-    equityPercent: INITIAL_EQUITY_PERCENT,
-  };
+  const pitch = draft.pitch ?? getInitialPitch(business);
   const questions = listQuestions(business);
   const stepCount = ASK_STEP_INDEX + 1 + questions.length;
   const slideId: SlideId | undefined = SLIDE_IDS[stepIndex];
@@ -111,7 +105,6 @@ function PitchBuilder({
           fraction={(stepIndex + 1) / stepCount}
           label={t('pitch.progress')}
           color={colors.orange}
-          style={styles.progress}
         />
       }
       footer={
@@ -171,7 +164,3 @@ export function PitchScreen({
     </BusinessGate>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { flex: 1 },
-});

@@ -17,6 +17,7 @@ import {
 } from '../../components/interviews/useInterviewQueries';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
+import { HelpLines } from '../../components/safety/HelpLines';
 import { useDraft } from '../../hooks/useDraft';
 import { useQueuedWrites } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
@@ -93,6 +94,16 @@ export function InterviewFeedbackScreen({
         </Row>
       }
     >
+      {attempt?.isSupportOffered && (
+        <>
+          <Notice
+            tone="warning"
+            title={t('feedback.supportTitle')}
+            message={t('feedback.supportMessage')}
+          />
+          <HelpLines />
+        </>
+      )}
       {attempt ? (
         <FeedbackSummary attempt={attempt} interviewer={format.interviewer} />
       ) : (

@@ -3,12 +3,12 @@ name: Group
 summary: Join a discussion with three other candidates.
 tip: Assessors watch how you treat people. Build on what someone said, add your own idea with a reason, and move the group forward.
 art: speech_balloon
-interviewer: {name: Mr Hughes, role: Assessor, art: man_light_skin_tone_white_hair}
+interviewer: {name: Mr Hughes, role: Assessor, art: man_office_worker_light_skin_tone}
 answer_seconds: 180
 candidates:
   - {name: Zara, art: woman_with_headscarf_medium_skin_tone}
-  - {name: Callum, art: man_light_skin_tone_red_hair}
-  - {name: Femi, art: person_dark_skin_tone_curly_hair}
+  - {name: Callum, art: man_student_light_skin_tone}
+  - {name: Femi, art: artist_dark_skin_tone}
 prompts:
   - id: spend-grant
     text: Your school has £1,000 to improve break times. Agree how to spend it.

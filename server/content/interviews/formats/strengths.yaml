@@ -3,7 +3,7 @@ name: Strengths
 summary: Quick questions about what makes you tick.
 tip: There are no right answers here. Say what is true for you, give a reason and add one quick example.
 art: high_voltage
-interviewer: {name: Dev, role: Early careers coach, art: man_medium_skin_tone_curly_hair}
+interviewer: {name: Dev, role: Early careers coach, art: man_teacher_medium_dark_skin_tone}
 answer_seconds: 90
 prompts:
   - id: energy

@@ -3,7 +3,7 @@ name: Video-style
 summary: Prepare, then speak your answer in one take.
 tip: You get a countdown to think and one take to speak out loud. Then you write down what you said. The camera and microphone stay off, and nothing is recorded.
 art: clapper_board
-interviewer: {name: Mei, role: Online recruiter, art: woman_technologist_medium_light_skin_tone}
+interviewer: {name: Mei, role: Online recruiter, art: woman_technologist_light_skin_tone}
 preparation_seconds: 30
 answer_seconds: 90
 prompts:

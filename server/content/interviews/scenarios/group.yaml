@@ -27,7 +27,7 @@
           feedback: Assessors can only mark what you contribute.
           reaction: Right... anyone else?
     - id: cost
-      speaker: {name: Callum, art: man_light_skin_tone_red_hair}
+      speaker: {name: Callum, art: man_student_light_skin_tone}
       title: A costly idea
       text: A recording studio! It is £7,000, but it would be amazing.
       skill: problem_solving
@@ -48,7 +48,7 @@
           feedback: Correct, but you lost a useful idea.
           reaction: Fine. Forget it.
     - id: quiet
-      speaker: {name: Femi, art: person_dark_skin_tone_curly_hair}
+      speaker: {name: Femi, art: artist_dark_skin_tone}
       title: A quiet voice
       text: I used to go there, but... it does not matter.
       skill: empathy
@@ -90,7 +90,7 @@
           feedback: Taking sides against a person splits the group.
           reaction: See? Now he has stopped talking.
     - id: finish
-      speaker: {name: Callum, art: man_light_skin_tone_red_hair}
+      speaker: {name: Callum, art: man_student_light_skin_tone}
       title: One minute left
       text: We are nearly out of time. What do we tell the assessor?
       skill: communication
@@ -118,7 +118,7 @@
   duration_seconds: 360
   steps:
     - id: brief
-      speaker: {name: Callum, art: man_light_skin_tone_red_hair}
+      speaker: {name: Callum, art: man_student_light_skin_tone}
       title: Rushing in
       text: Chocolate doughnuts. Everyone loves them. Done!
       skill: problem_solving
@@ -139,7 +139,7 @@
           feedback: You brought everyone back to the goal.
           reaction: Oh, I missed that. Popcorn, maybe?
     - id: idea
-      speaker: {name: Femi, art: person_dark_skin_tone_curly_hair}
+      speaker: {name: Femi, art: artist_dark_skin_tone}
       title: Stuck for ideas
       text: Plain popcorn is cheap, but it is a bit boring.
       skill: creativity
@@ -181,7 +181,7 @@
           feedback: She raised a real risk, and you made it personal.
           reaction: I am trying to help.
     - id: drift
-      speaker: {name: Callum, art: man_light_skin_tone_red_hair}
+      speaker: {name: Callum, art: man_student_light_skin_tone}
       title: Off topic
       text: That reminds me of this film I saw. So there is this shark...
       skill: leadership
@@ -202,7 +202,7 @@
           feedback: You saved time, but lost his goodwill.
           reaction: All right. No need to snap.
     - id: credit
-      speaker: {name: Femi, art: person_dark_skin_tone_curly_hair}
+      speaker: {name: Femi, art: artist_dark_skin_tone}
       title: Presenting the plan
       text: The assessor wants to know who came up with all this.
       skill: teamwork
