@@ -451,6 +451,7 @@ def upgrade() -> None:
         sa.Column("self_rating", sa.Integer(), nullable=False),
         sa.Column("score", sa.Integer(), nullable=False),
         sa.Column("feedback", sa.JSON(), nullable=False),
+        sa.Column("is_support_offered", sa.Boolean(), nullable=False),
         sa.Column("answered_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"],
