@@ -31,7 +31,7 @@ test('interest quiz', async ({ page }) => {
   await expect(page.getByText('Your interests right now')).toBeVisible();
   await pressButton(page, 'Take it again');
   await answerCards(page, cards, []);
-  await captureSection(page, 'All-rounder', 'matching-results-level');
+  await captureSection(page, 'Too close to call', 'matching-results-level');
 });
 
 test('career matches', async ({ page }) => {

@@ -1,6 +1,4 @@
-import ImageIcon from 'lucide-react-native/icons/image';
 import Trash from 'lucide-react-native/icons/trash';
-import Type from 'lucide-react-native/icons/type';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View } from 'react-native';
@@ -61,13 +59,11 @@ export function OpenedLetter({
         <Row style={styles.actions}>
           <Button
             variant="secondary"
-            icon={Type}
             label={t('letter.shareText')}
             onPress={() => shareLetter('text')}
             style={styles.action}
           />
           <Button
-            icon={ImageIcon}
             label={t('letter.shareImage')}
             onPress={() => shareLetter('image')}
             style={styles.action}
