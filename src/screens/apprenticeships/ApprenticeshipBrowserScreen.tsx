@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ApprenticeshipRow } from '../../components/apprenticeships/ApprenticeshipRow';
 import { FilterChips } from '../../components/apprenticeships/FilterChips';
 import {
@@ -22,6 +22,7 @@ export function ApprenticeshipBrowserScreen(): ReactElement {
   const [filter, setFilter] = useState<ApprenticeshipFilter>({});
   const [resetCount, setResetCount] = useState(0);
   const results = useApprenticeshipSearch(query, filter);
+  const shortcuts = query === '' && <YardShortcuts />;
 
   function resetSearch(): void {
     setFilter({});
@@ -37,40 +38,44 @@ export function ApprenticeshipBrowserScreen(): ReactElement {
         onSearch={setQuery}
       />
       <FilterChips filter={filter} onChange={setFilter} />
-      {!results.data && query === '' && <YardShortcuts />}
-      <QueryContent query={results}>
-        {items =>
-          items.length === 0 ? (
-            <StateMessage
-              art="toolbox"
-              title={t('browser.emptyTitle')}
-              message={t('browser.emptyMessage')}
-              action={{ label: t('browser.clear'), onPress: resetSearch }}
-            />
-          ) : (
-            <VirtualList
-              key={[query, filter.level, filter.sectorId].join('/')}
-              data={items}
-              keyExtractor={({ reference }) => reference}
-              renderItem={({ item }) => (
-                <ApprenticeshipRow apprenticeship={item} />
-              )}
-              ListHeaderComponent={
-                <View style={styles.listHeader}>
-                  {query === '' && <YardShortcuts />}
-                  <ThemedText variant="caption" aria-live="polite">
-                    {t('browser.count', { count: items.length })}
-                  </ThemedText>
-                </View>
-              }
-            />
-          )
-        }
-      </QueryContent>
+      {results.data?.length ? (
+        <VirtualList
+          key={[query, filter.level, filter.sectorId].join('/')}
+          data={results.data}
+          keyExtractor={({ reference }) => reference}
+          renderItem={({ item }) => <ApprenticeshipRow apprenticeship={item} />}
+          ListHeaderComponent={
+            <View style={styles.listHeader}>
+              {shortcuts}
+              <ThemedText variant="caption" aria-live="polite">
+                {t('browser.count', { count: results.data.length })}
+              </ThemedText>
+            </View>
+          }
+        />
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.state}
+        >
+          {!results.data && shortcuts}
+          <QueryContent query={results}>
+            {() => (
+              <StateMessage
+                art="toolbox"
+                title={t('browser.emptyTitle')}
+                message={t('browser.emptyMessage')}
+                action={{ label: t('browser.clear'), onPress: resetSearch }}
+              />
+            )}
+          </QueryContent>
+        </ScrollView>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  state: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg },
   listHeader: { gap: spacing.md, marginBottom: spacing.md },
 });
