@@ -1,4 +1,4 @@
-import { getItemAt } from '../../src/games/collections';
+import { getItemAt, getItemById } from '../../src/games/collections';
 import { createRandom, pickItem } from '../../src/games/random';
 import {
   appendCommand,
@@ -19,7 +19,7 @@ import {
   getBlockLimit,
   runProgram,
 } from '../../src/games/robot-route/rules';
-import { content, readScoreLimits } from './support/arcadeContent';
+import { content, gameLimits } from './support/arcadeContent';
 import { SEEDS } from './support/simulation';
 
 /** F, L and R are commands. A token that starts with a digit is a loop. */
@@ -117,7 +117,7 @@ describe('Robot Route', () => {
   it('scores the last level at the maximum that the server accepts', () => {
     const { level, levelNumber, solution } = getItemAt(levels, 11);
     expect(calculateLevelScore(level, levelNumber, solution)).toBe(
-      readScoreLimits('robot-route').maxScore,
+      getItemById(gameLimits, 'robot-route').maxScore,
     );
   });
 

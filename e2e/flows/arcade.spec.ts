@@ -78,7 +78,7 @@ test.describe('game frame', () => {
     await startGame(page, 'robot-route');
     await playToResult(page, 'robot-route');
 
-    await getButton(page, 'Play again').click();
+    await getButton(page, 'Choose a level').click();
 
     await expect(getButton(page, /^Level \d+$/)).toHaveText([
       'Level 1',

@@ -82,6 +82,7 @@ export const gamePalettes = {
 
 export const sceneColors = {
   knownCard: ['#1474BB', '#0F4A8A'],
+  room: ['#6650B0', '#41348A'],
   spotlight: '#FFF3B0',
   skyline: '#0A1030',
   litWindow: '#FFE08A',

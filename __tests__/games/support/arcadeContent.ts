@@ -8,7 +8,6 @@ import type {
   ArcadeContent,
   ArcadePay,
 } from '../../../src/api/generated/arcadeApi';
-import { getItemById } from '../../../src/games/collections';
 
 const CONTENT_DIRECTORY = path.join(__dirname, '../../../server/content');
 
@@ -86,11 +85,7 @@ export const content: ArcadeContent = {
   marketStall: readContentFile('arcade/market-stall.yaml'),
 };
 
-export function readScoreLimits(gameId: string) {
-  return getItemById(
-    readContentFile<{ id: string; maxScore: number; scoreStep: number }[]>(
-      'arcade/games.yaml',
-    ),
-    gameId,
+export const gameLimits =
+  readContentFile<{ id: string; maxScore: number; scoreStep: number }[]>(
+    'arcade/games.yaml',
   );
-}

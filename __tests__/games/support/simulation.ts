@@ -1,13 +1,14 @@
 import fc from 'fast-check';
 
 import { sumNumbers } from '../../../src/games/arithmetic';
+import { getItemById } from '../../../src/games/collections';
 import type { GameId } from '../../../src/games/gameCatalogue';
 import {
   createRandom,
   deriveSeed,
   type Random,
 } from '../../../src/games/random';
-import { readScoreLimits } from './arcadeContent';
+import { gameLimits } from './arcadeContent';
 
 export const SEEDS = Array.from({ length: 200 }, (_, index) => index + 1);
 const MIN_SKILL_ADVANTAGE = 1.25;
@@ -59,7 +60,7 @@ export function describeSimulation(
     });
 
     it('produces only scores that the server accepts', () => {
-      const { maxScore, scoreStep } = readScoreLimits(gameId);
+      const { maxScore, scoreStep } = getItemById(gameLimits, gameId);
       const scores = [
         ...simulateScores(playSensibly),
         ...simulateScores(playRandomly),

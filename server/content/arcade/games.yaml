@@ -83,4 +83,4 @@
   skill: creativity
   max_score: 1500
   score_step: 1
-  target_score: 300
+  target_score: 380

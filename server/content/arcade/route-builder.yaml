@@ -67,8 +67,8 @@ destinations:
     qualifying_step_ids: [social-work-degree, social-work-masters, social-work-apprenticeship]
     other_step_ids: [a-levels, college-level-3, history-degree, care-assistant, hair-apprenticeship]
   - career_id: software-developer
-    qualifying_step_ids: [computing-degree, software-apprenticeship, graduate-scheme, software-technician]
-    other_step_ids: [a-levels, college-level-3, history-degree, cookery-course]
+    qualifying_step_ids: [computing-degree, software-apprenticeship, graduate-scheme]
+    other_step_ids: [a-levels, college-level-3, software-technician, history-degree, cookery-course]
   - career_id: quantity-surveyor
     qualifying_step_ids: [surveying-degree, surveying-apprenticeship, surveying-conversion]
     other_step_ids: [a-levels, college-level-3, history-degree, plumbers-mate, lifeguard-course]

@@ -17,24 +17,24 @@
   parts:
     - text: Hi, are you looking for part-time work?
       warning: null
-    - text: We pay money into your bank account and you pass it on.
-      warning: This is money laundering. It is a crime, even if you were tricked.
     - text: You can work from home.
       warning: null
+    - text: We pay money into your bank account and you pass it on.
+      warning: This is money laundering. It is a crime, even if you were tricked.
     - text: Don’t tell your parents or your bank.
       warning: A real employer never asks you to keep secrets.
 - channel: email
   sender: Starlight Models
   lookup_result: The address on their website is a car park.
   parts:
-    - text: We are casting for a spring clothing catalogue.
-      warning: null
     - text: Fame is guaranteed for everyone who joins.
       warning: Nobody can guarantee success.
-    - text: Shoots take place at weekends.
+    - text: We are casting for a spring clothing catalogue.
       warning: null
     - text: Just send £150 for your photo pack.
       warning: An upfront fee is a classic scam.
+    - text: Shoots take place at weekends.
+      warning: null
 - channel: advert
   sender: Swift Parcel Helpers
   lookup_result: No business with this name is registered.
@@ -43,22 +43,22 @@
       warning: null
     - text: No interview. You’re already hired!
       warning: Real employers want to meet you first.
-    - text: Training is provided.
-      warning: null
     - text: Send a photo of your passport and both sides of your bank card.
       warning: These let a criminal steal your identity and your money.
+    - text: Training is provided.
+      warning: null
 - channel: email
   sender: Northgate Bank Careers
   lookup_result: The real bank’s site lists no such job.
   parts:
     - text: Thank you for your interest in banking.
       warning: null
-    - text: Reply to northgate.jobs.4821@freemail.example.
-      warning: A big company does not recruit from a free email account.
-    - text: The role is based in our customer team.
-      warning: null
     - text: Accept within one hour or lose the job.
       warning: Scammers rush you so that you don’t stop to think.
+    - text: The role is based in our customer team.
+      warning: null
+    - text: Reply to northgate.jobs.4821@freemail.example.
+      warning: A big company does not recruit from a free email account.
 - channel: text
   sender: Festival Crew
   lookup_result: The festival’s own site warns about fake recruiters.
@@ -77,12 +77,12 @@
   parts:
     - text: Would you like to test new games?
       warning: null
-    - text: You would write short reports about bugs.
-      warning: null
     - text: First send your gaming login and password.
       warning: Never share a password.
     - text: Then install this file and switch off your antivirus.
       warning: This would let them take over your device.
+    - text: You would write short reports about bugs.
+      warning: null
 - channel: advert
   sender: Glow Up Partners
   lookup_result: Former sellers say that they lost money.
@@ -123,10 +123,10 @@
   sender: Remote Admin Ltd
   lookup_result: The website was created last week.
   parts:
-    - text: We are hiring a data entry assistant.
-      warning: null
     - text: You have been chosen, although you never applied.
       warning: Be wary of an offer that comes from nowhere.
+    - text: We are hiring a data entry assistant.
+      warning: null
     - text: You will need basic spreadsheet skills.
       warning: null
     - text: We’ll overpay you, and you send the extra back.

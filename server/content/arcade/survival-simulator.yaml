@@ -12,13 +12,13 @@ tax_rates:
     - {threshold: 50270, rate: 0.02}
 monthly_bills: 420
 homes:
-  - {label: 'Small room, long bus ride', cost: 620, wellbeing: -7, art: bus_stop}
-  - {label: House share near work, cost: 780, wellbeing: -2, art: houses}
+  - {label: 'Box room, far away', cost: 620, wellbeing: -7, art: bus_stop}
+  - {label: House share, cost: 780, wellbeing: -2, art: houses}
   - {label: Your own studio flat, cost: 960, wellbeing: 5, art: cityscape}
 lifestyles:
-  - {label: Noodles and nights in, cost: 220, wellbeing: -10, art: steaming_bowl}
-  - {label: Home cooking and a club, cost: 380, wellbeing: 4, art: shallow_pan_of_food}
-  - {label: Takeaways and days out, cost: 640, wellbeing: 13, art: roller_coaster}
+  - {label: Noodles at home, cost: 220, wellbeing: -10, art: steaming_bowl}
+  - {label: Cooking and clubs, cost: 380, wellbeing: 4, art: shallow_pan_of_food}
+  - {label: Takeaways and trips, cost: 640, wellbeing: 13, art: roller_coaster}
 surprises:
   - art: mobile_phone
     text: Your phone slips out of your pocket and smashes.

@@ -24,7 +24,7 @@
 - {career_id: fashion-designer, group: style, worker_art: man_artist_dark_skin_tone, tool: Needle, art: sewing_needle, fact: Fashion designers sew a test version of each new design.}
 - {career_id: make-up-artist, group: style, worker_art: man_singer_light_skin_tone, tool: Lipstick, art: lipstick, fact: Make-up artists also create scars and bruises for films.}
 - {career_id: firefighter, group: fire, worker_art: woman_firefighter_medium_dark_skin_tone, tool: Extinguisher, art: fire_extinguisher, fact: Different kinds of fire need different extinguishers.}
-- {career_id: lifeguard, group: water, worker_art: woman_swimming_medium_skin_tone, tool: Life ring, art: ring_buoy, fact: Lifeguards prevent far more accidents than they swim to.}
+- {career_id: lifeguard, group: water, worker_art: woman_swimming_medium_skin_tone, tool: Life ring, art: ring_buoy, fact: Lifeguards spend most of their time preventing accidents.}
 - {career_id: marine-biologist, group: water, worker_art: woman_scientist_dark_skin_tone, tool: Diving mask, art: diving_mask, fact: Marine biologists dive to count and study sea life.}
 - {career_id: software-developer, group: desk, worker_art: woman_technologist_medium_dark_skin_tone, tool: Keyboard, art: keyboard, fact: Developers read more code than they type.}
 - {career_id: accountant, group: desk, worker_art: man_office_worker_dark_skin_tone, tool: Receipts, art: receipt, fact: Accountants check records against receipts.}

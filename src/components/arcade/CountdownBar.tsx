@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     height: spacing.md,
     overflow: 'hidden',
     borderRadius: radii.pill,
-    backgroundColor: colors.tabBar,
+    backgroundColor: colors.glass,
   },
   fill: { flex: 1, transformOrigin: 'left' },
 });

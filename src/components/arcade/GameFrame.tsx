@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactElement, useState } from 'react';
+import { type ComponentType, type ReactElement, useRef, useState } from 'react';
 import { type ArcadeContent, arcadeApi } from '../../api/generated/arcadeApi';
 import type { GameEntry } from '../../games/gameCatalogue';
 import { createSeed } from '../../games/random';
@@ -38,13 +38,22 @@ export function GameFrame({
     state => state.preferences.isRelaxedModeEnabled,
   );
   const recordPlay = useWrite(recordArcadePlayWrite);
+  const isPlayRecorded = useRef(false);
   const bestScore = progress?.bestScores[game.id];
 
   function startPlay(): void {
+    isPlayRecorded.current = false;
+
     setPhase({ name: 'play', seed: createSeed(), content });
   }
 
   function finishPlay(outcome: GameOutcome): void {
+    // A gesture's callback is queued from the UI thread, so it can arrive after the timer has ended the play.
+    if (isPlayRecorded.current) {
+      return;
+    }
+    isPlayRecorded.current = true;
+
     recordPlay({ body: { gameId: game.id, score: outcome.score } });
     setPhase({ name: 'result', outcome, previousBestScore: bestScore ?? 0 });
   }

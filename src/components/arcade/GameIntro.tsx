@@ -15,7 +15,7 @@ import { Screen } from '../layout/Screen';
 import { GamePicture } from './GamePicture';
 import { GradientPanel } from './GradientPanel';
 import { HowToPlay } from './HowToPlay';
-import { useSceneScale } from './useSceneScale';
+import { useSceneLayout } from './useSceneLayout';
 
 const PICTURE_SIZE = 140;
 
@@ -35,7 +35,7 @@ export function GameIntro({
   const isRelaxed = useAppSelector(
     state => state.preferences.isRelaxedModeEnabled,
   );
-  const sceneScale = useSceneScale();
+  const { sceneScale } = useSceneLayout();
   const { panel, backdrop } = gamePalettes[game.id];
 
   return (
@@ -51,7 +51,21 @@ export function GameIntro({
           />
         )
       }
-      footer={<Button label={t('play')} icon={Play} onPress={onPlay} />}
+      footer={
+        <>
+          {game.isTimed && (
+            <SwitchField
+              label={t('relaxedMode')}
+              hint={t('relaxedModeHint')}
+              value={isRelaxed}
+              onChange={isRelaxedModeEnabled =>
+                dispatch(preferencesChanged({ isRelaxedModeEnabled }))
+              }
+            />
+          )}
+          <Button label={t('play')} icon={Play} onPress={onPlay} />
+        </>
+      }
     >
       <GradientPanel stops={panel}>
         <Floating>
@@ -62,16 +76,6 @@ export function GameIntro({
         </ThemedText>
       </GradientPanel>
       <HowToPlay gameId={game.id} />
-      {game.isTimed && (
-        <SwitchField
-          label={t('relaxedMode')}
-          hint={t('relaxedModeHint')}
-          value={isRelaxed}
-          onChange={isRelaxedModeEnabled =>
-            dispatch(preferencesChanged({ isRelaxedModeEnabled }))
-          }
-        />
-      )}
     </Screen>
   );
 }

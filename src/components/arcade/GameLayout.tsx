@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { gamePalettes } from '../../theme/arcadePalette';
-import { spacing } from '../../theme/tokens';
+import { colors, spacing } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
 import { ProgressBar } from '../common/ProgressBar';
 import { Row } from '../layout/Row';
@@ -37,7 +37,7 @@ export function GameLayout({
       {...screenProps}
       backdrop={backdrop}
       leading="none"
-      contentStyle={styles.content}
+      contentStyle={Boolean(screenProps.footer) && styles.aboveFooter}
       headerRight={status}
       headerCenter={
         <Row gap={spacing.md}>
@@ -49,6 +49,7 @@ export function GameLayout({
                 label={t('progress')}
                 color={accent}
                 height={spacing.md}
+                style={styles.track}
               />
             )}
           </View>
@@ -59,6 +60,7 @@ export function GameLayout({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.xs },
+  aboveFooter: { paddingBottom: spacing.xs },
   bar: { flex: 1 },
+  track: { backgroundColor: colors.glass },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type {
@@ -26,11 +26,13 @@ import { Section } from '../layout/Section';
 import { EarnedXpPill } from './EarnedXpPill';
 import type { GameOutcome } from './gameTypes';
 import { GradientPanel } from './GradientPanel';
-import { useSceneScale } from './useSceneScale';
+import { useSceneLayout } from './useSceneLayout';
 
 const GLIM_SIZE = 112;
 const MAX_LESSON_COUNT = 3;
 const MAX_CAREER_COUNT = 8;
+/** The button appears under the game's keys, where one tap too many would dismiss the result. */
+const REPLAY_DELAY_MS = 700;
 
 interface GameResultProps {
   game: GameEntry;
@@ -51,21 +53,32 @@ export function GameResult({
 }: GameResultProps): ReactElement {
   const { t } = useTranslation('arcade');
   const navigation = useNavigation();
-  const sceneScale = useSceneScale();
+  const { sceneScale } = useSceneLayout();
   const { score, summary, lessons, careerIds } = outcome;
   const { panel, backdrop } = gamePalettes[game.id];
   const isNewBest = score > previousBestScore;
   const metCareers = [...new Set(careerIds)]
     .slice(0, MAX_CAREER_COUNT)
     .flatMap(id => careers.filter(career => career.id === id));
+  const [isReplayEnabled, setIsReplayEnabled] = useState(false);
   useAnnouncement(summary);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsReplayEnabled(true), REPLAY_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
 
   return (
     <Screen
       title={t(game.titleKey)}
       leading="close"
       backdrop={backdrop}
-      footer={<Button label={t('playAgain')} onPress={onPlayAgain} />}
+      footer={
+        <Button
+          label={t(game.id === 'robot-route' ? 'chooseLevel' : 'playAgain')}
+          isDisabled={!isReplayEnabled}
+          onPress={onPlayAgain}
+        />
+      }
     >
       <GradientPanel stops={panel} style={styles.panel}>
         <Row gap={spacing.lg}>

@@ -48,6 +48,11 @@ export function PausablePlay({
   useCelebrationPause();
   useHardwareBack(pauseGame);
   useEffect(() => {
+    // iOS's swipe to go back would compete with the games' own swipes.
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
+  useEffect(() => {
     const subscription = AppState.addEventListener('change', status => {
       if (status !== 'active') {
         pauseGame();

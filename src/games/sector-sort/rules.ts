@@ -7,8 +7,8 @@ import { createRandom, pickItem, sampleItems, shuffleItems } from '../random';
 
 export const STARTING_LIVES = 3;
 /** The number of target sectors in each wave. */
-const WAVE_SECTOR_COUNTS = [2, 3, 4];
-const JOBS_PER_SECTOR = 2;
+const WAVE_SECTOR_COUNTS = [2, 3, 3];
+const JOBS_PER_WAVE = 6;
 const FIRST_FALL_DURATION_MS = 7000;
 const FALL_DURATION_FACTOR = 0.94;
 const BASE_POINTS = 10;
@@ -45,7 +45,7 @@ export function createSortState(
       sampleItems(
         random,
         careers.filter(career => career.sectorId === sectorId),
-        JOBS_PER_SECTOR,
+        JOBS_PER_WAVE / sectorCount,
       ),
     );
     return shuffleItems(random, waveCareers).map(career => ({

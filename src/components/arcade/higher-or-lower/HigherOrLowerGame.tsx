@@ -25,11 +25,13 @@ import { KeyRow } from '../KeyRow';
 import { PayCard } from './PayCard';
 
 const REVEAL_DURATION_MS = 1300;
-const STREAK_MILESTONE = 10;
+/** The progress bar fills at this streak, or at a new best score when that is higher. */
+const MIN_STREAK_GOAL = 10;
 
 export function HigherOrLowerGame({
   content,
   seed,
+  bestScore,
   onFinish,
 }: GameProps): ReactElement {
   const { t } = useTranslation('games');
@@ -82,7 +84,7 @@ export function HigherOrLowerGame({
 
   return (
     <GameLayout
-      fraction={(streak % STREAK_MILESTONE) / STREAK_MILESTONE}
+      fraction={streak / Math.max(MIN_STREAK_GOAL, bestScore + 1)}
       status={
         <StatPill
           art="high_voltage"

@@ -9,9 +9,9 @@ import { Art } from '../../common/Art';
 import { PopIn } from '../../common/PopIn';
 import { ThemedText } from '../../common/ThemedText';
 import { GradientPanel } from '../GradientPanel';
-import { useSceneScale } from '../useSceneScale';
+import { useSceneLayout } from '../useSceneLayout';
 
-const ART_SIZE = 104;
+const ART_SIZE = 112;
 
 interface PayCardProps {
   career: CareerWithPay;
@@ -25,20 +25,20 @@ export function PayCard({
   isRevealed,
 }: PayCardProps): ReactElement {
   const { t } = useTranslation('games');
-  const sceneScale = useSceneScale();
+  const { sceneScale, isShortScreen } = useSceneLayout();
   return (
     <PopIn initialScale={0.92} style={styles.card}>
       <GradientPanel stops={stops} style={styles.panel}>
         <Art name={career.art} size={ART_SIZE * sceneScale} />
         <ThemedText
-          variant={sceneScale < 0.75 ? 'subheading' : 'heading'}
+          variant={isShortScreen ? 'subheading' : 'heading'}
           align="center"
         >
           {career.title}
         </ThemedText>
         <PopIn key={String(isRevealed)} initialScale={1.5}>
           <ThemedText
-            variant={sceneScale < 0.75 ? 'title' : 'display'}
+            variant={isShortScreen ? 'title' : 'display'}
             color={isRevealed ? sceneColors.litWindow : colors.text}
           >
             {isRevealed

@@ -92,6 +92,7 @@ export function InboxRushGame({
   const selectedMessage =
     state.inbox.find(message => message === tappedMessage) ??
     getItemAt(state.inbox, 0);
+  const isNearlyFull = state.inbox.length >= INBOX_CAPACITY - 1;
   const latest = state.handled[state.handled.length - 1];
   const feedbackText = latest
     ? describeHandling(t, latest)
@@ -168,9 +169,7 @@ export function InboxRushGame({
       >
         <Row style={styles.titleBar}>
           <Art
-            name={
-              state.inbox.length >= INBOX_CAPACITY - 1 ? 'fire' : 'inbox_tray'
-            }
+            name={isNearlyFull ? 'fire' : 'inbox_tray'}
             size={sizes.artSmall}
           />
           <ThemedText variant="subheading">
@@ -182,11 +181,7 @@ export function InboxRushGame({
           <ProgressBar
             fraction={state.inbox.length / INBOX_CAPACITY}
             label={t('inboxRush.inboxSpace')}
-            color={
-              state.inbox.length >= INBOX_CAPACITY - 1
-                ? colors.error
-                : colors.primary
-            }
+            color={isNearlyFull ? colors.error : colors.primary}
             style={styles.capacity}
           />
         </Row>
@@ -204,6 +199,12 @@ export function InboxRushGame({
             />
           ))}
         </View>
+        {Array.from(
+          { length: INBOX_CAPACITY - state.inbox.length },
+          (_, index) => (
+            <View key={index} style={styles.freeSlot} />
+          ),
+        )}
       </GradientPanel>
     </GameLayout>
   );
@@ -219,6 +220,13 @@ const styles = StyleSheet.create({
   },
   titleBar: { paddingHorizontal: spacing.xs },
   capacity: { flex: 1 },
+  freeSlot: {
+    flexGrow: 1,
+    borderRadius: radii.control,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.glass,
+  },
   messages: { gap: spacing.xs + 2 },
   feedback: { minHeight: 2 * typography.caption.lineHeight },
 });

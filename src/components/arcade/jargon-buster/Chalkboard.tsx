@@ -21,9 +21,9 @@ import { PopIn } from '../../common/PopIn';
 import { ThemedText } from '../../common/ThemedText';
 import { Row } from '../../layout/Row';
 import { GradientPanel } from '../GradientPanel';
-import { useSceneScale } from '../useSceneScale';
+import { useSceneLayout } from '../useSceneLayout';
 
-const ART_SIZE = 96;
+const ART_SIZE = 120;
 
 interface ChalkboardProps {
   puzzle: WordPuzzle;
@@ -32,7 +32,7 @@ interface ChalkboardProps {
 
 export function Chalkboard({ puzzle, art }: ChalkboardProps): ReactElement {
   const { t } = useTranslation('games');
-  const sceneScale = useSceneScale();
+  const { sceneScale, isShortScreen } = useSceneLayout();
   const { panel, accent } = gamePalettes['jargon-buster'];
   const spelling = getSpelling(puzzle);
   const isWrong = isWordFull(puzzle) && !isWordSolved(puzzle);
@@ -42,7 +42,7 @@ export function Chalkboard({ puzzle, art }: ChalkboardProps): ReactElement {
     <GradientPanel stops={panel} style={styles.board}>
       <Art name={art} size={ART_SIZE * sceneScale} />
       <ThemedText
-        variant={sceneScale < 0.75 ? 'subheading' : 'heading'}
+        variant={isShortScreen ? 'subheading' : 'heading'}
         align="center"
       >
         {puzzle.term.meaning}

@@ -11,9 +11,18 @@ import { PopIn } from '../../common/PopIn';
 import { ThemedText } from '../../common/ThemedText';
 import { Row } from '../../layout/Row';
 import { GradientPanel } from '../GradientPanel';
-import { useSceneScale } from '../useSceneScale';
+import { useSceneLayout } from '../useSceneLayout';
 
-const ART_SIZE = 72;
+const ART_SIZE = 96;
+const SHOPPERS_PER_CROWD_UNIT = 3.5;
+const SHOPPER_ART: ArtName[] = [
+  'woman_walking_medium_skin_tone',
+  'man_in_manual_wheelchair_dark_skin_tone',
+  'man_walking_light_skin_tone',
+  'woman_running_dark_skin_tone',
+  'man_walking_medium_dark_skin_tone',
+  'woman_with_white_cane_light_skin_tone',
+];
 const STRIPE_COUNT = 7;
 const ITEMS_PER_PICTURE = 20;
 const MAX_PICTURE_COUNT = 4;
@@ -39,7 +48,7 @@ export function StallScene({
   hasTraded,
 }: StallSceneProps): ReactElement {
   const { t } = useTranslation('games');
-  const sceneScale = useSceneScale();
+  const { sceneScale, isShortScreen } = useSceneLayout();
   const weather = hasTraded ? day.weather : day.forecast;
   const pictureCount = Math.min(
     MAX_PICTURE_COUNT,
@@ -49,21 +58,20 @@ export function StallScene({
   return (
     <GradientPanel stops={sceneColors.weather[weather]} style={styles.scene}>
       <Row style={styles.outlook}>
-        <Art
-          name={WEATHER_ART[weather]}
-          size={ART_SIZE * Math.max(0.6, sceneScale)}
-        />
+        <Art name={WEATHER_ART[weather]} size={ART_SIZE * sceneScale} />
         <View style={styles.outlookText}>
-          <ThemedText variant="subheading">
+          <ThemedText variant={isShortScreen ? 'subheading' : 'heading'}>
             {t(hasTraded ? 'marketStall.weather' : 'marketStall.forecast', {
               weather: t(`marketStall.weathers.${weather}`),
             })}
           </ThemedText>
-          <ThemedText variant="caption">{day.event.text}</ThemedText>
+          <ThemedText variant={isShortScreen ? 'caption' : 'body'}>
+            {day.event.text}
+          </ThemedText>
         </View>
         <Art name={day.event.art} size={sizes.touchTarget} />
       </Row>
-      {(sceneScale > 0.6 || !hasTraded) && (
+      {(!isShortScreen || !hasTraded) && (
         <View style={styles.stall}>
           <Row gap={0}>
             {Array.from({ length: STRIPE_COUNT }, (_, index) => (
@@ -93,7 +101,7 @@ export function StallScene({
             />
             {Array.from({ length: pictureCount }, (_, index) => (
               <PopIn key={index} initialScale={0.3}>
-                <Art name={product.art} size={ART_SIZE * 0.6 * sceneScale} />
+                <Art name={product.art} size={(ART_SIZE / 2.4) * sceneScale} />
               </PopIn>
             ))}
           </Row>
@@ -113,12 +121,22 @@ export function StallScene({
           </View>
         </View>
       )}
+      {!isShortScreen && !hasTraded && (
+        <Row gap={0} style={styles.pavement}>
+          {SHOPPER_ART.slice(
+            0,
+            Math.round(day.event.crowdFactor * SHOPPERS_PER_CROWD_UNIT),
+          ).map(name => (
+            <Art key={name} name={name} size={sizes.control} />
+          ))}
+        </Row>
+      )}
     </GradientPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  scene: { justifyContent: 'space-between', padding: 0 },
+  scene: { gap: 0, padding: 0 },
   outlook: {
     flexGrow: 1,
     alignSelf: 'stretch',
@@ -126,6 +144,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   outlookText: { flex: 1 },
+  pavement: {
+    alignSelf: 'stretch',
+    justifyContent: 'space-evenly',
+    paddingBottom: spacing.xs,
+    backgroundColor: colors.glass,
+  },
   stall: { width: '80%', maxWidth: sizes.maxDialogWidth },
   stripe: {
     flex: 1,

@@ -38,6 +38,7 @@ import { GameKey } from '../GameKey';
 import { GameLayout } from '../GameLayout';
 import { GameTimeout } from '../GameTimeout';
 import { KeyRow } from '../KeyRow';
+import { useSceneLayout } from '../useSceneLayout';
 import { COMMAND_ICONS } from './commandIcons';
 import { ProgramStrip } from './ProgramStrip';
 import { Warehouse } from './Warehouse';
@@ -57,6 +58,7 @@ export function LevelEditor({
 }: LevelEditorProps): ReactElement {
   const { t } = useTranslation('games');
   const playFeedback = useFeedback();
+  const { isShortScreen } = useSceneLayout();
   const [program, setProgram] = useState(EMPTY_PROGRAM);
   const [playback, setPlayback] = useState<{
     run: RobotRun;
@@ -176,7 +178,7 @@ export function LevelEditor({
           />
         </Row>
         <ThemedText
-          variant="caption"
+          variant={isShortScreen ? 'caption' : 'body'}
           color={outcome ? colors.primary : colors.textMuted}
         >
           {program.isLoopOpen ? t('robotRoute.loopHint') : message}

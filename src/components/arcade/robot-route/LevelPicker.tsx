@@ -9,7 +9,7 @@ import { ThemedText } from '../../common/ThemedText';
 import { Grid } from '../../layout/Grid';
 import { GameKey } from '../GameKey';
 import { GameLayout } from '../GameLayout';
-import { useSceneScale } from '../useSceneScale';
+import { useSceneLayout } from '../useSceneLayout';
 
 interface LevelPickerProps {
   levels: RobotLevel[];
@@ -23,7 +23,7 @@ export function LevelPicker({
   onSelect,
 }: LevelPickerProps): ReactElement {
   const { t } = useTranslation('games');
-  const sceneScale = useSceneScale();
+  const { sceneScale } = useSceneLayout();
   return (
     <GameLayout
       fraction={solvedCount / levels.length}

@@ -93,6 +93,7 @@ export function ProgramStrip({
 
 const styles = StyleSheet.create({
   strip: {
+    alignContent: 'center',
     minHeight: sizes.control,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,

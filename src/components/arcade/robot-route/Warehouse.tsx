@@ -144,6 +144,12 @@ export function Warehouse({
                         name === 'wall' ? styles.wall : styles.floor,
                       ]}
                     >
+                      {name === 'wall' && (
+                        <>
+                          <View style={styles.shelf} />
+                          <View style={styles.shelf} />
+                        </>
+                      )}
                       {name === 'parcel' && (
                         <Art name="package" size={cellSize * 0.66} />
                       )}
@@ -176,7 +182,16 @@ const styles = StyleSheet.create({
     borderColor: gamePalettes['robot-route'].accent,
     backgroundColor: applyOpacity(gamePalettes['robot-route'].accent, 0.28),
   },
-  wall: { backgroundColor: applyOpacity(colors.tabBar, 0.45) },
+  wall: {
+    justifyContent: 'space-evenly',
+    backgroundColor: applyOpacity(colors.tabBar, 0.55),
+  },
+  shelf: {
+    width: '70%',
+    height: '10%',
+    borderRadius: radii.pill,
+    backgroundColor: applyOpacity(colors.orange, 0.45),
+  },
   robot: {
     position: 'absolute',
     top: 0,

@@ -4,15 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { ArcadeCareer, RouteStep } from '../../../api/generated/arcadeApi';
 import { gamePalettes, sceneColors } from '../../../theme/arcadePalette';
-import { colors, radii, sizes, spacing } from '../../../theme/tokens';
+import { colors, radii, sizes } from '../../../theme/tokens';
 import { Art } from '../../common/Art';
 import { PopIn } from '../../common/PopIn';
 import { ThemedText } from '../../common/ThemedText';
 import { GradientPanel } from '../GradientPanel';
+import { useSceneLayout } from '../useSceneLayout';
 
-const STONE_SIZE = 46;
+const STONE_SIZE = 58;
+const MIN_STONE_SIZE = 44;
 /** The vertical position of each stone, as a fraction of the river's free height. */
-const STONE_POSITIONS = [0.2, 0.75, 0.3, 0.8];
+const STONE_POSITIONS = [0.3, 0.7, 0.3, 0.7];
+const HOP_DELAY_MS = 160;
 
 interface RiverProps {
   route: RouteStep[];
@@ -22,6 +25,16 @@ interface RiverProps {
 
 export function River({ route, career, isCrossed }: RiverProps): ReactElement {
   const { t } = useTranslation('games');
+  const { sceneScale } = useSceneLayout();
+  const size = Math.max(MIN_STONE_SIZE, STONE_SIZE * sceneScale);
+  const stoneSize = { width: size, height: size };
+  const positions = isCrossed
+    ? STONE_POSITIONS.slice(0, route.length)
+    : STONE_POSITIONS;
+  const traveller = (
+    <Art name="woman_student_medium_skin_tone" size={sizes.touchTarget} />
+  );
+
   return (
     <GradientPanel
       stops={gamePalettes['route-builder'].panel}
@@ -35,25 +48,24 @@ export function River({ route, career, isCrossed }: RiverProps): ReactElement {
           preserveAspectRatio="none"
         >
           <Path
-            d="M0 0h15q5 25 1 50t2 50H0zM100 0H83q-3 25 1 50t-2 50h18z"
+            d="M0 0h13q4 25 3 50t-2 50H0zM100 0H87q-2 25-3 50t2 50h14z"
             fill={sceneColors.riverBank}
+            stroke={sceneColors.wood}
+            strokeWidth={4}
+            vectorEffect="non-scaling-stroke"
           />
           <Path
-            d="M38 12q3-4 6 0t6 0M62 9q3-4 6 0t6 0M24 86q3-4 6 0t6 0M52 92q3-4 6 0t6 0"
+            d="M38 10q3-3 6 0t6 0M66 16q3-3 6 0t6 0M22 84q3-3 6 0t6 0M52 93q3-3 6 0t6 0"
             fill="none"
             stroke={colors.white}
-            strokeWidth={0.7}
+            strokeWidth={2}
+            vectorEffect="non-scaling-stroke"
             opacity={0.35}
           />
         </Svg>
       </View>
       <View style={styles.bank}>
-        <Art
-          name={
-            isCrossed ? 'footprints' : 'woman_student_medium_dark_skin_tone'
-          }
-          size={sizes.touchTarget}
-        />
+        {isCrossed ? <Art name="school" size={sizes.touchTarget} /> : traveller}
         <ThemedText
           variant="captionStrong"
           color={colors.textOnAccent}
@@ -62,21 +74,26 @@ export function River({ route, career, isCrossed }: RiverProps): ReactElement {
           {t('routeBuilder.start')}
         </ThemedText>
       </View>
-      {STONE_POSITIONS.map((position, index) => {
+      {positions.map((position, index) => {
         const step = route[index];
         return (
           <View key={index} aria-hidden style={styles.lane}>
             <View style={{ flexGrow: position }} />
             {step ? (
               <PopIn
-                key={step.id}
+                key={`${step.id}-${isCrossed}`}
+                delayMs={isCrossed ? index * HOP_DELAY_MS : 0}
                 initialScale={1.8}
-                style={[styles.stone, isCrossed && styles.crossedStone]}
+                style={[
+                  styles.stone,
+                  stoneSize,
+                  isCrossed && styles.crossedStone,
+                ]}
               >
-                <Art name={step.art} size={spacing.xxl} />
+                <Art name={step.art} size={size * 0.68} />
               </PopIn>
             ) : (
-              <View style={[styles.stone, styles.emptyStone]}>
+              <View style={[styles.stone, stoneSize, styles.emptyStone]}>
                 <ThemedText variant="subheading" maxFontSizeMultiplier={1}>
                   {index + 1}
                 </ThemedText>
@@ -87,10 +104,11 @@ export function River({ route, career, isCrossed }: RiverProps): ReactElement {
         );
       })}
       <View style={styles.bank}>
-        <Art
-          name={isCrossed ? 'party_popper' : 'triangular_flag'}
-          size={sizes.artSmall}
-        />
+        {isCrossed ? (
+          <PopIn delayMs={route.length * HOP_DELAY_MS}>{traveller}</PopIn>
+        ) : (
+          <Art name="triangular_flag" size={sizes.artSmall} />
+        )}
         <Art name={career.art} size={sizes.touchTarget} />
       </View>
     </GradientPanel>
@@ -103,13 +121,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'stretch',
     gap: 0,
-    padding: spacing.xs,
+    padding: 0,
   },
-  bank: { alignItems: 'center', justifyContent: 'center' },
+  bank: { width: '16%', alignItems: 'center', justifyContent: 'center' },
   lane: { flex: 1, alignItems: 'center' },
   stone: {
-    width: STONE_SIZE,
-    height: STONE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -9,7 +9,8 @@ import {
   ROUTES_PER_PUZZLE,
 } from '../../../games/route-builder/rules';
 import type { GameProps } from '../gameTypes';
-import { formatRoute, RouteRound } from './RouteRound';
+import { formatRoute } from './formatRoute';
+import { RouteRound } from './RouteRound';
 
 interface Crossing {
   puzzle: RoutePuzzle;

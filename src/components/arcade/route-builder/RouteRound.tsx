@@ -21,6 +21,7 @@ import { GameLayout } from '../GameLayout';
 import { KeyRow } from '../KeyRow';
 import { RoundVerdict } from '../RoundVerdict';
 import { ScorePill } from '../ScorePill';
+import { formatRoute } from './formatRoute';
 import { River } from './River';
 import { StepStone } from './StepStone';
 
@@ -32,10 +33,6 @@ interface RouteRoundProps {
   fraction: number;
   score: number;
   onComplete: (route: RouteStep[], points: number) => void;
-}
-
-export function formatRoute(route: RouteStep[]): string {
-  return route.map(({ label }) => label).join(' › ');
 }
 
 export function RouteRound({

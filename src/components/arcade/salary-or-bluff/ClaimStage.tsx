@@ -2,29 +2,44 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { getItemAt } from '../../../games/collections';
 import type { SalaryClaim } from '../../../games/salary-or-bluff/rules';
 import { gamePalettes, sceneColors } from '../../../theme/arcadePalette';
+import type { ArtName } from '../../../theme/art.generated';
 import { colors, radii, sizes, spacing } from '../../../theme/tokens';
 import { formatPounds } from '../../../utils/format';
 import { Art } from '../../common/Art';
 import { PopIn } from '../../common/PopIn';
 import { ThemedText } from '../../common/ThemedText';
+import { Row } from '../../layout/Row';
 import { GradientPanel } from '../GradientPanel';
-import { useSceneScale } from '../useSceneScale';
+import { useSceneLayout } from '../useSceneLayout';
 
-const ART_SIZE = 150;
+const ART_SIZE = 184;
+const CONTESTANT_ART: ArtName[] = [
+  'woman_tipping_hand_dark_skin_tone',
+  'man_tipping_hand_light_skin_tone',
+  'woman_with_headscarf_medium_skin_tone',
+  'man_raising_hand_medium_dark_skin_tone',
+  'woman_shrugging_light_skin_tone',
+  'man_wearing_turban_medium_skin_tone',
+  'woman_raising_hand_medium_skin_tone',
+  'man_shrugging_dark_skin_tone',
+];
 
 interface ClaimStageProps {
   claim: SalaryClaim;
+  claimIndex: number;
   isRevealed: boolean;
 }
 
 export function ClaimStage({
   claim,
+  claimIndex,
   isRevealed,
 }: ClaimStageProps): ReactElement {
   const { t } = useTranslation('games');
-  const sceneScale = useSceneScale();
+  const { sceneScale, isShortScreen } = useSceneLayout();
   const { career, stage, claimedSalary, isTrue } = claim;
 
   return (
@@ -56,23 +71,27 @@ export function ClaimStage({
           {t(`salaryOrBluff.claim.${stage}`)}
         </ThemedText>
         <ThemedText
-          variant={sceneScale < 0.75 ? 'title' : 'display'}
+          variant={isShortScreen ? 'title' : 'display'}
           color={colors.textOnAccent}
         >
           {formatPounds(claimedSalary)}
         </ThemedText>
         <View style={styles.bubbleTail} />
       </PopIn>
-      <Art name={career.art} size={ART_SIZE * sceneScale} />
-      <View style={styles.nameplate}>
+      <Art
+        name={getItemAt(CONTESTANT_ART, claimIndex % CONTESTANT_ART.length)}
+        size={ART_SIZE * sceneScale}
+      />
+      <Row style={styles.nameplate}>
+        <Art name={career.art} size={spacing.xxl} />
         <ThemedText
           variant="subheading"
           color={colors.textOnAccent}
-          align="center"
+          style={styles.title}
         >
           {career.title}
         </ThemedText>
-      </View>
+      </Row>
       {isRevealed && (
         <PopIn initialScale={2.5} style={styles.stampPosition}>
           <View
@@ -109,15 +128,19 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
     transform: [{ rotate: '45deg' }],
   },
+  title: { flexShrink: 1 },
   nameplate: {
-    paddingHorizontal: spacing.xl,
+    minWidth: '70%',
+    justifyContent: 'center',
+    marginTop: -spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.small,
     borderBottomWidth: sizes.buttonEdge,
     borderColor: colors.primaryEdge,
     backgroundColor: colors.primary,
   },
-  stampPosition: { position: 'absolute', top: '48%', right: spacing.md },
+  stampPosition: { position: 'absolute', top: '42%', right: spacing.md },
   stamp: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,

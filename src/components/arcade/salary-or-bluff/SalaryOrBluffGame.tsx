@@ -135,7 +135,11 @@ export function SalaryOrBluffGame({
         )
       }
     >
-      <ClaimStage claim={claim} isRevealed={pointsChange !== undefined} />
+      <ClaimStage
+        claim={claim}
+        claimIndex={roundIndex}
+        isRevealed={pointsChange !== undefined}
+      />
     </GameLayout>
   );
 }

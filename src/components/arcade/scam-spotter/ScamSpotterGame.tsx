@@ -30,6 +30,7 @@ import { KeyRow } from '../KeyRow';
 import { RoundVerdict } from '../RoundVerdict';
 import { ScorePill } from '../ScorePill';
 import { useRounds } from '../useRounds';
+import { useSceneLayout } from '../useSceneLayout';
 import { OfferBubble } from './OfferBubble';
 
 const RELATED_CAREER_IDS = [
@@ -72,6 +73,9 @@ export function ScamSpotterGame({
       finishGame,
     );
   const { offer, flaggedIndexes, isLookedUp, points } = round;
+  const { isShortScreen } = useSceneLayout();
+  const unmaskedArt = isScam(offer) ? 'supervillain' : 'handshake';
+  const portraitArt = points === null ? 'face_with_monocle' : unmaskedArt;
   const score = sumNumbers(rounds.map(inspection => inspection.points ?? 0));
   const remainingLookupCount =
     LOOKUP_COUNT - rounds.filter(inspection => inspection.isLookedUp).length;
@@ -158,6 +162,11 @@ export function ScamSpotterGame({
           </View>
         </Row>
         <View style={styles.thread}>
+          {!isShortScreen && (
+            <PopIn key={portraitArt} initialScale={0.5} style={styles.portrait}>
+              <Art name={portraitArt} size={sizes.artLarge} />
+            </PopIn>
+          )}
           {(isLookedUp || points !== null) && (
             <PopIn>
               <Tag icon={Search} label={offer.lookupResult} isSolid />
@@ -202,9 +211,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.shade,
   },
   senderText: { flex: 1 },
+  portrait: { alignSelf: 'center' },
   thread: {
     flexGrow: 1,
-    justifyContent: 'space-evenly',
+    justifyContent: 'center',
     gap: spacing.sm,
     padding: spacing.sm,
   },

@@ -14,15 +14,24 @@ import { getItemAt } from '../../../games/collections';
 import type { FallingJob } from '../../../games/sector-sort/rules';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { sceneColors } from '../../../theme/arcadePalette';
-import { colors, radii, spacing, springConfig } from '../../../theme/tokens';
+import {
+  colors,
+  radii,
+  sizes,
+  spacing,
+  springConfig,
+} from '../../../theme/tokens';
 import { Art } from '../../common/Art';
 import { ThemedText } from '../../common/ThemedText';
 import { useCountdown } from '../useCountdown';
 
-const CARD_WIDTH = 140;
-const CARD_HEIGHT = 132;
+const CARD_WIDTH = 168;
+const CANOPY_HEIGHT = 62;
+const CARD_HEIGHT = 170;
 /** A shorter drag is treated as a slip and sorts nothing. */
 const MIN_DRAG_DISTANCE = 30;
+/** Where the job stays in relaxed mode and under reduced motion, as a fraction of the fall. */
+const HOVER_FRACTION = 0.35;
 
 interface FallingJobCardProps {
   job: FallingJob;
@@ -83,7 +92,7 @@ export function FallingJobCard({
   });
   const positionStyle = useAnimatedStyle(() => {
     const fallenFraction =
-      isFalling && !isMotionReduced ? elapsedFraction.value : 0.35;
+      isFalling && !isMotionReduced ? elapsedFraction.value : HOVER_FRACTION;
     return {
       transform: [
         { translateX: offsetX.value },
@@ -110,7 +119,12 @@ export function FallingJobCard({
           positionStyle,
         ]}
       >
-        <Svg aria-hidden width={CARD_WIDTH} height={52} viewBox="0 0 140 52">
+        <Svg
+          aria-hidden
+          width={CARD_WIDTH}
+          height={CANOPY_HEIGHT}
+          viewBox="0 0 140 52"
+        >
           <Path
             d="M20 30 44 52M120 30 96 52M70 30v22"
             stroke={colors.white}
@@ -126,9 +140,9 @@ export function FallingJobCard({
           />
         </Svg>
         <View style={styles.crate}>
-          <Art name={career.art} size={spacing.xxl} />
+          <Art name={career.art} size={sizes.art} />
           <ThemedText
-            variant="captionStrong"
+            variant="subheading"
             color={colors.textOnAccent}
             align="center"
             selectable={false}

@@ -26,7 +26,7 @@ import { KeyRow } from '../KeyRow';
 import { ScorePill } from '../ScorePill';
 import { FallingJobCard } from './FallingJobCard';
 
-const BIN_COLORS = [colors.primary, colors.green, colors.lilac, colors.warning];
+const BIN_COLORS = [colors.primary, colors.green, colors.lilac];
 
 export function SectorSortGame({
   content,

@@ -28,7 +28,7 @@ import { Tag } from '../../common/Tag';
 import { ThemedText } from '../../common/ThemedText';
 import { Row } from '../../layout/Row';
 import { GradientPanel } from '../GradientPanel';
-import { useSceneScale } from '../useSceneScale';
+import { useSceneLayout } from '../useSceneLayout';
 
 const ART_SIZE = 168;
 const SWIPE_DISTANCE = 80;
@@ -44,7 +44,7 @@ export function DecisionCard({
   onDecide,
 }: DecisionCardProps): ReactElement {
   const { t } = useTranslation('games');
-  const sceneScale = useSceneScale();
+  const { sceneScale } = useSceneLayout();
   const offsetX = useSharedValue(0);
   useAnnouncement(decision.text);
 

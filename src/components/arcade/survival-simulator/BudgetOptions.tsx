@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BudgetOption } from '../../../api/generated/arcadeApi';
-import { colors, sizes, spacing } from '../../../theme/tokens';
+import { sizes, spacing } from '../../../theme/tokens';
 import { formatPounds } from '../../../utils/format';
 import { Art } from '../../common/Art';
 import { RowCard } from '../../common/RowCard';
@@ -50,5 +50,5 @@ export function BudgetOptions({
 
 const styles = StyleSheet.create({
   options: { gap: spacing.sm },
-  option: { borderColor: colors.glass, backgroundColor: colors.glass },
+  option: { paddingVertical: spacing.sm },
 });

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { spacing } from '../../../theme/tokens';
+import { sceneColors } from '../../../theme/arcadePalette';
+import { radii, sizes, spacing } from '../../../theme/tokens';
 import { Art, type ArtReference } from '../../common/Art';
 import { PopIn } from '../../common/PopIn';
 import { ThemedText } from '../../common/ThemedText';
-import { useSceneScale } from '../useSceneScale';
+import { GradientPanel } from '../GradientPanel';
+import { useSceneLayout } from '../useSceneLayout';
 
 const ART_SIZE = 132;
 
@@ -14,27 +16,57 @@ interface QuestionSceneProps {
   question: string;
 }
 
+/** Sets `question` in a room at night. On a short screen the picture moves beside the text. */
 export function QuestionScene({
   art,
   question,
 }: QuestionSceneProps): ReactElement {
-  const sceneScale = useSceneScale();
+  const { isShortScreen } = useSceneLayout();
   useAnnouncement(question);
+
   return (
-    <PopIn key={question} style={styles.scene}>
-      {sceneScale > 0.6 && <Art name={art} size={ART_SIZE * sceneScale} />}
-      <ThemedText role="heading" variant="heading" align="center">
+    <GradientPanel
+      stops={sceneColors.room}
+      style={isShortScreen ? styles.shortRoom : styles.room}
+    >
+      {!isShortScreen && (
+        <>
+          <View style={styles.floor} />
+          <Art name="window" size={sizes.control} style={styles.window} />
+          <Art name="potted_plant" size={sizes.control} style={styles.plant} />
+        </>
+      )}
+      <PopIn key={question} initialScale={0.5}>
+        <Art name={art} size={isShortScreen ? sizes.control : ART_SIZE} />
+      </PopIn>
+      <ThemedText
+        role="heading"
+        variant={isShortScreen ? 'subheading' : 'heading'}
+        align="center"
+        style={styles.question}
+      >
         {question}
       </ThemedText>
-    </PopIn>
+    </GradientPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  scene: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
+  room: { gap: spacing.sm, paddingBottom: sizes.touchTarget },
+  shortRoom: {
+    flexDirection: 'row',
     gap: spacing.sm,
+    borderRadius: radii.card,
   },
+  floor: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: spacing.xl,
+    backgroundColor: sceneColors.woodEdge,
+  },
+  window: { position: 'absolute', top: spacing.xl, left: spacing.xl },
+  plant: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+  question: { flexShrink: 1 },
 });

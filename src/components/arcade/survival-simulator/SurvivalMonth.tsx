@@ -11,14 +11,13 @@ import {
   MONTH_COUNT,
   playMonth,
 } from '../../../games/survival-simulator/rules';
-import { sizes } from '../../../theme/tokens';
 import { formatPounds } from '../../../utils/format';
 import { Button } from '../../common/Button';
-import { Glim } from '../../common/Glim';
-import { SpeechBubble } from '../../common/SpeechBubble';
 import { StatPill } from '../../common/StatPill';
+import { Notice } from '../../feedback/Notice';
 import { GameLayout } from '../GameLayout';
 import { MoneySheet } from '../MoneySheet';
+import { useSceneLayout } from '../useSceneLayout';
 import { BankCard } from './BankCard';
 import { BudgetOptions } from './BudgetOptions';
 import { QuestionScene } from './QuestionScene';
@@ -40,6 +39,7 @@ export function SurvivalMonth({
   const { t } = useTranslation('games');
   const [lifestyle, setLifestyle] = useState<BudgetOption | null>(null);
   const [settledState, setSettledState] = useState<BudgetState | null>(null);
+  const { isShortScreen } = useSceneLayout();
   const monthIndex = state.statements.length;
 
   function renderStep(): ReactElement {
@@ -60,10 +60,11 @@ export function SurvivalMonth({
             }}
             formatAmount={formatPounds}
           />
-          <SpeechBubble
-            portrait={<Glim size={sizes.control} />}
-            text={surprise.lesson}
-          />
+          {isShortScreen ? (
+            <Notice message={surprise.lesson} />
+          ) : (
+            <QuestionScene art="light_bulb" question={surprise.lesson} />
+          )}
         </>
       );
     }

@@ -42,12 +42,19 @@ export function SurvivalSetup({
             title={offer.title}
             subtitle={t('survival.starterPay', {
               salary: formatPounds(offer.pay.starter),
-              source: offer.pay.source,
-              year: offer.pay.year,
             })}
             onPress={() => setCareer(offer)}
           />
         ))}
+        <ThemedText variant="caption" color={colors.textMuted} align="center">
+          {[
+            ...new Set(
+              jobOffers.map(({ pay: { source, year } }) =>
+                t('survival.paySource', { source, year }),
+              ),
+            ),
+          ].join('. ')}
+        </ThemedText>
       </GameLayout>
     );
   }

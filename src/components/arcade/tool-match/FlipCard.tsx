@@ -20,10 +20,10 @@ import {
 import { Art, type ArtReference } from '../../common/Art';
 import { SpringPressable } from '../../common/SpringPressable';
 import { ThemedText } from '../../common/ThemedText';
-import { useSceneScale } from '../useSceneScale';
+import { useSceneLayout } from '../useSceneLayout';
 
 const FLIP_DURATION_MS = 260;
-const ART_SIZE = 64;
+const ART_SIZE = 72;
 
 interface FlipCardProps {
   cardNumber: number;
@@ -45,7 +45,7 @@ export function FlipCard({
   onPress,
 }: FlipCardProps): ReactElement {
   const { t } = useTranslation('games');
-  const sceneScale = useSceneScale();
+  const { sceneScale } = useSceneLayout();
   const isShown = isFaceUp || isMatched;
   const flipProgress = useSharedValue(0);
   useEffect(() => {
@@ -83,7 +83,7 @@ export function FlipCard({
       >
         <Art
           name={face === 'job' ? 'briefcase' : 'toolbox'}
-          size={ART_SIZE * 0.8 * sceneScale}
+          size={ART_SIZE * sceneScale}
         />
       </Animated.View>
       <Animated.View

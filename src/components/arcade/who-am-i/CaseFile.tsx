@@ -14,9 +14,9 @@ import { Art } from '../../common/Art';
 import { Card } from '../../common/Card';
 import { PopIn } from '../../common/PopIn';
 import { ThemedText } from '../../common/ThemedText';
-import { useSceneScale } from '../useSceneScale';
+import { useSceneLayout } from '../useSceneLayout';
 
-const PORTRAIT_SIZE = 104;
+const PORTRAIT_SIZE = 96;
 
 interface CaseFileProps {
   mystery: Mystery;
@@ -25,7 +25,7 @@ interface CaseFileProps {
 
 export function CaseFile({ mystery, sectorName }: CaseFileProps): ReactElement {
   const { t } = useTranslation('games');
-  const sceneScale = useSceneScale();
+  const { sceneScale, isShortScreen } = useSceneLayout();
   const { answer, dayMoment, clueCount, isSolved } = mystery;
   const clueValues: Record<ClueKind, string> = {
     subjects: answer.schoolSubjects.join(', '),
@@ -37,12 +37,12 @@ export function CaseFile({ mystery, sectorName }: CaseFileProps): ReactElement {
 
   return (
     <Card isPaper style={styles.file}>
-      <Art name="paperclip" size={spacing.xxl} style={styles.clip} />
-      {sceneScale > 0.6 && (
+      <Art name="pushpin" size={spacing.xxl} style={styles.clip} />
+      {!isShortScreen && (
         <PopIn key={String(isSolved)} style={styles.portrait}>
           <Art
             name={isSolved ? answer.art : 'bust_in_silhouette'}
-            size={PORTRAIT_SIZE * sceneScale * 0.8}
+            size={PORTRAIT_SIZE * sceneScale}
           />
         </PopIn>
       )}
@@ -50,11 +50,11 @@ export function CaseFile({ mystery, sectorName }: CaseFileProps): ReactElement {
         index < clueCount ? (
           <PopIn key={kind} initialScale={0.95}>
             <ThemedText
-              variant={sceneScale > 0.6 ? 'body' : 'caption'}
+              variant={isShortScreen ? 'caption' : 'body'}
               color={colors.textOnAccent}
             >
               <ThemedText
-                variant={sceneScale > 0.6 ? 'bodyStrong' : 'captionStrong'}
+                variant={isShortScreen ? 'captionStrong' : 'bodyStrong'}
                 color={sceneColors.mistakeOnPaper}
               >
                 {t(`whoAmI.clues.${kind}`)}{' '}

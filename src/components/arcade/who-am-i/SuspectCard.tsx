@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ArcadeCareer } from '../../../api/generated/arcadeApi';
 import type { Mystery } from '../../../games/who-am-i/rules';
+import { gamePalettes } from '../../../theme/arcadePalette';
 import { colors, radii, sizes, spacing } from '../../../theme/tokens';
 import { Art } from '../../common/Art';
 import { SpringPressable } from '../../common/SpringPressable';
@@ -51,7 +52,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 2,
     borderColor: colors.transparent,
-    backgroundColor: colors.glass,
+    backgroundColor: gamePalettes['who-am-i'].panel[0],
   },
   answer: { borderColor: colors.success },
   dimmed: { opacity: 0.4 },
