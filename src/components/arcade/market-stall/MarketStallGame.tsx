@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { sumNumbers } from '../../../games/arithmetic';
 import { getItemAt } from '../../../games/collections';
 import {
@@ -15,13 +16,15 @@ import {
   STOCK_STEP,
 } from '../../../games/market-stall/rules';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { spacing } from '../../../theme/tokens';
+import { Stepper } from '../../business/Stepper';
 import { Button } from '../../common/Button';
+import { Card } from '../../common/Card';
 import { StatPill } from '../../common/StatPill';
 import { GameLayout } from '../GameLayout';
 import type { GameProps } from '../gameTypes';
 import { DayReceipt } from './DayReceipt';
 import { formatPence } from './formatPence';
-import { PlanStepper } from './PlanStepper';
 import { StallScene } from './StallScene';
 
 const RELATED_CAREER_IDS = [
@@ -114,31 +117,36 @@ export function MarketStallGame({
       {report ? (
         <DayReceipt report={report} />
       ) : (
-        <>
-          <PlanStepper
-            kind="price"
-            hint={t('marketStall.price.hint', {
+        <Card style={styles.controls}>
+          <Stepper
+            label={t('marketStall.price')}
+            hint={t('marketStall.usualPrice', {
               price: formatPence(product.usualPricePence),
             })}
             value={pricePence}
-            valueText={formatPence(pricePence)}
-            step={PRICE_STEP_PENCE}
+            min={PRICE_STEP_PENCE}
             max={getMaxPricePence(product)}
+            step={PRICE_STEP_PENCE}
+            formatValue={formatPence}
             onChange={setPricePence}
           />
-          <PlanStepper
-            kind="stock"
-            hint={t('marketStall.stock.hint', {
+          <Stepper
+            label={t('marketStall.stock')}
+            hint={t('marketStall.unitCost', {
               cost: formatPence(product.unitCostPence),
             })}
             value={stock}
-            valueText={String(stock)}
-            step={STOCK_STEP}
+            min={STOCK_STEP}
             max={getMaxStock(state)}
+            step={STOCK_STEP}
             onChange={setPreferredStock}
           />
-        </>
+        </Card>
       )}
     </GameLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { padding: spacing.md },
+});
