@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { signInAsDemo, signInAsNewStudent } from '../support/accounts';
 import { pressButton } from '../support/accountSteps';
 import { callApi } from '../support/api';
@@ -9,28 +8,15 @@ import {
   pickCoursesToCompare,
   save120Points,
 } from '../support/courseSteps';
+import { captureQueryStates, captureSection } from '../support/captureStates';
 import { openScreen } from '../support/navigation';
 import { failRoute, goOffline, hangRoute } from '../support/network';
 import { expect, test } from '../support/test';
 
-async function captureWhenVisible(page: Page, text: string, name: string) {
-  await expect(
-    page.getByText(text).filter({ visible: true }).first(),
-  ).toBeVisible();
-  await captureScreen(page, `courses-${name}`);
-}
-
-async function captureSection(page: Page, title: string, name: string) {
-  await page
-    .getByRole('heading', { name: title })
-    .evaluate(heading => heading.scrollIntoView());
-  await captureScreen(page, `courses-${name}`);
-}
-
 test('search and compare', async ({ page }) => {
   await save120Points(await signInAsNewStudent(page));
   await openScreen(page, 'CourseSearch');
-  await captureWhenVisible(page, 'Architecture and building', 'browse');
+  await captureSection(page, 'Architecture and building', 'courses-browse');
   await pressButton(page, /^Subject$/);
   await captureScreen(page, 'courses-subject-filter');
   await pressButton(page, 'Close');
@@ -45,7 +31,7 @@ test('search and compare', async ({ page }) => {
   await captureScreen(page, 'courses-results');
   await pickCoursesToCompare(page, 1);
   await pressButton(page, 'Compare 3 courses');
-  await captureWhenVisible(page, 'Typical graduate pay', 'compare');
+  await captureSection(page, 'Typical graduate pay', 'courses-compare');
 });
 
 test('search without results', async ({ page }) => {
@@ -54,16 +40,16 @@ test('search without results', async ({ page }) => {
     query: 'quidditch',
     regionCode: 'wales',
   });
-  await captureWhenVisible(page, 'No courses match', 'empty');
+  await captureSection(page, 'No courses match', 'courses-empty');
   const releaseRoute = await hangRoute(page, '/courses');
   await openScreen(page, 'CourseSearch', { query: 'law' });
-  await captureWhenVisible(page, 'Region', 'loading');
+  await captureSection(page, 'Region', 'courses-loading');
   await releaseRoute();
   await failRoute(page, '/courses');
   await openScreen(page, 'CourseSearch', { query: 'law' });
-  await captureWhenVisible(page, "That didn't load", 'error');
+  await captureSection(page, "That didn't load", 'courses-error');
   await goOffline(page);
-  await captureWhenVisible(page, 'This needs a connection', 'offline');
+  await captureSection(page, 'This needs a connection', 'courses-offline');
 });
 
 test('course detail', async ({ page }) => {
@@ -71,9 +57,13 @@ test('course detail', async ({ page }) => {
   await save120Points(session);
   const [course] = await findCourses(session, { query: 'law northumbria' });
   await openScreen(page, 'CourseDetail', { courseId: course.id });
-  await captureWhenVisible(page, 'Getting in', 'detail');
-  await captureSection(page, 'Points that past students had', 'detail-chart');
-  await captureSection(page, 'League tables', 'detail-ranks');
+  await captureSection(page, 'Getting in', 'courses-detail');
+  await captureSection(
+    page,
+    'Points that past students had',
+    'courses-detail-chart',
+  );
+  await captureSection(page, 'League tables', 'courses-detail-ranks');
   await page
     .getByRole('button', { name: /^Book / })
     .first()
@@ -81,7 +71,7 @@ test('course detail', async ({ page }) => {
   await expect(
     page.getByRole('button', { name: 'Add to calendar' }),
   ).toBeVisible();
-  await captureSection(page, 'Open days', 'detail-booked');
+  await captureSection(page, 'Open days', 'courses-detail-booked');
 });
 
 test('a selective course without grades', async ({ page }) => {
@@ -89,28 +79,28 @@ test('a selective course without grades', async ({ page }) => {
     query: 'medicine',
   });
   await openScreen(page, 'CourseDetail', { courseId: course.id });
-  await captureWhenVisible(page, 'Getting in', 'detail-selective');
+  await captureSection(page, 'Getting in', 'courses-detail-selective');
 });
 
 test("the demo student's plans", async ({ page }) => {
   await signInAsDemo(page, 'student');
   await openScreen(page, 'StrongestFits');
-  await captureWhenVisible(page, 'Because you take', 'fits');
+  await captureSection(page, 'Because you take', 'courses-fits');
   await openScreen(page, 'OpenDays');
-  await captureWhenVisible(page, 'Coming up', 'open-days');
+  await captureSection(page, 'Coming up', 'courses-open-days');
   await openScreen(page, 'ApplicationHub');
-  await captureWhenVisible(page, 'Your choices', 'hub');
-  await captureSection(page, 'Deadlines', 'hub-deadlines');
+  await captureSection(page, 'Your choices', 'courses-hub');
+  await captureSection(page, 'Deadlines', 'courses-hub-deadlines');
 });
 
 test("a new student's plans", async ({ page }) => {
   await signInAsNewStudent(page, { age: 14 });
   await openScreen(page, 'StrongestFits');
-  await captureWhenVisible(page, 'What are you aiming for?', 'fits-empty');
+  await captureSection(page, 'What are you aiming for?', 'courses-fits-empty');
   await openScreen(page, 'OpenDays');
-  await captureWhenVisible(page, 'No open days yet', 'open-days-empty');
+  await captureSection(page, 'No open days yet', 'courses-open-days-empty');
   await openScreen(page, 'ApplicationHub');
-  await captureWhenVisible(page, 'Your choices', 'hub-empty');
+  await captureSection(page, 'Your choices', 'courses-hub-empty');
 });
 
 test('five choices', async ({ page }) => {
@@ -129,18 +119,30 @@ test('five choices', async ({ page }) => {
     status: 'unconditional',
   });
   await openScreen(page, 'ApplicationHub');
-  await captureWhenVisible(page, '5 of 5', 'hub-full');
+  await captureSection(page, '5 of 5', 'courses-hub-full');
   await pressButton(page, /Unconditional/);
-  await captureWhenVisible(page, 'Your reply', 'choice');
+  await captureSection(page, 'Your reply', 'courses-choice');
   await openScreen(page, 'CourseDetail', { courseId: courses[5].id });
   await pressButton(page, 'Add to my choices');
-  await captureWhenVisible(page, 'All five choices used', 'sixth-choice');
+  await captureSection(page, 'All five choices used', 'courses-sixth-choice');
 });
 
 test('league tables', async ({ page }) => {
   await signInAsNewStudent(page);
   await openScreen(page, 'LeagueTables');
-  await captureWhenVisible(page, 'carry on', 'league');
+  await captureSection(page, 'carry on', 'courses-league');
   await pressButton(page, 'How we rank');
-  await captureWhenVisible(page, 'Three measures', 'league-method');
+  await captureSection(page, 'Three measures', 'courses-league-method');
 });
+
+for (const [screen, path, name] of [
+  ['StrongestFits', '/courses', 'fits'],
+  ['LeagueTables', '/league-tables', 'league'],
+  ['ApplicationHub', '/choices', 'hub'],
+  ['OpenDays', '/bookings', 'open-days'],
+]) {
+  test(`${screen} without data`, async ({ page }) => {
+    await signInAsNewStudent(page);
+    await captureQueryStates(page, screen, path, `courses-${name}`);
+  });
+}

@@ -1,6 +1,7 @@
 import { signInAsDemo, signInAsNewStudent } from '../support/accounts';
 import { pressButton } from '../support/accountSteps';
 import { captureScreen } from '../support/captureScreen';
+import { captureQueryStates } from '../support/captureStates';
 import { getAnswerField, saveStatement } from '../support/courseSteps';
 import { openScreen } from '../support/navigation';
 import { goOffline, goOnline } from '../support/network';
@@ -42,4 +43,14 @@ test('a statement changed on two devices', async ({ page }) => {
   await goOnline(page);
   await expect(page.getByText('Two versions')).toBeVisible();
   await captureScreen(page, 'statement-conflict');
+});
+
+test('Statement Studio without data', async ({ page }) => {
+  await signInAsNewStudent(page);
+  await captureQueryStates(
+    page,
+    'StatementStudio',
+    '/statement',
+    'statement-unloaded',
+  );
 });

@@ -14,7 +14,11 @@ async function openCourse(overrides = {}, choiceCount = 0) {
   device.api.addRoute('GET /courses/{id}/open-days', EMPTY_PAGE);
   device.api.addRoute('GET /bookings', EMPTY_PAGE);
   device.api.addRoute('GET /choices', { body: createApplication(choiceCount) });
-  await renderApp({ device, screen: 'CourseDetail', params: { courseId: 'course-1' } });
+  await renderApp({
+    device,
+    screen: 'CourseDetail',
+    params: { courseId: 'course-1' },
+  });
   await screen.findByText('Getting in');
   await act(() => jest.advanceTimersByTimeAsync(100));
   return device;
@@ -37,10 +41,18 @@ test('an estimated tariff says that it is not an offer', async () => {
 test('a published requirement shows its source and year', async () => {
   await openCourse({
     isTariffEstimated: false,
-    requirement: { points: 112, grades: 'BBC', requiredSubjects: null, entryYear: 2027, source: 'Prospectus' },
+    requirement: {
+      points: 112,
+      grades: 'BBC',
+      requiredSubjects: null,
+      entryYear: 2027,
+      source: 'Prospectus',
+    },
   });
 
-  expect(screen.getByText(/For 2027 entry\. Source: Prospectus/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/For 2027 entry\. Source: Prospectus/),
+  ).toBeOnTheScreen();
 });
 
 test('a course without a tariff says so and shows no points', async () => {
@@ -62,7 +74,9 @@ test('a sixth choice is refused without a connection', async () => {
 test('a withdrawn course cannot be added to the choices', async () => {
   await openCourse({ isWithdrawn: true });
 
-  expect(screen.getByRole('button', { name: 'No longer offered' })).toBeDisabled();
+  expect(
+    screen.getByRole('button', { name: 'No longer offered' }),
+  ).toBeDisabled();
 });
 
 test('a past open day is refused beside its field', async () => {

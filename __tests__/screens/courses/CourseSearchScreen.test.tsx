@@ -9,12 +9,18 @@ afterEach(() => jest.useRealTimers());
 
 function createSearchDevice(items, studentPoints = null) {
   const device = createTestDevice();
-  device.api.addRoute('GET /courses', { body: { items, totalCount: items.length, studentPoints } });
+  device.api.addRoute('GET /courses', {
+    body: { items, totalCount: items.length, studentPoints },
+  });
   return device;
 }
 
 function openSearch(device, filters = {}) {
-  return renderApp({ device, screen: 'CourseSearch', params: { query: 'geology', ...filters } });
+  return renderApp({
+    device,
+    screen: 'CourseSearch',
+    params: { query: 'geology', ...filters },
+  });
 }
 
 test('a result marks its tariff as an estimate', async () => {
@@ -26,7 +32,9 @@ test('a result marks its tariff as an estimate', async () => {
 test('results do not claim a best-fit order without grades', async () => {
   await openSearch(createSearchDevice([createCourse()]), { sort: 'best_fit' });
 
-  expect(await screen.findByText('1 course, closest match first')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('1 course, closest match first'),
+  ).toBeOnTheScreen();
 });
 
 test('an empty result offers to clear the filters', async () => {
@@ -39,7 +47,11 @@ test('an empty result offers to clear the filters', async () => {
 
 test('a failed search can be retried', async () => {
   const device = createSearchDevice([createCourse()]);
-  device.api.addRoute('GET /courses', createErrorResponse(500, 'internal_error'), 1);
+  device.api.addRoute(
+    'GET /courses',
+    createErrorResponse(500, 'internal_error'),
+    1,
+  );
   await openSearch(device);
 
   fireEvent.press(await screen.findByText('Try again'));

@@ -10,7 +10,9 @@ afterEach(() => jest.useRealTimers());
 async function openStudio(motivation, studies = '') {
   const device = createTestDevice();
   device.api.addRoute('GET /statement/studio', { body: createStudio() });
-  device.api.addRoute('GET /statement', { body: { revision: 1, content: { motivation, studies, experience: '' } } });
+  device.api.addRoute('GET /statement', {
+    body: { revision: 1, content: { motivation, studies, experience: '' } },
+  });
   await renderApp({ device, screen: 'StatementStudio' });
   return { device, field: await screen.findByLabelText('About motivation') };
 }
@@ -21,7 +23,9 @@ test('an emoji as the 4,000th character is kept and turns the counter red', asyn
 
   fireEvent.changeText(field, `${text}\u{1F600}`);
 
-  expect(screen.getByText('4,000 / 4,000')).toHaveStyle({ color: colors.error });
+  expect(screen.getByText('4,000 / 4,000')).toHaveStyle({
+    color: colors.error,
+  });
 });
 
 test('a two-part emoji after 3,999 characters leaves the text intact', async () => {
@@ -64,6 +68,8 @@ test('sharing sends each written answer under its question', async () => {
 
   expect(device.services.calls).toContainEqual({
     name: 'share.shareText',
-    argument: expect.objectContaining({ text: 'About motivation\nOne\n\nAbout studies\nTwo' }),
+    argument: expect.objectContaining({
+      text: 'About motivation\nOne\n\nAbout studies\nTwo',
+    }),
   });
 });

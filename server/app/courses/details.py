@@ -96,7 +96,6 @@ def get_course_detail(session: Session, user: User, course_id: str) -> CourseDet
             **dict(summarize_course(snapshot, listing, points)),
             "student_points": points,
             "subject_names": listing.specialism_names,
-            "ucas_code": course.ucas_code,
             "year_abroad": course.year_abroad,
             "url": course.url,
             "provider_website": snapshot.providers[course.provider_ukprn].website,

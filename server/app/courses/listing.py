@@ -13,7 +13,6 @@ class CourseListing:
     id: str
     title: str
     award: str
-    ucas_code: str | None
     provider_ukprn: str
     provider_name: str
     provider_other_names: tuple[str, ...]

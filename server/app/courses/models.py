@@ -40,7 +40,6 @@ class Course(Base):
     id: Mapped[str] = mapped_column(String(COURSE_ID_LENGTH), primary_key=True)
     provider_ukprn: Mapped[str] = provider_ukprn_column()
     code: Mapped[str] = mapped_column(String(CODE_LENGTH))
-    ucas_code: Mapped[str | None] = mapped_column(String(CODE_LENGTH))
     title: Mapped[str] = mapped_column(String(NAME_LENGTH))
     award: Mapped[str] = mapped_column(String(CODE_LENGTH))
     study_mode: Mapped[StudyMode]

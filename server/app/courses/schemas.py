@@ -126,7 +126,6 @@ class RelatedCareer(ApiModel):
 class CourseDetail(CourseSummary):
     student_points: int | None
     subject_names: list[str]
-    ucas_code: str | None
     year_abroad: Availability
     url: str | None
     provider_website: str | None

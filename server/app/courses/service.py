@@ -109,7 +109,7 @@ def find_strongest_fits(session: Session, user: User) -> StrongestFits:
         return StrongestFits(student_points=None, groups=[])
     snapshot = get_snapshot(session)
     grades = sorted(sheet.grades, key=lambda grade: -(grade.points or 0))
-    matches = match_school_subjects(
+    matches: Sequence[tuple[str | None, SubjectContent | None]] = match_school_subjects(
         [grade.subject for grade in grades], list(snapshot.reference.subjects.values())
     )
     groups = [

@@ -117,7 +117,6 @@ def build_listing(
         id=course.id,
         title=course.title,
         award=course.award,
-        ucas_code=course.ucas_code,
         provider_ukprn=provider.ukprn,
         provider_name=provider.name,
         provider_other_names=provider.other_names,

@@ -80,8 +80,8 @@ def pool_figures(rows: Sequence[Figure], step: int) -> Figure:
 def pool_entrants(rows: Sequence[EntrantPoints]) -> EntrantPoints | None:
     """Combine a course's rows, leaving out those whose distribution is mostly suppressed."""
     published_rows = [row for row in rows if sum(row.percentages) >= MIN_BAND_TOTAL]
-    if not published_rows:
-        return None
+    if len(published_rows) < 2:
+        return next(iter(published_rows), None)
     cohort_sizes = [row.cohort_size for row in published_rows]
     percentages = [
         compute_weighted_mean(band, cohort_sizes)

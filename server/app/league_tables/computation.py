@@ -4,9 +4,9 @@ from sqlalchemy.orm import Session
 from app.courses.content import get_subject_codes
 from app.courses.models import Course
 from app.courses.rules import StudyMode
-from app.courses.statistics import EARNINGS_STEP, round_to_step
+from app.courses.statistics import EARNINGS_STEP, merge_periods, round_to_step
 from app.league_tables.models import LeagueEntry
-from app.league_tables.ranking import RankedCourse, compute_league_tables
+from app.league_tables.ranking import MEASURES, RankedCourse, compute_league_tables
 
 
 def recompute_league_tables(session: Session) -> int:
@@ -15,11 +15,14 @@ def recompute_league_tables(session: Session) -> int:
         study_mode=StudyMode.FULL_TIME, is_first_degree=True, is_withdrawn=False
     )
     # A joint course's figures mix its subjects, so only single-subject courses count.
-    tables = compute_league_tables(
+    courses = [
         RankedCourse(ukprn, subject_codes[0], statistics)
         for ukprn, specialism_codes, statistics in session.execute(statement)
         if len(subject_codes := get_subject_codes(specialism_codes)) == 1
-    )
+    ]
+    tables = compute_league_tables(courses)
+    figures = (getattr(course.statistics, name) for course in courses for name in MEASURES)
+    period = merge_periods([figure.period for figure in figures if figure])
     session.execute(delete(LeagueEntry).filter_by(is_imported=False))
     for subject_code, standings in tables.items():
         for standing in standings:
@@ -30,6 +33,7 @@ def recompute_league_tables(session: Session) -> int:
                     is_imported=False,
                     provider_ukprn=standing.outcomes.ukprn,
                     rank=standing.rank,
+                    period=period,
                     score=standing.score,
                     continuation=round(continuation),
                     employment=round(employment),

@@ -19,6 +19,7 @@ class LeagueEntry(Base):
     publisher: Mapped[str | None] = mapped_column(String(NAME_LENGTH))
     year: Mapped[int | None]
 
+    period: Mapped[str | None] = mapped_column(String(20))
     score: Mapped[float | None]
     continuation: Mapped[int | None]
     employment: Mapped[int | None]

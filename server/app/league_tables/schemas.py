@@ -22,9 +22,10 @@ class RankingMethod(ApiModel):
 
 
 class LeagueTable(Page[LeagueTableRow]):
-    """`publisher` and `year` are null for a table that follows the app's own `method`."""
+    """An imported table has `publisher` and `year`; one that follows `method` has `period`."""
 
     publisher: str | None
     year: int | None
+    period: str | None
     method: RankingMethod
     unranked_count: int

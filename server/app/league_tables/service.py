@@ -48,6 +48,7 @@ def get_league_table(session: Session, subject_code: str) -> LeagueTable:
         total_count=len(rows),
         publisher=entries[0].publisher if entries else None,
         year=entries[0].year if entries else None,
+        period=entries[0].period if entries else None,
         method=METHOD,
         unranked_count=len(teaching_ukprns - {row.provider_ukprn for row in rows}),
     )

@@ -44,4 +44,4 @@ def build_calendar_entry(
     calendar.add("prodid", "-//Someday Isles//Open days//EN")
     calendar.add("version", "2.0")
     calendar.add_component(event)
-    return calendar.to_ical().decode()
+    return str(calendar.to_ical(), "utf-8")

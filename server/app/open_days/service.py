@@ -64,7 +64,7 @@ def book_open_day(
         raise InvalidFieldError("day_out_of_range", "day", "Pick a date in the next two years.")
     bookings = find_upcoming_bookings(session, user.id, occurred_at)
     is_booked = any(row.course_id == course.id and row.day == request.day for row in bookings)
-    if is_booked or session.get(Booking, (user.id, request.id)):
+    if is_booked or session.get(Booking, (user.id, request.id)) is not None:
         raise ConflictError("already_booked", "You've already saved that open day.")
     if len(bookings) >= MAX_UPCOMING_BOOKINGS:
         raise ConflictError(

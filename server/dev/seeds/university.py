@@ -65,5 +65,5 @@ def seed(session: Session, demo: DemoWorld) -> None:
     for course_id, open_day in visits[:1]:
         booking = BookingCreate(id=uuid4(), course_id=course_id, day=open_day.day)
         book_open_day(session, student, booking, occurred_at)
-    draft = DocumentSave(content=DRAFT, base_revision=INITIAL_REVISION)
+    draft = DocumentSave[StatementAnswers](content=DRAFT, base_revision=INITIAL_REVISION)
     save_statement(session, student, draft, occurred_at)

@@ -21,7 +21,7 @@ from tests.support.client import UserClient
 ImportSheet = Callable[[str, str], Result]
 
 COURSE_URL = f"/courses/{get_course_id('law-leeds')}"
-REQUIREMENTS_HEADER = "provider,course_code,points,grades,entry_year,source\n"
+REQUIREMENTS_HEADER = "provider,course,points,grades,entry_year,source\n"
 RANKINGS_HEADER = "provider,subject,rank,publisher,year\n"
 OPEN_DAYS_HEADER = "provider,date,start_time,end_time,url\n"
 
@@ -59,6 +59,14 @@ def test_a_level_grades_supply_missing_points(
     assert student.get(COURSE_URL).json()["tariff"] == 144
 
 
+def test_a_title_and_award_name_only_the_full_time_course(import_sheet: ImportSheet) -> None:
+    result = import_sheet(
+        "requirements", REQUIREMENTS_HEADER + "Coventry University,Law BSc,96,,2027,Web"
+    )
+
+    assert "Courses: 1." in result.stdout
+
+
 def test_a_requirement_survives_a_new_release(
     import_sheet: ImportSheet, student: UserClient, session: Session, tmp_path: Path
 ) -> None:
@@ -90,7 +98,7 @@ def test_a_sheet_is_read_as_a_spreadsheet_saves_it(
             "points is '112-128'",
         ),
         ("requirements", REQUIREMENTS_HEADER + "LSE,law-lse,,DDD,2027,Web", "Line 2: points"),
-        ("requirements", REQUIREMENTS_HEADER + "LSE,X999,120,,2027,Web", "course_code is 'X999'"),
+        ("requirements", REQUIREMENTS_HEADER + "LSE,X999,120,,2027,Web", "course is 'X999'"),
         ("requirements", REQUIREMENTS_HEADER + "LSE,law-lse,120,,2027,", "Line 2: source"),
         ("requirements", REQUIREMENTS_HEADER, "has no rows"),
         (

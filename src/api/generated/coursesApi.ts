@@ -293,7 +293,6 @@ export type CourseDetail = {
   isWithdrawn: boolean;
   studentPoints: number | null;
   subjectNames: string[];
-  ucasCode: string | null;
   yearAbroad: Availability;
   url: string | null;
   providerWebsite: string | null;

@@ -58,6 +58,7 @@ export type LeagueTable = {
   totalCount: number;
   publisher: string | null;
   year: number | null;
+  period: string | null;
   method: RankingMethod;
   unrankedCount: number;
 };

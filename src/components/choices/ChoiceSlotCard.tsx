@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ChoiceStatus } from '../../api/generated/choicesApi';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import type { ChoiceSlot } from '../../utils/courses/choiceSlots';
-import { formatCourseName } from '../../utils/courses/courseText';
+import { formatCourseName, formatLength } from '../../utils/courses/courseText';
 import { Card } from '../common/Card';
 import { RowCard } from '../common/RowCard';
 import { Tag } from '../common/Tag';
@@ -70,7 +70,7 @@ export function ChoiceSlotCard({
     <RowCard
       leading={slotNumber}
       title={formatCourseName(course)}
-      subtitle={course.providerName}
+      subtitle={`${course.providerName} · ${formatLength(t, course)}`}
       onPress={onPress}
     >
       <Row isWrapping gap={spacing.xs} style={styles.tags}>

@@ -6,7 +6,7 @@ import type {
   ApplicationDeadline,
   CourseApplication,
 } from '../../api/generated/choicesApi';
-import { useDraft } from '../../hooks/useDraft';
+import { useEntryCycle } from '../../hooks/courses/useEntryCycle';
 import { colors, spacing } from '../../theme/tokens';
 import { formatTimeOfDay } from '../../utils/courses/courseText';
 import { formatDate } from '../../utils/format';
@@ -64,12 +64,7 @@ export function DeadlinesCard({
 }): ReactElement | null {
   const { t } = useTranslation('courses');
   const { cycles, likelyEntryYear } = application;
-  const [entryYear, setEntryYear] = useDraft(
-    'applicationEntryYear',
-    String(likelyEntryYear),
-  );
-  const cycle =
-    cycles.find(item => String(item.entryYear) === entryYear) ?? cycles.at(-1);
+  const [cycle, setEntryYear] = useEntryCycle(application);
 
   if (!cycle) {
     return null;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CourseDetail } from '../../api/generated/coursesApi';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
+import { formatCourseName } from '../../utils/courses/courseText';
 import { Art } from '../common/Art';
 import { SpringPressable } from '../common/SpringPressable';
 import { ThemedText } from '../common/ThemedText';
@@ -37,7 +38,7 @@ export function ComparisonHeader({
               numberOfLines={3}
               maxFontSizeMultiplier={1.2}
             >
-              {course.title}
+              {formatCourseName(course)}
             </ThemedText>
             <ThemedText
               variant="caption"

@@ -24,7 +24,6 @@ export function CourseHero({ course }: { course: CourseDetail }): ReactElement {
     course.award,
     ...listCourseFeatures(t, course),
     course.yearAbroad === 'none' ? '' : t(`course.abroad.${course.yearAbroad}`),
-    course.ucasCode ? t('detail.ucasCode', { code: course.ucasCode }) : '',
   ].filter(Boolean);
 
   return (

@@ -17,7 +17,9 @@ export function CourseRanks({
 
   return (
     <Section title={t('detail.leagueTables')}>
-      {ranks.length === 0 && <Notice message={t('detail.unranked')} />}
+      {ranks.every(rank => rank.subjectName === null) && (
+        <Notice message={t('detail.unranked')} />
+      )}
       {ranks.map(
         ({ subjectCode, subjectName, rank, rankedCount, publisher, year }) => (
           <RowCard

@@ -18,6 +18,7 @@ import { StateMessage } from '../feedback/StateMessage';
 import { Row } from '../layout/Row';
 import { VirtualList } from '../layout/VirtualList';
 import { CourseCard } from './CourseCard';
+import { DataCredit } from './DataCredit';
 import { Footnote } from './Footnote';
 
 const CARD_HEIGHTS = [116, 116, 116, 116];
@@ -46,7 +47,14 @@ export function CourseResults({
 
   function renderListEnd(): ReactElement {
     if (!search.hasNextPage) {
-      return <Footnote>{t('fitGuide')}</Footnote>;
+      return (
+        <>
+          <Footnote>
+            {t('fitGuide')} {t('compare.sourceNote')}
+          </Footnote>
+          <DataCredit />
+        </>
+      );
     }
     return search.error ? (
       <Button

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { CourseDetail } from '../../api/generated/coursesApi';
+import type {
+  CourseDetail,
+  CourseFigure,
+} from '../../api/generated/coursesApi';
 import type { ArtName } from '../../theme/art.generated';
 import { sizes, spacing } from '../../theme/tokens';
 import {
@@ -24,15 +27,42 @@ const FIGURE_ART: Record<FigureName, ArtName> = {
   skilledWork: 'rocket',
 };
 
+interface OutcomeTileProps {
+  name: FigureName;
+  figure: CourseFigure | null;
+}
+
+function OutcomeTile({ name, figure }: OutcomeTileProps): ReactElement {
+  const { t } = useTranslation('courses');
+  return (
+    <Card style={styles.tile}>
+      <Row isWrapping>
+        <Art name={FIGURE_ART[name]} size={sizes.artSmall} />
+        {figure ? (
+          <ThemedText variant="heading">
+            {formatFigure(name, figure.value)}
+          </ThemedText>
+        ) : (
+          <Footnote>{t('compare.none')}</Footnote>
+        )}
+      </Row>
+      <ThemedText variant="captionStrong">{t(`figures.${name}`)}</ThemedText>
+      {figure && (
+        <Footnote>
+          {figure.isCourseLevel ? figure.period : `${figure.period}*`}
+        </Footnote>
+      )}
+    </Card>
+  );
+}
+
 export function OutcomeTiles({
   course,
 }: {
   course: CourseDetail;
 }): ReactElement {
   const { t } = useTranslation('courses');
-  const figures = FIGURE_NAMES.flatMap(name =>
-    course[name] ? [{ name, ...course[name] }] : [],
-  );
+  const figures = FIGURE_NAMES.flatMap(name => course[name] ?? []);
 
   if (figures.length === 0) {
     return <Notice message={t('detail.noOutcomes')} />;
@@ -40,19 +70,8 @@ export function OutcomeTiles({
   return (
     <>
       <Grid columnCount={2}>
-        {figures.map(({ name, value, period, isCourseLevel }) => (
-          <Card key={name} style={styles.tile}>
-            <Row isWrapping>
-              <Art name={FIGURE_ART[name]} size={sizes.artSmall} />
-              <ThemedText variant="heading">
-                {formatFigure(name, value)}
-              </ThemedText>
-            </Row>
-            <ThemedText variant="captionStrong">
-              {t(`figures.${name}`)}
-            </ThemedText>
-            <Footnote>{isCourseLevel ? period : `${period}*`}</Footnote>
-          </Card>
+        {FIGURE_NAMES.map(name => (
+          <OutcomeTile key={name} name={name} figure={course[name]} />
         ))}
       </Grid>
       <Footnote>

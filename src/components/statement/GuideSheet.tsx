@@ -34,7 +34,7 @@ export function GuideSheet({
 
   return (
     <Sheet title={question.title} isOpen={isOpen} onClose={onClose}>
-      <GlimPrompt text={question.purpose} pose="think" />
+      <GlimPrompt text={question.purpose} />
       {PARTS.map(({ name, icon: Icon, color }) => (
         <Section key={name} title={t(`guide.${name}`)}>
           <Card>

@@ -7,6 +7,7 @@ import type {
   StatementStudio,
 } from '../../api/generated/statementApi';
 import { useWrite } from '../../hooks/useWrite';
+import { createTargetAction } from '../../navigation/navigationTarget';
 import { completeChallengeItemWrite } from '../../store/writes/statementWrites';
 import { colors, spacing } from '../../theme/tokens';
 import { formatShortDate } from '../../utils/format';
@@ -84,10 +85,8 @@ export function WeeklyChallenge({
         label={t('challenge.leaderboard')}
         variant="secondary"
         onPress={() =>
-          navigation.navigate(
-            'Tabs',
-            { screen: 'House', params: { board: 'statement' } },
-            { pop: true },
+          navigation.dispatch(
+            createTargetAction({ screen: 'House', id: 'statement' }),
           )
         }
       />

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { choicesApi } from '../../api/generated/choicesApi';
 import { statementApi } from '../../api/generated/statementApi';
+import { ApplicationIntro } from '../../components/choices/ApplicationIntro';
 import { ChoiceSheet } from '../../components/choices/ChoiceSheet';
 import { ChoiceSlotCard } from '../../components/choices/ChoiceSlotCard';
 import { DeadlinesCard } from '../../components/choices/DeadlinesCard';
@@ -38,7 +39,7 @@ export function ApplicationHubScreen({
       <QueryContent query={query}>
         {application => (
           <>
-            <Notice message={t('choices.notSent')} />
+            <ApplicationIntro application={application} />
             <Section
               title={t('choices.section')}
               note={t('choices.used', {

@@ -1,5 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+} from 'react';
 import { coursesApi } from '../../api/generated/coursesApi';
 import { AddChoiceButton } from '../../components/choices/AddChoiceButton';
 import { CompareButton } from '../../components/courses/CompareButton';
@@ -11,12 +15,11 @@ import { Screen } from '../../components/layout/Screen';
 import { PinButton } from '../../components/pins/PinButton';
 import { useRecentCourses } from '../../hooks/courses/useRecentCourses';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useReadingTimer } from '../../hooks/useReadingTimer';
 import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
 import { exploreCourseWrite } from '../../store/writes/coursesWrites';
 
-/** How long a course is on screen before it counts as explored. */
-const READING_TIME_MS = 3000;
 const SKELETON_HEIGHTS = [96, 180, 200, 96];
 
 export function CourseDetailScreen({
@@ -27,7 +30,6 @@ export function CourseDetailScreen({
   const exploreCourse = useWrite(exploreCourseWrite);
   const [, addRecentCourse] = useRecentCourses();
   const course = query.data;
-  const isFirstReading = useIsFocused() && course?.isExplored === false;
 
   const rememberCourse = useEffectEvent(
     () => course && addRecentCourse(course),
@@ -36,15 +38,11 @@ export function CourseDetailScreen({
     rememberCourse();
   }, [course?.id]);
 
-  useEffect(() => {
-    if (isFirstReading) {
-      const timer = setTimeout(
-        () => exploreCourse({ courseId }),
-        READING_TIME_MS,
-      );
-      return () => clearTimeout(timer);
-    }
-  }, [courseId, exploreCourse, isFirstReading]);
+  const recordReading = useCallback(
+    () => exploreCourse({ courseId }),
+    [courseId, exploreCourse],
+  );
+  useReadingTimer(course?.isExplored === false, recordReading);
 
   return (
     <Screen

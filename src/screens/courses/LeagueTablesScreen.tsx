@@ -80,7 +80,7 @@ export function LeagueTablesScreen({
         )}
       </ScrollRow>
       <QueryContent query={query}>
-        {({ items, publisher, year, unrankedCount }) =>
+        {({ items, publisher, year, period, unrankedCount }) =>
           items.length === 0 ? (
             <StateMessage
               art="bar_chart"
@@ -96,7 +96,7 @@ export function LeagueTablesScreen({
               <Footnote>
                 {publisher
                   ? t('league.imported', { publisher, year })
-                  : t('league.own')}
+                  : t('league.own', { count: items.length, period })}
               </Footnote>
               <VirtualList
                 key={subjectCode}

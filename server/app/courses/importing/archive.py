@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterator
+from functools import lru_cache
 from pathlib import Path
 
 from rich.progress import Progress
@@ -38,7 +39,7 @@ FIGURE_SOURCES = {
     "earnings": ("GOSALARY", "GOSAL", "GOINSTMED"),
 }
 OPTIONAL_TABLES = (
-    *("KISAIM", "SBJ", "LOCATION", "COURSELOCATION", "UCASCOURSEID", "TARIFF"),
+    *("KISAIM", "SBJ", "LOCATION", "COURSELOCATION", "TARIFF"),
     *(table for table, _, _ in FIGURE_SOURCES.values()),
 )
 NATIONS = {"XF": "England", "XG": "Northern Ireland", "XH": "Scotland", "XI": "Wales"}
@@ -66,6 +67,7 @@ def read_archive(path: Path, progress: Progress) -> Release:
     return Release(providers, list(courses.values()), missing_tables)
 
 
+@lru_cache(maxsize=4096)
 def parse_integer(text: str) -> int | None:
     """Return None for a blank or suppressed value, such as "NA"."""
     return int(text) if text.strip().isdecimal() else None
@@ -146,9 +148,6 @@ def add_locations(tables: ArchiveTables, courses: dict[CourseKey, CourseRecord])
     for key, row in join_rows(tables, courses, "COURSELOCATION", "UKPRN", "LOCID"):
         if location_name := location_names.get((row["UKPRN"], row["LOCID"])):
             courses[key].location_names.append(location_name)
-    for key, row in join_rows(tables, courses, "UCASCOURSEID", "UCASCOURSEID"):
-        course = courses[key]
-        course.ucas_code = course.ucas_code or row["UCASCOURSEID"][:CODE_LENGTH] or None
 
 
 def get_sample(row: Row, prefix: str) -> tuple[int, str, bool]:

@@ -33,7 +33,7 @@ COLUMNS: dict[str, tuple[str, ...]] = {
     "title": ("course title", "course"),
     "study_mode": ("mode",),
     "award": ("qualification",),
-    **dict.fromkeys(("first_degree", "years", "subjects", "locations", "ucas_code", "url"), ()),
+    **dict.fromkeys(("first_degree", "years", "subjects", "locations", "url"), ()),
     **dict.fromkeys(("placement_year", "year_abroad", "foundation_year", "distance_only"), ()),
     **dict.fromkeys(("provider_website", "nation"), ()),
     **{
@@ -89,7 +89,6 @@ def parse_course(cells: Cells, ukprn: str) -> CourseRecord:
         foundation_year=cells.get_choice("foundation_year", AVAILABILITIES, Availability.NONE),
         is_distance_only=cells.get_choice("distance_only", BOOLEANS, False),
         url=cells.find_url("url"),
-        ucas_code=cells.find_text("ucas_code", CODE_LENGTH),
         specialism_codes=subjects,
         location_names=[name.strip() for name in locations if name.strip()],
         statistics=CourseStatistics(
@@ -101,9 +100,12 @@ def parse_course(cells: Cells, ukprn: str) -> CourseRecord:
 
 def parse_sample(cells: Cells, figure_name: str) -> tuple[int, str, bool]:
     """Return a figure's cohort size, period and scope. A figure without a period is refused."""
+    period = cells.get_text(f"{figure_name}_period")
+    if not re.fullmatch(r"\d{4}-\d\d", period):
+        raise cells.build_error(f"{figure_name}_period", "academic years such as 2022-23")
     return (
         cells.find_number(f"{figure_name}_cohort", 0, MAX_COHORT_SIZE) or 0,
-        cells.get_text(f"{figure_name}_period"),
+        period,
         cells.get_choice(f"{figure_name}_scope", SCOPES, True),
     )
 

@@ -56,7 +56,7 @@ def import_courses(session: Session, path: Path, progress: Progress) -> ImportSu
     stored_courses = dict(session.execute(select(Course.id, Course.is_withdrawn)).all())
     upsert_rows(session, Provider, [asdict(provider) for provider in providers], is_archive)
     task = progress.add_task("Saving courses", total=len(release.courses))
-    imported_ids = set()
+    imported_ids: set[str] = set()
     for start in range(0, len(release.courses), WRITE_BATCH_SIZE):
         rows = [build_row(course) for course in release.courses[start : start + WRITE_BATCH_SIZE]]
         upsert_rows(session, Course, rows, replace_existing=True)
@@ -95,7 +95,6 @@ def build_row(course: CourseRecord) -> dict[str, Any]:
         "id": course.id,
         "provider_ukprn": course.ukprn,
         "code": course.code,
-        "ucas_code": course.ucas_code,
         "title": course.title,
         "award": course.award,
         "study_mode": course.study_mode,

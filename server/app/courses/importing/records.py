@@ -32,7 +32,6 @@ class CourseRecord:
     foundation_year: Availability = Availability.NONE
     is_distance_only: bool = False
     url: str | None = None
-    ucas_code: str | None = None
     specialism_codes: list[str] = field(default_factory=list)
     location_names: list[str] = field(default_factory=list)
     statistics: CourseStatistics = field(default_factory=CourseStatistics)

@@ -38,6 +38,19 @@ def get_default_order(listing: CourseListing) -> tuple[object, ...]:
     )
 
 
+def order_listings(listings: Sequence[CourseListing]) -> list[CourseListing]:
+    """Sort by the default order, with a provider's further variants of a title after the rest."""
+    first_variants: dict[tuple[str, str], CourseListing] = {}
+    further_variants = []
+    for listing in sorted(listings, key=get_default_order):
+        if (
+            first_variants.setdefault((listing.provider_ukprn, listing.title), listing)
+            is not listing
+        ):
+            further_variants.append(listing)
+    return [*first_variants.values(), *further_variants]
+
+
 def compute_orders(
     listings: Sequence[CourseListing], key: Callable[[CourseListing], int]
 ) -> list[int]:
@@ -52,7 +65,7 @@ class CourseIndex:
     def __init__(
         self, listings: Sequence[CourseListing], synonyms: Mapping[str, Sequence[str]]
     ) -> None:
-        self._listings = sorted(listings, key=get_default_order)
+        self._listings = order_listings(listings)
         self._synonyms: dict[str, list[Phrase]] = {
             word: [tuple(extract_terms(phrase)) for phrase in phrases]
             for word, phrases in synonyms.items()
@@ -103,7 +116,7 @@ def build_document(
         "provider": provider_names,
         "subject": listing.specialism_names,
         "place": (*listing.towns, *listing.region_codes),
-        "qualifier": (listing.award, listing.ucas_code or ""),
+        "award": (listing.award,),
     }
     keywords = {
         "title_key": (build_name_key(get_terms(listing.title)),),

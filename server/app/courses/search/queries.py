@@ -11,7 +11,7 @@ from app.courses.search.text import STOP_WORDS, Vocabulary, build_name_key, spli
 
 MAX_WORD_COUNT = 12
 # Scores are constant per field, so equally good matches keep the index's default order.
-FIELD_WEIGHTS = {"place": 4.5, "title": 4.0, "provider": 3.0, "subject": 1.0, "qualifier": 1.0}
+FIELD_WEIGHTS = {"place": 4.5, "title": 4.0, "provider": 3.0, "subject": 1.0, "award": 1.0}
 WHOLE_TITLE_BONUS = 6.0
 WHOLE_PROVIDER_BONUS = 12.0
 COMPLETION_WEIGHT = 0.5

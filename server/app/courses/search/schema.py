@@ -36,7 +36,7 @@ class SearchRequest:
 
 def build_schema() -> Schema:
     builder = SchemaBuilder()
-    for name in ("title", "provider", "subject", "place", "qualifier"):
+    for name in ("title", "provider", "subject", "place", "award"):
         builder.add_text_field(name, tokenizer_name="whitespace")
     for name in ("title_key", "provider_key", "subject_code", "region_code", "ukprn", "study_mode"):
         builder.add_text_field(name, tokenizer_name="raw", index_option="basic")
