@@ -7,7 +7,7 @@ from app.chat.models import RoomId
 from app.chat.schemas import ChatMessageView, ChatReactionChoice, NewChatMessage, SentChatMessage
 from app.core.clock import Now
 from app.core.database import DatabaseSession
-from app.users.dependencies import LockedStudent
+from app.users.dependencies import CurrentStudent, LockedStudent
 
 router = APIRouter(prefix="/chat", tags=["chat-posting"])
 
@@ -27,7 +27,7 @@ def send_chat_message(
 def set_chat_reaction(
     message_id: int,
     body: ChatReactionChoice,
-    student: LockedStudent,
+    student: CurrentStudent,
     session: DatabaseSession,
     now: Now,
 ) -> ChatMessageView:

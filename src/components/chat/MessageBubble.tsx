@@ -17,7 +17,7 @@ import { Row } from '../layout/Row';
 
 const STATE_TAGS = {
   pending: { icon: Clock, color: colors.warning },
-  hidden: { icon: EyeOff, color: colors.error },
+  hidden: { icon: EyeOff, color: colors.lilac },
 };
 
 interface MessageBubbleProps {
@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
   },
   heldBubble: { borderStyle: 'dashed', backgroundColor: colors.surfaceSunken },
   heading: { justifyContent: 'space-between', rowGap: 0 },
-  reactions: { marginTop: -spacing.md, marginHorizontal: spacing.md },
+  reactions: { marginTop: -spacing.sm, marginHorizontal: spacing.md },
   reaction: {
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,

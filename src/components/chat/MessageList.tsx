@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet } from 'react-native';
 import type { ChatHistory, ChatMessageView } from '../../api/generated/chatApi';
 import { useProfile } from '../../hooks/useProfile';
 import { colors, spacing } from '../../theme/tokens';
@@ -12,6 +12,7 @@ import { StateMessage } from '../feedback/StateMessage';
 import { VirtualList } from '../layout/VirtualList';
 import { MessageBubble } from './MessageBubble';
 
+const END_TOLERANCE = 80;
 const FOLLOW_NEWEST = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.2,
@@ -31,6 +32,7 @@ export function MessageList({
   const { t } = useTranslation('chat');
   const profile = useProfile();
   const list = useRef<FlashListRef<ChatMessageView>>(null);
+  const isAtEnd = useRef(true);
   const messages = history.items;
   const newest = messages[messages.length - 1];
   const ownNewestId = newest?.author.id === profile.id ? newest.id : undefined;
@@ -41,6 +43,18 @@ export function MessageList({
       list.current?.scrollToEnd();
     }
   }, [ownNewestId]);
+
+  function trackScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    isAtEnd.current = contentSize.height - contentOffset.y - layoutMeasurement.height < END_TOLERANCE;
+  }
+
+  /** The list shrinks when the keyboard opens, which would cover the newest messages. */
+  function restoreEndPosition(): void {
+    if (isAtEnd.current) {
+      list.current?.scrollToEnd({ animated: false });
+    }
+  }
 
   if (messages.length === 0) {
     return (
@@ -54,6 +68,7 @@ export function MessageList({
   return (
     <VirtualList
       ref={list}
+ onScroll={trackScroll} onLayout={restoreEndPosition}
       data={messages}
       keyExtractor={message => String(message.id)}
       maintainVisibleContentPosition={FOLLOW_NEWEST}

@@ -111,7 +111,7 @@ export function OpenRoom({
         isOpen={isHelpOpen}
         onClose={() => setIsHelpOpen(false)}
       >
-        <GlimPrompt pose="rest" text={t('help.message')} />
+        <GlimPrompt pose="point" text={t('help.message')} />
         <HelpLines />
       </Sheet>
     </>

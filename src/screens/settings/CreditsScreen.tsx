@@ -16,7 +16,7 @@ const DATA_CREDITS = [
 
 const APP_CREDITS = [
   { key: 'pictures', art: 'artist_palette' },
-  { key: 'avatars', art: 'people_hugging' },
+  { key: 'avatars', art: 'person_curly_hair' },
   { key: 'fonts', art: 'black_nib' },
   { key: 'software', art: 'laptop' },
 ] as const;

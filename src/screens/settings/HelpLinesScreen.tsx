@@ -14,7 +14,7 @@ export function HelpLinesScreen(): ReactElement {
       <FactList
         facts={[
           {
-            art: 'people_hugging',
+            art: 'woman_teacher_medium_dark_skin_tone',
             title: t('helpLines.adultTitle'),
             text: t('helpLines.adultText'),
           },

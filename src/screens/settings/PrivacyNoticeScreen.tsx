@@ -18,7 +18,7 @@ const SECTIONS = [
   {
     key: 'seen',
     facts: [
-      { key: 'players', art: 'people_hugging' },
+      { key: 'players', art: 'trophy' },
       { key: 'teachers', art: 'school' },
       { key: 'moderators', art: 'shield' },
       { key: 'guide', art: 'fire' },
