@@ -40,7 +40,10 @@ test('the token is the first message and is not in the URL', () => {
 
   FakeSocket.getLatest().acceptConnection();
 
-  expect(FakeSocket.getLatest()).toMatchObject({ url: URL, sentMessages: [{ token: 'first-token' }] });
+  expect(FakeSocket.getLatest()).toMatchObject({
+    url: URL,
+    sentMessages: [{ token: 'first-token' }],
+  });
 });
 
 test('the retry delay doubles up to 30 seconds', async () => {
@@ -70,7 +73,9 @@ test('close code 4401 reconnects with a renewed token', async () => {
   await jest.advanceTimersByTimeAsync(1000);
   FakeSocket.getLatest().acceptConnection();
 
-  expect(FakeSocket.getLatest().sentMessages).toEqual([{ token: 'second-token' }]);
+  expect(FakeSocket.getLatest().sentMessages).toEqual([
+    { token: 'second-token' },
+  ]);
 });
 
 test('close code 4403 stops reconnecting', async () => {
@@ -88,7 +93,10 @@ test('a socket that never becomes ready is replaced', async () => {
 
   await jest.advanceTimersByTimeAsync(11_000);
 
-  expect(FakeSocket.instances.map(socket => socket.isClosed)).toEqual([true, false]);
+  expect(FakeSocket.instances.map(socket => socket.isClosed)).toEqual([
+    true,
+    false,
+  ]);
 });
 
 test('closing during a token renewal opens no further socket', async () => {

@@ -1,12 +1,24 @@
-import type { ChatMessageView, ChatOverview } from '../../src/api/generated/chatApi';
+import type {
+  ChatMessageView,
+  ChatOverview,
+} from '../../src/api/generated/chatApi';
 import type { QueueItemDetail } from '../../src/api/generated/moderationApi';
 import { createProfile } from './records';
 
 const CREATED_AT = '2027-01-13T10:00:00Z';
 
-export function createChatOverview(overrides: Partial<ChatOverview> = {}): ChatOverview {
+export function createChatOverview(
+  overrides: Partial<ChatOverview> = {},
+): ChatOverview {
   return {
-    rooms: [{ id: 'school', status: 'open', allowsFreeText: true, latestMessage: null }],
+    rooms: [
+      {
+        id: 'school',
+        status: 'open',
+        allowsFreeText: true,
+        latestMessage: null,
+      },
+    ],
     schoolName: 'Harbour Academy',
     mutedUntil: null,
     maxMessageLength: 300,
@@ -15,11 +27,18 @@ export function createChatOverview(overrides: Partial<ChatOverview> = {}): ChatO
   };
 }
 
-export function createChatMessage(overrides: Partial<ChatMessageView> = {}): ChatMessageView {
+export function createChatMessage(
+  overrides: Partial<ChatMessageView> = {},
+): ChatMessageView {
   return {
     id: 1,
     roomId: 'school',
-    author: { id: 'user-b', displayName: 'Calm Maple', avatar: createProfile().avatar, houseId: 2 },
+    author: {
+      id: 'user-b',
+      displayName: 'Calm Maple',
+      avatar: createProfile().avatar,
+      houseId: 2,
+    },
     text: 'Hello',
     state: 'visible',
     createdAt: CREATED_AT,
@@ -29,7 +48,9 @@ export function createChatMessage(overrides: Partial<ChatMessageView> = {}): Cha
   };
 }
 
-export function createQueueItem(overrides: Partial<QueueItemDetail> = {}): QueueItemDetail {
+export function createQueueItem(
+  overrides: Partial<QueueItemDetail> = {},
+): QueueItemDetail {
   return {
     id: 'item-1',
     source: 'chat',

@@ -1,6 +1,11 @@
 import { signInAsDemo, signInAsNewStudent } from '../support/accounts';
 import { fillFields, pressButton } from '../support/accountSteps';
-import { openSchoolRoom, READER_EMAIL, SENDER_EMAIL, sendMessage } from '../support/chatSteps';
+import {
+  openSchoolRoom,
+  READER_EMAIL,
+  SENDER_EMAIL,
+  sendMessage,
+} from '../support/chatSteps';
 import { openApp, openScreen } from '../support/navigation';
 import { goOffline, goOnline } from '../support/network';
 import { expect, test } from '../support/test';
@@ -8,7 +13,10 @@ import { expect, test } from '../support/test';
 // The tests share the demo school's room.
 test.describe.configure({ mode: 'default' });
 
-test('check 7: a phone number is pending for its sender and invisible to others', async ({ page, openSecondDevice }) => {
+test('check 7: a phone number is pending for its sender and invisible to others', async ({
+  page,
+  openSecondDevice,
+}) => {
   const reader = await openSecondDevice();
   await openSchoolRoom(reader, READER_EMAIL);
   await openSchoolRoom(page, SENDER_EMAIL);
@@ -21,7 +29,10 @@ test('check 7: a phone number is pending for its sender and invisible to others'
   await expect(reader.getByText('07700 900456')).toBeHidden();
 });
 
-test('a message appears in the room when a moderator approves it', async ({ page, openSecondDevice }) => {
+test('a message appears in the room when a moderator approves it', async ({
+  page,
+  openSecondDevice,
+}) => {
   const moderator = await openSecondDevice();
   await openSchoolRoom(page, SENDER_EMAIL);
   await sendMessage(page, 'apprenticeships are on gov.uk');
@@ -35,22 +46,31 @@ test('a message appears in the room when a moderator approves it', async ({ page
   await expect(page.getByText('apprenticeships are on gov.uk')).toBeVisible();
 });
 
-test('a room catches up after a lost connection and keeps the draft', async ({ page, openSecondDevice }) => {
+test('a room catches up after a lost connection and keeps the draft', async ({
+  page,
+  openSecondDevice,
+}) => {
   const sender = await openSecondDevice();
   await openSchoolRoom(sender, SENDER_EMAIL);
   await openSchoolRoom(page, READER_EMAIL);
   await fillFields(page, { Message: 'Half a thought' });
 
   await goOffline(page);
-  await expect(page.getByRole('heading', { name: 'This needs a connection' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'This needs a connection' }),
+  ).toBeVisible();
   await sendMessage(sender, 'Sent while you were away');
   await goOnline(page);
 
   await expect(page.getByText('Sent while you were away')).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('Half a thought');
+  await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue(
+    'Half a thought',
+  );
 });
 
-test('the UK house room takes a phrase and has no text field', async ({ page }) => {
+test('the UK house room takes a phrase and has no text field', async ({
+  page,
+}) => {
   await signInAsNewStudent(page);
   await openScreen(page, 'ChatRooms');
   await pressButton(page, /across the UK/);
@@ -58,6 +78,8 @@ test('the UK house room takes a phrase and has no text field', async ({ page }) 
   await pressButton(page, 'Say something');
   await pressButton(page, 'That one was tricky!');
 
-  await expect(page.getByRole('button', { name: /^You .*tricky!/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^You .*tricky!/ }),
+  ).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveCount(0);
 });

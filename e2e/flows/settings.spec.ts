@@ -11,7 +11,9 @@ function getVisibilitySwitch(page: Page) {
   return page.getByRole('switch', { name: 'Show me on leaderboards' });
 }
 
-test('check 12: deletion signs out, clears the device and refuses a later sign-in', async ({ page }) => {
+test('check 12: deletion signs out, clears the device and refuses a later sign-in', async ({
+  page,
+}) => {
   const { email, password, user } = await signInAsNewStudent(page);
   await openScreen(page, 'Settings');
 
@@ -21,8 +23,12 @@ test('check 12: deletion signs out, clears the device and refuses a later sign-i
   await pressButton(page, 'Yes, delete everything');
 
   await expect(page.getByText('Your account is closed.')).toBeVisible();
-  await expect.poll(() => readServiceCalls(page, 'push.cancelAll')).toHaveLength(1);
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(user.id);
+  await expect
+    .poll(() => readServiceCalls(page, 'push.cancelAll'))
+    .toHaveLength(1);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
+    user.id,
+  );
 
   await pressButton(page, /have an account/i);
   await page.getByRole('tab', { name: /email/i }).click();
@@ -31,11 +37,16 @@ test('check 12: deletion signs out, clears the device and refuses a later sign-i
   await expect(page.getByText('This account has been closed.')).toBeVisible();
 });
 
-test('a password change keeps this device signed in after a restart', async ({ page }) => {
+test('a password change keeps this device signed in after a restart', async ({
+  page,
+}) => {
   const { password } = await signInAsNewStudent(page);
   await openScreen(page, 'ChangePassword');
 
-  await fillFields(page, { 'Current password': password, 'New password': 'green-heron-compass' });
+  await fillFields(page, {
+    'Current password': password,
+    'New password': 'green-heron-compass',
+  });
   await pressButton(page, 'Save password');
   await expect(page.getByText('Your password has been changed')).toBeVisible();
 
@@ -44,7 +55,9 @@ test('a password change keeps this device signed in after a restart', async ({ p
   expect((await profileResponse).status()).toBe(200);
 });
 
-test('hiding from leaderboards offline reaches the server later', async ({ page }) => {
+test('hiding from leaderboards offline reaches the server later', async ({
+  page,
+}) => {
   const session = await signInAsNewStudent(page);
   await openScreen(page, 'Settings');
   await expect(getVisibilitySwitch(page)).toBeChecked();
@@ -58,7 +71,9 @@ test('hiding from leaderboards offline reaches the server later', async ({ page 
     .toMatchObject({ isHiddenFromLeaderboards: true });
 });
 
-test('Download my data shares a file with the account in it', async ({ page }) => {
+test('Download my data shares a file with the account in it', async ({
+  page,
+}) => {
   const { email } = await signInAsNewStudent(page);
   await openScreen(page, 'Settings');
 

@@ -1,7 +1,16 @@
-import { DEMO_SCHOOL_CODE, signInAsDemo, signInAsNewStudent } from '../support/accounts';
+import {
+  DEMO_SCHOOL_CODE,
+  signInAsDemo,
+  signInAsNewStudent,
+} from '../support/accounts';
 import { fillFields, pressButton } from '../support/accountSteps';
 import { captureScreen } from '../support/captureScreen';
-import { openSchoolRoom, READER_EMAIL, SENDER_EMAIL, sendMessage } from '../support/chatSteps';
+import {
+  openSchoolRoom,
+  READER_EMAIL,
+  SENDER_EMAIL,
+  sendMessage,
+} from '../support/chatSteps';
 import { openScreen } from '../support/navigation';
 import { failRoute, goOffline, hangRoute } from '../support/network';
 import { expect, test } from '../support/test';
@@ -53,7 +62,9 @@ test('school room', async ({ page }) => {
 test('held messages', async ({ page }) => {
   await openSchoolRoom(page, SENDER_EMAIL);
   await sendMessage(page, 'my number is 07700 900456');
-  await fillFields(page, { Message: 'I could write about this all day. '.repeat(9) });
+  await fillFields(page, {
+    Message: 'I could write about this all day. '.repeat(9),
+  });
   await captureScreen(page, 'chat-room-pending');
   await fillFields(page, { Message: "i'm scared to go home" });
   await pressButton(page, 'Send');

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { createStudent, DEMO_SCHOOL_CODE, signInAsDemo } from '../support/accounts';
+import {
+  createStudent,
+  DEMO_SCHOOL_CODE,
+  signInAsDemo,
+} from '../support/accounts';
 import { pressButton } from '../support/accountSteps';
 import { callApi } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
@@ -43,7 +47,10 @@ test('queue and review', async ({ page }) => {
 test('Employer Fair questions', async ({ page }) => {
   const text = 'Can you do work experience in a hospital at 15?';
   const student = await createStudent({ schoolCode: DEMO_SCHOOL_CODE });
-  await callApi(student, 'POST', '/employers/nhs/questions', { id: randomUUID(), text });
+  await callApi(student, 'POST', '/employers/nhs/questions', {
+    id: randomUUID(),
+    text,
+  });
   await openTab(page, 'Questions');
   await expect(page.getByText(text)).toBeVisible();
   await captureScreen(page, 'moderation-questions');

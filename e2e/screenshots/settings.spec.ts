@@ -19,7 +19,9 @@ test.beforeEach(async ({ page }) => {
 
 test('Settings', async ({ page }) => {
   await captureScreen(page, 'settings');
-  await page.getByText('Leaderboards', { exact: true }).evaluate(element => element.scrollIntoView());
+  await page
+    .getByText('Leaderboards', { exact: true })
+    .evaluate(element => element.scrollIntoView());
   await captureScreen(page, 'settings-preferences');
   await page.getByText('Sign out').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-data');
@@ -32,7 +34,9 @@ test('Settings', async ({ page }) => {
 
 test('account deletion', async ({ page }) => {
   await pressButton(page, 'Delete my account');
-  await fillFields(page, { 'Enter your password to continue': 'not-the-password' });
+  await fillFields(page, {
+    'Enter your password to continue': 'not-the-password',
+  });
   await pressButton(page, 'Delete my account');
   await captureScreen(page, 'settings-delete-confirm');
   await pressButton(page, 'Yes, delete everything');

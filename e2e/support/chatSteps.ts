@@ -11,7 +11,9 @@ export const READER_EMAIL = 'amara@example.com';
 export async function openSchoolRoom(page: Page, email: string) {
   await signInAsDemo(page, email);
   await openScreen(page, 'ChatRoom', { roomId: 'school' });
-  await expect(page.getByRole('button', { name: /\d\d:\d\d/ }).first()).toBeAttached();
+  await expect(
+    page.getByRole('button', { name: /\d\d:\d\d/ }).first(),
+  ).toBeAttached();
 }
 
 export async function sendMessage(page: Page, text: string) {

@@ -1,6 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { createChatMessage, createChatOverview } from '../../../dev/fakeApi/chatRecords';
+import {
+  createChatMessage,
+  createChatOverview,
+} from '../../../dev/fakeApi/chatRecords';
 import { createErrorResponse } from '../../../dev/fakeApi/FakeApi';
 import { FakeSocket } from '../../../dev/fakeApi/FakeSocket';
 import { createProfile } from '../../../dev/fakeApi/records';
@@ -17,14 +20,23 @@ function createHistory(...items) {
 }
 
 function createSentResponse(overrides, showsHelpLines = false) {
-  const message = createChatMessage({ id: 9, author: createProfile(), ...overrides });
+  const message = createChatMessage({
+    id: 9,
+    author: createProfile(),
+    ...overrides,
+  });
   return { status: 201, body: { message, showsHelpLines } };
 }
 
 async function openRoom(overview = {}) {
   const device = createTestDevice();
-  device.api.addRoute('GET /chat/rooms', { body: createChatOverview(overview) });
-  device.api.addRoute(`GET ${MESSAGES_PATH}`, createHistory(createChatMessage()));
+  device.api.addRoute('GET /chat/rooms', {
+    body: createChatOverview(overview),
+  });
+  device.api.addRoute(
+    `GET ${MESSAGES_PATH}`,
+    createHistory(createChatMessage()),
+  );
   await renderApp({ device, screen: 'ChatRoom', params: { roomId: 'school' } });
   await screen.findByText('Hello');
   return device;
@@ -32,7 +44,9 @@ async function openRoom(overview = {}) {
 
 async function sendText(text) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send' })));
+  await act(async () =>
+    fireEvent.press(screen.getByRole('button', { name: 'Send' })),
+  );
 }
 
 function emitEvent(event) {
@@ -41,16 +55,24 @@ function emitEvent(event) {
 
 test('check 7: a held message is marked as pending for its sender', async () => {
   const { api } = await openRoom();
-  api.addRoute(`POST ${MESSAGES_PATH}`, createSentResponse({ text: '07700 900123', state: 'pending' }));
+  api.addRoute(
+    `POST ${MESSAGES_PATH}`,
+    createSentResponse({ text: '07700 900123', state: 'pending' }),
+  );
 
   await sendText('07700 900123');
 
-  expect(await screen.findByText('Pending. Only you can see this')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Pending. Only you can see this'),
+  ).toBeOnTheScreen();
 });
 
 test('a sender in distress sees the help lines', async () => {
   const { api } = await openRoom();
-  api.addRoute(`POST ${MESSAGES_PATH}`, createSentResponse({ state: 'pending' }, true));
+  api.addRoute(
+    `POST ${MESSAGES_PATH}`,
+    createSentResponse({ state: 'pending' }, true),
+  );
 
   await sendText('I need help');
 
@@ -59,7 +81,10 @@ test('a sender in distress sees the help lines', async () => {
 
 test('a failed message stays in the field and is retried with the same id', async () => {
   const { api } = await openRoom();
-  api.addRoute(`POST ${MESSAGES_PATH}`, createErrorResponse(500, 'error', 'Request failed.'));
+  api.addRoute(
+    `POST ${MESSAGES_PATH}`,
+    createErrorResponse(500, 'error', 'Request failed.'),
+  );
 
   await sendText('Good luck');
   await screen.findByText('Request failed.');
@@ -82,7 +107,9 @@ test('a message over the limit cannot be sent', async () => {
 test('a muted student sees until when and has no text field', async () => {
   await openRoom({ mutedUntil: '2027-01-14T10:00:00Z' });
 
-  expect(screen.getByText("You're muted until 14 Jan, 10:00")).toBeOnTheScreen();
+  expect(
+    screen.getByText("You're muted until 14 Jan, 10:00"),
+  ).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
 
@@ -110,19 +137,27 @@ test('a message that arrives during the catch-up request is kept', async () => {
 
 test('a room that staff close says so', async () => {
   const { api } = await openRoom();
-  const rooms = [{ ...createChatOverview().rooms[0], status: 'closed_by_staff' }];
+  const rooms = [
+    { ...createChatOverview().rooms[0], status: 'closed_by_staff' },
+  ];
   api.addRoute('GET /chat/rooms', { body: createChatOverview({ rooms }) });
 
   await act(async () => FakeSocket.getLatest().dropConnection(4403));
 
-  expect(await screen.findByText('Your school has closed this room for now.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Your school has closed this room for now.'),
+  ).toBeOnTheScreen();
 });
 
 test('the socket closes while the app is in the background', async () => {
   AppState.addEventListener.mockClear();
   await openRoom();
 
-  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+      listener('background'),
+    ),
+  );
 
   expect(FakeSocket.getLatest().isClosed).toBe(true);
 });
@@ -137,7 +172,9 @@ test('a report sends its reason and removes the message', async () => {
   fireEvent.press(screen.getByText('Send report'));
 
   await screen.findByText(/Thanks for telling us/);
-  expect(api.findRequests('POST', '/chat/messages')[0].body).toEqual({ reason: 'spam' });
+  expect(api.findRequests('POST', '/chat/messages')[0].body).toEqual({
+    reason: 'spam',
+  });
   expect(screen.queryByText('Hello')).toBeNull();
 });
 

@@ -14,10 +14,14 @@ async function openItem(overrides = {}) {
   const item = createQueueItem(overrides);
   const device = createTestDevice();
   device.records.profile = createProfile({ role: 'moderator', houseId: null });
-  device.api.addRoute('GET /moderation/items', { body: { items: [item], totalCount: 1 } });
+  device.api.addRoute('GET /moderation/items', {
+    body: { items: [item], totalCount: 1 },
+  });
   device.api.addRoute('GET /moderation/items/item-1', { body: item });
   device.api.addRoute(`POST ${DECISIONS_PATH}`, () => {
-    device.api.addRoute('GET /moderation/items', { body: { items: [], totalCount: 0 } });
+    device.api.addRoute('GET /moderation/items', {
+      body: { items: [], totalCount: 0 },
+    });
     return { body: item };
   });
   await renderApp({ device });
@@ -32,7 +36,9 @@ test('a decision returns to the updated queue', async () => {
   fireEvent.press(screen.getByText('Hide'));
 
   expect(await screen.findByText('All clear')).toBeOnTheScreen();
-  expect(api.findRequests('POST', DECISIONS_PATH)[0].body).toEqual({ decision: 'hide' });
+  expect(api.findRequests('POST', DECISIONS_PATH)[0].body).toEqual({
+    decision: 'hide',
+  });
 });
 
 test('sharing an urgent message asks first', async () => {
@@ -46,7 +52,10 @@ test('sharing an urgent message asks first', async () => {
 
 test('a refused decision shows why', async () => {
   const { api } = await openItem();
-  api.addRoute(`POST ${DECISIONS_PATH}`, createErrorResponse(409, 'already_decided', 'Already decided.'));
+  api.addRoute(
+    `POST ${DECISIONS_PATH}`,
+    createErrorResponse(409, 'already_decided', 'Already decided.'),
+  );
 
   fireEvent.press(screen.getByText('Approve'));
 

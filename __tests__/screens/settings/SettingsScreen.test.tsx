@@ -17,14 +17,19 @@ async function submitDeletion(response) {
   const device = createTestDevice();
   device.api.addRoute('POST /account/deletion', response);
   await renderApp({ device, screen: 'DeleteAccount' });
-  fireEvent.changeText(await screen.findByLabelText('Enter your password to continue'), 'a-password');
+  fireEvent.changeText(
+    await screen.findByLabelText('Enter your password to continue'),
+    'a-password',
+  );
   fireEvent.press(screen.getByRole('button', { name: 'Delete my account' }));
   fireEvent.press(await screen.findByText('Yes, delete everything'));
   return device;
 }
 
 function enablePetReminder() {
-  return act(async () => fireEvent(screen.getByLabelText('Pet reminder'), 'valueChange', true));
+  return act(async () =>
+    fireEvent(screen.getByLabelText('Pet reminder'), 'valueChange', true),
+  );
 }
 
 test('help lines work offline', async () => {
@@ -34,17 +39,23 @@ test('help lines work offline', async () => {
   fireEvent.press(screen.getByText('Help lines'));
   fireEvent.press(await screen.findByText('Call 0800 1111'));
 
-  expect(device.services.calls).toContainEqual({ name: 'links.openUrl', argument: 'tel:08001111' });
+  expect(device.services.calls).toContainEqual({
+    name: 'links.openUrl',
+    argument: 'tel:08001111',
+  });
 });
 
 test('a device that cannot call says what to do instead', async () => {
   const device = createTestDevice();
-  device.services.links.openUrl = () => Promise.reject(new Error('No handler for tel:'));
+  device.services.links.openUrl = () =>
+    Promise.reject(new Error('No handler for tel:'));
   await renderApp({ device, screen: 'HelpLines' });
 
   fireEvent.press(await screen.findByText('Call 999'));
 
-  expect(await screen.findByText(/This device can't call or text/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/This device can't call or text/),
+  ).toBeOnTheScreen();
 });
 
 test('the pet reminder turns on when notifications are allowed', async () => {
@@ -63,18 +74,32 @@ test('the pet reminder stays off when notifications are refused', async () => {
   await enablePetReminder();
 
   expect(screen.getByLabelText('Pet reminder')).not.toBeChecked();
-  expect(screen.getByText(/Notifications are off for this app/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/Notifications are off for this app/),
+  ).toBeOnTheScreen();
 });
 
 test('staff get the school chat switch and no game settings', async () => {
   const device = createTestDevice();
-  const school = { name: 'Harbour Academy', code: 'AB3K9X', regionCode: 'wales' };
-  device.records.profile = createProfile({ role: 'teacher', houseId: null, school });
-  device.api.addRoute('GET /chat/school', { body: { isOpen: true, hasModerator: true } });
+  const school = {
+    name: 'Harbour Academy',
+    code: 'AB3K9X',
+    regionCode: 'wales',
+  };
+  device.records.profile = createProfile({
+    role: 'teacher',
+    houseId: null,
+    school,
+  });
+  device.api.addRoute('GET /chat/school', {
+    body: { isOpen: true, hasModerator: true },
+  });
 
   await openSettings(device);
 
-  expect(await screen.findByLabelText('Students can use school rooms')).toBeChecked();
+  expect(
+    await screen.findByLabelText('Students can use school rooms'),
+  ).toBeChecked();
   expect(screen.queryByText('Pet reminder')).toBeNull();
 });
 
@@ -86,7 +111,11 @@ test('check 12: deletion signs out and forgets the tokens', async () => {
 });
 
 test('a wrong password is shown beside its field', async () => {
-  await submitDeletion(createErrorResponse(403, 'wrong_password', 'Refused.', { password: 'Wrong password.' }));
+  await submitDeletion(
+    createErrorResponse(403, 'wrong_password', 'Refused.', {
+      password: 'Wrong password.',
+    }),
+  );
 
   expect(await screen.findByText('Wrong password.')).toBeOnTheScreen();
 });
@@ -95,12 +124,22 @@ test('a forced password change leads to the World Map', async () => {
   const device = createTestDevice();
   device.records.profile = createProfile({ mustChangePassword: true });
   device.api.addRoute('POST /account/password', {
-    body: { accessToken: 'new-access', refreshToken: 'new-refresh', user: createProfile() },
+    body: {
+      accessToken: 'new-access',
+      refreshToken: 'new-refresh',
+      user: createProfile(),
+    },
   });
   await renderApp({ device });
 
-  fireEvent.changeText(await screen.findByLabelText('Password from your teacher'), 'temporary');
-  fireEvent.changeText(screen.getByLabelText('New password'), 'green-heron-compass');
+  fireEvent.changeText(
+    await screen.findByLabelText('Password from your teacher'),
+    'temporary',
+  );
+  fireEvent.changeText(
+    screen.getByLabelText('New password'),
+    'green-heron-compass',
+  );
   fireEvent.press(screen.getByText('Save password'));
 
   expect(await screen.findByText('Career City')).toBeOnTheScreen();

@@ -1,7 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet } from 'react-native';
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  StyleSheet,
+} from 'react-native';
 import type { ChatHistory, ChatMessageView } from '../../api/generated/chatApi';
 import { useProfile } from '../../hooks/useProfile';
 import { colors, spacing } from '../../theme/tokens';
@@ -44,9 +48,13 @@ export function MessageList({
     }
   }, [ownNewestId]);
 
-  function trackScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+  function trackScroll({
+    nativeEvent,
+  }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    isAtEnd.current = contentSize.height - contentOffset.y - layoutMeasurement.height < END_TOLERANCE;
+    isAtEnd.current =
+      contentSize.height - contentOffset.y - layoutMeasurement.height <
+      END_TOLERANCE;
   }
 
   /** The list shrinks when the keyboard opens, which would cover the newest messages. */
@@ -68,7 +76,8 @@ export function MessageList({
   return (
     <VirtualList
       ref={list}
- onScroll={trackScroll} onLayout={restoreEndPosition}
+      onScroll={trackScroll}
+      onLayout={restoreEndPosition}
       data={messages}
       keyExtractor={message => String(message.id)}
       maintainVisibleContentPosition={FOLLOW_NEWEST}

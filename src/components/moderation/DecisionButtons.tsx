@@ -2,26 +2,45 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { toApiError } from '../../api/apiError';
-import { type QueueDecision, type QueueItemDetail, useDecideModerationItemMutation } from '../../api/generated/moderationApi';
+import {
+  type QueueDecision,
+  type QueueItemDetail,
+  useDecideModerationItemMutation,
+} from '../../api/generated/moderationApi';
 import { useToast } from '../../hooks/useToast';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../feedback/ConfirmDialog';
 import { Row } from '../layout/Row';
 
-const VARIANTS = { approve: 'success', restore: 'success', hide: 'danger', resolve: 'primary' } as const;
+const VARIANTS = {
+  approve: 'success',
+  restore: 'success',
+  hide: 'danger',
+  resolve: 'primary',
+} as const;
 /** For an urgent item, the prominent choice is the one that keeps it out of the room. */
-const URGENT_VARIANTS = { approve: 'secondary', restore: 'secondary', hide: 'primary', resolve: 'primary' } as const;
+const URGENT_VARIANTS = {
+  approve: 'secondary',
+  restore: 'secondary',
+  hide: 'primary',
+  resolve: 'primary',
+} as const;
 
 interface DecisionButtonsProps {
   item: QueueItemDetail;
   onDecided: () => void;
 }
 
-export function DecisionButtons({ item, onDecided }: DecisionButtonsProps): ReactElement {
+export function DecisionButtons({
+  item,
+  onDecided,
+}: DecisionButtonsProps): ReactElement {
   const { t } = useTranslation('moderation');
   const showToast = useToast();
-  const [decideItem, { isLoading, originalArgs }] = useDecideModerationItemMutation();
-  const [unconfirmedDecision, setUnconfirmedDecision] = useState<QueueDecision>();
+  const [decideItem, { isLoading, originalArgs }] =
+    useDecideModerationItemMutation();
+  const [unconfirmedDecision, setUnconfirmedDecision] =
+    useState<QueueDecision>();
 
   async function submitDecision(decision: QueueDecision): Promise<void> {
     setUnconfirmedDecision(undefined);
@@ -44,8 +63,13 @@ export function DecisionButtons({ item, onDecided }: DecisionButtonsProps): Reac
   }
 
   function getLabel(decision: QueueDecision): string {
-    const isKeepingHidden = decision === 'hide' && item.messageState !== 'visible' && (item.isUrgent || item.messageState === 'hidden');
-    return isKeepingHidden ? t('decisions.keepHidden') : t(`decisions.${decision}.label`);
+    const isKeepingHidden =
+      decision === 'hide' &&
+      item.messageState !== 'visible' &&
+      (item.isUrgent || item.messageState === 'hidden');
+    return isKeepingHidden
+      ? t('decisions.keepHidden')
+      : t(`decisions.${decision}.label`);
   }
 
   return (
@@ -67,7 +91,9 @@ export function DecisionButtons({ item, onDecided }: DecisionButtonsProps): Reac
         message={t('decisions.confirmMessage')}
         confirmLabel={t('decisions.confirm')}
         isDestructive
-        onConfirm={() => unconfirmedDecision && submitDecision(unconfirmedDecision)}
+        onConfirm={() =>
+          unconfirmedDecision && submitDecision(unconfirmedDecision)
+        }
         onCancel={() => setUnconfirmedDecision(undefined)}
       />
     </Row>

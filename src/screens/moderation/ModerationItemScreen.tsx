@@ -8,15 +8,24 @@ import { ItemDetails } from '../../components/moderation/ItemDetails';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import type { ScreenProps } from '../../navigation/types';
 
-export function ModerationItemScreen({ navigation, route }: ScreenProps<'ModerationItem'>): ReactElement {
+export function ModerationItemScreen({
+  navigation,
+  route,
+}: ScreenProps<'ModerationItem'>): ReactElement {
   const { t } = useTranslation('moderation');
-  const query = useLiveQuery(moderationApi.endpoints.getModerationItem, { itemId: route.params.itemId });
+  const query = useLiveQuery(moderationApi.endpoints.getModerationItem, {
+    itemId: route.params.itemId,
+  });
 
   return (
     <Screen
       title={t('item.title')}
       backdrop="sky"
-      footer={query.data && <DecisionButtons item={query.data} onDecided={navigation.goBack} />}
+      footer={
+        query.data && (
+          <DecisionButtons item={query.data} onDecided={navigation.goBack} />
+        )
+      }
     >
       <QueryContent query={query} offlineMessage={t('offline')}>
         {item => <ItemDetails item={item} />}
