@@ -48,7 +48,15 @@ export function StartupLessonsScreen({
     };
   }
 
-  function renderLessonButton(lesson: Lesson): ReactElement {
+  function renderMainButton(lesson: Lesson | undefined): ReactElement {
+    if (!lesson) {
+      return (
+        <Button
+          label={t('lessons.openBusiness')}
+          onPress={() => navigation.navigate('Business')}
+        />
+      );
+    }
     const labelKey = states[lesson.activity.id]?.answers.length
       ? 'lessons.resume'
       : 'lessons.start';
@@ -64,7 +72,7 @@ export function StartupLessonsScreen({
     <Screen
       title={t('lessons.title')}
       backdrop="sky"
-      footer={nextLesson && renderLessonButton(nextLesson)}
+      footer={query.data && renderMainButton(nextLesson)}
     >
       <QueryContent query={query}>
         {() => (

@@ -55,7 +55,7 @@ export function QuestionCard({
           <Button
             label={t('questions.helpAction')}
             variant="secondary"
-            onPress={() => navigation.navigate('Settings')}
+            onPress={() => navigation.navigate('HelpLines')}
           />
         </>
       )}

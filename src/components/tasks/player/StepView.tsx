@@ -50,11 +50,12 @@ export function StepView({
   );
   const [isChecked, setIsChecked] = useState(false);
   const inputProps = { selection, isChecked, onSelect: setSelection };
+  const hasFeedback = isChecked && 'solution' in step;
   const stepNumber = stepIndex + 1;
   useAnnouncement(step.type === 'scene' ? step.text : step.prompt);
 
   useEffect(() => {
-    if (!isChecked) {
+    if (!hasFeedback) {
       return;
     }
     const timer = setTimeout(
@@ -62,7 +63,14 @@ export function StepView({
       SCROLL_DELAY_MS,
     );
     return () => clearTimeout(timer);
-  }, [isChecked]);
+  }, [hasFeedback]);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   function checkAnswer(): void {
     Keyboard.dismiss();
@@ -137,9 +145,7 @@ export function StepView({
           {...inputProps}
         />
       )}
-      {isChecked && 'solution' in step && (
-        <StepFeedback step={step} selection={selection} />
-      )}
+      {hasFeedback && <StepFeedback step={step} selection={selection} />}
     </Screen>
   );
 }
