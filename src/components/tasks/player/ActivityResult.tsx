@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Activity } from '../../../api/generated/activitiesApi';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { colors, spacing } from '../../../theme/tokens';
@@ -33,6 +33,7 @@ export function ActivityResult({
 }: ActivityResultProps): ReactElement {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
+  const { height } = useWindowDimensions();
   const correctCount = results.filter(Boolean).length;
   const title = t(`result.titles.${activity.kind}`);
   useAnnouncement(title);
@@ -62,7 +63,7 @@ export function ActivityResult({
     >
       <View style={styles.summary}>
         <PopIn initialScale={0.4}>
-          <Glim pose="cheer" size={140} />
+          <Glim pose="cheer" size={height * 0.16} />
         </PopIn>
         <ThemedText role="heading" variant="title" align="center">
           {title}
@@ -86,10 +87,10 @@ export function ActivityResult({
           {t('result.score', { correctCount, count: results.length })}
         </ThemedText>
       </View>
-      <SkillTags skills={activity.skills} isCentered />
       <RowCard art={activity.art} title={activity.title}>
         <ThemedText>{activity.ending}</ThemedText>
       </RowCard>
+      <SkillTags skills={activity.skills} isCentered />
       {isRewardDelayed && <Notice message={t('result.rewardDelayed')} />}
       <Confetti />
     </Screen>

@@ -8,6 +8,11 @@ import { PopIn } from '../../common/PopIn';
 import { ThemedText } from '../../common/ThemedText';
 import { ActivityStage } from '../ActivityStage';
 
+/** Roughly what the header, title, speech and footer need. */
+const TEXT_HEIGHT = 460;
+const MIN_PICTURE_SIZE = 88;
+const MAX_PICTURE_SIZE = 260;
+
 export function SceneView({
   activity,
   text,
@@ -17,6 +22,10 @@ export function SceneView({
 }): ReactElement {
   const { t } = useTranslation('tasks');
   const { height } = useWindowDimensions();
+  const pictureSize = Math.min(
+    Math.max((height - TEXT_HEIGHT) * 0.6, MIN_PICTURE_SIZE),
+    MAX_PICTURE_SIZE,
+  );
   return (
     <View style={styles.scene}>
       <View>
@@ -32,7 +41,7 @@ export function SceneView({
       <ActivityStage
         hostArt={activity.host.art}
         activityArt={activity.art}
-        size={Math.min(height * 0.27, 260)}
+        size={pictureSize}
       />
       <PopIn delayMs={150}>
         <Card style={styles.speech}>
