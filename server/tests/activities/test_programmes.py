@@ -4,8 +4,8 @@ import pytest
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from app.activities.models import ActivityProgress
 from app.activities.content import ACTIVITIES
+from app.activities.models import ActivityProgress
 from app.activities.rewards import list_assignable_activities
 from app.activities.steps import StepAnswer
 from app.progression.models import LedgerEntry, PassportEntry, UserBadge
