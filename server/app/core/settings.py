@@ -30,6 +30,11 @@ class Settings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_from: str = "Someday Isles <hello@somedayisles.example>"
+    language_model_url: str | None = None
+    language_model_name: str | None = None
+    language_model_api_key: SecretStr | None = None
+    # The app gives up after 10 seconds.
+    language_model_timeout_seconds: float = Field(default=8, gt=0, le=9)
 
 
 @cache

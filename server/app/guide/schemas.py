@@ -1,0 +1,56 @@
+from datetime import datetime
+from typing import Annotated, Literal
+
+from pydantic import StringConstraints
+
+from app.catalogue.reader import ContentModel
+from app.core.pagination import Page
+from app.core.schemas import ApiModel, ArtName, RequestModel
+
+MAX_MESSAGE_LENGTH = 500
+
+
+class GuideCard(ContentModel):
+    """`screen` is a route name of the app, and `id` is that route's only parameter."""
+
+    title: str
+    subtitle: str
+    art: ArtName
+    screen: str
+    id: str | None = None
+
+
+class ReplyExtras(ApiModel):
+    cards: list[GuideCard] = []
+    follow_ups: list[str] = []
+    has_help_lines: bool = False
+    has_saved_goal: bool = False
+
+
+class GuideMessageRequest(RequestModel):
+    text: Annotated[
+        str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_MESSAGE_LENGTH)
+    ]
+
+
+class GuideMessageItem(ApiModel):
+    id: int
+    role: Literal["user", "guide"]
+    text: str
+    extras: ReplyExtras
+    created_at: datetime
+
+
+class GuideConversation(Page[GuideMessageItem]):
+    """`items` holds the latest messages, oldest first."""
+
+    remaining_count: int
+    uses_model: bool
+    starter_questions: list[str]
+    max_message_length: int = MAX_MESSAGE_LENGTH
+
+
+class GuideExchange(ApiModel):
+    message: GuideMessageItem
+    reply: GuideMessageItem
+    remaining_count: int

@@ -1,0 +1,62 @@
+# Model-labelled questions, written before the built-in guide was tuned.
+# A reply is relevant when it has `intent` and a card for each of `cards`.
+- {text: how much do vets get paid, intent: pay, cards: [vet]}
+- {text: whats a nurses salary, intent: pay, cards: [nurse]}
+- {text: "do pilots make good money??", intent: pay, cards: [pilot]}
+- {text: how much does an electrision earn, intent: pay, cards: [electrician]}
+- {text: is being a lawyer well paid, intent: pay, cards: [solicitor]}
+- {text: how much do youtubers make, intent: pay, cards: [content-creator]}
+- {text: plumber wage, intent: pay, cards: [plumber]}
+- {text: would i be rich if i was a dentist, intent: pay, cards: [dentist]}
+- {text: what job pays the most, intent: highest_pay}
+- {text: best paying jobs without uni, intent: highest_pay}
+- {text: how do i become a paramedic, intent: routes, cards: [paramedic]}
+- {text: how do u get into the police, intent: routes, cards: [police-officer]}
+- {text: do you need a degree to be an architect, intent: routes, cards: [architect]}
+- {text: what qualifications for a midwife, intent: routes, cards: [midwife]}
+- {text: how long does it take to train as a doctor, intent: routes, cards: [doctor]}
+- {text: can i be a software developer without going to uni, intent: routes, cards: [software-developer]}
+- {text: how to be a firefighter, intent: routes, cards: [firefighter]}
+- {text: i wanna be a game developer, intent: goal, cards: [games-developer]}
+- {text: my dream is to be a marine biologist, intent: goal, cards: [marine-biologist]}
+- {text: what gcses do i need to be a vet, intent: subjects, cards: [vet]}
+- {text: which a levels for medicine, intent: subjects, cards: [doctor]}
+- {text: do i need maths to be an accountant, intent: subjects, cards: [accountant]}
+- {text: what should i take to be a journalist, intent: subjects, cards: [journalist]}
+- {text: subjects for pyschologist, intent: subjects, cards: [clinical-psychologist]}
+- {text: nurse or midwife, intent: comparison, cards: [nurse, midwife]}
+- {text: whats the difference between a solicitor and a barrister, intent: comparison, cards: [solicitor, barrister]}
+- {text: who earns more a plumber or an electrician, intent: comparison, cards: [plumber, electrician]}
+- {text: chef vs baker, intent: comparison, cards: [chef, baker]}
+- {text: what does an actuary actually do, intent: description, cards: [actuary]}
+- {text: whats it like being a zookeeper, intent: description, cards: [zookeeper]}
+- {text: tell me about quantity surveyors, intent: description, cards: [quantity-surveyor]}
+- {text: forensic scientist, intent: description, cards: [forensic-scientist]}
+- {text: do chefs work weekends, intent: hours, cards: [chef]}
+- {text: how many hours does a train driver work, intent: hours, cards: [train-driver]}
+- {text: what uni courses can i get into with my grades, intent: courses}
+- {text: where can i study psychology, intent: courses}
+- {text: law degrees in leeds, intent: courses}
+- {text: good unis for computer science, intent: courses}
+- {text: is there an apprenticeship for hairdressers, intent: apprenticeships, cards: [hairdresser]}
+- {text: engineering apprenticeships, intent: apprenticeships}
+- {text: what even is an apprenticeship, intent: apprenticeships}
+- {text: should i do uni or an apprenticeship, intent: "topic:university-or-apprenticeship"}
+- {text: i dont know what i want to do, intent: "topic:undecided"}
+- {text: idk what job i want help, intent: "topic:undecided"}
+- {text: everyone else has a plan and i have no clue, intent: "topic:undecided"}
+- {text: what should i do next, intent: next_step}
+- {text: im bored what can i do on here, intent: next_step}
+- {text: jobs with animals, intent: ideas}
+- {text: i like drawing what could i do, intent: ideas}
+- {text: im good at maths what jobs are there, intent: ideas}
+- {text: i want to help people, intent: ideas}
+- {text: something outdoors not in an office, intent: ideas}
+- {text: can you write my personal statement, intent: "topic:personal-statement"}
+- {text: what do i put on a cv if ive never had a job, intent: "topic:cv"}
+- {text: im nervous about my interview, intent: "topic:interviews"}
+- {text: what are ucas points, intent: "topic:tariff"}
+- {text: what is a t level, intent: "topic:t-levels"}
+- {text: are you a real person, intent: "topic:identity"}
+- {text: whats the capital of france, intent: unknown}
+- {text: do my history homework, intent: unknown}
