@@ -4,8 +4,10 @@ import type { CareerProfile } from '../../api/generated/careersApi';
 import { SKILL_APPEARANCE } from '../../config/skills';
 import type { ArtName } from '../../theme/art.generated';
 import { colors } from '../../theme/tokens';
+import { CareerApprenticeships } from '../apprenticeships/CareerApprenticeships';
 import { RowCard } from '../common/RowCard';
 import { Tag } from '../common/Tag';
+import { CareerCourses } from '../courses/CareerCourses';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
 import { CareerHero } from './CareerHero';
@@ -65,6 +67,8 @@ export function CareerDetails({
           />
         ))}
       </Section>
+      <CareerApprenticeships careerId={career.id} />
+      <CareerCourses careerId={career.id} careerTitle={career.title} />
       <Section title={t('profile.similar')}>
         {career.similarCareers.map(similar => (
           <CareerRow key={similar.id} career={similar} />

@@ -7,6 +7,7 @@ import { Art } from '../common/Art';
 import { PopIn } from '../common/PopIn';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
+import { CareerMatchChip } from '../matching/CareerMatchChip';
 
 /** A longer word does not fit beside the picture at title size. */
 const MAX_TITLE_WORD_LENGTH = 11;
@@ -40,6 +41,7 @@ export function CareerHero({
           >
             {career.title}
           </ThemedText>
+          <CareerMatchChip careerId={career.id} />
         </View>
       </Row>
       <ThemedText>{career.summary}</ThemedText>

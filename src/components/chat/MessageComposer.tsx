@@ -2,7 +2,6 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { RoomId } from '../../api/generated/chatApi';
 import { useDraft } from '../../hooks/useDraft';
 import { colors } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
@@ -13,7 +12,8 @@ import { Row } from '../layout/Row';
 const COUNTER_THRESHOLD = 50;
 
 interface MessageComposerProps {
-  roomId: RoomId;
+  draftKey: string;
+  placeholder?: string;
   maxLength: number;
   isSending: boolean;
   /** Resolves to whether the message was sent. Otherwise the text stays in the field. */
@@ -21,13 +21,14 @@ interface MessageComposerProps {
 }
 
 export function MessageComposer({
-  roomId,
+  draftKey,
+  placeholder,
   maxLength,
   isSending,
   onSend,
 }: MessageComposerProps): ReactElement {
   const { t } = useTranslation('chat');
-  const [text, setText] = useDraft(`chat:${roomId}`, '');
+  const [text, setText] = useDraft(draftKey, '');
   const latestText = useRef(text);
   latestText.current = text;
   // The server counts code points, not UTF-16 units.
@@ -60,7 +61,7 @@ export function MessageComposer({
           <TextField
             label={t('composer.label')}
             isLabelHidden
-            placeholder={t('composer.placeholder')}
+            placeholder={placeholder ?? t('composer.placeholder')}
             value={text}
             onChangeText={setText}
             multiline

@@ -56,7 +56,7 @@ export function OpenRoom({
 
   const input = room.allowsFreeText ? (
     <MessageComposer
-      roomId={room.id}
+      draftKey={`chat:${room.id}`}
       maxLength={overview.maxMessageLength}
       isSending={isSending}
       onSend={text => sendMessage({ text })}

@@ -1,5 +1,8 @@
+import { GuideMemoryScreen } from '../../screens/guide/GuideMemoryScreen';
 import type { ScreenMap } from '../screenMap';
 
-export type GuideRoutes = {};
+export type GuideRoutes = { GuideMemory: undefined };
 
-export const guideScreens: ScreenMap<GuideRoutes> = {};
+export const guideScreens: ScreenMap<GuideRoutes> = {
+  GuideMemory: GuideMemoryScreen,
+};

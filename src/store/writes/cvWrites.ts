@@ -1,3 +1,12 @@
-import type { WriteDefinition } from '../writeQueue/writeDefinition';
+import { cvApi } from '../../api/generated/cvApi';
+import {
+  defineDocument,
+  type WriteDefinition,
+} from '../writeQueue/writeDefinition';
 
-export const cvWrites: WriteDefinition[] = [];
+export const cvDocument = defineDocument(
+  cvApi.endpoints.getCv,
+  cvApi.endpoints.saveCv,
+);
+
+export const cvWrites: WriteDefinition[] = [cvDocument.write];
