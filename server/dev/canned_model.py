@@ -35,7 +35,9 @@ def create_server(behaviour: CannedBehaviour, port: int = 0) -> ThreadingHTTPSer
     class Handler(BaseHTTPRequestHandler):
         def do_POST(self) -> None:
             body = json.loads(self.rfile.read(int(self.headers["Content-Length"])))
-            behaviour.requests.append(ReceivedRequest(self.path, self.headers["Authorization"], body))
+            behaviour.requests.append(
+                ReceivedRequest(self.path, self.headers["Authorization"], body)
+            )
             behaviour.is_responding.wait()
             self.send_response(behaviour.status_code)
             self.send_header("Content-Type", "application/json")

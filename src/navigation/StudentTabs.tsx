@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useOpenDayReminderSync } from '../hooks/courses/useOpenDayReminderSync';
 import { DormScreen } from '../screens/dorm/DormScreen';
 import { GuideScreen } from '../screens/guide/GuideScreen';
 import { HouseScreen } from '../screens/leaderboards/HouseScreen';
@@ -25,6 +26,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export function StudentTabs(): ReactElement {
+  useOpenDayReminderSync();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="World" component={WorldMapScreen} />

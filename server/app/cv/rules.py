@@ -59,8 +59,12 @@ def is_section_complete(section: CvSection) -> bool:
 
 def split_contact_details(text: str) -> tuple[list[str], list[str]]:
     """Return the sentences and lines of `text` without contact details, then those with them."""
-    fragments = [part.strip() for part in re.split(r"\n|(?<=[a-z]{3}[.!?])\s", text) if part.strip()]
-    private = [part for part in fragments if CONTACT_REASONS.intersection(moderate_text(part).reasons)]
+    fragments = [
+        part.strip() for part in re.split(r"\n|(?<=[a-z]{3}[.!?])\s", text) if part.strip()
+    ]
+    private = [
+        part for part in fragments if CONTACT_REASONS.intersection(moderate_text(part).reasons)
+    ]
     return [part for part in fragments if part not in private], private
 
 
@@ -69,7 +73,9 @@ def _polish_fragment(fragment: str, *, is_sentence: bool) -> str:
         fragment = re.sub(pattern, replacement, fragment, flags=re.IGNORECASE)
     fragment = fragment.strip("•-* .!")
     if not is_sentence:
-        fragment = re.sub(r"^I (?=\w+ed\b|(ran|led|made|won|built|taught|sold|wrote)\b)", "", fragment)
+        fragment = re.sub(
+            r"^I (?=\w+ed\b|(ran|led|made|won|built|taught|sold|wrote)\b)", "", fragment
+        )
     ending = "." if is_sentence and not fragment.endswith("?") else ""
     return fragment[:1].upper() + fragment[1:] + ending
 

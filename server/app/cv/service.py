@@ -40,7 +40,9 @@ def save_cv(
 
     paid_kinds = get_recorded_ref_ids(session, user.id, LEDGER_KIND)
     rewards = [
-        record_activity(session, user, LEDGER_KIND, section.kind, f"CV: {section.kind}", occurred_at)
+        record_activity(
+            session, user, LEDGER_KIND, section.kind, f"CV: {section.kind}", occurred_at
+        )
         for section in save.content.sections
         if section.kind not in paid_kinds and is_section_complete(section)
     ]

@@ -31,7 +31,10 @@ async def suggest_wording(
     # An empty section gives a model nothing but room to invent, and references name other people.
     uses_provider = bool(prompt.user_text) and request.kind != CvSectionKind.REFERENCES
     text = await provider.generate_text(prompt) if uses_provider else prompt.library_text
-    if rules.has_new_number(text, prompt.instructions + prompt.user_text) or moderate_text(text).is_flagged:
+    if (
+        rules.has_new_number(text, prompt.instructions + prompt.user_text)
+        or moderate_text(text).is_flagged
+    ):
         text = prompt.library_text
 
     is_safe = not moderate_text(text).is_flagged

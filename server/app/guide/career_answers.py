@@ -49,7 +49,9 @@ def _build_answer(career: CareerContent, text: str, asked: str = "") -> Answer:
 def describe_pay(career: CareerContent) -> str:
     pay, role = career.pay, format_role(career)
     if isinstance(pay, MedianPay):
-        figures = f"Typical full-time pay in the group that includes {role} is £{pay.median:,} a year"
+        figures = (
+            f"Typical full-time pay in the group that includes {role} is £{pay.median:,} a year"
+        )
     elif not isinstance(pay, PayRange):
         return f"Pay for {role} varies a lot, and I have no reliable figure for it."
     elif pay.measure == "middle_half":
@@ -82,12 +84,16 @@ def answer_subjects(career: CareerContent) -> Answer:
 
 def answer_routes(career: CareerContent) -> Answer:
     routes = "\n".join(f"• {route.detail}" for route in career.routes)
-    return _build_answer(career, f"Here's how people become {format_role(career)}:\n{routes}", "routes")
+    return _build_answer(
+        career, f"Here's how people become {format_role(career)}:\n{routes}", "routes"
+    )
 
 
 def answer_description(career: CareerContent) -> Answer:
     moments = "\n".join(f"• {entry.text}" for entry in career.day[:2])
-    return _build_answer(career, f"{career.title}: {career.summary}\nPart of a typical day:\n{moments}")
+    return _build_answer(
+        career, f"{career.title}: {career.summary}\nPart of a typical day:\n{moments}"
+    )
 
 
 def answer_goal(career: CareerContent) -> Answer:
@@ -123,7 +129,9 @@ def answer_highest_pay(careers: Sequence[CareerContent], *, excludes_degree: boo
     )
 
 
-def answer_ideas(interests: Sequence[GuideInterest], careers_by_id: dict[str, CareerContent]) -> Answer:
+def answer_ideas(
+    interests: Sequence[GuideInterest], careers_by_id: dict[str, CareerContent]
+) -> Answer:
     count_per_interest = max(1, MAX_CARD_COUNT // len(interests))
     career_ids = [key for interest in interests for key in interest.career_ids[:count_per_interest]]
     careers = [careers_by_id[key] for key in dict.fromkeys(career_ids)][:MAX_CARD_COUNT]

@@ -44,7 +44,9 @@ def compose_answer(context: AnswerContext) -> Answer:
             return career_answers.answer_comparison(question.careers[:3])
         case Intent.HIGHEST_PAY:
             careers = list(library.careers.values())
-            return career_answers.answer_highest_pay(careers, excludes_degree=question.excludes_degree)
+            return career_answers.answer_highest_pay(
+                careers, excludes_degree=question.excludes_degree
+            )
         case Intent.IDEAS:
             return career_answers.answer_ideas(question.interests, library.careers)
         case Intent.COURSES:
@@ -80,7 +82,8 @@ def _list_activity_cards(context: AnswerContext, career: CareerContent) -> list[
             id=item.source_id,
         )
         for item in suggestions
-        if item.kind in ACTIVITY_SCREENS and not any(item.title in title for title in finished_titles)
+        if item.kind in ACTIVITY_SCREENS
+        and not any(item.title in title for title in finished_titles)
     ]
 
 

@@ -19,5 +19,7 @@ def describe_memories(memories: Sequence[Memory]) -> str:
 
 def build_prompt(message: str, memories: Sequence[Memory], answer: Answer) -> Prompt:
     """The only personal data that it takes is `message` and `memories`."""
-    instructions = f"{INSTRUCTIONS}\n\n{describe_memories(memories)}\n\nLibrary notes:\n{answer.text}"
+    instructions = (
+        f"{INSTRUCTIONS}\n\n{describe_memories(memories)}\n\nLibrary notes:\n{answer.text}"
+    )
     return Prompt(instructions, message, answer.text)

@@ -104,8 +104,12 @@ def _finish_turn(
         has_help_lines=turn.is_distress,
         has_saved_goal=goal is not None,
     )
-    message = GuideMessage(user_id=user.id, role="user", text=text, extras=ReplyExtras(), created_at=now)
-    reply = GuideMessage(user_id=user.id, role="guide", text=reply_text, extras=extras, created_at=now)
+    message = GuideMessage(
+        user_id=user.id, role="user", text=text, extras=ReplyExtras(), created_at=now
+    )
+    reply = GuideMessage(
+        user_id=user.id, role="guide", text=reply_text, extras=extras, created_at=now
+    )
     session.add_all([message, reply])
     session.flush()
     return GuideExchange(

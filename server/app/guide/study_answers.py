@@ -13,12 +13,7 @@ from app.guide.schemas import GuideCard
 RESULT_COUNT = 3
 # What remains of a question without these words is its search query.
 QUESTION_WORDS = frozenset(
-    "a about actually an and any apply apprentice apprenticeship apprenticeships are at available "
-    "be best can could course courses degree degrees do does doing even explain find fit fits for "
-    "get go going good got grades have how i id im in into is it know like list love match me mean "
-    "my near of on or please predicted really results should show some study studying suit take "
-    "tell that the there to top u uni unis universities university wanna want what whats where "
-    "which will with work would you".split()
+    ["a", "about", "actually", "an", "and", "any", "apply", "apprentice", "apprenticeship", "apprenticeships", "are", "at", "available", "be", "best", "can", "could", "course", "courses", "degree", "degrees", "do", "does", "doing", "even", "explain", "find", "fit", "fits", "for", "get", "go", "going", "good", "got", "grades", "have", "how", "i", "id", "im", "in", "into", "is", "it", "know", "like", "list", "love", "match", "me", "mean", "my", "near", "of", "on", "or", "please", "predicted", "really", "results", "should", "show", "some", "study", "studying", "suit", "take", "tell", "that", "the", "there", "to", "top", "u", "uni", "unis", "universities", "university", "wanna", "want", "what", "whats", "where", "which", "will", "with", "work", "would", "you"]
 )
 APPRENTICESHIP_EXPLANATION = (
     "An apprenticeship is a paid job with training built in. You earn a qualification as you "
@@ -34,7 +29,10 @@ GRADES_CARD = GuideCard(
     title="Grade Desk", subtitle="Add your subjects and grades", art="abacus", screen="Grades"
 )
 COURSE_SEARCH_CARD = GuideCard(
-    title="Course Finder", subtitle="Search every course", art="graduation_cap", screen="CourseSearch"
+    title="Course Finder",
+    subtitle="Search every course",
+    art="graduation_cap",
+    screen="CourseSearch",
 )
 
 

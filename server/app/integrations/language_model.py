@@ -98,7 +98,9 @@ class ChatCompletionsProvider:
             "temperature": TEMPERATURE,
             "stream": False,
         }
-        headers = {"Authorization": f"Bearer {self.api_key.get_secret_value()}"} if self.api_key else {}
+        headers = (
+            {"Authorization": f"Bearer {self.api_key.get_secret_value()}"} if self.api_key else {}
+        )
         async with httpx.AsyncClient(base_url=self.base_url, timeout=None) as client:
             return await client.post("chat/completions", json=body, headers=headers)
 

@@ -22,7 +22,9 @@ class MemoryPanel(Page[MemoryItem]):
 
 
 class GoalRequest(RequestModel):
-    text: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=TEXT_LENGTH)]
+    text: Annotated[
+        str, StringConstraints(strip_whitespace=True, min_length=1, max_length=TEXT_LENGTH)
+    ]
 
 
 class MemorySettings(RequestModel):

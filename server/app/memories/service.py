@@ -63,7 +63,9 @@ def add_goal(session: Session, user: User, text: str, now: datetime) -> Memory:
         raise InvalidFieldError("goal_flagged", "text", message)
     memory = store_memory(session, user, MemoryKind.GOAL, text, now)
     if memory is None:
-        message = "Glim already has that goal, has no room for more, or has remembering switched off."
+        message = (
+            "Glim already has that goal, has no room for more, or has remembering switched off."
+        )
         raise ConflictError("goal_not_saved", message)
     return memory
 

@@ -64,7 +64,9 @@ def test_text_that_needs_no_change_gets_only_tips(student):
 
 
 def test_contact_details_stay_out_of_the_request_and_in_the_suggestion(student, model):
-    suggestion = suggest_wording(student, "profile", "I like drawing.\nsam@example.com 07700 900123")
+    suggestion = suggest_wording(
+        student, "profile", "I like drawing.\nsam@example.com 07700 900123"
+    )
 
     assert "example.com" not in json.dumps(model.requests[0].body)
     assert suggestion["text"].endswith("sam@example.com 07700 900123")
@@ -73,7 +75,9 @@ def test_contact_details_stay_out_of_the_request_and_in_the_suggestion(student, 
 def test_a_number_that_the_model_invented_is_discarded(student, model):
     model.body = build_completion("Raised sales by 40%")
 
-    assert suggest_wording(student, "experience", "i worked in a shop")["text"] == "Worked in a shop"
+    assert (
+        suggest_wording(student, "experience", "i worked in a shop")["text"] == "Worked in a shop"
+    )
 
 
 def test_a_model_failure_says_that_the_guide_is_resting(student, model):

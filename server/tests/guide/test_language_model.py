@@ -65,7 +65,9 @@ def test_output_that_the_text_filter_flags_is_replaced(student, model):
         (200, build_completion("Vets earn", finish_reason="length")),
     ],
 )
-def test_a_failure_says_that_the_guide_is_resting_and_uses_no_message(student, model, status_code, body):
+def test_a_failure_says_that_the_guide_is_resting_and_uses_no_message(
+    student, model, status_code, body
+):
     model.status_code, model.body = status_code, body
 
     response = send_message(student, "What do vets earn?")

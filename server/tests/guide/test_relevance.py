@@ -36,18 +36,25 @@ def is_relevant(case, question, answer):
 
 
 def test_at_least_90_percent_of_the_questions_get_a_relevant_answer(answer_text):
-    misses = [case["text"] for case in QUESTIONS if not is_relevant(case, *answer_text(case["text"]))]
+    misses = [
+        case["text"] for case in QUESTIONS if not is_relevant(case, *answer_text(case["text"]))
+    ]
 
     assert len(QUESTIONS) == 60
     assert len(misses) <= 6, misses
 
 
-def test_every_figure_in_an_answer_is_in_the_catalogue_entry_of_one_of_its_cards(answer_text, library):
+def test_every_figure_in_an_answer_is_in_the_catalogue_entry_of_one_of_its_cards(
+    answer_text, library
+):
     for case in QUESTIONS:
         _, answer = answer_text(case["text"])
         careers = [library.careers[card.id] for card in answer.cards if card.id in library.careers]
         source_text = " ".join(career.model_dump_json() for career in careers)
-        expected_figures = {float(figure) for figure in FIGURE_PATTERN.findall(re.sub(r",(?=\d{3})", "", source_text))}
+        expected_figures = {
+            float(figure)
+            for figure in FIGURE_PATTERN.findall(re.sub(r",(?=\d{3})", "", source_text))
+        }
 
         figures = {float(item) for item in FIGURE_PATTERN.findall(answer.text.replace(",", ""))}
 

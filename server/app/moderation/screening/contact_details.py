@@ -115,7 +115,7 @@ ADDRESS_PHRASES = compile_phrases(
     rf"(?<!level )(?<!year )(?<!day )\d{{1,4}}[a-d]? "
     rf"((?!{NON_STREET_WORD} )[a-z]{{3,20}} ){{1,2}}{STREET_TYPE}"
     r"(?! (to|of|too|better|more|safety) )",
-    rf"(live|lives|house is|flat is) (at|on|in|number|down) ~ (?!the )\w{{1,20}} {STREET_TYPE}",
+    rf"(live|lives|house is|flat is) (at|on|in|number|down) ~ (?!the |an? )\w{{1,20}} {STREET_TYPE}",
     r"(flat|apartment|house number) \d{1,3}[a-d]?",
     r"(my house|our house|my flat) is (the|next|opposite|behind|near|by|on)",
     r"i live (opposite|next door to|behind|above) the",
