@@ -323,6 +323,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("course_id", name=op.f("pk_course_requirements")),
     )
     op.create_table(
+        "cvs",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("content", sa.JSON(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_cvs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_cvs")),
+    )
+    op.create_table(
         "device_sessions",
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
@@ -405,6 +416,55 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_grades_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "position", name=op.f("pk_grades")),
+    )
+    op.create_table(
+        "guide_memories",
+        sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("kind", sa.String(length=40), nullable=False),
+        sa.Column("text", sa.String(length=200), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_guide_memories_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_guide_memories")),
+    )
+    op.create_table(
+        "guide_memory_opt_outs",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_guide_memory_opt_outs_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_guide_memory_opt_outs")),
+    )
+    op.create_table(
+        "guide_messages",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("role", sa.String(length=5), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("extras", sa.JSON(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_guide_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_guide_messages")),
+    )
+    op.create_index(
+        op.f("ix_guide_messages_created_at"), "guide_messages", ["created_at"], unique=False
+    )
+    op.create_table(
+        "guide_usage",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("message_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_guide_usage_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_guide_usage")),
     )
     op.create_table(
         "idempotency_records",
@@ -990,10 +1050,15 @@ def downgrade() -> None:
     op.drop_table("interview_attempts")
     op.drop_table("interest_quiz_results")
     op.drop_table("idempotency_records")
+    op.drop_table("guide_usage")
+    op.drop_table("guide_messages")
+    op.drop_table("guide_memory_opt_outs")
+    op.drop_table("guide_memories")
     op.drop_table("grades")
     op.drop_table("gardens")
     op.drop_table("employer_questions")
     op.drop_table("device_sessions")
+    op.drop_table("cvs")
     op.drop_table("course_requirements")
     op.drop_table("chat_blocks")
     op.drop_table("business_portfolios")
