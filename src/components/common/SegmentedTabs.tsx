@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
+import { CountBadge } from './CountBadge';
 import { SpringPressable } from './SpringPressable';
 import { ThemedText } from './ThemedText';
 
 interface SegmentedTabsProps<Value extends string> {
-  tabs: readonly { value: Value; label: string }[];
+  tabs: readonly { value: Value; label: string; badgeCount?: number }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -24,17 +25,22 @@ export function SegmentedTabs<Value extends string>({
             key={tab.value}
             role="tab"
             aria-selected={isSelected}
+            aria-label={
+              tab.badgeCount ? `${tab.label}, ${tab.badgeCount}` : undefined
+            }
             onPress={() => onChange(tab.value)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
             <ThemedText
               variant="captionStrong"
               align="center"
+              style={styles.label}
               maxFontSizeMultiplier={1.3}
               color={isSelected ? colors.textOnAccent : colors.textMuted}
             >
               {tab.label}
             </ThemedText>
+            <CountBadge count={tab.badgeCount ?? 0} />
           </SpringPressable>
         );
       })}
@@ -53,9 +59,13 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
+    gap: spacing.xs,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.control - 2,
   },
+  label: { flexShrink: 1 },
   selectedTab: { backgroundColor: colors.white },
 });

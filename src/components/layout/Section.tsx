@@ -7,7 +7,7 @@ interface SectionProps {
   title: string;
   /** A short note to the right of the title. */
   note?: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Section({ title, note, children }: SectionProps): ReactElement {

@@ -1,7 +1,10 @@
+import { JoinSchoolScreen } from '../../screens/membership/JoinSchoolScreen';
 import type { ScreenMap } from '../screenMap';
 
 export type MembershipRoutes = {
   JoinSchool: undefined;
 };
 
-export const membershipScreens: ScreenMap<MembershipRoutes> = {};
+export const membershipScreens: ScreenMap<MembershipRoutes> = {
+  JoinSchool: JoinSchoolScreen,
+};

@@ -14,6 +14,7 @@ import { FormTextField } from '../../components/forms/FormTextField';
 import { showFieldErrors } from '../../components/forms/showFieldErrors';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
+import { PasswordResetNotice } from '../../components/membership/PasswordResetNotice';
 import { useProfile } from '../../hooks/useProfile';
 import { useToast } from '../../hooks/useToast';
 import { useServices } from '../../services/ServicesContext';
@@ -64,6 +65,7 @@ export function ChangePasswordScreen(): ReactElement {
       }
     >
       <GlimPrompt pose="point" text={t(`password.${mode}.message`)} />
+      {mustChangePassword && <PasswordResetNotice />}
       <FormTextField
         control={form.control}
         name="password"

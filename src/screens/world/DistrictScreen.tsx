@@ -6,11 +6,20 @@ import { CoinBalance } from '../../components/common/CoinBalance';
 import { Floating } from '../../components/common/Floating';
 import { RowCard } from '../../components/common/RowCard';
 import { SpeechBubble } from '../../components/common/SpeechBubble';
+import { Tag } from '../../components/common/Tag';
 import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { QuestCard } from '../../components/quests/QuestCard';
+import {
+  countBuildingQuests,
+  selectDistrictQuests,
+} from '../../components/quests/questSelectors';
 import { Island } from '../../components/world/Island';
 import { DISTRICTS } from '../../config/districts';
 import { useContentLayout } from '../../hooks/useContentLayout';
+import { useQuestBoard } from '../../hooks/useQuestBoard';
 import type { ScreenProps } from '../../navigation/types';
+import { colors } from '../../theme/tokens';
 
 const MAX_ISLAND_WIDTH = 340;
 
@@ -18,9 +27,13 @@ export function DistrictScreen({
   navigation,
   route,
 }: ScreenProps<'District'>): ReactElement {
-  const { t } = useTranslation('world');
+  const { t } = useTranslation(['world', 'quests']);
   const { districtId } = route.params;
   const { color, characterArt, buildings } = DISTRICTS[districtId];
+  const quests = selectDistrictQuests(
+    useQuestBoard().data?.quests ?? [],
+    districtId,
+  );
   const islandWidth = Math.min(
     MAX_ISLAND_WIDTH,
     useContentLayout().contentWidth * 0.8,
@@ -40,16 +53,35 @@ export function DistrictScreen({
         speakerName={t(`districts.${districtId}.character`)}
         text={t(`districts.${districtId}.greeting`)}
       />
-      {buildings.map(({ screen, art }) => (
-        <RowCard
-          key={screen}
-          art={art}
-          accentColor={color}
-          title={t(`buildings.${screen}.name`)}
-          subtitle={t(`buildings.${screen}.description`)}
-          onPress={() => navigation.navigate(screen)}
-        />
-      ))}
+      {buildings.map(({ screen, art }) => {
+        const questCount = countBuildingQuests(quests, screen);
+        return (
+          <RowCard
+            key={screen}
+            art={art}
+            accentColor={color}
+            title={t(`buildings.${screen}.name`)}
+            subtitle={t(`buildings.${screen}.description`)}
+            trailing={
+              questCount > 0 ? (
+                <Tag
+                  label={t('questCount', { count: questCount })}
+                  color={colors.primary}
+                  isSolid
+                />
+              ) : undefined
+            }
+            onPress={() => navigation.navigate(screen)}
+          />
+        );
+      })}
+      {quests.length > 0 && (
+        <Section title={t('quests:district.title')}>
+          {quests.map(quest => (
+            <QuestCard key={quest.id} quest={quest} />
+          ))}
+        </Section>
+      )}
     </Screen>
   );
 }

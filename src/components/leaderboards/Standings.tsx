@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Board, Leaderboard } from '../../api/generated/leaderboardsApi';
+import { createTargetAction } from '../../navigation/navigationTarget';
+import { colors, radii, spacing } from '../../theme/tokens';
+import { StateMessage } from '../feedback/StateMessage';
+import { Section } from '../layout/Section';
+import { VirtualList } from '../layout/VirtualList';
+import { HouseCupChart } from './HouseCupChart';
+import { LastWeekResult } from './LastWeekResult';
+import { PlayerRow } from './PlayerRow';
+import { Podium, PODIUM_SIZE } from './Podium';
+import { useScoreFormatter } from './useScoreFormatter';
+import { ViewerFooter } from './ViewerFooter';
+
+interface StandingsProps {
+  board: Board;
+  leaderboard: Leaderboard;
+}
+
+export function Standings({
+  board,
+  leaderboard,
+}: StandingsProps): ReactElement {
+  const { t } = useTranslation('leaderboards');
+  const navigation = useNavigation();
+  const formatScore = useScoreFormatter(board);
+  const { players, houseCup, viewer, groupName } = leaderboard;
+  const isStatement = board === 'statement';
+  const unit = isStatement ? 'statement' : 'xp';
+  const isViewerOnPodium = players
+    .slice(0, PODIUM_SIZE)
+    .some(player => player.isViewer);
+  const emptyTarget = {
+    screen: isStatement ? 'StatementStudio' : 'Quests',
+    id: null,
+  };
+
+  const header = (
+    <View style={styles.header}>
+      {houseCup && <HouseCupChart totals={houseCup.totals} />}
+      {!houseCup && players.length >= PODIUM_SIZE && (
+        <Podium players={players} />
+      )}
+      <LastWeekResult board={board} leaderboard={leaderboard} />
+      <Section
+        title={
+          isStatement ? t('statementTitle') : t('groupTitle', { groupName })
+        }
+        note={t('resets')}
+      />
+    </View>
+  );
+
+  return (
+    <View style={styles.standings}>
+      <VirtualList
+        data={players}
+        ItemSeparatorComponent={null}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <StateMessage
+            pose="point"
+            title={t('empty.title')}
+            message={t(`empty.${unit}.message`)}
+            action={{
+              label: t(`empty.${unit}.action`),
+              onPress: () =>
+                navigation.dispatch(createTargetAction(emptyTarget)),
+            }}
+          />
+        }
+        renderItem={({ item, index }) => (
+          <View
+            style={[
+              styles.cell,
+              index === 0 && styles.firstCell,
+              index === players.length - 1 && styles.lastCell,
+            ]}
+          >
+            <PlayerRow player={item} scoreText={formatScore(item.score)} />
+          </View>
+        )}
+      />
+      {viewer && players.length > 0 && !isViewerOnPodium && (
+        <ViewerFooter board={board} viewer={viewer} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  standings: { flex: 1 },
+  header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  cell: { paddingHorizontal: spacing.xs + 2, backgroundColor: colors.surface },
+  firstCell: {
+    paddingTop: spacing.xs + 2,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastCell: {
+    paddingBottom: spacing.xs + 2,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+});

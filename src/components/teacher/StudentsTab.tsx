@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ClassDetail } from '../../api/generated/classesApi';
+import { Chip } from '../common/Chip';
+import { StateMessage } from '../feedback/StateMessage';
+import { Row } from '../layout/Row';
+import { ProgressTable } from './ProgressTable';
+import { WaitingStudents } from './WaitingStudents';
+
+export function StudentsTab({ detail }: { detail: ClassDetail }): ReactElement {
+  const { t } = useTranslation('teacher');
+  const navigation = useNavigation();
+  const [isFilterOn, setIsFilterOn] = useState(false);
+  const { id: classId, students, unconfirmedStudents } = detail;
+  const notStartedStudents = students.filter(
+    ({ activityCount }) => activityCount === 0,
+  );
+  const isFiltered = isFilterOn && notStartedStudents.length > 0;
+
+  if (students.length === 0 && unconfirmedStudents.length === 0) {
+    return (
+      <StateMessage
+        art="backpack"
+        title={t('students.emptyTitle')}
+        message={t('students.emptyMessage')}
+        action={{
+          label: t('roster.title'),
+          onPress: () => navigation.navigate('RosterImport', { classId }),
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      <WaitingStudents students={unconfirmedStudents} classId={classId} />
+      {students.length > 0 && (
+        <>
+          <Row role="radiogroup" isWrapping>
+            <Chip
+              role="radio"
+              label={t('students.all', { count: students.length })}
+              isSelected={!isFiltered}
+              onPress={() => setIsFilterOn(false)}
+            />
+            {notStartedStudents.length > 0 && (
+              <Chip
+                role="radio"
+                label={t('students.notStarted', {
+                  count: notStartedStudents.length,
+                })}
+                isSelected={isFiltered}
+                onPress={() => setIsFilterOn(true)}
+              />
+            )}
+          </Row>
+          <ProgressTable
+            students={isFiltered ? notStartedStudents : students}
+          />
+        </>
+      )}
+    </>
+  );
+}
