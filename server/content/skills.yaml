@@ -13,7 +13,7 @@
   description: Noticing how someone else feels, and what they need.
   suggestions:
     - {title: Find out what a nurse does all day, art: ambulance, screen: CareerProfile, id: nurse}
-    - {title: Look after your pet, art: paw_prints, screen: Dorm}
+    - {title: Look after your pet, art: dog_face, screen: Dorm}
 - id: communication
   description: Saying it clearly, and listening properly.
   suggestions:

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/fakeApi/FakeApi';
 import { createCareer } from '../../../dev/fakeApi/records';
-import { READING_TIME_MS } from '../../../src/screens/careers/CareerProfileScreen';
+import { READING_TIME_MS } from '../../../src/hooks/useReadingTimer';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
 

@@ -31,20 +31,32 @@ REPLACEMENTS = (
     (r",? and (stuff|things like that)\b", ""),
 )
 TEMPLATES = {
-    CvSectionKind.PROFILE: "I am a student who enjoys [a subject or activity]. I showed [a strength] when I [something that you did].",
-    CvSectionKind.EDUCATION: "[Subject]: [grade, or predicted grade]\n[A project or responsibility that you are proud of]",
+    CvSectionKind.PROFILE: (
+        "I am a student who enjoys [a subject or activity]. I showed [a strength] when I "
+        "[something that you did]."
+    ),
+    CvSectionKind.EDUCATION: (
+        "[Subject]: [grade, or predicted grade]\n[A project or responsibility that you are proud "
+        "of]"
+    ),
     CvSectionKind.EXPERIENCE: "[What you did, starting with a verb]\n[What came of it]",
     CvSectionKind.SKILLS: "[A skill]: [a time when you used it]",
     CvSectionKind.INTERESTS: "[Something that you do], which has taught me [what]",
     CvSectionKind.REFERENCES: "References are available on request.",
 }
 SECTION_TIPS = {
-    CvSectionKind.PROFILE: "Keep it to two or three sentences: who you are, one strength and what you're looking for.",
-    CvSectionKind.EDUCATION: "Say which grades are predicted, and put the most relevant subjects first.",
+    CvSectionKind.PROFILE: (
+        "Keep it to two or three sentences: who you are, one strength and what you're looking for."
+    ),
+    CvSectionKind.EDUCATION: (
+        "Say which grades are predicted, and put the most relevant subjects first."
+    ),
     CvSectionKind.EXPERIENCE: "Finish with what changed because you were there.",
     CvSectionKind.SKILLS: "Back up each skill with a time when you used it.",
     CvSectionKind.INTERESTS: "Choose interests that show you stick at things.",
-    CvSectionKind.REFERENCES: "Ask a referee before you name them. A tutor or coach is ideal, but not family.",
+    CvSectionKind.REFERENCES: (
+        "Ask a referee before you name them. A tutor or coach is ideal, but not family."
+    ),
 }
 NUMBER_TIP = "Add a true number if you can: how many, how often or for how long."
 CLICHE_TIP = "Almost everyone says they're hard-working or a team player. Give an example instead."

@@ -55,9 +55,15 @@ def describe_pay(career: CareerContent) -> str:
     elif not isinstance(pay, PayRange):
         return f"Pay for {role} varies a lot, and I have no reliable figure for it."
     elif pay.measure == "middle_half":
-        figures = f"In the group that includes {role}, the middle half earn £{pay.low:,} to £{pay.high:,} a year"
+        figures = (
+            f"In the group that includes {role}, the middle half earn £{pay.low:,} to "
+            f"£{pay.high:,} a year"
+        )
     else:
-        figures = f"As {role} you might start on £{pay.low:,} a year and reach £{pay.high:,} with experience"
+        figures = (
+            f"As {role} you might start on £{pay.low:,} a year and reach £{pay.high:,} with "
+            "experience"
+        )
     return f"{figures} ({pay.source}, {pay.year})."
 
 
@@ -97,7 +103,10 @@ def answer_description(career: CareerContent) -> Answer:
 
 
 def answer_goal(career: CareerContent) -> Answer:
-    text = f"That's a goal worth exploring. {career.title}: {career.summary}\nOne way in: {career.routes[0].detail}"
+    text = (
+        f"That's a goal worth exploring. {career.title}: {career.summary}\nOne way in: "
+        f"{career.routes[0].detail}"
+    )
     return _build_answer(career, text)
 
 
@@ -124,7 +133,8 @@ def answer_highest_pay(careers: Sequence[CareerContent], *, excludes_degree: boo
     scope = "that have no university route" if excludes_degree else "in my library"
     lines = "\n".join(f"• {describe_pay(career)}" for career in best)
     return Answer(
-        f"Of the jobs {scope}, these have the highest published pay for experienced people:\n{lines}",
+        f"Of the jobs {scope}, these have the highest published pay for experienced "
+        f"people:\n{lines}",
         [build_career_card(career) for career in best],
     )
 
@@ -137,7 +147,8 @@ def answer_ideas(
     careers = [careers_by_id[key] for key in dict.fromkeys(career_ids)][:MAX_CARD_COUNT]
     names = join_words([interest.name for interest in interests])
     return Answer(
-        f"If you're into {names}, have a look at these: {join_words([career.title for career in careers])}.",
+        f"If you're into {names}, have a look at these: "
+        f"{join_words([career.title for career in careers])}.",
         [build_career_card(career) for career in careers],
         [f"What does {format_role(career)} do?" for career in careers[:2]],
     )

@@ -106,7 +106,10 @@ def _answer_about_career(context: AnswerContext) -> Answer:
         answer = answer_career(goal_career)
         role = career_answers.format_role(goal_career)
         return replace(answer, text=f"Going by your goal of being {role}: {answer.text}")
-    text = "I can't find that job in my library, so I'd only be guessing. Try another name for it, or browse for one that's close."
+    text = (
+        "I can't find that job in my library, so I'd only be guessing. Try another name for it, "
+        "or browse for one that's close."
+    )
     return Answer(text, [LIBRARY_CARD])
 
 
@@ -115,11 +118,15 @@ def _answer_next_step(context: AnswerContext) -> Answer:
     opening = f"You recently finished “{activities[0]}”. " if activities else ""
     career = find_goal_career(context.library, context.memories)
     if career is None:
-        text = "A good next step is to find a few jobs that suit you. Tell me a goal and I can be more exact."
+        text = (
+            "A good next step is to find a few jobs that suit you. Tell me a goal and I can be "
+            "more exact."
+        )
         return Answer(opening + text, [MATCHING_CARD, QUESTS_CARD])
     role = career_answers.format_role(career)
     return Answer(
-        f"{opening}You told me you'd like to be {role}, so the next step is to get a feel for the work.",
+        f"{opening}You told me you'd like to be {role}, so the next step is to get a feel for "
+        "the work.",
         [*_list_activity_cards(context, career)[:2], career_answers.build_career_card(career)],
         [f"How do I become {role}?"],
     )

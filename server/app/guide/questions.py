@@ -30,17 +30,28 @@ class Intent(StrEnum):
 # The first match decides.
 INTENT_PATTERNS = {
     Intent.APPRENTICESHIPS: r"\bapp?ren",
-    Intent.HIGHEST_PAY: r"\b(best|highest|top|well|high) pa(y|id)\w* (job|career)|(pays?|earns?|makes?) (the )?most|most money",
+    Intent.HIGHEST_PAY: (
+        r"\b(best|highest|top|well|high) pa(y|id)\w* (job|career)|(pays?|earns?|"
+        r"makes?) (the )?most|most money"
+    ),
     Intent.PAY: r"\b(pay|pays|paid|payed|salary|salaries|wages?|earn\w*|money|rich)\b|how much",
     Intent.HOURS: r"\b(hours|shifts?|weekends?|nights)\b",
-    Intent.SUBJECTS: r"\b(subjects?|gcses?|a ?levels?|highers|options)\b|should i (take|pick|choose)|need (maths|english|science|biology|chemistry|physics|art)",
-    Intent.ROUTES: r"how (do|can|would|could|to|long)\b.*\b(be|become|get|join|train|start|work)\b|qualif|\b(ways?|routes?) (in|into|to)\b|\bneed\b.*\bto (be|become|do)\b|\bcan i (be|become)\b|\bneed (a degree|uni)",
+    Intent.SUBJECTS: (
+        r"\b(subjects?|gcses?|a ?levels?|highers|options)\b|should i (take|pick|choose)|"
+        r"need (maths|english|science|biology|chemistry|physics|art)"
+    ),
+    Intent.ROUTES: (
+        r"how (do|can|would|could|to|long)\b.*\b(be|become|get|join|train|start|work)\b|qualif|"
+        r"\b(ways?|routes?) (in|into|to)\b|\bneed\b.*\bto (be|become|do)\b|\bcan i (be|become)\b|"
+        r"\bneed (a degree|uni)"
+    ),
     Intent.COURSES: r"\b(courses?|degrees?|unis?|universit\w+|study|studying)\b|my grades",
     Intent.MEMORY: r"\bremember\b|know about me|my goals?$",
     Intent.NEXT_STEP: r"\bnext\b|what now|\bbored\b|where (do|should) i (start|begin)",
 }
 GOAL_PATTERN = re.compile(
-    r"\b(i (really )?(want|wanna|hope|plan|would (like|love))|id (like|love)|im (going|hoping|planning)"
+    r"\b(i (really )?(want|wanna|hope|plan|would (like|love))|id (like|love)|im (going|hoping|"
+    r"planning)"
     r"|my (dream|goal|ambition|plan)( job)? is)( to)? (be|become|study|work|start|run|get into)\b"
 )
 NEGATION_PATTERN = re.compile(r"\b(dont|not|never|no longer|hate|used to)\b")

@@ -3,6 +3,7 @@
 from app.apprenticeships.schemas import ApprenticeshipSummary
 from app.apprenticeships.service import search_standards
 from app.careers.content import CareerContent
+from app.careers.search import split_words
 from app.courses.schemas import CourseFilters, CourseSummary
 from app.courses.search.schema import CourseSort
 from app.courses.service import find_strongest_fits, search_courses
@@ -12,8 +13,13 @@ from app.guide.schemas import GuideCard
 
 RESULT_COUNT = 3
 # What remains of a question without these words is its search query.
-QUESTION_WORDS = frozenset(
-    ["a", "about", "actually", "an", "and", "any", "apply", "apprentice", "apprenticeship", "apprenticeships", "are", "at", "available", "be", "best", "can", "could", "course", "courses", "degree", "degrees", "do", "does", "doing", "even", "explain", "find", "fit", "fits", "for", "get", "go", "going", "good", "got", "grades", "have", "how", "i", "id", "im", "in", "into", "is", "it", "know", "like", "list", "love", "match", "me", "mean", "my", "near", "of", "on", "or", "please", "predicted", "really", "results", "should", "show", "some", "study", "studying", "suit", "take", "tell", "that", "the", "there", "to", "top", "u", "uni", "unis", "universities", "university", "wanna", "want", "what", "whats", "where", "which", "will", "with", "work", "would", "you"]
+QUESTION_WORDS = split_words(
+    "a about actually an and any apply apprentice apprenticeship apprenticeships are at available "
+    "be best can could course courses degree degrees do does doing even explain find fit fits for "
+    "get go going good got grades have how i id im in into is it know like list love match me "
+    "mean my near of on or please predicted really results should show some study studying suit "
+    "take tell that the there to top u uni unis universities university wanna want what whats "
+    "where which will with work would you"
 )
 APPRENTICESHIP_EXPLANATION = (
     "An apprenticeship is a paid job with training built in. You earn a qualification as you "

@@ -35,7 +35,7 @@ class _Span:
 
 
 def find_phrases(text: str, values_by_key: Mapping[str, ValueT]) -> list[ValueT]:
-    """Return the value of each known phrase in `text`, in order. A longer phrase wins an overlap."""
+    """Return the value of each known phrase in `text`, in order. The longest wins an overlap."""
     words = build_phrase_key(text).split()
     values_by_start: dict[int, ValueT] = {}
     used_indexes: set[int] = set()

@@ -59,7 +59,10 @@ def store_memory(
 
 def add_goal(session: Session, user: User, text: str, now: datetime) -> Memory:
     if moderate_text(text).is_flagged:
-        message = "Keep it to jobs and study, with no contact details. If something is worrying you, tell an adult you trust."
+        message = (
+            "Keep it to jobs and study, with no contact details. If something is worrying you, "
+            "tell an adult you trust."
+        )
         raise InvalidFieldError("goal_flagged", "text", message)
     memory = store_memory(session, user, MemoryKind.GOAL, text, now)
     if memory is None:

@@ -22,6 +22,7 @@ export function IconButton({
   activeColor = colors.primary,
   isDisabled = false,
 }: IconButtonProps): ReactElement {
+  const isHighlighted = isActive && !isDisabled;
   return (
     <SpringPressable
       aria-label={label}
@@ -29,12 +30,12 @@ export function IconButton({
       onPress={() => onPress()}
       style={[
         styles.button,
-        isActive && { backgroundColor: activeColor },
+        isHighlighted && { backgroundColor: activeColor },
         isDisabled && styles.disabled,
       ]}
     >
       <Icon
-        color={isActive ? colors.textOnAccent : colors.text}
+        color={isHighlighted ? colors.textOnAccent : colors.text}
         size={sizes.icon}
         strokeWidth={2.4}
       />

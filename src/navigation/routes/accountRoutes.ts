@@ -7,6 +7,7 @@ import { SignInScreen } from '../../screens/account/SignInScreen';
 import { SignUpMethodScreen } from '../../screens/account/SignUpMethodScreen';
 import { WelcomeScreen } from '../../screens/account/WelcomeScreen';
 import { ChangePasswordScreen } from '../../screens/settings/ChangePasswordScreen';
+import { PrivacyNoticeScreen } from '../../screens/settings/PrivacyNoticeScreen';
 import type { ScreenMap } from '../screenMap';
 
 interface SignUpParams {
@@ -22,6 +23,7 @@ export type AccountRoutes = {
   SignUpMethod: SignUpParams;
   SchoolSignUp: SignUpParams;
   EmailSignUp: SignUpParams;
+  SignUpPrivacyNotice: undefined;
   ConsentWait: undefined;
   RequiredPasswordChange: undefined;
 };
@@ -34,6 +36,7 @@ export const signedOutScreens: ScreenMap<AccountRoutes> = {
   SignUpMethod: SignUpMethodScreen,
   SchoolSignUp: SchoolSignUpScreen,
   EmailSignUp: EmailSignUpScreen,
+  SignUpPrivacyNotice: PrivacyNoticeScreen,
 };
 
 export const consentScreens: ScreenMap<AccountRoutes> = {

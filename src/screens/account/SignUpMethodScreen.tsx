@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
 import { GlimPrompt } from '../../components/common/GlimPrompt';
 import { RowCard } from '../../components/common/RowCard';
 import { Notice } from '../../components/feedback/Notice';
@@ -37,6 +38,11 @@ export function SignUpMethodScreen({
         onPress={() => navigation.navigate('EmailSignUp', route.params)}
       />
       <Notice message={t('signUp.privacy')} />
+      <Button
+        label={t('signUp.privacyLink')}
+        variant="link"
+        onPress={() => navigation.navigate('SignUpPrivacyNotice')}
+      />
       <IslandOrnament districtId="careers" />
     </Screen>
   );

@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { careersApi } from '../../api/generated/careersApi';
 import { CareerDetails } from '../../components/careers/CareerDetails';
 import { QueryContent } from '../../components/feedback/QueryContent';
@@ -9,12 +8,10 @@ import { PinButton } from '../../components/pins/PinButton';
 import { CareerTryIt } from '../../components/tasks/CareerTryIt';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useCelebrationPause } from '../../hooks/useCelebrationPause';
+import { useReadingTimer } from '../../hooks/useReadingTimer';
 import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
 import { exploreCareerWrite } from '../../store/writes/careersWrites';
-
-/** How long a profile is on screen before it counts as explored. */
-export const READING_TIME_MS = 3000;
 
 export function CareerProfileScreen({
   route,
@@ -23,19 +20,12 @@ export function CareerProfileScreen({
   const query = useCachedQuery(careersApi.endpoints.getCareer, { careerId });
   const exploreCareer = useWrite(exploreCareerWrite);
   const career = query.data;
-  const isFirstReading = useIsFocused() && career?.isExplored === false;
 
   useCelebrationPause();
-  useEffect(() => {
-    if (!isFirstReading) {
-      return;
-    }
-    const timer = setTimeout(
-      () => exploreCareer({ careerId }),
-      READING_TIME_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [careerId, exploreCareer, isFirstReading]);
+  useReadingTimer(
+    career?.isExplored === false,
+    useCallback(() => exploreCareer({ careerId }), [careerId, exploreCareer]),
+  );
 
   return (
     <Screen
