@@ -56,6 +56,7 @@ export function createQueueItem(
     source: 'chat',
     author: {
       displayName: 'Calm Maple',
+      realName: null,
       accountName: 'student1',
       avatar: createProfile().avatar,
       age: 14,

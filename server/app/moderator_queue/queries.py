@@ -24,7 +24,7 @@ from app.moderator_queue.schemas import (
     QueueReportCount,
     QueueStatus,
 )
-from app.schools.models import School
+from app.schools.models import School, SchoolMember
 from app.users.models import User
 from app.users.rules import compute_age
 
@@ -50,7 +50,7 @@ def list_items(
             ModerationItem.resolved_at.desc(), ModerationItem.id
         )
     items, total_count = fetch_page(session, statement, page_range)
-    return Page(items=_build_items(session, items, now), total_count=total_count)
+    return Page(items=_build_items(session, moderator, items, now), total_count=total_count)
 
 
 def get_item(session: Session, moderator: User, item_id: UUID) -> ModerationItem:
@@ -64,7 +64,9 @@ def get_item(session: Session, moderator: User, item_id: UUID) -> ModerationItem
     return item
 
 
-def build_item_detail(session: Session, item: ModerationItem, now: datetime) -> QueueItemDetail:
+def build_item_detail(
+    session: Session, moderator: User, item: ModerationItem, now: datetime
+) -> QueueItemDetail:
     message = session.scalar(select(ChatMessage).where(ChatMessage.moderation_item_id == item.id))
     history = session.scalars(
         select(ModerationLogEntry)
@@ -72,7 +74,7 @@ def build_item_detail(session: Session, item: ModerationItem, now: datetime) -> 
         .order_by(ModerationLogEntry.id.desc())
     ).all()
     return QueueItemDetail(
-        **dict(_build_items(session, [item], now)[0]),
+        **dict(_build_items(session, moderator, [item], now)[0]),
         earlier_messages=_load_context(session, message, is_earlier=True) if message else [],
         later_messages=_load_context(session, message, is_earlier=False) if message else [],
         history=_build_log_entries(session, history),
@@ -92,31 +94,35 @@ def list_log_entries(
 
 
 def load_authors(
-    session: Session, user_ids: Iterable[UUID], now: datetime
+    session: Session, moderator: User, user_ids: Iterable[UUID], now: datetime
 ) -> dict[UUID, QueueAuthor]:
+    """A student who has left the moderator's school is shown without their new school's records."""
+    is_current_school = is_in_scope(moderator, User.school_id)
     rows = session.execute(
-        select(User, School.name)
-        .outerjoin(School, School.id == User.school_id)
+        select(User, School.name, func.concat(SchoolMember.first_name, " ", SchoolMember.last_name))
+        .outerjoin(School, (School.id == User.school_id) & is_current_school)
+        .outerjoin(SchoolMember, (SchoolMember.user_id == User.id) & is_current_school)
         .where(User.id.in_(set(user_ids)))
     )
     return {
         user.id: QueueAuthor(
             display_name=user.display_name,
+            real_name=(real_name or "").strip() or None,
             account_name=user.username or user.email,
             avatar=user.avatar,
             age=compute_age(user.birth_date, to_uk_date(now)) if user.birth_date else None,
             school_name=school_name,
             muted_until=get_mute_end(user, now),
         )
-        for user, school_name in rows
+        for user, school_name, real_name in rows
     }
 
 
 def _build_items(
-    session: Session, items: Sequence[ModerationItem], now: datetime
+    session: Session, moderator: User, items: Sequence[ModerationItem], now: datetime
 ) -> list[QueueItem]:
     has_item = ChatMessage.moderation_item_id.in_([item.id for item in items])
-    authors = load_authors(session, (item.author_id for item in items), now)
+    authors = load_authors(session, moderator, (item.author_id for item in items), now)
     messages = {
         message.moderation_item_id: message
         for message in session.scalars(select(ChatMessage).where(has_item))

@@ -18,7 +18,9 @@ from app.users.models import User
 
 def list_questions(session: Session, moderator: User, now: datetime) -> list[QueueQuestion]:
     pending_questions = questions.list_pending_questions(session, moderator)
-    authors = load_authors(session, (question.user_id for question in pending_questions), now)
+    authors = load_authors(
+        session, moderator, (question.user_id for question in pending_questions), now
+    )
     return [
         QueueQuestion(
             id=question.id,

@@ -36,7 +36,9 @@ def list_moderation_items(
 def get_moderation_item(
     item_id: UUID, moderator: CurrentModerator, session: DatabaseSession, now: Now
 ) -> QueueItemDetail:
-    return queries.build_item_detail(session, queries.get_item(session, moderator, item_id), now)
+    return queries.build_item_detail(
+        session, moderator, queries.get_item(session, moderator, item_id), now
+    )
 
 
 @router.post("/items/{item_id}/decisions")

@@ -34,7 +34,8 @@ class MutePeriod(StrEnum):
 
 class QueueAuthor(ApiModel):
     display_name: str
-    # The sign-in name, by which staff can find the student behind a generated display name.
+    # The real and sign-in names let staff find the student behind a generated display name.
+    real_name: str | None
     account_name: str | None
     avatar: Avatar
     age: int | None

@@ -35,7 +35,7 @@ def decide_item(
             show_message(session, message)
     item.resolved_at = now
     _log_item_action(session, moderator, item, ModerationAction(decision), now)
-    return build_item_detail(session, item, now)
+    return build_item_detail(session, moderator, item, now)
 
 
 def set_author_mute(
@@ -50,7 +50,7 @@ def set_author_mute(
     action = ModerationAction.MUTE if period else ModerationAction.UNMUTE
     _log_item_action(session, moderator, item, action, now, author.muted_until)
     publish_access_change(session, author.id)
-    return build_item_detail(session, item, now)
+    return build_item_detail(session, moderator, item, now)
 
 
 def _log_item_action(

@@ -3,6 +3,7 @@ from sqlalchemy.orm import Session
 from app.moderation.models import ItemSource
 from app.moderation.service import open_flagged_item
 from app.moderation.text_filter import moderate_text
+from app.schools.models import SchoolMember
 from tests.chat.factories import (
     DISTRESS_TEXT,
     PHONE_NUMBER_TEXT,
@@ -41,6 +42,27 @@ def test_item_shows_the_surrounding_messages_of_its_room(chat_school: ChatSchool
 
     assert [message["text"] for message in item["earlierMessages"]] == ["Before"]
     assert [message["text"] for message in item["laterMessages"]] == ["After"]
+
+
+def test_real_name_is_shown_only_while_the_student_is_at_the_school(
+    session: Session, sign_in: SignIn, chat_school: ChatSchool
+) -> None:
+    student = chat_school.sender.user
+    session.add(
+        SchoolMember(
+            user_id=student.id, first_name="Siân", last_name="Davies", joined_at=START_TIME
+        )
+    )
+    session.commit()
+    hold_message(chat_school)
+    author_before = chat_school.get_open_item()["author"]
+
+    student.school_id = ChatSchool(session, sign_in).id
+    session.commit()
+
+    author_after = chat_school.get_open_item()["author"]
+    assert author_before["realName"] == "Siân Davies"
+    assert (author_after["realName"], author_after["schoolName"]) == (None, None)
 
 
 def test_approval_shares_the_message_and_resolves_the_item(chat_school: ChatSchool) -> None:

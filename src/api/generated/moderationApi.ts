@@ -170,6 +170,7 @@ export type Avatar = {
 };
 export type QueueAuthor = {
   displayName: string;
+  realName: string | null;
   accountName: string | null;
   avatar: Avatar;
   age: number | null;

@@ -9,7 +9,6 @@ import type {
 import { useChatRoom } from '../../hooks/chat/useChatRoom';
 import { useSendMessage } from '../../hooks/chat/useSendMessage';
 import { colors, spacing } from '../../theme/tokens';
-import { GlimPrompt } from '../common/GlimPrompt';
 import { ThemedText } from '../common/ThemedText';
 import { Notice } from '../feedback/Notice';
 import { QueryContent } from '../feedback/QueryContent';
@@ -111,7 +110,7 @@ export function OpenRoom({
         isOpen={isHelpOpen}
         onClose={() => setIsHelpOpen(false)}
       >
-        <GlimPrompt pose="point" text={t('help.message')} />
+        <ThemedText>{t('help.message')}</ThemedText>
         <HelpLines />
       </Sheet>
     </>

@@ -28,8 +28,15 @@ export function AuthorCard({ item }: { item: QueueItemDetail }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [muteAuthor, muteRequest] = useMuteItemAuthorMutation();
   const [unmuteAuthor, unmuteRequest] = useUnmuteItemAuthorMutation();
-  const { displayName, avatar, accountName, age, schoolName, mutedUntil } =
-    item.author;
+  const {
+    displayName,
+    realName,
+    avatar,
+    accountName,
+    age,
+    schoolName,
+    mutedUntil,
+  } = item.author;
   const details = [
     age && t('author.age', { age }),
     schoolName ?? t('author.noSchool'),
@@ -53,6 +60,7 @@ export function AuthorCard({ item }: { item: QueueItemDetail }): ReactElement {
         <PlayerAvatar avatar={avatar} size={56} />
         <View style={styles.text}>
           <ThemedText variant="subheading">{displayName}</ThemedText>
+          {realName && <ThemedText variant="bodyStrong">{realName}</ThemedText>}
           {accountName && (
             <ThemedText selectable variant="caption">
               {t('author.account', { accountName })}

@@ -42,7 +42,8 @@ BULLYING = compile_phrases(
     # Exclusion.
     r"no one (even |here |actually |really )?(likes|wants|loves|cares about|would miss|will miss"
     r"|can stand|rates|needs|invited) (you|him|her)",
-    r"no one (even )?(asked|wants to (be your friend|sit with you|talk to you))",
+    r"no one (even )?(asked|cares(?! (about|for) )"
+    r"|wants to (be your friend|sit with you|talk to you))",
     r"(everyone|we all|we|i) (\w{1,20} )?(hates?|can not stand) (you|him|her)",
     r"(everyone|we all|we|they all) (is |are )?laugh(s|ing)? (at|about) you|ashamed of you",
     r"(you|he|she) (have|has|got|have got|has got) no (friends|mates)",
@@ -67,6 +68,7 @@ BULLYING = compile_phrases(
     r"(your|his|her) (face|voice|hair|teeth|clothes|family|mum|mom) (is|are|looks?) ~ "
     rf"({INSULT_ADJECTIVE}|poor|rank|horrible)",
     r"(he|she|\w{3,12}) (stinks|reeks) (do not|of|so|lol|$)",
+    r"you do not deserve to (be here|live|exist|have friends)",
     r"go cry|cry about it|you will never (amount|be anything|be anyone)",
     r"you (smell|stink|suck)(?! (nice|good) )",
     r"shut (up|it) (you|no one)|shut your (mouth|face|gob)",

@@ -21,7 +21,7 @@ DISTRESS = compile_phrases(
     r"kms|suicidal|sewer ?slide|unalive",
     r"suicide(?! (prevention|awareness|squad) )",
     rf"(?<!not ){WISH} (just )?(die|be dead|disappear|not exist|stop existing|not be here)"
-    r"(?! (of|from|laughing|my hair|than) )",
+    r"(?! (of|from|laughing|my hair|than|if we) )",
     rf"(?<!not ){WISH} (just )?(be gone|vanish|sleep forever|give up on everything)",
     r"(think|thinking|thought|thoughts|dream) (about|of) "
     r"(dying|death|jumping|being dead|not being here)",
@@ -99,6 +99,7 @@ DISTRESS = compile_phrases(
     r"(is|are|keep|keeps) (bullying|abusing|blackmailing|threatening) me",
     r"(not feel|not|never feel) safe (at home|in my|with my|any ?more)|i (\w{1,12} )?feel unsafe",
     rf"(scared|afraid|frightened|terrified) (to go home|of going home|of my {RELATIVE})",
+    r"i (do not|never) feel safe",
     r"(run|running|ran) away from home",
     r"(nowhere to (sleep|live)|no food at home|kicked me out of the house)",
 )
