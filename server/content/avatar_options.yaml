@@ -1,11 +1,17 @@
-# Values are options of DiceBear's avataaars style.
-- { category: skinColor, value: 'ffdbb4', name: Tone 1 }
-- { category: skinColor, value: 'edb98a', name: Tone 2 }
-- { category: skinColor, value: 'f8d25c', name: Tone 3 }
-- { category: skinColor, value: 'fd9841', name: Tone 4 }
-- { category: skinColor, value: 'd08b5b', name: Tone 5 }
-- { category: skinColor, value: 'ae5d29', name: Tone 6 }
-- { category: skinColor, value: '614335', name: Tone 7 }
+# Values are options of DiceBear's avataaars style. An option with a `badge_id` needs that badge.
+# Skin tones, hair textures, religious head coverings, beards and eyewear never have one.
+- { category: skinColor, value: 'fde6d8', name: Tone 1 }
+- { category: skinColor, value: 'fbd7b8', name: Tone 2 }
+- { category: skinColor, value: 'f0c3a2', name: Tone 3 }
+- { category: skinColor, value: 'e8b58a', name: Tone 4 }
+- { category: skinColor, value: 'd9a273', name: Tone 5 }
+- { category: skinColor, value: 'd08b5b', name: Tone 6 }
+- { category: skinColor, value: 'bb7c50', name: Tone 7 }
+- { category: skinColor, value: 'a86b42', name: Tone 8 }
+- { category: skinColor, value: '96593a', name: Tone 9 }
+- { category: skinColor, value: '7b4830', name: Tone 10 }
+- { category: skinColor, value: '614335', name: Tone 11 }
+- { category: skinColor, value: '4b3128', name: Tone 12 }
 - { category: top, value: 'shortCurly', name: Short curls }
 - { category: top, value: 'shortFlat', name: Short and neat }
 - { category: top, value: 'shortWaved', name: Short waves }
@@ -19,8 +25,27 @@
 - { category: top, value: 'straight01', name: Long and straight }
 - { category: top, value: 'bob', name: Bob }
 - { category: top, value: 'bun', name: Bun }
-- { category: top, value: 'hijab', name: Hijab }
-- { category: top, value: 'turban', name: Turban }
+- { category: top, value: 'hijab', name: Hijab, is_headwear: true }
+- { category: top, value: 'turban', name: Turban, is_headwear: true }
+- { category: top, value: 'frizzle', name: High top }
+- { category: top, value: 'froBand', name: Afro and band }
+- { category: top, value: 'shortRound', name: Short and round }
+- { category: top, value: 'theCaesarAndSidePart', name: Side parting }
+- { category: top, value: 'sides', name: Bare on top }
+- { category: top, value: 'straight02', name: Sleek and long }
+- { category: top, value: 'straightAndStrand', name: Loose strand }
+- { category: top, value: 'longButNotTooLong', name: Shoulder length }
+- { category: top, value: 'shaggy', name: Shaggy }
+- { category: top, value: 'miaWallace', name: Sharp fringe, badge_id: wordsmith }
+- { category: top, value: 'shaggyMullet', name: Mullet, badge_id: pier-regular }
+- { category: top, value: 'bigHair', name: Big volume, badge_id: centre-stage }
+- { category: top, value: 'shavedSides', name: Undercut, badge_id: trendsetter }
+- { category: top, value: 'frida', name: Flower crown, badge_id: green-shoots }
+- { category: top, value: 'winterHat02', name: Bobble hat, is_headwear: true, badge_id: on-a-roll }
+- { category: top, value: 'winterHat03', name: Ski hat, is_headwear: true, badge_id: day-tripper }
+- { category: top, value: 'winterHat04', name: Cat-ear hat, is_headwear: true, badge_id: head-chef }
+- { category: top, value: 'winterHat1', name: Trapper hat, is_headwear: true, badge_id: career-expert }
+- { category: top, value: 'hat', name: Explorer hat, is_headwear: true, badge_id: job-spotter }
 - { category: hairColor, value: '2c1b18', name: Black }
 - { category: hairColor, value: '4a312c', name: Dark brown }
 - { category: hairColor, value: '724133', name: Brown }
@@ -29,37 +54,78 @@
 - { category: hairColor, value: 'b58143', name: Dark blonde }
 - { category: hairColor, value: 'd6b370', name: Blonde }
 - { category: hairColor, value: 'ecdcbf', name: Platinum }
+- { category: hairColor, value: 'e8e1e1', name: Silver }
+- { category: hairColor, value: 'f59797', name: Candyfloss hair, badge_id: warmed-up }
+- { category: hairColor, value: '3b82f6', name: Electric blue hair, badge_id: lift-off }
+- { category: hairColor, value: '8b5cf6', name: Purple hair, badge_id: rising-star }
+- { category: hairColor, value: '14b8a6', name: Teal hair, badge_id: kind-heart }
 - { category: clothing, value: 'hoodie', name: Hoodie }
 - { category: clothing, value: 'shirtCrewNeck', name: T-shirt }
 - { category: clothing, value: 'collarAndSweater', name: Jumper }
+- { category: clothing, value: 'shirtVNeck', name: V-neck }
+- { category: clothing, value: 'shirtScoopNeck', name: Scoop neck }
+- { category: clothing, value: 'overall', name: Dungarees, badge_id: earn-and-learn }
+- { category: clothing, value: 'blazerAndShirt', name: Interview blazer, badge_id: cool-head }
+- { category: clothing, value: 'blazerAndSweater', name: Founder jacket, badge_id: pitch-perfect }
+- { category: clothing, value: 'graphicShirt', name: Diamond tee, badge_id: game-hopper }
 - { category: clothesColor, value: '5199e4', name: Blue }
 - { category: clothesColor, value: 'ff5c5c', name: Red }
 - { category: clothesColor, value: 'a7ffc4', name: Mint }
 - { category: clothesColor, value: 'ffafb9', name: Pink }
 - { category: clothesColor, value: '262e33', name: Black }
 - { category: clothesColor, value: 'ffffff', name: White }
+- { category: clothesColor, value: '25557c', name: Navy }
+- { category: clothesColor, value: '929598', name: Grey }
+- { category: clothesColor, value: 'ffc83d', name: Gold outfit, badge_id: isles-legend }
+- { category: clothesColor, value: '7c3aed', name: Violet outfit, badge_id: course-scout }
+- { category: clothesColor, value: 'f97316', name: Orange outfit, badge_id: open-for-business }
+- { category: clothesColor, value: '15803d', name: Forest outfit, badge_id: real-deal }
 - { category: eyes, value: 'default', name: Open }
 - { category: eyes, value: 'happy', name: Happy }
 - { category: eyes, value: 'squint', name: Smiling }
+- { category: eyes, value: 'side', name: Curious }
+- { category: eyes, value: 'closed', name: Calm }
+- { category: eyes, value: 'wink', name: Wink, badge_id: scam-proof }
+- { category: eyes, value: 'surprised', name: Amazed eyes, badge_id: time-traveller }
+- { category: eyes, value: 'hearts', name: Heart eyes, badge_id: head-chef }
 - { category: eyebrows, value: 'defaultNatural', name: Natural }
 - { category: eyebrows, value: 'raisedExcitedNatural', name: Raised }
 - { category: eyebrows, value: 'flatNatural', name: Straight }
+- { category: eyebrows, value: 'upDownNatural', name: Quizzical }
+- { category: eyebrows, value: 'unibrowNatural', name: Joined }
 - { category: mouth, value: 'smile', name: Big smile }
 - { category: mouth, value: 'default', name: Grin }
 - { category: mouth, value: 'twinkle', name: Small smile }
 - { category: mouth, value: 'serious', name: Focused }
+- { category: mouth, value: 'tongue', name: Cheeky grin, badge_id: pier-regular }
 - { category: accessories, value: 'prescription01', name: Light glasses }
 - { category: accessories, value: 'prescription02', name: Bold glasses }
 - { category: accessories, value: 'round', name: Round glasses }
+- { category: accessories, value: 'sunglasses', name: Tinted glasses }
+- { category: accessories, value: 'wayfarers', name: Dark glasses }
+- { category: accessories, value: 'kurt', name: Retro glasses }
+- { category: accessories, value: 'eyepatch', name: Eye patch }
 - { category: facialHair, value: 'beardLight', name: Short beard }
+- { category: facialHair, value: 'beardMedium', name: Full beard }
+- { category: facialHair, value: 'beardMajestic', name: Long beard }
+- { category: facialHair, value: 'moustacheMagnum', name: Moustache }
+- { category: facialHair, value: 'moustacheFancy', name: Curly moustache, badge_id: business-brain }
 - { category: hatColor, value: '25557c', name: Navy }
 - { category: hatColor, value: '262e33', name: Black }
 - { category: hatColor, value: 'ffffff', name: White }
 - { category: hatColor, value: 'ffafb9', name: Pink }
 - { category: hatColor, value: 'ff5c5c', name: Red }
 - { category: hatColor, value: 'a7ffc4', name: Mint }
+- { category: hatColor, value: '7c3aed', name: Violet }
+- { category: hatColor, value: '15803d', name: Green }
+- { category: hatColor, value: '8c1c3a', name: Burgundy }
+- { category: hatColor, value: 'f97316', name: Saffron }
 - { category: backgroundColor, value: 'fb923c', name: Sunset }
 - { category: backgroundColor, value: '38bdf8', name: Sky }
 - { category: backgroundColor, value: '4ade80', name: Meadow }
 - { category: backgroundColor, value: 'a78bfa', name: Violet }
 - { category: backgroundColor, value: 'f472b6', name: Blossom }
+- { category: backgroundColor, value: '2dd4bf', name: Lagoon backdrop, badge_id: networker }
+- { category: backgroundColor, value: 'f87171', name: Coral backdrop, badge_id: paper-trail }
+- { category: backgroundColor, value: 'fde68a', name: Sunshine backdrop, badge_id: weighing-up }
+- { category: backgroundColor, value: 'ffc83d', name: Gold backdrop, badge_id: mighty-oak }

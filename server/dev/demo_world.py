@@ -99,4 +99,4 @@ def _onboard_students(session: Session, demo: DemoWorld) -> None:
         student.region_code = demo.school.region_code
         student.school_confirmed_at = student.created_at
         student.is_onboarded = True
-    demo.student.avatar = DEFAULT_AVATAR.model_copy(update={"skin_color": "ae5d29", "top": "curly"})
+    demo.student.avatar = DEFAULT_AVATAR.model_copy(update={"skin_color": "96593a", "top": "curly"})

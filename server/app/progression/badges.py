@@ -1,12 +1,29 @@
+from collections import defaultdict
 from datetime import datetime
 
 from sqlalchemy import exists, or_, select
 from sqlalchemy.orm import Session
 
+from app.core.signals import Signal
 from app.progression.models import Badge, LedgerEntry, UserBadge
 from app.progression.queries import load_player_progress
-from app.progression.schemas import BadgeSummary
+from app.progression.schemas import BadgeSummary, Unlock
 from app.users.models import User
+
+UnlocksByBadgeId = defaultdict[str, list[Unlock]]
+
+# A receiver appends the items of its domain that badges unlock.
+unlocks_requested = Signal[UnlocksByBadgeId]()
+
+
+def collect_unlocks(session: Session) -> UnlocksByBadgeId:
+    unlocks: UnlocksByBadgeId = defaultdict(list)
+    unlocks_requested.send(session, unlocks)
+    return unlocks
+
+
+def get_earned_badge_ids(session: Session, user: User) -> set[str]:
+    return set(session.scalars(select(UserBadge.badge_id).filter_by(user_id=user.id)))
 
 
 def award_certificate(
@@ -37,7 +54,11 @@ def award_reached_badges(session: Session, user: User, entry: LedgerEntry) -> li
         for badge in candidates
         if badge.rule.is_reached(progress)
     ]
+    if not reached_badges:
+        return []
+    unlocks = collect_unlocks(session)
     for badge in reached_badges:
+        badge.unlocks = unlocks[badge.id]
         _add_user_badge(session, user, badge, entry.occurred_at, is_certificate=False)
     return reached_badges
 

@@ -5,7 +5,7 @@ from sqlalchemy import BigInteger, ForeignKey, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.core.tables import SLUG_LENGTH, Base, PydanticJson
-from app.core.vocabulary import Region, Skill
+from app.core.vocabulary import District, Region, Skill
 from app.progression.milestones import Milestone
 from app.progression.rules import ActivityKind
 from app.users.models import user_id_column
@@ -90,6 +90,7 @@ class Badge(Base):
     name: Mapped[str] = mapped_column(String(TITLE_LENGTH))
     description: Mapped[str] = mapped_column(String(300))
     art: Mapped[str] = mapped_column(String(SLUG_LENGTH))
+    district: Mapped[District | None]
     rule: Mapped[Milestone] = mapped_column(PydanticJson(Milestone))
     # A copy of `rule.activity`, to select the badges that an activity can earn.
     activity_kind: Mapped[ActivityKind | None]

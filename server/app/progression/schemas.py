@@ -1,3 +1,7 @@
+from typing import Literal
+
+from pydantic import Field
+
 from app.core.schemas import ApiModel
 from app.core.vocabulary import Skill
 
@@ -11,11 +15,20 @@ class PlayerStats(ApiModel):
     streak_days: int
 
 
+class Unlock(ApiModel):
+    """An item that a badge gives its holder."""
+
+    kind: Literal["decoration", "avatar_option"]
+    name: str
+    art: str
+
+
 class BadgeSummary(ApiModel):
     id: str
     name: str
     description: str
     art: str
+    unlocks: list[Unlock] = Field(default_factory=list)
 
 
 class SkillGain(ApiModel):

@@ -74,6 +74,8 @@ export type AvatarOption = {
     | 'backgroundColor';
   value: string;
   name: string;
+  isHeadwear: boolean;
+  badgeId: string | null;
 };
 export type Region =
   | 'north_east'

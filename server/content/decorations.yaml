@@ -1,0 +1,57 @@
+# Each decoration has one of `price` (coins), `badge_id` (earned) and `starter_slot_index` (owned from the start).
+- { id: landscape, name: Landscape, art: framed_picture, zone: wall, starter_slot_index: 0 }
+- { id: balloon, name: Balloon, art: balloon, zone: wall, price: 10 }
+- { id: kite, name: Kite, art: kite, zone: wall, price: 15 }
+- { id: dartboard, name: Dartboard, art: bullseye, zone: wall, price: 20 }
+- { id: paper-lantern, name: Paper lantern, art: red_paper_lantern, zone: wall, price: 25 }
+- { id: wind-chime, name: Wind chime, art: wind_chime, zone: wall, price: 25 }
+- { id: life-ring, name: Life ring, art: ring_buoy, zone: wall, price: 30 }
+- { id: mirror, name: Mirror, art: mirror, zone: wall, price: 35 }
+- { id: rainbow, name: Rainbow, art: rainbow, zone: wall, price: 40 }
+- { id: theatre-masks, name: Theatre masks, art: performing_arts, zone: wall, price: 50 }
+- { id: clapperboard, name: Clapperboard, art: clapper_board, zone: wall, price: 60 }
+- { id: violin, name: Violin, art: violin, zone: wall, price: 80 }
+- { id: planet-lamp, name: Planet lamp, art: ringed_planet, zone: wall, price: 120 }
+- { id: gold-medal, name: Gold medal, art: sports_medal, zone: wall, badge_id: rising-star }
+- { id: treasure-map, name: Treasure map, art: world_map, zone: wall, badge_id: quest-hunter }
+- { id: disco-ball, name: Disco ball, art: mirror_ball, zone: wall, badge_id: full-house }
+- { id: degree-scroll, name: Degree scroll, art: scroll, zone: wall, badge_id: fresher }
+- { id: shooting-star, name: Shooting star, art: shooting_star, zone: wall, badge_id: full-week }
+- { id: book-stack, name: Book stack, art: books, zone: shelf, starter_slot_index: 4 }
+- { id: cactus, name: Cactus, art: cactus, zone: shelf, price: 10 }
+- { id: alarm-clock, name: Alarm clock, art: alarm_clock, zone: shelf, price: 10 }
+- { id: bubble-tea, name: Bubble tea, art: bubble_tea, zone: shelf, price: 15 }
+- { id: teddy, name: Teddy, art: teddy_bear, zone: shelf, price: 20 }
+- { id: diya-lamp, name: Diya lamp, art: diya_lamp, zone: shelf, price: 20 }
+- { id: seashell, name: Seashell, art: spiral_shell, zone: shelf, price: 20 }
+- { id: radio, name: Radio, art: radio, zone: shelf, price: 30 }
+- { id: mantel-clock, name: Mantel clock, art: mantelpiece_clock, zone: shelf, price: 35 }
+- { id: globe, name: Globe, art: globe_showing_europe_africa, zone: shelf, price: 40 }
+- { id: camera, name: Camera, art: camera, zone: shelf, price: 50 }
+- { id: headphones, name: Headphones, art: headphone, zone: shelf, price: 60 }
+- { id: laptop, name: Laptop, art: laptop, zone: shelf, price: 90 }
+- { id: crystal-ball, name: Crystal ball, art: crystal_ball, zone: shelf, price: 110 }
+- { id: gold-cup, name: Gold cup, art: trophy, zone: shelf, badge_id: all-rounder }
+- { id: microscope, name: Microscope, art: microscope, zone: shelf, badge_id: good-taste }
+- { id: model-rocket, name: Model rocket, art: rocket, zone: shelf, badge_id: founder }
+- { id: retro-joystick, name: Retro joystick, art: joystick, zone: shelf, badge_id: game-hopper }
+- { id: desk-robot, name: Desk robot, art: robot, zone: shelf, badge_id: robot-tamer }
+- { id: gemstone, name: Gemstone, art: gem_stone, zone: shelf, badge_id: isles-legend }
+- { id: bed, name: Bed, art: bed, zone: floor, starter_slot_index: 8 }
+- { id: pot-plant, name: Pot plant, art: potted_plant, zone: floor, price: 15 }
+- { id: football, name: Football, art: soccer_ball, zone: floor, price: 15 }
+- { id: backpack, name: Backpack, art: backpack, zone: floor, price: 20 }
+- { id: skateboard, name: Skateboard, art: skateboard, zone: floor, price: 30 }
+- { id: chair, name: Chair, art: chair, zone: floor, price: 30 }
+- { id: drum, name: Drum, art: drum, zone: floor, price: 45 }
+- { id: guitar, name: Guitar, art: guitar, zone: floor, price: 60 }
+- { id: television, name: Television, art: television, zone: floor, price: 75 }
+- { id: bike, name: Bike, art: bicycle, zone: floor, price: 90 }
+- { id: sofa, name: Sofa, art: couch_and_lamp, zone: floor, price: 110 }
+- { id: den, name: Den, art: tent, zone: floor, price: 140 }
+- { id: dinosaur, name: Dinosaur, art: sauropod, zone: floor, price: 200 }
+- { id: flying-saucer, name: Flying saucer, art: flying_saucer, zone: floor, price: 300 }
+- { id: telescope, name: Telescope, art: telescope, zone: floor, badge_id: job-spotter }
+- { id: toolbox, name: Toolbox, art: toolbox, zone: floor, badge_id: earn-and-learn }
+- { id: palm-tree, name: Palm tree, art: palm_tree, zone: floor, badge_id: in-bloom }
+- { id: flamingo, name: Flamingo, art: flamingo, zone: floor, badge_id: interior-designer }
