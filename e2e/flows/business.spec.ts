@@ -19,15 +19,6 @@ import { expect, test } from '../support/test';
 
 const completedBusiness = playSensibly(3);
 
-test.beforeEach(async ({ page }) => {
-  const celebrationButton = page.getByRole('button', { name: 'Nice!' });
-  await page.addLocatorHandler(
-    celebrationButton,
-    () => celebrationButton.click(),
-    { noWaitAfter: true },
-  );
-});
-
 test('a founder goes from an idea to a funded first month', async ({
   page,
 }) => {

@@ -124,6 +124,5 @@ test('assessment centre', async ({ page }) => {
   await presentSlides(page);
   await captureScreen(page, 'assessment-9-question');
   await pressButton(page, 'Hand it in');
-  await pressButton(page, 'Nice!');
   await captureScreen(page, 'assessment-report');
 });

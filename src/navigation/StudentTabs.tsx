@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useOpenDayReminderSync } from '../hooks/courses/useOpenDayReminderSync';
+import { usePetReminderSync } from '../hooks/usePetReminderSync';
 import { DormScreen } from '../screens/dorm/DormScreen';
 import { GuideScreen } from '../screens/guide/GuideScreen';
 import { HouseScreen } from '../screens/leaderboards/HouseScreen';
@@ -27,6 +28,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 export function StudentTabs(): ReactElement {
   useOpenDayReminderSync();
+  usePetReminderSync();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="World" component={WorldMapScreen} />

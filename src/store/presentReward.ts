@@ -1,12 +1,25 @@
 import i18next from 'i18next';
-import type { Reward } from '../api/generated/careersApi';
+import type { Reward, Unlock } from '../api/generated/careersApi';
 import { worldApi } from '../api/generated/worldApi';
-import { celebrationQueued } from './celebrationsSlice';
+import { type Celebration, celebrationQueued } from './celebrationsSlice';
 import type { AppThunk } from './createStore';
 import { toastShown } from './toastsSlice';
 import { commitPatches, patchQuery } from './writeQueue/queryPatch';
 
-/** Shows `reward`: the new totals, a toast for XP and coins, and a celebration for a level or badge. */
+function createUnlockCelebration(unlocks: Unlock[]): Celebration {
+  const decoration = unlocks.find(({ kind }) => kind === 'decoration');
+  const lines = unlocks.map(({ kind, name }) =>
+    i18next.t(`rewards.unlocks.${kind}`, { name }),
+  );
+  return {
+    id: `unlocks-${unlocks[0].name}`,
+    art: (decoration ?? unlocks[0]).art,
+    title: i18next.t('rewards.unlockTitle', { count: unlocks.length }),
+    message: lines.join('\n'),
+  };
+}
+
+/** Shows `reward`: the new totals, a toast for XP and coins, and celebrations for a level, badges and unlocks. */
 export function presentReward(reward: Reward, requestedAt: number): AppThunk {
   return dispatch => {
     const statsPatch = patchQuery(
@@ -46,6 +59,10 @@ export function presentReward(reward: Reward, requestedAt: number): AppThunk {
           message: badge.description,
         }),
       );
+    }
+    const unlocks = reward.badges.flatMap(badge => badge.unlocks);
+    if (unlocks.length > 0) {
+      dispatch(celebrationQueued(createUnlockCelebration(unlocks)));
     }
   };
 }

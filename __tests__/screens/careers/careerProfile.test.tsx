@@ -81,6 +81,7 @@ test('a level and a badge are celebrated one at a time', async () => {
     name: 'First Steps',
     description: 'Explored a career.',
     art: 'compass',
+    unlocks: [],
   };
   const reward = {
     xp: 10,

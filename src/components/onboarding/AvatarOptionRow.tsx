@@ -1,16 +1,18 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Avatar } from '../../api/generated/profileApi';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { PlayerAvatar } from '../common/PlayerAvatar';
 import { SpringPressable } from '../common/SpringPressable';
+import { Tag } from '../common/Tag';
 import { Row } from '../layout/Row';
 
 interface AvatarOptionRowProps {
   avatar: Avatar;
   category: keyof Avatar;
-  options: { value: string | null; name: string }[];
+  options: { value: string | null; name: string; isNew?: boolean }[];
   onChange: (avatar: Avatar) => void;
 }
 
@@ -21,16 +23,17 @@ export function AvatarOptionRow({
   options,
   onChange,
 }: AvatarOptionRowProps): ReactElement {
+  const { t } = useTranslation('dorm');
   return (
     <Row isWrapping style={styles.options}>
-      {options.map(({ value, name }) => {
+      {options.map(({ value, name, isNew }) => {
         const candidate = { ...avatar, [category]: value };
         const isSelected = avatar[category] === value;
         return (
           <SpringPressable
             key={name}
             role="radio"
-            aria-label={name}
+            aria-label={isNew ? `${name}, ${t('avatar.new')}` : name}
             aria-checked={isSelected}
             onPress={() => onChange(candidate)}
             style={[styles.option, isSelected && styles.selectedOption]}
@@ -39,6 +42,14 @@ export function AvatarOptionRow({
               <View style={[styles.swatch, { backgroundColor: `#${value}` }]} />
             ) : (
               <PlayerAvatar avatar={candidate} size={64} />
+            )}
+            {isNew && (
+              <Tag
+                isSolid
+                label={t('avatar.new')}
+                color={colors.pink}
+                style={styles.newTag}
+              />
             )}
             {isSelected && (
               <View style={styles.mark}>
@@ -72,6 +83,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.borderStrong,
   },
+  newTag: { position: 'absolute', top: -spacing.sm, left: 0 },
   mark: {
     position: 'absolute',
     right: -spacing.xs,

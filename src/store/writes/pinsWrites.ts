@@ -28,9 +28,14 @@ export const savePinWrite: WriteDefinition<SavePinArgument, SavedPin> = {
   getPatches: ({ pinId, preview }, result) => [
     patchQuery(pinsApi.endpoints.listPins, undefined, board => {
       const pin = result?.pin ?? preview;
+      const index = Math.max(
+        0,
+        board.items.findIndex(({ id }) => id === pin.id),
+      );
       removePin(board, pinId);
       removePin(board, pin.id);
-      board.totalCount = board.items.unshift(pin);
+      board.items.splice(index, 0, pin);
+      board.totalCount = board.items.length;
     }),
   ],
   getDraft: ({ body }) =>

@@ -1,0 +1,115 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PinSummary } from '../../api/generated/pinsApi';
+import { useDraft } from '../../hooks/useDraft';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useWrite } from '../../hooks/useWrite';
+import { useServices } from '../../services/ServicesContext';
+import {
+  deletePinWrite,
+  PIN_NOTE_DRAFT_KEY,
+  savePinWrite,
+} from '../../store/writes/pinsWrites';
+import { Button } from '../common/Button';
+import { ConfirmDialog } from '../feedback/ConfirmDialog';
+import { TextField } from '../forms/TextField';
+import { Sheet } from '../layout/Sheet';
+
+interface NoteSheetProps {
+  /** The note to edit. Without it, the sheet adds one. */
+  note?: PinSummary;
+  maxLength: number;
+  onClose: () => void;
+}
+
+/** Closing the sheet keeps the typed text as a draft. */
+export function NoteSheet({
+  note,
+  maxLength,
+  onClose,
+}: NoteSheetProps): ReactElement {
+  const { t } = useTranslation(['dorm', 'common']);
+  const { ids } = useServices();
+  const playFeedback = useFeedback();
+  const savePin = useWrite(savePinWrite);
+  const deletePin = useWrite(deletePinWrite);
+  const [text, setText, clearDraft] = useDraft(
+    note ? `${PIN_NOTE_DRAFT_KEY}:${note.id}` : PIN_NOTE_DRAFT_KEY,
+    note?.title ?? '',
+  );
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const title = text.trim();
+
+  function saveNote(): void {
+    const id = note?.id ?? ids.createUuid();
+    const createdAt = note?.createdAt ?? new Date().toISOString();
+    savePin({
+      pinId: id,
+      body: { kind: 'note', text: title },
+      preview: {
+        id,
+        kind: 'note',
+        refId: null,
+        title,
+        subtitle: '',
+        art: 'memo',
+        createdAt,
+      },
+    });
+    playFeedback('tap');
+    clearDraft();
+    onClose();
+  }
+
+  function removeNote(pinId: string): void {
+    deletePin({ pinId });
+    clearDraft();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={t(note ? 'moodBoard.editNote' : 'moodBoard.newNote')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            label={t(note ? 'common:actions.save' : 'moodBoard.pinNote')}
+            isDisabled={title === ''}
+            onPress={saveNote}
+          />
+          {note && (
+            <Button
+              variant="link"
+              label={t('moodBoard.remove')}
+              onPress={() => setIsConfirmingRemoval(true)}
+            />
+          )}
+        </>
+      }
+    >
+      <TextField
+        multiline
+        autoFocus={!note}
+        label={t('moodBoard.noteLabel')}
+        hint={t('moodBoard.noteHint', { length: text.length, maxLength })}
+        placeholder={t('moodBoard.notePlaceholder')}
+        maxLength={maxLength}
+        value={text}
+        onChangeText={setText}
+      />
+      {note && (
+        <ConfirmDialog
+          isDestructive
+          isOpen={isConfirmingRemoval}
+          title={t('moodBoard.removeNoteTitle')}
+          message={t('moodBoard.removeNoteMessage')}
+          confirmLabel={t('common:actions.remove')}
+          onConfirm={() => removeNote(note.id)}
+          onCancel={() => setIsConfirmingRemoval(false)}
+        />
+      )}
+    </Sheet>
+  );
+}
