@@ -67,6 +67,7 @@ for (const species of PET_SPECIES) {
       name: 'Bartholomew the Bold',
     });
     const care = await callApi<PetCare>(session, 'GET', '/pet');
+    // The server needs an unfed day to report a hungry pet.
     await page.route('**/api/pet', route =>
       route.fulfill({
         json: { ...care, pet: { ...care.pet, happiness: 40, isHungry: true } },
@@ -75,6 +76,7 @@ for (const species of PET_SPECIES) {
     await openDorm(page);
     await page.getByLabel('10 coins', { exact: true }).waitFor();
     await captureScreen(page, `dorm-pet-${species}-hungry`);
+    await page.unroute('**/api/pet');
     await pressButton(page, /^Feed/);
     await captureScreen(page, `dorm-pet-${species}-eating`);
   });

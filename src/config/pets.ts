@@ -11,6 +11,6 @@ export const PET_SPECIES: readonly PetSpecies[] = [
 export const PET_FOOD_ART: Record<PetSpecies, ArtName> = {
   dragon: 'hot_pepper',
   kitten: 'fish',
-  puppy: 'bone',
+  puppy: 'meat_on_bone',
   axolotl: 'shrimp',
 };

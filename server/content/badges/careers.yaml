@@ -16,6 +16,18 @@
   art: globe_showing_europe_africa
   district: careers
   rule: { activity: career_explored, count: 50 }
+- id: know-yourself
+  name: Know Yourself
+  description: Finish the interests quiz.
+  art: puzzle_piece
+  district: careers
+  rule: { activity: interest_quiz_completed }
+- id: out-there
+  name: Out There
+  description: Log a real work placement.
+  art: hiking_boot
+  district: careers
+  rule: { activity: placement_logged }
 - id: first-day
   name: First Day
   description: Finish a work experience programme.

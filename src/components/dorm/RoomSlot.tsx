@@ -3,7 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Decoration, DormSlot } from '../../api/generated/dormApi';
-import { applyOpacity, colors, radii, sizes } from '../../theme/tokens';
+import {
+  applyOpacity,
+  colors,
+  radii,
+  sizes,
+  spacing,
+} from '../../theme/tokens';
 import { Art } from '../common/Art';
 import { PopIn } from '../common/PopIn';
 import { SpringPressable } from '../common/SpringPressable';
@@ -61,7 +67,11 @@ export function RoomSlot({
       )}
       {!decoration && isMoveTarget !== false && (
         <View
-          style={[styles.marker, { width: markerSize, height: markerSize }]}
+          style={[
+            styles.marker,
+            slot.zone === 'floor' && styles.standingMarker,
+            { width: markerSize, height: markerSize },
+          ]}
         >
           <Plus color={colors.white} size={sizes.iconSmall} strokeWidth={3} />
         </View>
@@ -77,6 +87,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   standing: { marginTop: 'auto' },
+  standingMarker: { marginTop: 'auto', marginBottom: spacing.sm },
   moveTarget: {
     borderWidth: 2,
     borderColor: colors.primary,

@@ -49,7 +49,9 @@ export function PetCard({
             <ThemedText variant="bodyStrong" style={styles.name}>
               {status}
             </ThemedText>
-            <Pencil color={colors.textMuted} size={sizes.iconSmall} />
+            <View>
+              <Pencil color={colors.textMuted} size={sizes.iconSmall} />
+            </View>
           </Row>
         </SpringPressable>
         <Row>

@@ -52,13 +52,8 @@ export function PetFace({ mood }: { mood: PetMood }): ReactElement {
       {mood === 'happy' && <Path d="M88 103q12 10 24 0" {...LINE_PROPS} />}
       {mood === 'hungry' && (
         <G>
-          <Path
-            d="M66 55q8 0 15-5M134 55q-8 0-15-5"
-            {...LINE_PROPS}
-            strokeWidth={3}
-          />
-          <Path d="M102 106h11v5a5.5 5.5 0 0 1-11 0Z" fill={tongue} />
-          <Path d="M89 107q6-3 12-1t13-1" {...LINE_PROPS} />
+          <Path d="M102 105h11v6a5.5 5.5 0 0 1-11 0Z" fill={tongue} />
+          <Path d="M88 105q12 3 26-1" {...LINE_PROPS} />
         </G>
       )}
       {mood === 'eating' && (

@@ -40,7 +40,7 @@ export function Medal({ badge, size }: MedalProps): ReactElement {
               cx={50}
               cy={44}
               r={RIM_RADIUS}
-              fill={colors.surfaceSunken}
+              fill={colors.surfaceRaised}
               stroke={colors.secondary}
               strokeWidth={6}
             />
@@ -95,5 +95,5 @@ export function Medal({ badge, size }: MedalProps): ReactElement {
 
 const styles = StyleSheet.create({
   art: { position: 'absolute', left: '26%', top: '20%' },
-  lockedArt: { opacity: 0.4 },
+  lockedArt: { opacity: 0.55 },
 });
