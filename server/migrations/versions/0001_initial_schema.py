@@ -16,6 +16,7 @@ def upgrade() -> None:
         sa.Column("name", sa.String(length=200), nullable=False),
         sa.Column("description", sa.String(length=300), nullable=False),
         sa.Column("art", sa.String(length=80), nullable=False),
+        sa.Column("district", sa.String(length=40), nullable=True),
         sa.Column("rule", sa.JSON(), nullable=False),
         sa.Column("activity_kind", sa.String(length=40), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_badges")),
@@ -281,6 +282,18 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "avatar_studio_visits",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("badge_ids", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_avatar_studio_visits_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_avatar_studio_visits")),
+    )
+    op.create_table(
         "business_portfolios",
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("content", sa.JSON(), nullable=False),
@@ -348,6 +361,15 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_device_sessions_expires_at"), "device_sessions", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "dorm_layouts",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("decoration_ids", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_dorm_layouts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_dorm_layouts")),
     )
     op.create_table(
         "employer_questions",
@@ -701,6 +723,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("token_hash", name=op.f("uq_password_resets_token_hash")),
     )
     op.create_table(
+        "pets",
+        sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
+        sa.Column("species", sa.String(length=40), nullable=False),
+        sa.Column("name", sa.String(length=20), nullable=False),
+        sa.Column("happiness", sa.Integer(), nullable=False),
+        sa.Column("adopted_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("last_fed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_pets_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_pets")),
+    )
+    op.create_table(
         "pins",
         sa.Column("user_id", sa.Uuid(native_uuid=False), nullable=False),
         sa.Column("id", sa.Uuid(native_uuid=False), nullable=False),
@@ -1038,6 +1073,7 @@ def downgrade() -> None:
     op.drop_table("school_classes")
     op.drop_table("placements")
     op.drop_table("pins")
+    op.drop_table("pets")
     op.drop_table("password_resets")
     op.drop_table("passport_experiences")
     op.drop_table("passport_entries")
@@ -1057,11 +1093,13 @@ def downgrade() -> None:
     op.drop_table("grades")
     op.drop_table("gardens")
     op.drop_table("employer_questions")
+    op.drop_table("dorm_layouts")
     op.drop_table("device_sessions")
     op.drop_table("cvs")
     op.drop_table("course_requirements")
     op.drop_table("chat_blocks")
     op.drop_table("business_portfolios")
+    op.drop_table("avatar_studio_visits")
     op.drop_table("assessment_attempts")
     op.drop_table("apprenticeship_applications")
     op.drop_table("application_choices")

@@ -103,11 +103,17 @@ export type SkillGain = {
   skill: Skill;
   xp: number;
 };
+export type Unlock = {
+  kind: 'decoration' | 'avatar_option';
+  name: string;
+  art: string;
+};
 export type BadgeSummary = {
   id: string;
   name: string;
   description: string;
   art: string;
+  unlocks: Unlock[];
 };
 export type PlayerStats = {
   xp: number;
