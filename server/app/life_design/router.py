@@ -27,7 +27,7 @@ def list_letters(user: CurrentStudent, session: DatabaseSession) -> LetterList:
 @router.put("/letters/{letter_id}")
 def create_letter(letter_id: UUID, body: LetterRequest, write: QueuedWrite) -> LetterResponse:
     letter, reward = service.create_letter(
-        write.session, write.user, letter_id, body, write.occurred_at
+        write.session, write.user, letter_id, body, write.occurred_at, write.now
     )
     return write.respond(LetterResponse(reward=reward, letter=letter))
 

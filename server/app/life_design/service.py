@@ -16,6 +16,9 @@ from app.life_design.schemas import (
     LifeDesignQuestions,
     SavedLetter,
 )
+from app.moderation.models import ItemSource
+from app.moderation.service import open_flagged_item
+from app.moderation.text_filter import moderate_text
 from app.pins.models import PinKind
 from app.pins.service import list_pins
 from app.progression.rules import ActivityKind
@@ -42,9 +45,14 @@ def list_letters(session: Session, user: User) -> LetterList:
 
 
 def create_letter(
-    session: Session, user: User, letter_id: UUID, request: LetterRequest, occurred_at: datetime
+    session: Session,
+    user: User,
+    letter_id: UUID,
+    request: LetterRequest,
+    occurred_at: datetime,
+    now: datetime,
 ) -> tuple[SavedLetter, Reward | None]:
-    """Compose and store a letter. The answers are not stored, and a letter is never rewritten."""
+    """Compose and store a letter. A letter is never rewritten."""
     letter = session.get(Letter, (user.id, letter_id))
     if letter is not None:
         return SavedLetter.model_validate(letter), None
@@ -54,6 +62,7 @@ def create_letter(
             f"You can keep {MAX_LETTER_COUNT} letters. Delete one to make room for another.",
         )
 
+    _report_distress(session, user, request, now)
     pins = _get_pinned_items(session, user)
     text = compose_letter(LIFE_DESIGN.get(session), request.answers, pins)
     letter = Letter(user_id=user.id, id=letter_id, text=text, created_at=occurred_at)
@@ -66,6 +75,16 @@ def create_letter(
 
 def delete_letter(session: Session, user: User, letter_id: UUID) -> None:
     session.execute(delete(Letter).where(Letter.user_id == user.id, Letter.id == letter_id))
+
+
+def _report_distress(session: Session, user: User, request: LetterRequest, now: datetime) -> None:
+    """Open one urgent item with the answers that suggest distress. No other answer is stored."""
+    texts = [answer.text for answer in request.answers.values()]
+    distressed_texts = [text for text in texts if moderate_text(text).is_distress]
+    if distressed_texts:
+        screening = moderate_text(distressed_texts[0])
+        item_text = "\n".join(distressed_texts)
+        open_flagged_item(session, ItemSource.LIFE_DESIGN, user, item_text, screening, now)
 
 
 def _get_pinned_items(session: Session, user: User) -> PinnedItems:

@@ -14,6 +14,7 @@ class ItemSource(StrEnum):
     CHAT = "chat"
     GUIDE = "guide"
     FAIR_QUESTION = "fair_question"
+    LIFE_DESIGN = "life_design"
 
 
 class ModerationAction(StrEnum):

@@ -7,8 +7,10 @@ from sqlalchemy.orm import Session
 
 from app.life_design.service import MAX_LETTER_COUNT
 from app.progression.models import PassportEntry
+from tests.chat.factories import DISTRESS_TEXT, ChatSchool
 from tests.support.client import SignIn, UserClient
 from tests.support.clock import FakeClock
+from tests.support.mail import get_queued_mail
 from tests.users.factories import create_student
 
 
@@ -42,6 +44,26 @@ def test_letter_mentions_a_pinned_career(student: UserClient) -> None:
     student.put(f"/pins/{uuid4()}", json={"kind": "career", "refId": "vet"})
 
     assert "pinning Vet" in create_letter(student).json()["letter"]["text"]
+
+
+def test_a_distressed_answer_alone_reaches_the_moderator_queue(chat_school: ChatSchool) -> None:
+    answers = {"hope": {"text": DISTRESS_TEXT}, "home": {"text": "a lighthouse"}}
+    chat_school.sender.put(f"/letters/{uuid4()}", json={"answers": answers})
+
+    item = chat_school.get_open_item()
+    assert (item["source"], item["text"], item["isUrgent"]) == ("life_design", DISTRESS_TEXT, True)
+
+
+def test_a_distressed_answer_emails_the_moderator(chat_school: ChatSchool) -> None:
+    create_letter(chat_school.sender, DISTRESS_TEXT)
+
+    assert [mail.recipient for mail in get_queued_mail()] == [chat_school.moderator.user.email]
+
+
+def test_an_ordinary_letter_reaches_no_moderator(chat_school: ChatSchool) -> None:
+    create_letter(chat_school.sender)
+
+    assert chat_school.moderator.get("/moderation/items").json()["items"] == []
 
 
 def test_only_the_first_letter_pays(student: UserClient) -> None:

@@ -93,6 +93,7 @@ export function QuestionFields({
         <TextField
           multiline={options.length === 0}
           label={t('questions.ownWords')}
+          hint={t('questions.ownWordsPrivacy')}
           placeholder={textPlaceholder}
           maxLength={maxTextLength}
           value={text}
