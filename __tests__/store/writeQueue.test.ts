@@ -164,6 +164,20 @@ test('a write that waited offline for a week keeps the time at which it happened
   ).toBe(expectedTime);
 });
 
+test('a write states the device time at which it is sent', async () => {
+  const { device, store, api } = await setUpSignedInStore();
+  device.setOnline(false);
+  queueExplorations(store, ['a']);
+
+  jest.setSystemTime(Date.now() + 7 * 24 * HOUR_MS);
+  device.setOnline(true);
+  await jest.advanceTimersByTimeAsync(100);
+
+  const [request] = api.findRequests('POST', '/careers');
+  const sentAt = Date.parse(request.headers.get('Sent-At') ?? '');
+  expect(Date.now() - sentAt).toBeLessThanOrEqual(100);
+});
+
 test('one corrupt stored value loses no other write', async () => {
   const { device, store } = await setUpSignedInStore();
   device.setOnline(false);

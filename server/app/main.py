@@ -14,6 +14,8 @@ from app.core.clock import Clock, SystemClock
 from app.core.discovery import import_domain_modules
 from app.core.error_handlers import add_error_handlers
 from app.core.errors import ErrorResponse
+from app.core.logs import configure_json_logging
+from app.core.request_log import RequestLogMiddleware
 from app.core.settings import check_production_settings, get_settings
 from app.realtime.hub import Hub
 from app.writes.dependencies import add_replay_handler
@@ -21,7 +23,10 @@ from app.writes.dependencies import add_replay_handler
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    check_production_settings(get_settings())
+    settings = get_settings()
+    check_production_settings(settings)
+    if settings.environment == "production":
+        configure_json_logging()
     app.state.hub = Hub()
     yield
     await app.state.hub.close()
@@ -45,6 +50,7 @@ def create_app(clock: Clock | None = None) -> FastAPI:
     app.state.clock = clock or SystemClock()
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=4)
+    app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
     add_replay_handler(app)
     for module in import_domain_modules("*router"):

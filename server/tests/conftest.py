@@ -5,17 +5,18 @@ from pathlib import Path
 import pytest
 from fastapi import FastAPI
 from fastapi.testclient import TestClient
+from hypothesis import HealthCheck, settings
 from sqlalchemy import make_url
 from sqlalchemy.orm import Session
 
-from app.catalogue.importer import import_catalogue
-from app.core.database import create_session, get_engine, open_transaction
-from app.core.provisioning import create_database, drop_database, migrate_database
+from app.core.database import create_session, get_engine
+from app.core.provisioning import drop_database
 from app.core.redis import build_key, get_redis
-from app.core.settings import CONTENT_DIRECTORY, Settings, get_settings
+from app.core.settings import Settings, get_settings
 from app.main import create_app
 from tests.support.client import SignIn, UserClient
 from tests.support.clock import FakeClock
+from tests.support.database import prepare_database
 from tests.support.snapshots import DatabaseSnapshots
 from tests.users.factories import create_student
 
@@ -24,6 +25,15 @@ pytest_plugins = [
     f"tests.{path.parent.name}.fixtures"
     for path in sorted(Path(__file__).parent.glob("*/fixtures.py"))
 ]
+
+# Every run generates the same examples. `--hypothesis-profile thorough` generates new ones.
+settings.register_profile(
+    "seeded", derandomize=True, deadline=None, suppress_health_check=list(HealthCheck)
+)
+settings.register_profile(
+    "thorough", settings.get_profile("seeded"), derandomize=False, max_examples=1000
+)
+settings.load_profile("seeded")
 
 
 def pytest_configure() -> None:
@@ -39,11 +49,8 @@ def pytest_configure() -> None:
 @pytest.fixture(scope="session")
 def database_snapshots() -> Iterator[DatabaseSnapshots]:
     """A migrated database with the catalogue imported."""
-    create_database()
     try:
-        migrate_database()
-        with open_transaction() as session:
-            import_catalogue(session, CONTENT_DIRECTORY)
+        prepare_database()
         with get_engine().connect() as connection:
             connection.detach()
             yield DatabaseSnapshots(connection)

@@ -114,7 +114,7 @@ def _run_callbacks(session: Session) -> None:
             callback()
         except Exception:
             # The data is committed, so the request must still succeed.
-            logger.exception("After-commit callback %r failed", callback)
+            logger.exception("An after-commit callback failed")
 
 
 @event.listens_for(Session, "after_transaction_end")

@@ -11,9 +11,12 @@ from sqlalchemy.exc import DataError, OperationalError
 from starlette.exceptions import HTTPException
 
 from app.core.errors import AppError, ErrorResponse
+from app.core.logs import request_id
+from app.core.request_log import REQUEST_ID_HEADER
 
 logger = logging.getLogger(__name__)
 
+MAX_REPORTED_FIELD_COUNT = 50
 INVALID_INPUT_MESSAGE = "Something there doesn't look right. Check it and try again."
 SERVER_ERROR_MESSAGE = "Something went wrong on our side. Try again in a moment."
 HTTP_ERRORS = {
@@ -73,7 +76,7 @@ def add_error_handlers(app: FastAPI) -> None:
     ) -> JSONResponse:
         fields: dict[str, str] = {}
         message = INVALID_INPUT_MESSAGE
-        for detail in error.errors():
+        for detail in error.errors()[:MAX_REPORTED_FIELD_COUNT]:
             # The first element of `loc` is "body", "query", "path" or "header".
             field = ".".join(str(part) for part in detail["loc"][1:])
             if field:
@@ -100,4 +103,6 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-        return build_error_response(500, "server_error", SERVER_ERROR_MESSAGE)
+        # This handler runs outside RequestLogMiddleware, which adds the header to other responses.
+        headers = {REQUEST_ID_HEADER: request_id.get() or ""}
+        return build_error_response(500, "server_error", SERVER_ERROR_MESSAGE, headers=headers)

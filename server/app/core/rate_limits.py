@@ -1,5 +1,7 @@
 import logging
-from dataclasses import dataclass
+import threading
+from collections import Counter
+from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from typing import Annotated
 
@@ -13,14 +15,32 @@ from app.core.security import hash_token
 logger = logging.getLogger(__name__)
 
 
+class LocalCounter:
+    """Counts keys in this process, and keeps only the latest window."""
+
+    def __init__(self) -> None:
+        self._lock = threading.Lock()
+        self._window_index = 0
+        self._counts: Counter[str] = Counter()
+
+    def add(self, window_index: int, key: str, amount: int) -> int:
+        with self._lock:
+            if window_index > self._window_index:
+                self._window_index = window_index
+                self._counts.clear()
+            self._counts[key] += amount
+            return self._counts[key]
+
+
 @dataclass(frozen=True)
 class RateLimit:
-    """A fixed-window counter per subject. It allows everything while Redis is unreachable."""
+    """A fixed-window counter per subject. While Redis is unreachable, each process counts alone."""
 
     name: str
     max_count: int
     window: timedelta
     message: str = "That's a lot of tries. Wait a few minutes, then have another go."
+    _local_counter: LocalCounter = field(default_factory=LocalCounter, init=False)
 
     def consume(self, subject: object, now: datetime) -> None:
         """Count one attempt by `subject`, and raise RateLimitError above `max_count`."""
@@ -43,8 +63,8 @@ class RateLimit:
                 pipeline.expire(key, self.window)
                 return int(pipeline.execute()[0])
         except RedisError as error:
-            logger.warning("Rate limit %s was not applied: %s", self.name, error)
-            return 0
+            logger.warning("Rate limit %s was counted without Redis: %s", self.name, error)
+            return self._local_counter.add(window_index, key, amount)
 
 
 async def get_client_address(request: Request) -> str:

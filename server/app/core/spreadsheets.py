@@ -69,7 +69,7 @@ def parse_uk_date(text: str) -> date:
             date_parser.parse(text, default=default, dayfirst=not is_year_first, ignoretz=True)
             for default in DATE_DEFAULTS
         )
-    except (ValueError, OverflowError) as error:
+    except (ValueError, ArithmeticError) as error:
         raise SpreadsheetError(message) from error
     # dateutil falls back to month first. In such a file the other dates would be misread.
     leading_number = re.match(r"\s*(\d{1,2})[/.-]\d", text)

@@ -25,4 +25,4 @@ def sweep_outbox() -> None:
     deliver_due_mail(SmtpMailSender(get_settings()), SystemClock().now())
 
 
-schedule_task(sweep_outbox, timedelta(minutes=1))
+schedule_task(sweep_outbox, timedelta(seconds=15))

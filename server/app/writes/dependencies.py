@@ -63,12 +63,14 @@ def begin_write(
     now: Now,
     key: Annotated[UUID, Header(alias="Idempotency-Key")],
     device_time: Annotated[str, Header(alias="Occurred-At")],
+    device_send_time: Annotated[str | None, Header(alias="Sent-At")] = None,
 ) -> Write:
     operation = request.scope["endpoint"].__name__
     # The record is read under the user's lock and inserted last: inserting it first deadlocks.
     record = session.get(IdempotencyRecord, (user.id, key))
     if record is None:
-        return Write(session, user, resolve_occurred_at(device_time, now), now, key, operation)
+        occurred_at = resolve_occurred_at(device_time, device_send_time, now)
+        return Write(session, user, occurred_at, now, key, operation)
     if record.operation != operation:
         raise InvalidInputError("idempotency_key_reused", "That didn't save. Please try again.")
     raise AlreadyAppliedError(record.response_json)

@@ -1,11 +1,7 @@
 """The sender and the reader use separate uvicorn processes, which share only MySQL and Redis."""
 
 import json
-import socket
-import subprocess
-import sys
 from collections.abc import Iterator
-from contextlib import contextmanager
 from uuid import uuid4
 
 import httpx
@@ -14,42 +10,26 @@ from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import ClientConnection, connect
 
 from app.core.clock import SystemClock
-from app.core.settings import SERVER_DIRECTORY
 from tests.chat.factories import PHONE_NUMBER_TEXT, SOCKET_URL, ChatSchool
 from tests.support.client import UserClient
 from tests.support.clock import FakeClock
+from tests.support.processes import run_api
 from tests.support.snapshots import DatabaseSnapshots
 from tests.users.factories import PASSWORD
 
 TIMEOUT_SECONDS = 60
 
 
-@contextmanager
-def run_api_process() -> Iterator[str]:
-    """Yield the address of a new API process. Connections wait in the backlog until it is ready."""
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        command = [sys.executable, "-m", "uvicorn", "--factory", "app.main:create_app"]
-        with subprocess.Popen(
-            [*command, "--fd", str(listener.fileno()), "--log-level", "warning"],
-            cwd=SERVER_DIRECTORY,
-            pass_fds=[listener.fileno()],
-        ) as process:
-            try:
-                yield f"127.0.0.1:{listener.getsockname()[1]}"
-            finally:
-                process.terminate()
-
-
 @pytest.fixture(scope="module")
 def posting_address(database_snapshots: DatabaseSnapshots) -> Iterator[str]:
-    with run_api_process() as address:
-        yield address
+    with run_api() as api:
+        yield api.address
 
 
 @pytest.fixture(scope="module")
 def socket_address(database_snapshots: DatabaseSnapshots) -> Iterator[str]:
-    with run_api_process() as address:
-        yield address
+    with run_api() as api:
+        yield api.address
 
 
 @pytest.fixture

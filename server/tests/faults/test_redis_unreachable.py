@@ -3,9 +3,11 @@ from collections.abc import Iterator
 import pytest
 from fastapi.testclient import TestClient
 
+from app.auth.limits import FAILED_SIGN_INS_PER_ACCOUNT
 from app.core.redis import get_redis
 from app.core.settings import get_settings
 from tests.support.client import UserClient
+from tests.support.clock import FakeClock
 from tests.support.outages import reserve_closed_port
 from tests.users.factories import PASSWORD
 
@@ -19,10 +21,33 @@ def unreachable_redis(database: None) -> Iterator[None]:
     get_redis.cache_clear()
 
 
-def test_a_student_can_sign_in(client: TestClient, student: UserClient) -> None:
-    response = client.post("/auth/login", json={"email": student.user.email, "password": PASSWORD})
+def attempt_sign_in(client: TestClient, student: UserClient, password: str = PASSWORD) -> int:
+    body = {"email": student.user.email, "password": password}
+    return client.post("/auth/login", json=body).status_code
 
-    assert response.status_code == 200
+
+def exhaust_sign_in_limit(client: TestClient, student: UserClient) -> None:
+    for _ in range(FAILED_SIGN_INS_PER_ACCOUNT.max_count):
+        attempt_sign_in(client, student, "wrong-password")
+
+
+def test_a_student_can_sign_in(client: TestClient, student: UserClient) -> None:
+    assert attempt_sign_in(client, student) == 200
+
+
+def test_the_sign_in_limit_of_an_account_holds(client: TestClient, student: UserClient) -> None:
+    exhaust_sign_in_limit(client, student)
+
+    assert attempt_sign_in(client, student) == 429
+
+
+def test_the_sign_in_limit_ends_with_its_window(
+    client: TestClient, student: UserClient, clock: FakeClock
+) -> None:
+    exhaust_sign_in_limit(client, student)
+    clock.advance(minutes=15)
+
+    assert attempt_sign_in(client, student) == 200
 
 
 def test_a_student_still_earns_rewards(student: UserClient) -> None:

@@ -14,7 +14,7 @@ from tests.support.clock import FakeClock
 class UserClient:
     """Calls the API as one user, with a fresh token and the headers of a queued write.
 
-    Requests take the arguments of httpx (`json`, `params`), plus `key` and `occurred_at`.
+    Requests take the arguments of httpx, such as `json` and `params`, plus `key` and `occurred_at`.
     """
 
     def __init__(self, client: TestClient, clock: FakeClock, user: User) -> None:
@@ -34,15 +34,18 @@ class UserClient:
         *,
         key: UUID | None = None,
         occurred_at: datetime | str | None = None,
+        headers: dict[str, str] | None = None,
         **options: Any,
     ) -> Response:
         device_time = occurred_at or self._clock.now()
-        headers = {
+        default_headers = {
             "Authorization": f"Bearer {self.access_token}",
             "Idempotency-Key": str(key or uuid4()),
             "Occurred-At": device_time if isinstance(device_time, str) else device_time.isoformat(),
         }
-        return self._client.request(method, url, headers=headers, **options)
+        return self._client.request(
+            method, url, headers=default_headers | (headers or {}), **options
+        )
 
     def get(self, url: str, **options: Any) -> Response:
         return self.request("GET", url, **options)

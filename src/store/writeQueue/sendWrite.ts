@@ -121,6 +121,7 @@ export function sendWrite(
     const headers = {
       'Idempotency-Key': write.id,
       'Occurred-At': write.occurredAt,
+      'Sent-At': new Date().toISOString(),
     };
 
     dispatch(writeAttempted(write.id));

@@ -8,6 +8,8 @@ import { patchQuery, type QueryPatch } from './queryPatch';
 export interface WriteHeaders {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  /** Lets the server measure the device clock's error and correct `Occurred-At`. */
+  'Sent-At'?: string;
 }
 
 /** An endpoint that the server applies once per `Idempotency-Key`. */

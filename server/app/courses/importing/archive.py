@@ -28,6 +28,7 @@ from app.courses.statistics import (
 Row = dict[str, str]
 CourseKey = tuple[str, str, StudyMode]
 
+MAX_DIGIT_COUNT = 9
 KEY_COLUMNS = ("PUBUKPRN", "KISCOURSEID", "KISMODE")
 BAND_COLUMNS = ("T001", *(f"T{edge:03}" for edge in BAND_EDGES[1:-1]))
 REQUIRED_TABLES = ("KISCOURSE", "INSTITUTION")
@@ -70,7 +71,8 @@ def read_archive(path: Path, progress: Progress) -> Release:
 @lru_cache(maxsize=4096)
 def parse_integer(text: str) -> int | None:
     """Return None for a blank or suppressed value, such as "NA"."""
-    return int(text) if text.strip().isdecimal() else None
+    digits = text.strip()
+    return int(digits) if digits.isdecimal() and len(digits) <= MAX_DIGIT_COUNT else None
 
 
 def collapse_spaces(text: str) -> str:
