@@ -24,6 +24,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['activity-progress'],
@@ -39,6 +40,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['activity-progress'],
@@ -56,6 +58,7 @@ export type SaveActivityAnswersApiArg = {
   activityId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: ActivityAnswers;
 };
 export type CompleteActivityApiResponse =
@@ -64,6 +67,7 @@ export type CompleteActivityApiArg = {
   activityId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: ActivityAnswers;
 };
 export type StepAnswer = {

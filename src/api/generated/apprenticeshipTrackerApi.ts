@@ -24,6 +24,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['apprenticeship-tracker'],
@@ -38,6 +39,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['apprenticeship-tracker'],
@@ -55,6 +57,7 @@ export type SaveApprenticeshipApplicationApiArg = {
   applicationId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: ApprenticeshipApplicationRequest;
 };
 export type DeleteApprenticeshipApplicationApiResponse =
@@ -63,6 +66,7 @@ export type DeleteApprenticeshipApplicationApiArg = {
   applicationId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
 };
 export type ApprenticeshipStage =
   'interested' | 'applied' | 'interview' | 'offer' | 'accepted' | 'closed';

@@ -40,6 +40,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['apprenticeships'],
@@ -67,6 +68,7 @@ export type ExploreApprenticeshipApiArg = {
   reference: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
 };
 export type ApprenticeshipSummary = {
   reference: string;

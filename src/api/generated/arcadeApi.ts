@@ -31,6 +31,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['arcade'],
@@ -50,6 +51,7 @@ export type RecordArcadePlayApiResponse =
 export type RecordArcadePlayApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: ArcadePlay;
 };
 export type ArcadePay = {

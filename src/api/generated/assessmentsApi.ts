@@ -37,6 +37,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['assessments'],
@@ -59,6 +60,7 @@ export type SubmitAssessmentApiResponse =
 export type SubmitAssessmentApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: AssessmentSubmission;
 };
 export type ExerciseKind = 'in_tray' | 'group' | 'presentation';

@@ -21,6 +21,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['avatars'],
@@ -35,6 +36,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['avatars'],
@@ -51,6 +53,7 @@ export type SaveAvatarApiResponse =
 export type SaveAvatarApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: Avatar;
 };
 export type RecordAvatarStudioVisitApiResponse =
@@ -58,6 +61,7 @@ export type RecordAvatarStudioVisitApiResponse =
 export type RecordAvatarStudioVisitApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
 };
 export type Avatar = {
   skinColor: string;

@@ -19,6 +19,7 @@ const injectedRtkApi = api
             headers: {
               'Idempotency-Key': queryArg['Idempotency-Key'],
               'Occurred-At': queryArg['Occurred-At'],
+              'Sent-At': queryArg['Sent-At'],
             },
           }),
           invalidatesTags: ['business'],
@@ -36,6 +37,7 @@ export type SaveBusinessApiResponse =
 export type SaveBusinessApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: DocumentSaveBusinessPortfolio;
 };
 export type Brand = {

@@ -38,6 +38,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['careers'],
@@ -68,6 +69,7 @@ export type ExploreCareerApiArg = {
   careerId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
 };
 export type SectorSummary = {
   id: string;

@@ -21,6 +21,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['choices'],
@@ -34,6 +35,7 @@ const injectedRtkApi = api
             headers: {
               'Idempotency-Key': queryArg['Idempotency-Key'],
               'Occurred-At': queryArg['Occurred-At'],
+              'Sent-At': queryArg['Sent-At'],
             },
           }),
           invalidatesTags: ['choices'],
@@ -47,6 +49,7 @@ const injectedRtkApi = api
             headers: {
               'Idempotency-Key': queryArg['Idempotency-Key'],
               'Occurred-At': queryArg['Occurred-At'],
+              'Sent-At': queryArg['Sent-At'],
             },
           }),
           invalidatesTags: ['choices'],
@@ -64,6 +67,7 @@ export type AddChoiceApiResponse =
 export type AddChoiceApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: ChoiceCreate;
 };
 export type UpdateChoiceApiResponse =
@@ -72,6 +76,7 @@ export type UpdateChoiceApiArg = {
   courseId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: ChoiceUpdate;
 };
 export type RemoveChoiceApiResponse =
@@ -80,6 +85,7 @@ export type RemoveChoiceApiArg = {
   courseId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
 };
 export type ChoiceStatus =
   | 'considering'

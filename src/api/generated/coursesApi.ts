@@ -53,6 +53,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['courses'],
@@ -73,6 +74,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['courses'],
@@ -108,6 +110,7 @@ export type RecordCourseComparisonApiResponse =
 export type RecordCourseComparisonApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: ComparisonRequest;
 };
 export type GetCourseApiResponse =
@@ -121,6 +124,7 @@ export type ExploreCourseApiArg = {
   courseId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
 };
 export type Region =
   | 'north_east'

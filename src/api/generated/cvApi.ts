@@ -18,6 +18,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['cv'],
@@ -43,6 +44,7 @@ export type SaveCvApiResponse = /** status 200 Successful Response */ SavedCv;
 export type SaveCvApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: DocumentSaveCvContent;
 };
 export type SuggestCvWordingApiResponse =

@@ -21,6 +21,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['dorm'],
@@ -36,6 +37,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['dorm'],
@@ -52,6 +54,7 @@ export type AssignDormSlotApiArg = {
   slotIndex: number;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: SlotAssignment;
 };
 export type BuyDecorationApiResponse =
@@ -59,6 +62,7 @@ export type BuyDecorationApiResponse =
 export type BuyDecorationApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: DecorationPurchase;
 };
 export type DormZone = 'wall' | 'shelf' | 'floor';

@@ -17,6 +17,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['employers'],
@@ -41,6 +42,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['employers'],
@@ -58,6 +60,7 @@ export type VisitBoothApiArg = {
   employerId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
 };
 export type ListBoothQuestionsApiResponse =
   /** status 200 Successful Response */ BoothQuestionList;
@@ -70,6 +73,7 @@ export type AskBoothQuestionApiArg = {
   employerId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: BoothQuestionInput;
 };
 export type Booth = {

@@ -25,6 +25,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['grades'],
@@ -44,6 +45,7 @@ export type SaveGradesApiResponse =
 export type SaveGradesApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: GradesRequest;
 };
 export type GradePoints = {

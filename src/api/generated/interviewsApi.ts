@@ -37,6 +37,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['interviews'],
@@ -59,6 +60,7 @@ export type SubmitInterviewAnswerApiResponse =
 export type SubmitInterviewAnswerApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: InterviewAnswer;
 };
 export type InterviewFormatId =

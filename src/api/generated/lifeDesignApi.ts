@@ -26,6 +26,7 @@ const injectedRtkApi = api
             headers: {
               'Idempotency-Key': queryArg['Idempotency-Key'],
               'Occurred-At': queryArg['Occurred-At'],
+              'Sent-At': queryArg['Sent-At'],
             },
           }),
           invalidatesTags: ['life-design'],
@@ -39,6 +40,7 @@ const injectedRtkApi = api
             headers: {
               'Idempotency-Key': queryArg['Idempotency-Key'],
               'Occurred-At': queryArg['Occurred-At'],
+              'Sent-At': queryArg['Sent-At'],
             },
           }),
           invalidatesTags: ['life-design'],
@@ -60,6 +62,7 @@ export type CreateLetterApiArg = {
   letterId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: LetterRequest;
 };
 export type DeleteLetterApiResponse =
@@ -68,6 +71,7 @@ export type DeleteLetterApiArg = {
   letterId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
 };
 export type LifeDesignOption = {
   id: string;

@@ -24,6 +24,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['matching'],
@@ -47,6 +48,7 @@ export type SaveInterestAnswersApiResponse =
 export type SaveInterestAnswersApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: InterestQuizRequest;
 };
 export type GetCareerMatchesApiResponse =

@@ -153,7 +153,7 @@ export type RejectModerationQuestionApiResponse = unknown;
 export type RejectModerationQuestionApiArg = {
   questionId: string;
 };
-export type ItemSource = 'chat' | 'guide' | 'fair_question';
+export type ItemSource = 'chat' | 'guide' | 'fair_question' | 'life_design';
 export type Avatar = {
   skinColor: string;
   top: string;

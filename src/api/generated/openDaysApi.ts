@@ -24,6 +24,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['open-days'],
@@ -38,6 +39,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['open-days'],
@@ -59,6 +61,7 @@ export type BookOpenDayApiResponse =
 export type BookOpenDayApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: BookingCreate;
 };
 export type CancelBookingApiResponse =
@@ -67,6 +70,7 @@ export type CancelBookingApiArg = {
   bookingId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
 };
 export type OpenDayEvent = {
   day: string;

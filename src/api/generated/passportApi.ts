@@ -21,6 +21,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['passport'],
@@ -35,6 +36,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['passport'],
@@ -52,6 +54,7 @@ export type SavePassportEntryApiArg = {
   entryId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: ExperienceInput;
 };
 export type DeletePassportEntryApiResponse =
@@ -60,6 +63,7 @@ export type DeletePassportEntryApiArg = {
   entryId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
 };
 export type Skill =
   | 'leadership'

@@ -18,6 +18,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['pets'],
@@ -30,6 +31,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['pets'],
@@ -41,6 +43,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['pets'],
@@ -57,6 +60,7 @@ export type AdoptPetApiResponse =
 export type AdoptPetApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: PetAdoptionRequest;
 };
 export type RenamePetApiResponse =
@@ -64,12 +68,14 @@ export type RenamePetApiResponse =
 export type RenamePetApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: PetNameRequest;
 };
 export type FeedPetApiResponse = /** status 200 Successful Response */ SavedPet;
 export type FeedPetApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
 };
 export type PetSpecies = 'dragon' | 'kitten' | 'puppy' | 'axolotl';
 export type PetSummary = {

@@ -18,6 +18,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['pins'],
@@ -29,6 +30,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['pins'],
@@ -45,6 +47,7 @@ export type SavePinApiArg = {
   pinId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: PinRequest;
 };
 export type DeletePinApiResponse =
@@ -53,6 +56,7 @@ export type DeletePinApiArg = {
   pinId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
 };
 export type PinKind = 'career' | 'course' | 'note';
 export type PinSummary = {

@@ -19,6 +19,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['quests'],
@@ -36,6 +37,7 @@ export type ClaimQuestApiArg = {
   questId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
 };
 export type QuestScope = 'daily' | 'school' | 'challenge';
 export type QuestState = 'claimable' | 'active' | 'upcoming' | 'claimed';

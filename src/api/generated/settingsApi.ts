@@ -24,6 +24,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['settings'],
@@ -40,6 +41,7 @@ export type ChangeAccountSettingsApiResponse =
 export type ChangeAccountSettingsApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: AccountSettingsChange;
 };
 export type Region =

@@ -33,6 +33,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['skills'],
@@ -54,6 +55,7 @@ export type SaveGardenThemeApiResponse =
 export type SaveGardenThemeApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: GardenThemeRequest;
 };
 export type GardenTheme = 'garden' | 'island' | 'sanctuary';

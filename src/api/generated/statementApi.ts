@@ -21,6 +21,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['statement'],
@@ -42,6 +43,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['statement'],
@@ -56,6 +58,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['statement'],
@@ -70,6 +73,7 @@ const injectedRtkApi = api
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
             'Occurred-At': queryArg['Occurred-At'],
+            'Sent-At': queryArg['Sent-At'],
           },
         }),
         invalidatesTags: ['statement'],
@@ -86,6 +90,7 @@ export type SaveStatementApiResponse =
 export type SaveStatementApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
   body: DocumentSaveStatementAnswers;
 };
 export type GetStatementStudioApiResponse =
@@ -97,6 +102,7 @@ export type TickRubricItemApiArg = {
   itemId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
 };
 export type UntickRubricItemApiResponse =
   /** status 200 Successful Response */ WriteResponse;
@@ -104,6 +110,7 @@ export type UntickRubricItemApiArg = {
   itemId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
 };
 export type CompleteChallengeItemApiResponse =
   /** status 200 Successful Response */ WriteResponse;
@@ -111,6 +118,7 @@ export type CompleteChallengeItemApiArg = {
   itemId: string;
   'Idempotency-Key': string;
   'Occurred-At': string;
+  'Sent-At'?: string;
 };
 export type StatementAnswers = {
   motivation: string;
