@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { signInAsDemo, signInAsNewStudent } from '../support/accounts';
 import { fillFields, pressButton } from '../support/accountSteps';
 import {
@@ -59,10 +60,12 @@ test('a room catches up after a lost connection and keeps the draft', async ({
   await expect(
     page.getByRole('heading', { name: 'This needs a connection' }),
   ).toBeVisible();
-  await sendMessage(sender, 'Sent while you were away');
+  // The number keeps the text unique when a run reuses its database.
+  const text = `Sent while you were away, take ${randomInt(1000)}`;
+  await sendMessage(sender, text);
   await goOnline(page);
 
-  await expect(page.getByText('Sent while you were away')).toBeVisible();
+  await expect(page.getByText(text)).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue(
     'Half a thought',
   );
