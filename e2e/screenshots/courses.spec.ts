@@ -146,3 +146,10 @@ for (const [screen, path, name] of [
     await captureQueryStates(page, screen, path, `courses-${name}`);
   });
 }
+
+test("a career's courses", async ({ page }) => {
+  await signInAsDemo(page, 'student');
+  await openScreen(page, 'CareerProfile', { careerId: 'solicitor' });
+  await page.getByText('points (est.)').first().waitFor();
+  await captureSection(page, 'Courses that lead here', 'courses-career');
+});
