@@ -29,7 +29,9 @@ test('text typed offline survives a restart and then syncs', async ({
   await expect(getAnswerField(page)).toBeVisible();
   await goOffline(page);
   await getAnswerField(page).fill('Written on the bus');
-  await expect(page.getByText('Saved on this device', { exact: true })).toBeVisible();
+  await expect(
+    page.getByText('Saved on this device', { exact: true }),
+  ).toBeVisible();
 
   await openScreen(page, 'StatementStudio');
   await expect(getAnswerField(page)).toHaveValue('Written on the bus');

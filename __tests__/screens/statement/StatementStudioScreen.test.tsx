@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { colors } from '../../../src/theme/tokens';
 import { createStudio } from '../../support/courseRecords';
 import { createTestDevice } from '../../support/createTestDevice';
@@ -72,4 +73,17 @@ test('sharing sends each written answer under its question', async () => {
       text: 'About motivation\nOne\n\nAbout studies\nTwo',
     }),
   });
+});
+
+test('the keyboard takes the place of the tabs, and the field stays mounted', async () => {
+  const { field } = await openStudio('abc');
+
+  act(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', {
+      endCoordinates: { height: 300 },
+    }),
+  );
+
+  expect(screen.queryAllByRole('tab')).toEqual([]);
+  expect(field).toBeOnTheScreen();
 });

@@ -185,3 +185,15 @@ def test_a_course_without_a_subject_takes_its_namesakes(
     import_file(session, write_archive(archive_path, build_tables([classified, unclassified])))
 
     assert session.get_one(Course, unclassified.id).specialism_codes == [LAW]
+
+
+def test_three_stages_of_a_medical_degree_are_not_shown_as_years(
+    session: Session, archive_path: Path
+) -> None:
+    course = SampleCourse("medicine", LEEDS, "Medicine", award="MBChB")
+    tables = build_tables([course])
+    tables["KISCOURSE"][0]["NUMSTAGE"] = 3
+
+    import_file(session, write_archive(archive_path, tables))
+
+    assert session.get_one(Course, course.id).year_count is None

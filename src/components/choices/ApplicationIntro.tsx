@@ -23,7 +23,10 @@ export function ApplicationIntro({
     deadline =>
       deadline.daysLeft !== null && (isEarly || deadline.kind === 'main'),
   )?.daysLeft;
+  const isApplyingLater =
+    (application.likelyEntryYear ?? 0) > (cycle?.entryYear ?? 0);
   const isUrgent =
+    !isApplyingLater &&
     unsentChoices.length > 0 &&
     typeof daysLeft === 'number' &&
     daysLeft <= URGENT_DAY_COUNT;

@@ -3,6 +3,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type {
   StatementAnswers,
   StatementStudio,
@@ -17,24 +18,30 @@ import { Row } from '../layout/Row';
 import { GuideSheet } from './GuideSheet';
 import { QuestionTab } from './QuestionTab';
 
-// The field scrolls inside this height, so that the caret stays above the keyboard.
 const FIELD_HEIGHT_FRACTION = 0.36;
+/** The header, question and counter, which share the space above the keyboard with the field. */
+const TYPING_CHROME_HEIGHT = 250;
+const MIN_FIELD_HEIGHT = 88;
 
 interface StatementEditorProps {
   studio: StatementStudio;
   answers: StatementAnswers;
+  /** Above 0, the editor shows only the question and a field that fits above the keyboard. */
+  keyboardHeight: number;
   onEdit: (questionId: keyof StatementAnswers, text: string) => void;
 }
 
 export function StatementEditor({
   studio,
   answers,
+  keyboardHeight,
   onEdit,
 }: StatementEditorProps): ReactElement {
   const { t } = useTranslation('statement');
   const { clipboard } = useServices();
   const showToast = useToast();
   const { height: windowHeight } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const [questionIndex, setQuestionIndex] = useState(0);
   const [isGuideOpen, setIsGuideOpen] = useState(false);
   const { questions, limits } = studio;
@@ -42,6 +49,10 @@ export function StatementEditor({
   const minimum = limits.minAnswerCharacters;
   const counts = questions.map(item => countCharacters(answers[item.id]));
   const count = counts[questionIndex];
+  const isTyping = keyboardHeight > 0;
+  const fieldHeight = isTyping
+    ? windowHeight - keyboardHeight - insets.top - TYPING_CHROME_HEIGHT
+    : windowHeight * FIELD_HEIGHT_FRACTION;
 
   function copyAnswer(): void {
     clipboard.copyText(answers[question.id]);
@@ -50,18 +61,20 @@ export function StatementEditor({
 
   return (
     <>
-      <Row role="tablist">
-        {questions.map((item, index) => (
-          <QuestionTab
-            key={item.id}
-            question={item}
-            number={index + 1}
-            fraction={counts[index] / minimum}
-            isSelected={index === questionIndex}
-            onPress={() => setQuestionIndex(index)}
-          />
-        ))}
-      </Row>
+      {!isTyping && (
+        <Row role="tablist">
+          {questions.map((item, index) => (
+            <QuestionTab
+              key={item.id}
+              question={item}
+              number={index + 1}
+              fraction={counts[index] / minimum}
+              isSelected={index === questionIndex}
+              onPress={() => setQuestionIndex(index)}
+            />
+          ))}
+        </Row>
+      )}
       <TextField
         key={question.id}
         label={question.title}
@@ -74,7 +87,7 @@ export function StatementEditor({
         multiline
         value={answers[question.id]}
         onChangeText={text => onEdit(question.id, text)}
-        style={{ height: windowHeight * FIELD_HEIGHT_FRACTION }}
+        style={[styles.field, { height: fieldHeight }]}
       />
       <Row isWrapping>
         <Button
@@ -108,5 +121,6 @@ export function StatementEditor({
 }
 
 const styles = StyleSheet.create({
+  field: { minHeight: MIN_FIELD_HEIGHT },
   action: { flexGrow: 1 },
 });

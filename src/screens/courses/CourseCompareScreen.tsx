@@ -40,6 +40,10 @@ export function CourseCompareScreen({
     }
   }, [isComparing]);
 
+  function openSearch(): void {
+    navigation.navigate('CourseSearch', undefined, { pop: true, merge: true });
+  }
+
   if (courseIds.length === 0) {
     return (
       <Screen title={t('compare.title')} backdrop="university">
@@ -47,7 +51,7 @@ export function CourseCompareScreen({
           art="balance_scale"
           title={t('compare.emptyTitle')}
           message={t('compare.emptyMessage')}
-          action={{ label: t('search.title'), onPress: navigation.goBack }}
+          action={{ label: t('search.title'), onPress: openSearch }}
         />
       </Screen>
     );
@@ -72,7 +76,7 @@ export function CourseCompareScreen({
                   label={t('compare.addThird')}
                   icon={Plus}
                   variant="secondary"
-                  onPress={navigation.goBack}
+                  onPress={openSearch}
                 />
               )}
               <Footnote>

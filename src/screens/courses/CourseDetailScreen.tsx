@@ -4,8 +4,10 @@ import {
   useEffect,
   useEffectEvent,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { coursesApi } from '../../api/generated/coursesApi';
 import { AddChoiceButton } from '../../components/choices/AddChoiceButton';
+import { Button } from '../../components/common/Button';
 import { CompareButton } from '../../components/courses/CompareButton';
 import { CourseSections } from '../../components/courses/CourseSections';
 import { QueryContent } from '../../components/feedback/QueryContent';
@@ -13,6 +15,10 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { PinButton } from '../../components/pins/PinButton';
+import {
+  MIN_COMPARED_COURSES,
+  useComparison,
+} from '../../hooks/courses/useComparison';
 import { useRecentCourses } from '../../hooks/courses/useRecentCourses';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useReadingTimer } from '../../hooks/useReadingTimer';
@@ -23,9 +29,12 @@ import { exploreCourseWrite } from '../../store/writes/coursesWrites';
 const SKELETON_HEIGHTS = [96, 180, 200, 96];
 
 export function CourseDetailScreen({
+  navigation,
   route,
 }: ScreenProps<'CourseDetail'>): ReactElement {
+  const { t } = useTranslation('courses');
   const { courseId } = route.params;
+  const { courseIds } = useComparison();
   const query = useCachedQuery(coursesApi.endpoints.getCourse, { courseId });
   const exploreCourse = useWrite(exploreCourseWrite);
   const [, addRecentCourse] = useRecentCourses();
@@ -61,7 +70,25 @@ export function CourseDetailScreen({
           </Row>
         )
       }
-      footer={course && <AddChoiceButton course={course} />}
+      footer={
+        course && (
+          <>
+            {courseIds.length >= MIN_COMPARED_COURSES &&
+              courseIds.includes(courseId) && (
+                <Button
+                  label={t('compare.open', { count: courseIds.length })}
+                  variant="link"
+                  onPress={() =>
+                    navigation.navigate('CourseCompare', undefined, {
+                      pop: true,
+                    })
+                  }
+                />
+              )}
+            <AddChoiceButton course={course} />
+          </>
+        )
+      }
     >
       <QueryContent
         query={query}

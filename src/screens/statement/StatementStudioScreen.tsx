@@ -1,10 +1,13 @@
+import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import {
   type StatementAnswers,
   statementApi,
   type StatementStudio,
 } from '../../api/generated/statementApi';
+import { IconButton } from '../../components/common/IconButton';
 import { SegmentedTabs } from '../../components/common/SegmentedTabs';
 import { DocumentConflictSheet } from '../../components/feedback/DocumentConflictSheet';
 import { QueryContent } from '../../components/feedback/QueryContent';
@@ -20,6 +23,7 @@ import { WeeklyChallenge } from '../../components/statement/WeeklyChallenge';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useCelebrationPause } from '../../hooks/useCelebrationPause';
 import { useDocument } from '../../hooks/useDocument';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { statementDocument } from '../../store/writes/statementWrites';
 import {
   checkEdit,
@@ -43,6 +47,7 @@ export function StatementStudioScreen(): ReactElement {
     status,
     conflict,
   } = useDocument(statementDocument);
+  const keyboardHeight = useKeyboardHeight();
   const studio = studioQuery.data;
   const answers = statementQuery.data?.content;
   const totalCharacters = countTotalCharacters(Object.values(answers ?? {}));
@@ -75,6 +80,7 @@ export function StatementStudioScreen(): ReactElement {
           <StatementEditor
             studio={loadedStudio}
             answers={loadedAnswers}
+            keyboardHeight={keyboardHeight}
             onEdit={editAnswer}
           />
         );
@@ -96,12 +102,21 @@ export function StatementStudioScreen(): ReactElement {
       title={t('title')}
       backdrop="university"
       headerRight={
-        studio &&
-        answers && (
-          <ShareStatementButton
-            questions={studio.questions}
-            answers={answers}
+        keyboardHeight > 0 ? (
+          <IconButton
+            icon={Check}
+            label={t('editor.stopTyping')}
+            isActive
+            onPress={Keyboard.dismiss}
           />
+        ) : (
+          studio &&
+          answers && (
+            <ShareStatementButton
+              questions={studio.questions}
+              answers={answers}
+            />
+          )
         )
       }
       footer={
@@ -117,11 +132,13 @@ export function StatementStudioScreen(): ReactElement {
         )
       }
     >
-      <SegmentedTabs
-        tabs={TABS.map(value => ({ value, label: t(`tabs.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
+      {keyboardHeight === 0 && (
+        <SegmentedTabs
+          tabs={TABS.map(value => ({ value, label: t(`tabs.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      )}
       <QueryContent
         query={studioQuery}
         skeleton={<Skeleton blockHeights={SKELETON_HEIGHTS} />}

@@ -15,7 +15,7 @@ from app.courses.importing.records import (
     normalize_url,
 )
 from app.courses.models import CODE_LENGTH, NAME_LENGTH, UKPRN_LENGTH
-from app.courses.rules import Availability, StudyMode
+from app.courses.rules import Availability, StudyMode, find_clinical_field
 from app.courses.statistics import (
     BAND_EDGES,
     EARNINGS_STEP,
@@ -43,6 +43,7 @@ OPTIONAL_TABLES = (
     *("KISAIM", "SBJ", "LOCATION", "COURSELOCATION", "TARIFF"),
     *(table for table, _, _ in FIGURE_SOURCES.values()),
 )
+MIN_CLINICAL_YEARS = 4
 NATIONS = {"XF": "England", "XG": "Northern Ireland", "XH": "Scotland", "XI": "Wales"}
 AVAILABILITIES = {"1": Availability.OPTIONAL, "2": Availability.COMPULSORY}
 
@@ -84,6 +85,14 @@ def get_course_key(row: Row) -> CourseKey:
     return row["PUBUKPRN"], row["KISCOURSEID"], study_mode
 
 
+def parse_year_count(row: Row, award: str) -> int | None:
+    """Read NUMSTAGE as years, unless it is too few for a clinical degree."""
+    stage_count = parse_integer(row.get("NUMSTAGE", ""))
+    if stage_count and stage_count < MIN_CLINICAL_YEARS and find_clinical_field("", award):
+        return None
+    return stage_count
+
+
 def read_providers(tables: ArchiveTables) -> dict[str, ProviderRecord]:
     return {
         row["PUBUKPRN"]: ProviderRecord(
@@ -110,14 +119,15 @@ def read_courses(tables: ArchiveTables) -> dict[CourseKey, CourseRecord]:
                 f"KISCOURSE.csv has an invalid course: PUBUKPRN={ukprn!r}, "
                 f"KISCOURSEID={code!r}, TITLE={title!r}."
             )
+        award = awards.get(parse_integer(row.get("KISAIMCODE", "")), "")
         courses[key] = CourseRecord(
             ukprn=ukprn,
             code=code,
             study_mode=study_mode,
             title=title[:NAME_LENGTH],
-            award=awards.get(parse_integer(row.get("KISAIMCODE", "")), ""),
+            award=award,
             is_first_degree=parse_integer(row.get("KISLEVEL", "")) != 4,
-            year_count=parse_integer(row.get("NUMSTAGE", "")),
+            year_count=parse_year_count(row, award),
             placement_year=AVAILABILITIES.get(row.get("SANDWICH", ""), Availability.NONE),
             year_abroad=AVAILABILITIES.get(row.get("YEARABROAD", ""), Availability.NONE),
             foundation_year=AVAILABILITIES.get(row.get("FOUNDATION", ""), Availability.NONE),
