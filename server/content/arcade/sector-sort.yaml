@@ -1,11 +1,11 @@
 # A job could fit two sectors of one group, so a wave takes at most one sector from each.
+# Science, transport and energy overlap several groups and are left out.
 similar_sector_groups:
-  - [healthcare, care, science]
-  - [technology, engineering, construction, energy]
-  - [finance, business, retail]
+  - [healthcare, care]
+  - [technology, engineering, construction]
+  - [finance, business]
+  - [retail, hospitality]
   - [law, public-service]
-  - [education]
+  - [education, sport]
   - [media, arts, beauty]
-  - [sport]
-  - [hospitality]
   - [environment, animals]
