@@ -131,7 +131,10 @@ test.describe('celebrations', () => {
   test('a badge and its unlocks are shown one at a time', async ({ page }) => {
     await exploreCareers(await signInAsNewStudent(page), 9);
     await openScreen(page, 'CareerProfile', { careerId: 'software-developer' });
+    await expect(page.getByText(/\+15 XP/)).toBeVisible();
 
+    // The profile holds celebrations back while it is open.
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
     await expect(
       page.getByRole('dialog', { name: 'New badge: Job Spotter' }),
     ).toBeVisible();

@@ -71,10 +71,12 @@ def _list_quest_rows(session: Session) -> list[Row]:
 
 def _list_price_rows(session: Session) -> list[Row]:
     prices = sorted((item.price, item.name) for item in DECORATIONS.get(session) if item.price)
-    return [("Price: pet meal", "", f"-{MEAL_PRICE}", "Once a day", "")] + [
+    meal_rows: list[Row] = [("Price: pet meal", "", f"-{MEAL_PRICE}", "Once a day", "")]
+    decoration_rows: list[Row] = [
         (f"Price: {', '.join(name for _, name in group)}", "", f"-{price}", "Once each", "")
         for price, group in groupby(prices, key=lambda pair: pair[0])
     ]
+    return meal_rows + decoration_rows
 
 
 def build_reward_table(session: Session) -> str:

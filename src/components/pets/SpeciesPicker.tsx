@@ -19,7 +19,7 @@ import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
 import { PetFigure } from './PetFigure';
 
-const PREVIEW_HEIGHT_FRACTION = 0.25;
+const PREVIEW_HEIGHT_FRACTION = 0.22;
 
 interface SpeciesPickerProps {
   value: PetSpecies;
