@@ -28,7 +28,7 @@ test('garden themes', async ({ page }) => {
 test('skill and passport', async ({ page }) => {
   await signInAsDemo(page, 'student');
   await openScreen(page, 'Skill', { skillId: 'empathy' });
-  await expect(page.getByText('Your own passport entry')).toBeVisible();
+  await expect(page.getByText('Personal passport entry')).toBeVisible();
   await captureScreen(page, 'skills-skill');
   await openScreen(page, 'CareerPassport');
   await expect(page.getByText('Netball vice-captain')).toBeVisible();

@@ -30,7 +30,7 @@ class Student(NamedTuple):
             id=self.user.id,
             name=f"{self.member.first_name} {self.member.last_name}".strip() or sign_in_name,
             sign_in_name=sign_in_name,
-            avatar=self.user.avatar,
+            avatar=self.user.avatar if self.user.is_onboarded else None,
         )
 
 

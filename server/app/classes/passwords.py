@@ -1,6 +1,7 @@
 """Temporary passwords for students who have no email. Hashing happens between transactions."""
 
 import asyncio
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -46,12 +47,17 @@ def has_unused_card(student: User) -> bool:
     return student.email is None and student.must_change_password
 
 
-def build_card(student: Student, password: TemporaryPassword) -> SignInCard:
-    identity = student.build_identity()
-    return SignInCard(name=identity.name, username=identity.sign_in_name, password=password.text)
-
-
-def build_cards(school: School, cards: list[SignInCard]) -> SignInCards:
+def build_cards(
+    school: School, students: Sequence[Student], passwords: Sequence[TemporaryPassword]
+) -> SignInCards:
+    """Pair `students` with `passwords`. A name that several share gets the birthday too."""
+    names = [student.build_identity().name for student in students]
+    cards = []
+    for name, (user, _), password in zip(names, students, passwords, strict=False):
+        label = name
+        if names.count(name) > 1 and user.birth_date is not None:
+            label = f"{name} (born {user.birth_date.day} {user.birth_date:%B})"
+        cards.append(SignInCard(name=label, username=user.username, password=password.text))
     return SignInCards(school_name=school.name, school_code=school.code, cards=cards)
 
 
@@ -90,11 +96,11 @@ def _set_passwords(
     now: datetime,
 ) -> SignInCards:
     teacher = authorize_teacher(session, claims)
-    cards = []
+    students = []
     for student_id, password in zip(student_ids, passwords, strict=True):
         lock_user(session, student_id)
         student = get_confirmed_student(session, teacher, student_id)
         set_password(session, student.user, password.password_hash, must_change=True)
         session.add(TeacherPasswordReset(user_id=student_id, teacher_id=teacher.id, reset_at=now))
-        cards.append(build_card(student, password))
-    return build_cards(session.get_one(School, teacher.school_id), cards)
+        students.append(student)
+    return build_cards(session.get_one(School, teacher.school_id), students, passwords)

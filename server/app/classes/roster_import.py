@@ -12,7 +12,6 @@ from app.classes.passwords import (
     MAX_CARD_COUNT,
     TemporaryPassword,
     authorize_teacher,
-    build_card,
     build_cards,
     create_temporary_passwords,
 )
@@ -83,11 +82,11 @@ def apply_import(
     for row in plan:
         if row.existing_student and row.preview.status == RosterRowStatus.UNASSIGNED:
             row.existing_student.member.class_id = school_class.id
-    cards = [
-        build_card(_create_student(session, school_class, row, password, now), password)
+    students = [
+        _create_student(session, school_class, row, password, now)
         for row, password in zip(new_rows, passwords, strict=False)
     ]
-    return build_cards(school, cards)
+    return build_cards(school, students, passwords)
 
 
 def preview_roster(

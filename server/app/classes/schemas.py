@@ -38,7 +38,8 @@ class StudentIdentity(ApiModel):
     id: UUID
     name: str
     sign_in_name: str
-    avatar: Avatar
+    # Null until the student has made one.
+    avatar: Avatar | None
 
 
 class WaitingStudent(StudentIdentity):

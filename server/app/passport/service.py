@@ -16,7 +16,7 @@ from app.users.models import User
 
 MAX_ACTIVITY_STAMP_COUNT = 200
 # Teachers can read the ledger, so its title holds nothing that the student typed.
-LEDGER_TITLE = "Your own passport entry"
+LEDGER_TITLE = "Personal passport entry"
 
 
 def list_stamps(session: Session, user: User) -> list[PassportStamp]:

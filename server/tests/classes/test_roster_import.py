@@ -76,6 +76,12 @@ def test_a_card_signs_in_and_forces_a_new_password(
     assert response.json()["user"]["mustChangePassword"]
 
 
+def test_cards_tell_namesakes_apart(classroom: Classroom) -> None:
+    names = [card["name"] for card in import_text(classroom, CLEAN_TEXT)]
+
+    assert names[2:4] == ["Mohammed Khan (born 9 January)", "Mohammed Khan (born 30 July)"]
+
+
 def test_a_student_of_another_class_stays_there(
     classroom: Classroom, other_classroom: Classroom
 ) -> None:

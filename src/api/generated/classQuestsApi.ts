@@ -185,7 +185,7 @@ export type StudentQuestProgress = {
   id: string;
   name: string;
   signInName: string;
-  avatar: Avatar;
+  avatar: Avatar | null;
   progress: number;
 };
 export type ClassQuestReport = {

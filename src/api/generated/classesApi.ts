@@ -309,7 +309,7 @@ export type WaitingStudent = {
   id: string;
   name: string;
   signInName: string;
-  avatar: Avatar;
+  avatar: Avatar | null;
   joinedOn: string;
   isConfirmed: boolean;
   isPaused: boolean;
@@ -331,7 +331,7 @@ export type StudentProgress = {
   id: string;
   name: string;
   signInName: string;
-  avatar: Avatar;
+  avatar: Avatar | null;
   level: number;
   xp: number;
   weekXp: number;
@@ -388,7 +388,7 @@ export type StudentRecord = {
   id: string;
   name: string;
   signInName: string;
-  avatar: Avatar;
+  avatar: Avatar | null;
   level: number;
   xp: number;
   weekXp: number;

@@ -8,8 +8,11 @@ const SCHOOL_CODE_LENGTH = 6;
 /** Names the school of a complete `typedCode`. An unknown code is reported when the form is sent. */
 export function SchoolPreview({
   typedCode,
+  hasUsername = true,
 }: {
   typedCode: string;
+  /** False for a player who signs in by email, and so needs no code. */
+  hasUsername?: boolean;
 }): ReactElement | null {
   const { t } = useTranslation('account');
   const [lookUpSchool, { data: school }] = useLookUpSchoolMutation();
@@ -25,10 +28,14 @@ export function SchoolPreview({
   if (!isComplete || !school) {
     return null;
   }
+  const schoolText = t('signUp.schoolFound', { name: school.name });
+  if (!hasUsername) {
+    return <Notice tone="success" message={schoolText} />;
+  }
   return (
     <Notice
       tone="success"
-      title={t('signUp.schoolFound', { name: school.name })}
+      title={schoolText}
       message={t('signUp.signInCode', { code: school.code })}
     />
   );

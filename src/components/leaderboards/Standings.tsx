@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Board, Leaderboard } from '../../api/generated/leaderboardsApi';
 import { createTargetAction } from '../../navigation/navigationTarget';
 import { colors, radii, spacing } from '../../theme/tokens';
@@ -14,6 +14,9 @@ import { PlayerRow } from './PlayerRow';
 import { Podium, PODIUM_SIZE } from './Podium';
 import { useScoreFormatter } from './useScoreFormatter';
 import { ViewerFooter } from './ViewerFooter';
+
+/** In a shorter window, the podium would push the list out of view. */
+const MIN_PODIUM_WINDOW_HEIGHT = 640;
 
 interface StandingsProps {
   board: Board;
@@ -28,6 +31,8 @@ export function Standings({
   const navigation = useNavigation();
   const formatScore = useScoreFormatter(board);
   const { players, houseCup, viewer, groupName } = leaderboard;
+  const hasPodiumRoom =
+    useWindowDimensions().height >= MIN_PODIUM_WINDOW_HEIGHT;
   const isStatement = board === 'statement';
   const unit = isStatement ? 'statement' : 'xp';
   const isViewerOnPodium = players
@@ -41,7 +46,7 @@ export function Standings({
   const header = (
     <View style={styles.header}>
       {houseCup && <HouseCupChart totals={houseCup.totals} />}
-      {!houseCup && players.length >= PODIUM_SIZE && (
+      {!houseCup && hasPodiumRoom && players.length >= PODIUM_SIZE && (
         <Podium players={players} />
       )}
       <LastWeekResult board={board} leaderboard={leaderboard} />

@@ -6,6 +6,7 @@ import {
   type MemberSchool,
   useJoinSchoolMutation,
 } from '../../api/generated/membershipApi';
+import { useProfile } from '../../hooks/useProfile';
 import { useToast } from '../../hooks/useToast';
 import { useAppDispatch } from '../../store/hooks';
 import { profileUpdated } from '../../store/sessionSlice';
@@ -32,6 +33,7 @@ export function JoinSchoolSheet({
 }: JoinSchoolSheetProps): ReactElement {
   const { t } = useTranslation('membership');
   const dispatch = useAppDispatch();
+  const { username } = useProfile();
   const showToast = useToast();
   const [joinSchool] = useJoinSchoolMutation();
   const form = useForm({
@@ -76,7 +78,7 @@ export function JoinSchoolSheet({
         rules={{ required: t('fields.codeRequired') }}
         {...SCHOOL_CODE_INPUT}
       />
-      <SchoolPreview typedCode={typedCode} />
+      <SchoolPreview typedCode={typedCode} hasUsername={username !== null} />
       <NameFields control={control} />
       <ThemedText variant="caption" color={colors.textMuted}>
         {t('join.nameHint')}

@@ -27,7 +27,7 @@ export function CodeTiles({ code, width }: CodeTilesProps): ReactElement {
       {characters.map((character, index) => (
         <View key={index} style={styles.tile}>
           <ThemedText
-            variant="display"
+            variant="bodyStrong"
             align="center"
             color={colors.textOnAccent}
             allowFontScaling={false}

@@ -59,6 +59,7 @@ export function QuestForm({
     control,
     name: ['count', 'rewardSize'],
   });
+  const reward = options.rewards.find(({ size }) => size === rewardSize);
 
   const submitForm = form.handleSubmit(async ({ dueOn, note }) => {
     const task =
@@ -140,13 +141,16 @@ export function QuestForm({
           />
         )}
       />
-      <Section title={t('form.reward')}>
+      <Section
+        title={t('form.reward')}
+        note={t('form.coins', { coins: reward?.coins })}
+      >
         <Row role="radiogroup" isWrapping>
-          {options.rewards.map(({ size, xp, coins }) => (
+          {options.rewards.map(({ size, xp }) => (
             <Chip
               key={size}
               role="radio"
-              label={t('form.rewardOption', { xp, coins })}
+              label={t('form.rewardOption', { xp })}
               isSelected={size === rewardSize}
               onPress={() => form.setValue('rewardSize', size)}
             />

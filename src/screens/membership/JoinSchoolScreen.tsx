@@ -11,6 +11,7 @@ import { JoinSchoolSheet } from '../../components/membership/JoinSchoolSheet';
 import { MemberSchoolCard } from '../../components/membership/MemberSchoolCard';
 import { PasswordResetNotice } from '../../components/membership/PasswordResetNotice';
 import { FactList } from '../../components/safety/FactList';
+import { IslandOrnament } from '../../components/world/IslandOrnament';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useProfile } from '../../hooks/useProfile';
 
@@ -71,6 +72,7 @@ export function JoinSchoolScreen(): ReactElement {
                 }))}
               />
             </Section>
+            {!school && <IslandOrnament districtId="university" />}
             <JoinSchoolSheet
               currentSchool={school}
               isOpen={isJoining}

@@ -32,8 +32,7 @@ export function SchoolClassScreen({
       headerRight={
         query.data && (
           <Button
-            label={query.data.code}
-            accessibilityLabel={t('code.showLabel', { code: query.data.code })}
+            label={t('code.title')}
             variant="secondary"
             isCompact
             onPress={() => navigation.navigate('ClassCode', { classId })}

@@ -18,6 +18,7 @@ import { ClassNameSheet } from '../../components/teacher/ClassNameSheet';
 import { WaitingStudents } from '../../components/teacher/WaitingStudents';
 import { Island } from '../../components/world/Island';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { usePolling } from '../../hooks/usePolling';
 import { useProfile } from '../../hooks/useProfile';
 import type { ScreenProps } from '../../navigation/types';
 import { colors, spacing } from '../../theme/tokens';
@@ -31,6 +32,7 @@ export function TeacherDashboardScreen({
     classesApi.endpoints.getTeacherOverview,
     undefined,
   );
+  usePolling(query.refetch);
   const [isCreating, setIsCreating] = useState(false);
 
   function openClass(classId: string): void {

@@ -1,0 +1,94 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createErrorResponse } from '../../../dev/fakeApi/FakeApi';
+import { createProfile } from '../../../dev/fakeApi/records';
+import type {
+  ClassDetail,
+  StudentProgress,
+} from '../../../src/api/generated/classesApi';
+import { createTestDevice } from '../../support/createTestDevice';
+import { renderApp } from '../../support/renderApp';
+
+function createStudent(name: string, activityCount: number): StudentProgress {
+  return {
+    id: name,
+    name,
+    signInName: name.toLowerCase(),
+    avatar: null,
+    level: 1,
+    xp: 0,
+    weekXp: 0,
+    activityCount,
+    lastActiveOn: activityCount > 0 ? '2027-01-10' : null,
+  };
+}
+
+function renderTeacherScreen(screenName: string) {
+  const detail: ClassDetail = {
+    id: 'class-a',
+    name: '9 Oak',
+    code: 'H7QM4T',
+    students: [createStudent('Ben', 0), createStudent('Zoë', 3)],
+    unconfirmedStudents: [],
+    interests: [],
+    unusedCardCount: 0,
+  };
+  const device = createTestDevice();
+  device.records.profile = createProfile({ role: 'teacher' });
+  device.api.addRoute('GET /classes/{id}', { body: detail });
+  return renderApp({
+    device,
+    screen: screenName,
+    params: { classId: detail.id },
+  });
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('the table can show only the students who have not started', async () => {
+  await renderTeacherScreen('SchoolClass');
+
+  fireEvent.press(await screen.findByLabelText('Not started (1)'));
+
+  expect(screen.getByText('Ben')).toBeOnTheScreen();
+  expect(screen.queryByText('Zoë')).toBeNull();
+});
+
+test('pressing a heading sorts the table', async () => {
+  await renderTeacherScreen('SchoolClass');
+
+  fireEvent.press(await screen.findByLabelText('Sort by Activities'));
+
+  expect(screen.getAllByText(/^(Ben|Zoë)$/)[0]).toHaveTextContent('Zoë');
+});
+
+test('a failed request keeps its dialog open with the reason', async () => {
+  const { api } = await renderTeacherScreen('ClassCode');
+  api.addRoute(
+    'POST /classes/{id}/code',
+    createErrorResponse(404, 'class_not_found', 'No such class.'),
+  );
+  fireEvent.press(await screen.findByLabelText('Replace code'));
+
+  fireEvent.press(await screen.findByLabelText('Get a new code'));
+
+  expect(await screen.findByText('No such class.')).toBeOnTheScreen();
+});
+
+test('a list with nobody new cannot be imported', async () => {
+  const { api } = await renderTeacherScreen('RosterImport');
+  const row = {
+    firstName: 'Ben',
+    lastName: 'Ng',
+    birthDate: '2013-11-21',
+    status: 'in_class',
+    username: null,
+  };
+  api.addRoute('POST /classes/{id}/roster-preview', { body: { rows: [row] } });
+  fireEvent.changeText(await screen.findByLabelText('Class list'), 'A list');
+
+  fireEvent.press(screen.getByLabelText('Check the list'));
+
+  expect(await screen.findByText('Already here')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Add/)).toBeNull();
+});
