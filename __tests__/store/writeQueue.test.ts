@@ -50,7 +50,7 @@ function countWrites(store) {
 
 async function restartApp(device, store) {
   await jest.advanceTimersByTimeAsync(0);
-  store.stopMonitor();
+  store.stopStore();
   return launchStore(device);
 }
 
@@ -280,7 +280,7 @@ test('any sequence of temporary failures ends with every write applied once, in 
 
       queueExplorations(store, careerIds);
       await jest.advanceTimersByTimeAsync(60_000);
-      store.stopMonitor();
+      store.stopStore();
 
       expect(device.records.exploredCareerIds).toEqual(careerIds);
     }),

@@ -5,7 +5,6 @@ import { createProfile } from '../../dev/fakeApi/records';
 import { createMemoryServices } from '../../dev/services/createMemoryServices';
 import { createStore } from '../../src/store/createStore';
 import { restoreSession, startSession } from '../../src/store/sessionThunks';
-import { startConnectionMonitor } from '../../src/store/startConnectionMonitor';
 
 const cleanups = [];
 
@@ -29,10 +28,10 @@ export function createTestDevice() {
 /** Starts the store as the app does at launch, without any screen. */
 export async function launchStore({ services }) {
   const store = createStore(services);
-  const stopMonitor = startConnectionMonitor(store, services);
-  cleanups.push(stopMonitor);
+  const stopStore = store.startBackgroundWork();
+  cleanups.push(stopStore);
   await store.dispatch(restoreSession());
-  return Object.assign(store, { stopMonitor });
+  return Object.assign(store, { stopStore });
 }
 
 export async function signIn(store, userId = 'user-a') {

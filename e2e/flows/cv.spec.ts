@@ -33,7 +33,9 @@ async function editProfileOffline(page, text) {
   await expect(page.getByLabel('About you')).toBeVisible();
   await goOffline(page);
   await fillFields(page, { 'About you': text });
-  await expect(page.getByText('Saved on this device')).toBeVisible();
+  await expect(
+    page.getByText('Saved on this device', { exact: true }),
+  ).toBeVisible();
 }
 
 test('the PDF prints typed text literally', async ({ page }) => {

@@ -5,7 +5,6 @@ import { useServices } from '../services/ServicesContext';
 import { createStore } from './createStore';
 import { readCacheCleared } from './readCacheSlice';
 import { restoreSession } from './sessionThunks';
-import { startConnectionMonitor } from './startConnectionMonitor';
 
 /** Owns the store. It sits above the error boundary, so that a crash keeps the write queue. */
 export function StoreProvider({
@@ -17,10 +16,10 @@ export function StoreProvider({
   const [store] = useState(() => createStore(services));
 
   useEffect(() => {
-    const stopConnectionMonitor = startConnectionMonitor(store, services);
+    const stopBackgroundWork = store.startBackgroundWork();
     store.dispatch(restoreSession());
-    return stopConnectionMonitor;
-  }, [services, store]);
+    return stopBackgroundWork;
+  }, [store]);
 
   return (
     <Provider store={store}>

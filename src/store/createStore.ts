@@ -16,6 +16,7 @@ import { draftsSlice } from './draftsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { readCacheSlice } from './readCacheSlice';
 import { sessionSlice, signedOut } from './sessionSlice';
+import { startConnectionMonitor } from './startConnectionMonitor';
 import { startPersistence } from './startPersistence';
 import type { StoreContext } from './storeContext';
 import { toastsSlice } from './toastsSlice';
@@ -42,7 +43,11 @@ export type AppThunk<Result = void> = ThunkAction<
   StoreContext,
   UnknownAction
 >;
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type AppStore = Store<RootState> & {
+  dispatch: AppDispatch;
+  /** Starts storing, sending and monitoring. Returns the function that stops them. */
+  startBackgroundWork: () => () => void;
+};
 export type StartAppListening = TypedStartListening<
   RootState,
   AppDispatch,
@@ -71,16 +76,7 @@ export function createStore(services: AppServices): AppStore {
     StoreContext
   >({ extra: context });
 
-  startPersistence(listeners.startListening);
-  startWriteSender(listeners.startListening);
-  listeners.startListening({
-    actionCreator: signedOut,
-    effect: (_, { dispatch }) => {
-      dispatch(baseApi.util.resetApiState());
-    },
-  });
-
-  return configureStore({
+  const store = configureStore({
     reducer: reduceRootState,
     middleware: getDefaultMiddleware =>
       // Both checks walk the whole read cache on every action.
@@ -92,4 +88,25 @@ export function createStore(services: AppServices): AppStore {
         .prepend(listeners.middleware)
         .concat(baseApi.middleware),
   });
+
+  function resetRequests(): void {
+    store.dispatch(baseApi.util.resetApiState());
+  }
+
+  function startBackgroundWork(): () => void {
+    startPersistence(listeners.startListening);
+    startWriteSender(listeners.startListening);
+    listeners.startListening({
+      actionCreator: signedOut,
+      effect: resetRequests,
+    });
+    const stopConnectionMonitor = startConnectionMonitor(store, services);
+    return () => {
+      stopConnectionMonitor();
+      listeners.clearListeners();
+      resetRequests();
+    };
+  }
+
+  return { ...store, startBackgroundWork };
 }

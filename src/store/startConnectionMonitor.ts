@@ -9,7 +9,7 @@ const REACHABILITY_CHECK_INTERVAL_MS = 15_000;
 
 /** Refetches visible data when the app returns to the foreground or the connection returns. Returns the function that stops it. */
 export function startConnectionMonitor(
-  store: AppStore,
+  store: Omit<AppStore, 'startBackgroundWork'>,
   services: AppServices,
 ): () => void {
   const { onFocus, onOnline } = baseApi.internalActions;

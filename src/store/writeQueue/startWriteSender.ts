@@ -42,7 +42,7 @@ export function startWriteSender(startListening: StartAppListening): void {
     predicate: (_, state) => selectNextWrite(state) !== undefined,
     effect: async (
       _,
-      { dispatch, getState, condition, unsubscribe, subscribe },
+      { dispatch, getState, condition, unsubscribe, subscribe, signal },
     ) => {
       unsubscribe();
       try {
@@ -69,7 +69,9 @@ export function startWriteSender(startListening: StartAppListening): void {
           }
         }
       } finally {
-        subscribe();
+        if (!signal.aborted) {
+          subscribe();
+        }
       }
     },
   });
