@@ -16,7 +16,8 @@ async function fillSignInForm() {
 }
 
 async function pressButton(name) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+  fireEvent.press(screen.getByRole('button', { name }));
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 test('wrong credentials show the error in the form', async () => {
