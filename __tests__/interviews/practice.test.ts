@@ -46,6 +46,10 @@ describe('prompt order', () => {
     ).toBe('three');
   });
 
+  it('skips a prompt whose answer is waiting to sync', () => {
+    expect(recommendPrompt(PROMPTS, new Map(), ['one']).id).toBe('two');
+  });
+
   it('follows the last prompt with the first', () => {
     expect(getFollowingPrompt(PROMPTS, 'three').id).toBe('one');
   });

@@ -92,7 +92,9 @@ test('an answer typed offline survives a restart and gets feedback after syncing
   await pressButton(page, 'Ask me a question');
   await page.getByLabel('Your story').fill(TEAMWORK_ANSWER);
   await rateAndSubmitAnswer(page);
-  await expect(page.getByText('Saved on this device')).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Saved on this device' }),
+  ).toBeVisible();
 
   await openScreen(page, 'InterviewHistory');
   await pressButton(page, /Feedback comes after syncing/);

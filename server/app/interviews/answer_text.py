@@ -37,15 +37,15 @@ def parse_answer(text: str) -> AnswerText:
     return AnswerText(text, list_words(text), tuple(filter(list_words, sentences)))
 
 
-def is_readable(answer: AnswerText) -> bool:
-    """Return False for random keys, repeated words and lists of keywords."""
+def is_readable(answer: AnswerText, expects_sentences: bool) -> bool:
+    """Return False for random keys, repeated words and, if `expects_sentences`, bare keywords."""
     word_count = len(answer.words)
     function_word_count = sum(bool(FUNCTION_WORD_PATTERN.fullmatch(word)) for word in answer.words)
     unpronounceable_count = sum(bool(UNPRONOUNCEABLE_PATTERN.search(word)) for word in answer.words)
     # Long texts repeat more of their words, so only the opening is measured.
     opening_words = answer.words[:60]
     return (
-        function_word_count >= word_count * MIN_FUNCTION_WORD_RATIO
+        (function_word_count >= word_count * MIN_FUNCTION_WORD_RATIO or not expects_sentences)
         and unpronounceable_count <= word_count * MAX_UNPRONOUNCEABLE_WORD_RATIO
         and len(set(opening_words)) >= len(opening_words) * MIN_DISTINCT_WORD_RATIO
     )

@@ -37,13 +37,15 @@ SITUATION = compile_phrases(
     "when (?:i was|we were|my|our)|during|ago|yesterday|one time|recently",
     "(?:at|in) (?:my|our) [a-z]+|at (?:school|home|work|scouts|guides|cadets|camp)",
     "in (?:maths|english|science|history|geography|drama|art|music|pe|dt|computing|class)",
+    "(?:after|before) school|on (?:holiday|a trip)",
+    "(?:at|for|before|in) (?:the|a) (?:[a-z]+ )?(?:match|show|final|club|lesson|competition|trip)",
 )
 VAGUE_SITUATION = compile_phrases("once|when|there was|sometimes|always|usually")
 TASK = compile_phrases(
     "(?:my|our|the) (?:job|role|task|aim|goal|target|challenge|responsibility|part)",
     "i (?:had to|needed|wanted)",
     "i was (?:asked|responsible|in charge|chosen|picked|meant|supposed|the [a-z]+)",
-    "(?:asked|told) (?:me|us) to",
+    "(?:asked|told) (?:me|us) (?:to|if)|asked if i|(?:up|down) to me|i was trying to",
 )
 GROUP_TASK = compile_phrases("(?:we|our [a-z]+) (?:had|needed|wanted) to")
 VAGUE_TASK = compile_phrases("had to|needed|problem|trying to|supposed to")
@@ -56,8 +58,12 @@ RESULT = compile_phrases(
     "(?:i|we) (?:learned|learnt|realised|won|raised|passed|managed|achieved)|taught me",
     "now (?:i|we|he|she|they|it|my|our)|(?:i|we|he|she|they) (?:can )?now",
     "we (?:came|got|finished) (?:first|second|third|top|full|[0-9][a-z0-9]*)",
+    "(?:which|that|it) (?:saved|helped|fixed|solved|made)|turned out|paid off|thanked me",
+    "said (?:it|that|i|we) (?:was|were|had)|(?:was|felt) (?:really |so |very )?(?:proud|pleased)",
 )
-VAGUE_RESULT = compile_phrases("went (?:well|ok|okay|fine)|it was (?:good|great|fun|fine)|worked")
+VAGUE_RESULT = compile_phrases(
+    "went (?:well|ok|okay|fine)|it was (?:good|great|fun|fine)|it worked"
+)
 DETAIL = compile_phrases(
     r"\d[\w.,]*",
     "two|three|four|five|six|seven|eight|nine|ten|twelve|twenty|fifty|hundred|twice",
@@ -69,18 +75,22 @@ PROPER_NOUN = re.compile(r"(?<=[a-z,] )[A-Z][a-z]{2,}")
 PREFERENCE = compile_phrases(
     "i (?:really |most |just |usually |always )?(?:love|like|enjoy|prefer|tend|feel|find|am|get)",
     "i'm|i'd rather|i would (?:rather|say)|my favourite|would say|(?:gives|makes|keeps) me",
-    "(?:come to|ask|call|describe) me",
+    "(?:come to|ask|call|describe) me|(?:feels|comes) (?:natural|naturally|easy|easily)|my best",
 )
 UNCERTAINTY = compile_phrases("don't know|dunno|idk|not sure|maybe|i guess|whatever|don't mind")
 REASON = compile_phrases(
     "(?:because|becuase|becos|cause|cos|coz|bc|since|so that|otherwise|as it|as i|as they)"
     r"(?: \S+){2} \w+",
     "(?:that|this) way|(?:which|that|this) means|the reason|in case|to make sure|so (?:we|i|they)",
+    "so (?:everyone|everybody|nobody|no one|people|it)|as (?:those|these|that|this|we)",
 )
-EXAMPLE = compile_phrases(SITUATION.pattern, "for (?:example|instance)|when i [a-z]+ed")
+EXAMPLE = compile_phrases(
+    SITUATION.pattern, "for (?:example|instance)|like (?:when|i)|when i [a-z]+ed"
+)
 ACKNOWLEDGEMENT = compile_phrases(
     "agree|(?:good|great|fair|interesting) (?:point|idea|question)s?|building on|thanks|thank you",
     "(?:is|are|you're) right|i like|i see|i understand|could (?:be fun|work)|is interesting",
+    "(?:got|has|have) a point|good (?:shout|call|thinking)|(?:is|that's) true|makes sense",
 )
 DISMISSAL = compile_phrases(
     "(?:is|are|that's|you're|so|a) (?:stupid|dumb|rubbish|useless|pathetic|idiots?)",
@@ -88,10 +98,10 @@ DISMISSAL = compile_phrases(
 )
 PROPOSAL = compile_phrases(
     "i (?:suggest|recommend|propose|think|would)|(?:we|you) (?:could|should)|let's",
-    "what (?:if|about)|how about|why don't we|my idea",
+    "what (?:if|about)|how about|why don't we|why not|my idea|maybe we|we (?:can|need to)",
 )
 INVITATION = re.compile(
-    r"\w\?|\b(?:shall we|what do you|do you (?:all )?agree|does (?:anyone|everyone))\b",
+    r"\w\?|\b(?:shall we|what do you|do you (?:all )?agree|does (?:anyone|everyone)|everyone ok)\b",
     re.IGNORECASE,
 )
 NEXT_STEP = compile_phrases(f"next|then|after that|trial|measure|start by|by (?:{_PERIOD})")

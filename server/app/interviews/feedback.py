@@ -54,6 +54,8 @@ def review_interview_answer(
         text,
         [prompt.model_answer, " ".join([prompt.text, *prompt.remarks])],
         lambda answer: _apply_format_rubric(answer, format_, prompt),
+        # Technical working is often notes or sums.
+        expects_sentences=format_.id is not InterviewFormatId.TECHNICAL,
     )
 
 
@@ -63,14 +65,17 @@ def review_recommendation(text: str, question: str, model_answer: str) -> Answer
 
 
 def _review_answer(
-    text: str, sources: Sequence[str], apply_rubric: Callable[[AnswerText], Rubric]
+    text: str,
+    sources: Sequence[str],
+    apply_rubric: Callable[[AnswerText], Rubric],
+    expects_sentences: bool = True,
 ) -> AnswerFeedback:
     answer = parse_answer(text)
     if len(answer.words) < MIN_WORD_COUNT:
         return _decline_rating(
             answer, "That is too short to give feedback on.", "Try two or three full sentences."
         )
-    if not is_readable(answer):
+    if not is_readable(answer, expects_sentences):
         return _decline_rating(
             answer,
             "That does not read like an answer yet.",
@@ -182,7 +187,7 @@ def _apply_technical_rubric(answer: AnswerText, prompt: InterviewPrompt) -> Rubr
         for point in prompt.key_points
     ]
     method = [criteria.rate_sequence(answer), criteria.rate_reason(answer)]
-    length = criteria.rate_length(answer, min_word_count=30, max_word_count=180)
+    length = criteria.rate_length(answer, min_word_count=20, max_word_count=180)
     if all(point.rating is Rating.MISSING for point in key_points):
         return Rubric(findings=method, requirements=[*key_points, length])
     return Rubric(findings=key_points + method, requirements=[length])

@@ -12,7 +12,7 @@ import { ThemedText } from '../common/ThemedText';
 import { Notice } from '../feedback/Notice';
 import { RoomWall } from '../interviews/RoomWall';
 import { Screen } from '../layout/Screen';
-import { EXERCISE_ROOMS } from './exerciseProps';
+import { EXERCISE_ROOMS } from './exercises';
 
 interface ExerciseBriefingProps {
   scenario: AssessmentScenario;

@@ -7,7 +7,7 @@ import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { Art } from '../common/Art';
 import { ThemedText } from '../common/ThemedText';
 import { RoomWall } from '../interviews/RoomWall';
-import { EXERCISE_KINDS } from './exerciseProps';
+import { EXERCISE_KINDS } from './exercises';
 
 export const EXERCISE_ART: Record<ExerciseKind, ArtName> = {
   in_tray: 'inbox_tray',

@@ -12,7 +12,7 @@ import { SpeechBubble } from '../common/SpeechBubble';
 import { DeskScene } from '../interviews/DeskScene';
 import { TimerBar } from '../interviews/TimerBar';
 import { Screen } from '../layout/Screen';
-import { type ExerciseProps, findChoice, setChoice } from './exerciseProps';
+import { type ExerciseProps, findChoice, setChoice } from './exercises';
 import { StepOptions } from './StepOptions';
 
 const REACTION_DELAY_MS = 500;

@@ -13,7 +13,7 @@ import { ThemedText } from '../common/ThemedText';
 import { TimerBar } from '../interviews/TimerBar';
 import { Row } from '../layout/Row';
 import { Screen } from '../layout/Screen';
-import { type ExerciseProps, findChoice, setChoice } from './exerciseProps';
+import { type ExerciseProps, findChoice, setChoice } from './exercises';
 import { MessageSheet, URGENCIES, URGENCY_APPEARANCES } from './MessageSheet';
 
 export function InTrayExercise({

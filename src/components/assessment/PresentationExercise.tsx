@@ -6,7 +6,7 @@ import { Button } from '../common/Button';
 import { SpeechBubble } from '../common/SpeechBubble';
 import { AnswerField } from '../interviews/AnswerField';
 import { Screen } from '../layout/Screen';
-import { type ExerciseProps, findChoice, setChoice } from './exerciseProps';
+import { type ExerciseProps, findChoice, setChoice } from './exercises';
 import { PresentationStage } from './PresentationStage';
 import { StepOptions } from './StepOptions';
 import { SurveyCard } from './SurveyCard';
@@ -33,6 +33,8 @@ export function PresentationExercise({
         ({ id }) => id === findChoice(submission, step.id)?.optionId,
       )?.text ?? [],
   );
+
+  const remainingCount = scenario.steps.length - slideTexts.length;
 
   if (phase === 'talk') {
     return (
@@ -83,8 +85,12 @@ export function PresentationExercise({
       backdrop={backdrop}
       footer={
         <Button
-          label={t('presentation.present')}
-          isDisabled={slideTexts.length < scenario.steps.length}
+          label={
+            remainingCount > 0
+              ? t('presentation.remaining', { count: remainingCount })
+              : t('presentation.present')
+          }
+          isDisabled={remainingCount > 0}
           onPress={() => setPhase('talk')}
         />
       }

@@ -17,7 +17,7 @@ import { Tag } from '../common/Tag';
 import { ThemedText } from '../common/ThemedText';
 import { AdviceList } from './AdviceList';
 import { formatPercent } from './formatBusiness';
-import { Statement } from './Statement';
+import { FinancialStatement } from './FinancialStatement';
 
 interface BusinessOutcomeProps {
   business: Business;
@@ -34,7 +34,7 @@ export function BusinessOutcome({
   const lessons = listLessons(business).map(({ kind, monthCount }) => ({
     kind,
     text: t(`lessons.${kind}`, {
-      months: t('monthCount', { count: monthCount }),
+      months: t('lessonMonths', { count: monthCount }),
     }),
   }));
 
@@ -69,7 +69,7 @@ export function BusinessOutcome({
       />
       {lessons.length > 0 && <AdviceList items={lessons} />}
       {!hasFailed && (
-        <Statement
+        <FinancialStatement
           title={t('outcome.valuation')}
           lines={[
             { label: t('outcome.assets'), amount: valuation.assets },

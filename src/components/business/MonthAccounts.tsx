@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MonthReport } from '../../games/business/types';
 import { formatNumber, formatPounds } from '../../utils/format';
-import { Statement } from './Statement';
+import { FinancialStatement } from './FinancialStatement';
 
 export function MonthAccounts({
   report,
@@ -16,7 +16,7 @@ export function MonthAccounts({
 
   return (
     <>
-      <Statement
+      <FinancialStatement
         title={t('accounts.profitAndLoss')}
         lines={[
           {
@@ -44,7 +44,7 @@ export function MonthAccounts({
           },
         ]}
       />
-      <Statement
+      <FinancialStatement
         title={t('accounts.cashFlow')}
         lines={[
           { label: t('accounts.openingCash'), amount: report.openingCash },

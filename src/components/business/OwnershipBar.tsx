@@ -49,6 +49,7 @@ export function OwnershipBar({
       <Row isWrapping gap={spacing.xs}>
         {allShares.map(({ name, percent }, index) => (
           <Tag
+            isSolid
             key={name}
             label={`${name} ${formatPercent(percent)}`}
             color={shareholderColors[index]}

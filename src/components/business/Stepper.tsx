@@ -80,14 +80,11 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { t } = useTranslation('business');
   return (
-    <Row>
-      <View style={styles.text}>
-        <ThemedText variant="subheading">{label}</ThemedText>
-        <ThemedText variant="caption" color={colors.textMuted}>
-          {hint}
-        </ThemedText>
-      </View>
+    <View>
       <Row gap={0}>
+        <ThemedText variant="subheading" style={styles.label}>
+          {label}
+        </ThemedText>
         <StepButton
           icon={Minus}
           label={t('stepper.decrease', { label })}
@@ -109,12 +106,15 @@ export function Stepper({
           onStep={() => onChange(Math.min(max, value + step))}
         />
       </Row>
-    </Row>
+      <ThemedText variant="caption" color={colors.textMuted}>
+        {hint}
+      </ThemedText>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1 },
+  label: { flex: 1 },
   value: { minWidth: 64 },
   button: {
     width: sizes.touchTarget,

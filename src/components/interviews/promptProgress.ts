@@ -17,12 +17,16 @@ export function getBestScores(
   );
 }
 
-/** Returns the first prompt without a score, or else the one with the lowest. */
+/** Returns the first prompt without a score, or else the one with the lowest. Answers that await feedback come last. */
 export function recommendPrompt(
   prompts: InterviewPrompt[],
   bestScores: Map<string, number>,
+  queuedPromptIds: string[] = [],
 ): InterviewPrompt {
-  const getScore = (prompt: InterviewPrompt) => bestScores.get(prompt.id) ?? -1;
+  const getScore = (prompt: InterviewPrompt) =>
+    queuedPromptIds.includes(prompt.id)
+      ? Infinity
+      : (bestScores.get(prompt.id) ?? -1);
   return prompts.reduce((weakest, prompt) =>
     getScore(prompt) < getScore(weakest) ? prompt : weakest,
   );

@@ -6,7 +6,10 @@ export const INVESTORS: Record<
   InvestorId,
   { art: ArtName; priority: Priority }
 > = {
-  amara: { art: 'woman_office_worker_dark_skin_tone', priority: 'profit' },
+  amara: {
+    art: 'woman_office_worker_medium_dark_skin_tone',
+    priority: 'profit',
+  },
   jonah: { art: 'man_technologist_light_skin_tone', priority: 'growth' },
   wen: { art: 'cook_medium_dark_skin_tone', priority: 'customers' },
   ruth: { art: 'woman_teacher_light_skin_tone', priority: 'profit' },

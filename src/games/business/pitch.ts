@@ -97,7 +97,7 @@ export function getInitialPitch(business: Business): Pitch {
   };
 }
 
-function buildSum(
+function buildCalculation(
   business: Business,
   priority: Priority,
 ): Pick<InvestorQuestion, 'kind' | 'operands' | 'correctOption'> {
@@ -109,7 +109,7 @@ function buildSum(
     6,
   );
   if (!report) {
-    const sums = {
+    const calculations = {
       profit: {
         kind: 'margin',
         operands: [idea.typicalPrice, idea.unitCost],
@@ -125,11 +125,11 @@ function buildSum(
         operands: [multiplier * 20, 25],
         correctOption: multiplier * 5,
       },
-    } satisfies Record<Priority, ReturnType<typeof buildSum>>;
-    return sums[priority];
+    } satisfies Record<Priority, ReturnType<typeof buildCalculation>>;
+    return calculations[priority];
   }
   const roundedSales = Math.max(10, Math.round(report.soldCount / 10) * 10);
-  const sums = {
+  const calculations = {
     profit: {
       kind: 'breakEven',
       operands: [idea.rent, getUnitMargin(business)],
@@ -145,24 +145,28 @@ function buildSum(
       operands: [multiplier, idea.typicalPrice],
       correctOption: multiplier * idea.typicalPrice,
     },
-  } satisfies Record<Priority, ReturnType<typeof buildSum>>;
-  return sums[priority];
+  } satisfies Record<Priority, ReturnType<typeof buildCalculation>>;
+  return calculations[priority];
 }
 
 export function listQuestions(business: Business): InvestorQuestion[] {
   return ROUND_INVESTOR_IDS[business.rounds.length].map(investorId => {
-    const sum = buildSum(business, INVESTORS[investorId].priority);
+    const calculation = buildCalculation(
+      business,
+      INVESTORS[investorId].priority,
+    );
     const random = createRandom(
       deriveSeed(business.seed, 'options', investorId),
     );
-    const step = Math.max(1, Math.round(sum.correctOption / 4));
+    const step = Math.max(1, Math.round(calculation.correctOption / 4));
     // The correct option is equally often the lowest, the middle and the highest.
-    const lowestOption = sum.correctOption - step * pickInteger(random, 0, 2);
+    const lowestOption =
+      calculation.correctOption - step * pickInteger(random, 0, 2);
     const options = shuffleItems(
       random,
       [0, 1, 2].map(index => lowestOption + step * index),
     );
-    return { ...sum, investorId, options };
+    return { ...calculation, investorId, options };
   });
 }
 

@@ -4,7 +4,7 @@ import type { AssessmentScenario } from '../../api/generated/assessmentsApi';
 import {
   EXERCISE_KINDS,
   EXERCISE_ROOMS,
-} from '../../components/assessment/exerciseProps';
+} from '../../components/assessment/exercises';
 import {
   EXERCISE_ART,
   FullRunCard,

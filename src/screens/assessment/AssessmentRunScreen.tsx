@@ -5,7 +5,7 @@ import type {
   ExerciseSubmission,
 } from '../../api/generated/assessmentsApi';
 import { ExerciseBriefing } from '../../components/assessment/ExerciseBriefing';
-import type { ExerciseProps } from '../../components/assessment/exerciseProps';
+import type { ExerciseProps } from '../../components/assessment/exercises';
 import { GroupExercise } from '../../components/assessment/GroupExercise';
 import { InTrayExercise } from '../../components/assessment/InTrayExercise';
 import { PresentationExercise } from '../../components/assessment/PresentationExercise';

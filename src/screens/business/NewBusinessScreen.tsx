@@ -86,6 +86,15 @@ export function NewBusinessScreen({
                 </ChoiceTile>
               ))}
             </Grid>
+            <TextField
+              label={t('newBusiness.name')}
+              hint={t('newBusiness.nameHint')}
+              placeholder={suggestedName}
+              autoCapitalize="words"
+              value={name}
+              maxLength={MAX_NAME_LENGTH}
+              onChangeText={text => setDraft({ ideaId, name: text })}
+            />
             <Card>
               <ThemedText variant="subheading">
                 {t(`ideas.${ideaId}.problem`)}
@@ -113,15 +122,6 @@ export function NewBusinessScreen({
                 />
               </Row>
             </Card>
-            <TextField
-              label={t('newBusiness.name')}
-              hint={t('newBusiness.nameHint')}
-              placeholder={suggestedName}
-              autoCapitalize="words"
-              value={name}
-              maxLength={MAX_NAME_LENGTH}
-              onChangeText={text => setDraft({ ideaId, name: text })}
-            />
           </>
         )}
       </QueryContent>

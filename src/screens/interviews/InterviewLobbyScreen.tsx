@@ -21,7 +21,9 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollRow } from '../../components/layout/ScrollRow';
 import { Section } from '../../components/layout/Section';
 import { SKILL_APPEARANCE } from '../../config/skills';
+import { useQueuedWrites } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
+import { submitAnswerWrite } from '../../store/writes/interviewsWrites';
 import { roomPalettes } from '../../theme/interviewPalette';
 
 export function InterviewLobbyScreen({
@@ -32,6 +34,7 @@ export function InterviewLobbyScreen({
   const { formatId } = route.params;
   const formatsQuery = useInterviewFormats();
   const bestScores = getBestScores(useInterviewHistory().data, formatId);
+  const queuedWrites = useQueuedWrites(submitAnswerWrite);
   const [chosenSectorId, setChosenSectorId] = useState<string>();
   const { accent, backdrop } = roomPalettes[formatId];
   const format = formatsQuery.data?.items.find(({ id }) => id === formatId);
@@ -46,6 +49,9 @@ export function InterviewLobbyScreen({
     );
   }
 
+  const queuedPromptIds = queuedWrites
+    .filter(({ body }) => body.formatId === formatId)
+    .map(({ body }) => body.promptId);
   const sectorId =
     chosenSectorId ?? recommendPrompt(format.prompts, bestScores).sectorId;
   const prompts = format.prompts.filter(prompt => prompt.sectorId === sectorId);
@@ -59,7 +65,9 @@ export function InterviewLobbyScreen({
       footer={
         <Button
           label={t('lobby.start')}
-          onPress={() => openPrompt(recommendPrompt(prompts, bestScores).id)}
+          onPress={() =>
+            openPrompt(recommendPrompt(prompts, bestScores, queuedPromptIds).id)
+          }
         />
       }
     >

@@ -12,7 +12,7 @@ export interface StatementLine {
 }
 
 /** A sheet of accounts. A line of zero is left out, unless it is the first or a total. */
-export function Statement({
+export function FinancialStatement({
   title,
   lines,
 }: {
