@@ -9,7 +9,7 @@ import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
 
 const INSIGHT_ART: Record<InsightKind, ArtName> = {
-  belowCost: 'money_with_wings',
+  belowCost: 'abacus',
   soldOut: 'package',
   overCapacity: 'hot_face',
   waste: 'wastebasket',

@@ -32,7 +32,7 @@ interface CustomerGroup {
 
 export const GROUPS: Record<GroupId, CustomerGroup> = {
   students: {
-    art: 'student_medium_dark_skin_tone',
+    art: 'artist_light_skin_tone',
     priceSensitivity: 2.2,
     fairPriceFactor: 0.96,
     styles: ['playful', 'natural'],

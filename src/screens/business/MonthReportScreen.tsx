@@ -66,7 +66,7 @@ export function MonthReportScreen({
             }
           >
             <PopIn style={styles.headline}>
-              <Art name={isLoss ? 'money_with_wings' : 'money_bag'} size={84} />
+              <Art name={isLoss ? 'chart_decreasing' : 'pound_banknote'} size={84} />
               <View style={styles.result}>
                 <ThemedText variant="subheading">
                   {t(isLoss ? 'report.loss' : 'report.profit', {
