@@ -11,13 +11,13 @@ import { listLessons } from '../../games/business/insights';
 import type { Business } from '../../games/business/types';
 import { colors, spacing } from '../../theme/tokens';
 import { formatPounds } from '../../utils/format';
+import { MoneySheet } from '../arcade/MoneySheet';
 import { Glim } from '../common/Glim';
 import { SpeechBubble } from '../common/SpeechBubble';
 import { Tag } from '../common/Tag';
 import { ThemedText } from '../common/ThemedText';
 import { AdviceList } from './AdviceList';
-import { formatPercent } from './formatBusiness';
-import { FinancialStatement } from './FinancialStatement';
+import { formatPercent, formatSignedPounds } from './formatBusiness';
 
 interface BusinessOutcomeProps {
   business: Business;
@@ -69,24 +69,23 @@ export function BusinessOutcome({
       />
       {lessons.length > 0 && <AdviceList items={lessons} />}
       {!hasFailed && (
-        <FinancialStatement
+        <MoneySheet
           title={t('outcome.valuation')}
           lines={[
             { label: t('outcome.assets'), amount: valuation.assets },
             { label: t('outcome.goodwill'), amount: valuation.goodwill },
             {
-              label: t('outcome.total'),
-              amount: valuation.total,
-              isTotal: true,
+              label: t('outcome.investorsShare'),
+              amount: valuation.founderValue - valuation.total,
             },
-            {
-              label: t('outcome.yourShare', {
-                percent: formatPercent(getFounderPercent(listDeals(business))),
-              }),
-              amount: valuation.founderValue,
-              isTotal: true,
-            },
-          ]}
+          ].filter(line => line.amount !== 0)}
+          total={{
+            label: t('outcome.yourShare', {
+              percent: formatPercent(getFounderPercent(listDeals(business))),
+            }),
+            amount: valuation.founderValue,
+          }}
+          formatAmount={formatSignedPounds}
         />
       )}
     </>

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MonthReport } from '../../games/business/types';
 import { formatNumber, formatPounds } from '../../utils/format';
-import { FinancialStatement } from './FinancialStatement';
+import { MoneySheet } from '../arcade/MoneySheet';
+import { formatSignedPounds } from './formatBusiness';
 
 export function MonthAccounts({
   report,
@@ -14,9 +15,15 @@ export function MonthAccounts({
   const runningCosts =
     marketingSpend + report.staffCost + report.rentCost + report.eventCost;
 
+  function listCosts(costs: [label: string, cost: number][]) {
+    return costs
+      .filter(([, cost]) => cost > 0)
+      .map(([label, cost]) => ({ label, amount: -cost }));
+  }
+
   return (
     <>
-      <FinancialStatement
+      <MoneySheet
         title={t('accounts.profitAndLoss')}
         lines={[
           {
@@ -26,40 +33,33 @@ export function MonthAccounts({
             }),
             amount: report.revenue,
           },
-          { label: t('accounts.costOfSales'), amount: -report.costOfSales },
-          {
-            label: t('accounts.grossProfit'),
-            amount: report.revenue - report.costOfSales,
-            isTotal: true,
-          },
-          { label: t('accounts.waste'), amount: -report.wasteCost },
-          { label: t('accounts.marketing'), amount: -marketingSpend },
-          { label: t('accounts.staff'), amount: -report.staffCost },
-          { label: t('accounts.rent'), amount: -report.rentCost },
-          { label: t('accounts.event'), amount: -report.eventCost },
-          {
-            label: t(report.profit < 0 ? 'accounts.loss' : 'accounts.profit'),
-            amount: report.profit,
-            isTotal: true,
-          },
+          ...listCosts([
+            [t('accounts.costOfSales'), report.costOfSales],
+            [t('accounts.waste'), report.wasteCost],
+            [t('accounts.marketing'), marketingSpend],
+            [t('accounts.staff'), report.staffCost],
+            [t('accounts.rent'), report.rentCost],
+            [t('accounts.event'), report.eventCost],
+          ]),
         ]}
+        total={{
+          label: t(report.profit < 0 ? 'accounts.loss' : 'accounts.profit'),
+          amount: report.profit,
+        }}
+        formatAmount={formatSignedPounds}
       />
-      <FinancialStatement
+      <MoneySheet
         title={t('accounts.cashFlow')}
         lines={[
           { label: t('accounts.openingCash'), amount: report.openingCash },
           { label: t('accounts.receipts'), amount: report.revenue },
-          {
-            label: t('accounts.stockBought'),
-            amount: -report.stockPurchaseCost,
-          },
-          { label: t('accounts.runningCosts'), amount: -runningCosts },
-          {
-            label: t('accounts.closingCash'),
-            amount: report.closingCash,
-            isTotal: true,
-          },
+          ...listCosts([
+            [t('accounts.stockBought'), report.stockPurchaseCost],
+            [t('accounts.runningCosts'), runningCosts],
+          ]),
         ]}
+        total={{ label: t('accounts.closingCash'), amount: report.closingCash }}
+        formatAmount={formatSignedPounds}
       />
     </>
   );

@@ -66,7 +66,10 @@ export function MonthReportScreen({
             }
           >
             <PopIn style={styles.headline}>
-              <Art name={isLoss ? 'chart_decreasing' : 'pound_banknote'} size={84} />
+              <Art
+                name={isLoss ? 'chart_decreasing' : 'pound_banknote'}
+                size={84}
+              />
               <View style={styles.result}>
                 <ThemedText variant="subheading">
                   {t(isLoss ? 'report.loss' : 'report.profit', {
