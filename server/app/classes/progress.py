@@ -13,10 +13,10 @@ from app.classes.activity_record import RECORDED_KINDS, list_recent_activities
 from app.classes.passwords import has_unused_card
 from app.core.clock import get_uk_week_start, to_uk_date
 from app.matching.service import count_top_interests, get_top_interests
+from app.membership.service import CONFIRMATION_PERIOD
 from app.progression.models import LedgerEntry
 from app.progression.queries import get_skill_xp
 from app.progression.rules import compute_level, compute_skill_level
-from app.schools.membership import CONFIRMATION_PERIOD
 from app.schools.models import SchoolClass, SchoolMember
 from app.users.models import User, UserStatus
 from app.users.rules import is_under_13

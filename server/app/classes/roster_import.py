@@ -20,8 +20,8 @@ from app.core.clock import to_uk_date
 from app.core.database import run_in_transaction
 from app.core.errors import ConflictError, InvalidFieldError
 from app.core.security import AccessClaims
+from app.membership.service import add_member
 from app.schools.credentials import build_username
-from app.schools.membership import add_member
 from app.schools.models import School, SchoolClass
 from app.schools.roster import RosterError, RosterRow, parse_roster
 from app.schools.service import get_usernames

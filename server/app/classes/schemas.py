@@ -8,6 +8,8 @@ from pydantic import StringConstraints
 from app.core.schemas import ApiModel, RequestModel
 from app.core.vocabulary import Skill
 from app.matching.rules import Interest
+from app.quests.catalogue import LessonStep
+from app.quests.schemas import ClassQuestSummary
 from app.schools.models import CLASS_NAME_LENGTH
 from app.users.avatar import Avatar
 
@@ -149,3 +151,17 @@ class SignInCards(ApiModel):
     school_name: str
     school_code: str
     cards: list[SignInCard]
+
+
+class StudentQuestProgress(StudentIdentity):
+    progress: int
+
+
+class ClassQuestReport(ClassQuestSummary):
+    note: str
+    xp: int
+    coins: int
+    goal_descriptions: list[str]
+    lesson_steps: list[LessonStep]
+    target_count: int
+    students: list[StudentQuestProgress]

@@ -8,9 +8,9 @@ from sqlalchemy.orm import Session
 
 from app.classes.access import get_own_class, lock_manageable_student
 from app.core.errors import ConflictError, ForbiddenError
-from app.schools.membership import confirm_member, remove_member
+from app.membership.schemas import StudentName
+from app.membership.service import confirm_member, remove_member
 from app.schools.models import SchoolClass
-from app.schools.schemas import StudentName
 from app.schools.service import generate_unused_code
 from app.users.models import User
 

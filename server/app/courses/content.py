@@ -9,9 +9,8 @@ from app.catalogue.importer import Importer
 from app.catalogue.reader import ContentModel, ContentReader
 from app.core.schemas import ArtName
 from app.core.vocabulary import Region
+from app.courses.models import SUBJECT_CODE_LENGTH
 from app.courses.state import mark_catalogue_changed
-
-SUBJECT_CODE_LENGTH = 8
 
 SubjectCode = Annotated[str, StringConstraints(pattern=r"^CAH\d\d-\d\d$")]
 SpecialismCode = Annotated[str, StringConstraints(pattern=r"^CAH\d\d-\d\d-\d\d$")]

@@ -10,6 +10,7 @@ from app.careers.models import Career
 from app.core.errors import InvalidInputError
 from app.courses.listing import CourseListing
 from app.courses.models import Course, Requirement
+from app.courses.rankings.rules import OVERALL
 from app.courses.rules import find_clinical_field, is_selective
 from app.courses.schemas import (
     CourseDetail,
@@ -22,7 +23,6 @@ from app.courses.service import summarize_course
 from app.courses.snapshot import CatalogueSnapshot, get_snapshot
 from app.courses.statistics import BAND_COUNT, BAND_EDGES, EntrantPoints, compute_quantile
 from app.grades.service import get_tariff_points
-from app.league_tables.ranking import OVERALL
 from app.progression.queries import has_activity
 from app.progression.rules import ActivityKind
 from app.progression.schemas import Reward

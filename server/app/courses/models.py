@@ -9,6 +9,7 @@ from app.courses.statistics import CourseStatistics
 
 COURSE_ID_LENGTH = 36
 UKPRN_LENGTH = 8
+SUBJECT_CODE_LENGTH = 8
 CODE_LENGTH = 64
 NAME_LENGTH = 255
 URL_LENGTH = 1000
@@ -81,3 +82,23 @@ class CatalogueState(Base):
     version: Mapped[UUID]
     # SHA-256 of the archive that was imported last.
     archive_digest: Mapped[str | None] = mapped_column(String(64))
+
+
+class LeagueEntry(Base):
+    """An imported entry has a publisher and year; a computed one has a score and figures."""
+
+    __tablename__ = "league_entries"
+
+    subject_code: Mapped[str] = mapped_column(String(SUBJECT_CODE_LENGTH), primary_key=True)
+    is_imported: Mapped[bool] = mapped_column(primary_key=True)
+    provider_ukprn: Mapped[str] = provider_ukprn_column(primary_key=True)
+    rank: Mapped[int]
+
+    publisher: Mapped[str | None] = mapped_column(String(NAME_LENGTH))
+    year: Mapped[int | None]
+
+    period: Mapped[str | None] = mapped_column(String(20))
+    score: Mapped[float | None]
+    continuation: Mapped[int | None]
+    employment: Mapped[int | None]
+    earnings: Mapped[int | None]

@@ -16,9 +16,9 @@ from app.courses.content import COURSE_REFERENCE, CourseReference, get_subject_c
 from app.courses.listing import CourseListing
 from app.courses.models import Course, Requirement
 from app.courses.providers import ProviderProfile, load_providers
+from app.courses.rankings.queries import LeagueRank, load_ranks
 from app.courses.search.index import CourseIndex
 from app.courses.state import get_catalogue_version
-from app.league_tables.queries import LeagueRank, load_ranks
 
 logger = logging.getLogger(__name__)
 

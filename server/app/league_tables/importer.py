@@ -8,9 +8,9 @@ from sqlalchemy.orm import Session
 from app.courses.content import COURSE_REFERENCE
 from app.courses.importing.provider_lookup import PROVIDER_COLUMN, ProviderLookup
 from app.courses.importing.sheets import Cells, normalize_choice, parse_sheet
+from app.courses.models import LeagueEntry
+from app.courses.rankings.rules import OVERALL
 from app.courses.state import mark_catalogue_changed
-from app.league_tables.models import LeagueEntry
-from app.league_tables.ranking import OVERALL
 
 MAX_RANK = 1000
 COLUMNS = {

@@ -1,14 +1,14 @@
 from sqlalchemy.orm import Session
 
 from app.core.errors import NotFoundError
-from app.courses.snapshot import get_snapshot
-from app.league_tables.queries import list_entries
-from app.league_tables.ranking import (
+from app.courses.rankings.queries import list_entries
+from app.courses.rankings.rules import (
     MIN_COHORT_SIZE,
     MIN_PROVIDER_COUNT,
     MIN_SUBJECT_COUNT,
     OVERALL,
 )
+from app.courses.snapshot import get_snapshot
 from app.league_tables.schemas import LeagueTable, LeagueTableRow, RankingMethod
 
 METHOD = RankingMethod(

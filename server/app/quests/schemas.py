@@ -5,7 +5,6 @@ from uuid import UUID
 
 from pydantic import PositiveInt, StringConstraints
 
-from app.classes.schemas import StudentIdentity
 from app.core.schemas import ApiModel, RequestModel, Slug
 from app.core.vocabulary import District
 from app.progression.rules import ActivityKind
@@ -131,17 +130,3 @@ class ClassQuestSummary(ApiModel):
 class ClassQuestList(ApiModel):
     items: list[ClassQuestSummary]
     total_count: int
-
-
-class StudentQuestProgress(StudentIdentity):
-    progress: int
-
-
-class ClassQuestReport(ClassQuestSummary):
-    note: str
-    xp: int
-    coins: int
-    goal_descriptions: list[str]
-    lesson_steps: list[LessonStep]
-    target_count: int
-    students: list[StudentQuestProgress]

@@ -9,10 +9,10 @@ from sqlalchemy.orm import Session
 from app.careers.models import Career
 from app.careers.service import explore_career
 from app.core.clock import to_uk_date
+from app.membership.service import add_member
 from app.progression.rules import ActivityKind
 from app.quests.assignments import create_class_quest
 from app.quests.schemas import ActivityChoice, ClassQuestRequest, RewardSize
-from app.schools.membership import add_member
 from app.schools.models import SchoolClass
 from app.users.models import Role, User
 from app.users.service import create_user

@@ -1,5 +1,5 @@
+from app.courses.rankings.rules import OVERALL, RankedCourse, Standing, compute_league_tables
 from app.courses.statistics import CourseStatistics, Figure
-from app.league_tables.ranking import OVERALL, RankedCourse, Standing, compute_league_tables
 
 LAW = "CAH16-01"
 

@@ -4,7 +4,7 @@ from fastapi.testclient import TestClient
 from httpx2 import Response
 from sqlalchemy.orm import Session
 
-from app.schools.membership import pause_unconfirmed_children
+from app.membership.service import pause_unconfirmed_children
 from tests.classes.factories import Classroom, create_classroom
 from tests.progression.factories import create_activity
 from tests.support.client import SignIn, UserClient

@@ -18,9 +18,9 @@ from app.courses.importing.course_sheet import read_course_sheet
 from app.courses.importing.records import CourseRecord, ProviderRecord
 from app.courses.importing.subjects import assign_subjects
 from app.courses.models import Course, Provider
+from app.courses.rankings.computation import recompute_league_tables
 from app.courses.state import mark_catalogue_changed
 from app.courses.statistics import estimate_tariff
-from app.league_tables.computation import recompute_league_tables
 
 WRITE_BATCH_SIZE = 1000
 

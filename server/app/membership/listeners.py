@@ -1,7 +1,7 @@
 from sqlalchemy.orm import Session
 
 from app.auth.events import CodeSignup, student_joined_by_code
-from app.schools.membership import add_member
+from app.membership.service import add_member
 from app.schools.service import find_class_by_code
 
 

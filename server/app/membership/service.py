@@ -8,11 +8,11 @@ from sqlalchemy.orm import Session
 
 from app.consent.service import require_consent, waive_consent
 from app.core.errors import ConflictError
+from app.membership.schemas import JoinSchoolRequest, MemberSchool, Membership, PasswordResetNotice
 from app.progression.weekly_scores import sync_weekly_scores
 from app.realtime.publishing import close_user_sockets
 from app.schools.credentials import make_username_unique
 from app.schools.models import School, SchoolClass, SchoolMember, TeacherPasswordReset
-from app.schools.schemas import JoinSchoolRequest, MemberSchool, Membership, PasswordResetNotice
 from app.schools.service import find_class_by_code, get_usernames
 from app.users.models import User, UserStatus
 from app.users.service import lock_user

@@ -4,10 +4,10 @@ from app.auth.sign_up import look_up_school
 from app.core.clock import Now
 from app.core.database import DatabaseSession
 from app.core.rate_limits import ClientAddress
+from app.membership import service
+from app.membership.schemas import JoinSchoolRequest, Membership
 from app.profiles.schemas import Profile
 from app.profiles.service import build_profile
-from app.schools import membership
-from app.schools.schemas import JoinSchoolRequest, Membership
 from app.users.dependencies import LockedStudent, SignedInUser
 
 router = APIRouter(prefix="/membership", tags=["membership"])
@@ -16,7 +16,7 @@ router = APIRouter(prefix="/membership", tags=["membership"])
 @router.get("")
 def get_membership(user: SignedInUser, session: DatabaseSession) -> Membership:
     """Also answers an account that must change its password, to say who reset it."""
-    return membership.get_membership(session, user)
+    return service.get_membership(session, user)
 
 
 @router.post("")
@@ -28,5 +28,5 @@ def join_school(
     now: Now,
 ) -> Profile:
     school = look_up_school(session, body.school_code, client_address, now)
-    membership.join_school(session, student, school, body, now)
+    service.join_school(session, student, school, body, now)
     return build_profile(session, student, now)

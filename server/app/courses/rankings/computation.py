@@ -2,11 +2,10 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from app.courses.content import get_subject_codes
-from app.courses.models import Course
+from app.courses.models import Course, LeagueEntry
+from app.courses.rankings.rules import MEASURES, RankedCourse, compute_league_tables
 from app.courses.rules import StudyMode
 from app.courses.statistics import EARNINGS_STEP, merge_periods, round_to_step
-from app.league_tables.models import LeagueEntry
-from app.league_tables.ranking import MEASURES, RankedCourse, compute_league_tables
 
 
 def recompute_league_tables(session: Session) -> int:

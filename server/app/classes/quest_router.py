@@ -2,11 +2,13 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from app.classes import quest_reports
 from app.classes.access import OwnClass
+from app.classes.schemas import ClassQuestReport
 from app.core.clock import Now
 from app.core.database import DatabaseSession
-from app.quests import assignments, reports
-from app.quests.schemas import ClassQuestList, ClassQuestReport, ClassQuestRequest, QuestOptions
+from app.quests import assignments
+from app.quests.schemas import ClassQuestList, ClassQuestRequest, QuestOptions
 from app.users.dependencies import CurrentTeacher
 
 router = APIRouter(tags=["class-quests"])
@@ -19,7 +21,7 @@ def get_quest_options(teacher: CurrentTeacher, session: DatabaseSession, now: No
 
 @router.get("/classes/{class_id}/quests")
 def list_class_quests(school_class: OwnClass, session: DatabaseSession, now: Now) -> ClassQuestList:
-    return reports.list_class_quests(session, school_class, now)
+    return quest_reports.list_class_quests(session, school_class, now)
 
 
 @router.post("/classes/{class_id}/quests")
@@ -27,17 +29,17 @@ def create_class_quest(
     body: ClassQuestRequest, school_class: OwnClass, session: DatabaseSession, now: Now
 ) -> ClassQuestReport:
     quest = assignments.create_class_quest(session, school_class, body, now)
-    return reports.build_reports(session, school_class, [quest], now)[0]
+    return quest_reports.build_reports(session, school_class, [quest], now)[0]
 
 
 @router.get("/classes/{class_id}/quests/{quest_id}")
 def get_class_quest(
     quest_id: UUID, school_class: OwnClass, session: DatabaseSession, now: Now
 ) -> ClassQuestReport:
-    quest = reports.get_class_quest(session, school_class, quest_id)
-    return reports.build_reports(session, school_class, [quest], now)[0]
+    quest = quest_reports.get_class_quest(session, school_class, quest_id)
+    return quest_reports.build_reports(session, school_class, [quest], now)[0]
 
 
 @router.delete("/classes/{class_id}/quests/{quest_id}", status_code=204)
 def delete_class_quest(quest_id: UUID, school_class: OwnClass, session: DatabaseSession) -> None:
-    session.delete(reports.get_class_quest(session, school_class, quest_id))
+    session.delete(quest_reports.get_class_quest(session, school_class, quest_id))

@@ -8,18 +8,14 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from app.classes.access import list_confirmed_students
+from app.classes.schemas import ClassQuestReport, StudentQuestProgress
 from app.core.clock import to_uk_date
 from app.core.errors import NotFoundError
 from app.quests.content import QUESTS
 from app.quests.history import load_histories
 from app.quests.models import ClassQuest
 from app.quests.rules import measure_class_goal
-from app.quests.schemas import (
-    ClassQuestList,
-    ClassQuestReport,
-    ClassQuestSummary,
-    StudentQuestProgress,
-)
+from app.quests.schemas import ClassQuestList, ClassQuestSummary
 from app.schools.models import SchoolClass
 
 MAX_LISTED_QUEST_COUNT = 30

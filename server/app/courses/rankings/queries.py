@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from app.league_tables.models import LeagueEntry
+from app.courses.models import LeagueEntry
 
 
 @dataclass(frozen=True, slots=True)
