@@ -30,8 +30,10 @@ OPERATION_IDS_BY_ACCESS = {
     signInWithEmail signInWithSchoolCode signOut
     """,
     Access(tuple(Role)): """
-    changePassword exportAccount getAccountSettings getMembership getProfile
-    requestAccountDeletion requestConsent
+    changePassword exportAccount getApprenticeship getCareer getCourse getLeagueTable
+    getMembership getProfile getStrongestFits listApprenticeships listCareers listCourseSubjects
+    listOpenDays listQualifications listSectors requestAccountDeletion requestConsent
+    searchCourses
     """,
     Access((Role.TEACHER, Role.MODERATOR)): """
     getSchoolChat setSchoolChat
@@ -40,21 +42,19 @@ OPERATION_IDS_BY_ACCESS = {
     addChoice addGoal adoptPet askBoothQuestion assignDormSlot assignHouse bookOpenDay
     buyDecoration changeAccountSettings clearGuideConversation completeActivity
     completeChallengeItem completeOnboarding exploreApprenticeship exploreCareer exploreCourse
-    feedPet getActivity getApplication getApprenticeship getArcadeContent getArcadeProgress
-    getAvatarStudio getBusiness getCareer getCareerMatches getChatOverview getCourse getCv getDorm
-    getGrades getGuideConversation getInterestQuiz getLeaderboard getLeagueTable
-    getLifeDesignQuestions getOnboarding getPassport getPetCare getQuestBoard getSkillsGarden
-    getStatement getStatementStudio getStrongestFits getTrophyCabinet getWorld joinSchool
-    listActivityStates listApprenticeshipApplications listApprenticeships listAssessmentAttempts
-    listAssessmentScenarios listBlockedPlayers listBookings listBoothQuestions listBooths
-    listCareerActivities listCareers listChatMessages listCourseSubjects listInterviewAttempts
-    listInterviewFormats listLessons listLetters listMemories listOpenDays listPins listPlacements
-    listProgrammes listQualifications listSectors listSkillEvidence listTasters recordArcadePlay
-    recordAvatarStudioVisit recordCourseComparison removeChoice renamePet rerollDisplayName
-    saveActivityAnswers saveAvatar saveBusiness saveCv saveGardenTheme saveGrades
-    saveInterestAnswers saveMemorySettings saveStatement searchCourses sendChatMessage
-    sendGuideMessage submitAssessment submitInterviewAnswer suggestCvWording tickRubricItem
-    untickRubricItem updateChoice visitBooth
+    feedPet getAccountSettings getActivity getApplication getArcadeContent getArcadeProgress
+    getAvatarStudio getBusiness getCareerMatches getChatOverview getCv getDorm getGrades
+    getGuideConversation getInterestQuiz getLeaderboard getLifeDesignQuestions getOnboarding
+    getPassport getPetCare getQuestBoard getSkillsGarden getStatement getStatementStudio
+    getTrophyCabinet getWorld joinSchool listActivityStates listApprenticeshipApplications
+    listAssessmentAttempts listAssessmentScenarios listBlockedPlayers listBookings
+    listBoothQuestions listBooths listCareerActivities listChatMessages listInterviewAttempts
+    listInterviewFormats listLessons listLetters listMemories listPins listPlacements
+    listProgrammes listSkillEvidence listTasters recordArcadePlay recordAvatarStudioVisit
+    recordCourseComparison removeChoice renamePet rerollDisplayName saveActivityAnswers saveAvatar
+    saveBusiness saveCv saveGardenTheme saveGrades saveInterestAnswers saveMemorySettings
+    saveStatement sendChatMessage sendGuideMessage submitAssessment submitInterviewAnswer
+    suggestCvWording tickRubricItem untickRubricItem updateChoice visitBooth
     """,
     Access((Role.STUDENT,), Scope.CALLER): """
     cancelBooking createLetter deleteApprenticeshipApplication deleteLetter deleteMemory
