@@ -22,7 +22,6 @@ class School(Base):
     region_code: Mapped[Region]
     # Permanent, because students without an email sign in with it.
     code: Mapped[str] = mapped_column(String(CODE_LENGTH), unique=True)
-    is_chat_open: Mapped[bool] = mapped_column(default=True)
 
 
 class SchoolClass(Base):

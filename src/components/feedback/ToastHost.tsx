@@ -60,12 +60,12 @@ function ToastPill({ toast }: { toast: Toast }): ReactElement {
   );
 }
 
-/** Shows the latest short message over the header. It never takes a touch. */
+/** Shows one short message at a time over the header. It never takes a touch. */
 export function ToastHost(): ReactElement {
   const toast = useAppSelector(state => state.toasts.at(0));
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.layer, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.layer, { top: insets.top + spacing.xs }]}>
       {toast && <ToastPill key={toast.id} toast={toast} />}
     </View>
   );
@@ -80,7 +80,10 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   pill: {
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth - 2 * spacing.lg,
+    minHeight: sizes.control,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
