@@ -49,7 +49,6 @@ def upgrade() -> None:
         sa.Column("name", sa.String(length=120), nullable=False),
         sa.Column("region_code", sa.String(length=40), nullable=False),
         sa.Column("code", sa.String(length=6), nullable=False),
-        sa.Column("is_chat_open", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_schools")),
         sa.UniqueConstraint("code", name=op.f("uq_schools_code")),
     )
