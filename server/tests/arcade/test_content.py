@@ -57,7 +57,7 @@ def test_pay_comes_from_one_measure_of_the_catalogue(student: UserClient, sessio
         ("tool-match", "career_id: doctor", "career_id: wizard", "unknown career 'wizard'"),
         ("route-builder", "career_id: nurse", "career_id: wizard", "unknown career 'wizard'"),
         ("route-builder", "id: a-levels,", "id: o-levels,", "unknown step ids ['a-levels']"),
-        ("sector-sort", "[sport]", "[magic]", "no career is in sector 'magic'"),
+        ("sector-sort", "hospitality", "magic", "no career is in sector 'magic'"),
         ("jargon-buster", "word: salary", "word: fixed", "meaning contains the word 'fixed'"),
         ("robot-route", "S..P", "...P", "exactly one S"),
         ("robot-route", "S..P", "S.P", "equal lengths"),
