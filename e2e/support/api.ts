@@ -9,13 +9,14 @@ export async function callApi<Result = any>(
   method: HttpMethod,
   path: string,
   body?: unknown,
+  occurredAt = new Date(),
 ): Promise<Result> {
   const response = await fetch(apiUrl + path, {
     method,
     headers: {
       'Content-Type': 'application/json',
       'Idempotency-Key': randomUUID(),
-      'Occurred-At': new Date().toISOString(),
+      'Occurred-At': occurredAt.toISOString(),
       ...(session && { Authorization: `Bearer ${session.accessToken}` }),
     },
     body: JSON.stringify(body),
