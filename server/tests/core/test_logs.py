@@ -3,6 +3,7 @@ import logging
 import os
 
 import pytest
+from fastapi.testclient import TestClient
 from sqlalchemy.exc import IntegrityError
 
 from app.core.logs import JsonFormatter
@@ -57,6 +58,14 @@ def test_tokens_and_search_text_are_not_logged(api, log_path, path):
     wait_for_entry(log_path, send_request(api, "GET", path))
 
     assert PRIVATE_TEXT not in log_path.read_text()
+
+
+def test_an_unhandled_error_is_answered_with_a_request_id(app, monkeypatch):
+    monkeypatch.setattr("app.health.router.Health", None)
+
+    response = TestClient(app, raise_server_exceptions=False).get("/health")
+
+    assert (response.status_code, len(response.headers["X-Request-Id"])) == (500, 32)
 
 
 def test_a_database_error_is_logged_by_number_without_its_values(session, caplog):

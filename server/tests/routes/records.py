@@ -55,6 +55,12 @@ class SchoolRecords:
     private_values: list[str]
     school_values: list[str]
 
+    def get_ids(self, operation_id: str) -> dict[str, Any]:
+        if operation_id == "claimQuest":
+            # On a student's board, a class quest's id has a prefix.
+            return {"quest_id": f"school:{self.ids['quest_id']}"}
+        return self.ids
+
     def get_member(self, role: Role) -> User:
         """Return someone of the school other than `owner`."""
         staff = {Role.TEACHER: self.teacher, Role.MODERATOR: self.moderator}

@@ -20,7 +20,7 @@ def list_operation_ids(*scopes):
 def call_operation(caller, operation_id, records, **body_changes):
     method, path = OPERATIONS[operation_id]
     body = VALID_BODIES[operation_id] | body_changes if operation_id in VALID_BODIES else None
-    return caller.request(method, path.format(**records.ids), json=body)
+    return caller.request(method, path.format(**records.get_ids(operation_id)), json=body)
 
 
 def read_outcome(response):

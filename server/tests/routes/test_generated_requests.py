@@ -43,7 +43,7 @@ def combine_bodies(generated_body, valid_body, data):
     return valid_body | {key: generated_body[key]}
 
 
-@pytest.mark.parametrize("operation_id", filter(has_input, EXPECTED_ACCESS))
+@pytest.mark.parametrize("operation_id", list(filter(has_input, EXPECTED_ACCESS)))
 def test_no_generated_request_causes_a_server_error(school_records, sign_in, caplog, operation_id):
     method, path = OPERATIONS[operation_id]
     roles = EXPECTED_ACCESS[operation_id].roles or tuple(Role)
@@ -56,7 +56,7 @@ def test_no_generated_request_causes_a_server_error(school_records, sign_in, cap
     @given(strategies.one_of(cases), strategies.sampled_from(roles), strategies.data())
     def send_request(case, role, data):
         if data.draw(strategies.integers(0, 3)) < 3:
-            insert_real_ids(case, school_records.ids)
+            insert_real_ids(case, school_records.get_ids(operation_id))
         if data.draw(strategies.booleans()):
             case.body = combine_bodies(case.body, VALID_BODIES.get(operation_id), data)
         body = None if isinstance(case.body, NotSet) else case.body

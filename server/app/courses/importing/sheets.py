@@ -33,7 +33,9 @@ class Cells:
     """One row. Each `find_` method returns None for a blank cell; `get_` requires a value."""
 
     def __init__(self, values: Mapping[str, str]) -> None:
-        self._values = {column: " ".join(value.split()) for column, value in values.items()}
+        self._values = {
+            column: " ".join(value.replace("\0", " ").split()) for column, value in values.items()
+        }
 
     def build_error(self, column: str, expectation: str) -> SpreadsheetError:
         return SpreadsheetError(f"{column} is {self._values[column]!r}; expected {expectation}.")
