@@ -7,6 +7,7 @@ import {
 import { createErrorResponse } from '../../../dev/fakeApi/FakeApi';
 import { FakeSocket } from '../../../dev/fakeApi/FakeSocket';
 import { createProfile } from '../../../dev/fakeApi/records';
+import * as messageListModule from '../../../src/components/chat/MessageList';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
 
@@ -65,6 +66,18 @@ test('check 7: a held message is marked as pending for its sender', async () => 
   expect(
     await screen.findByText('Pending. Only you can see this'),
   ).toBeOnTheScreen();
+});
+
+test('a keystroke does not render the messages', async () => {
+  const renderMessageList = jest.spyOn(messageListModule, 'MessageList');
+  await openRoom();
+  const renderCount = renderMessageList.mock.calls.length;
+
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Hi');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hi');
+  expect(renderCount).toBeGreaterThan(0);
+  expect(renderMessageList).toHaveBeenCalledTimes(renderCount);
 });
 
 test('a sender in distress sees the help lines', async () => {

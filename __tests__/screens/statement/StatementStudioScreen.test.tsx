@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
+import * as screenModule from '../../../src/components/layout/Screen';
 import { colors } from '../../../src/theme/tokens';
 import { createStudio } from '../../support/courseRecords';
 import { createTestDevice } from '../../support/createTestDevice';
@@ -46,6 +47,18 @@ test('a paste past the limit leaves the text intact and says by how much', async
 
   expect(field).toHaveDisplayValue(half + half);
   expect(screen.getByText(/200 characters over the limit/)).toBeOnTheScreen();
+});
+
+test('a keystroke does not render the screen around the editor', async () => {
+  const renderScreen = jest.spyOn(screenModule, 'Screen');
+  const { field } = await openStudio('Hell');
+  const renderCount = renderScreen.mock.calls.length;
+
+  fireEvent.changeText(field, 'Hello');
+
+  expect(screen.getByText('5 / 4,000')).toBeOnTheScreen();
+  expect(renderCount).toBeGreaterThan(0);
+  expect(renderScreen).toHaveBeenCalledTimes(renderCount);
 });
 
 test('the counter adds up all the answers', async () => {

@@ -1,29 +1,31 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { DocumentSaveStatus } from '../../hooks/useDocument';
 import { colors, sizes } from '../../theme/tokens';
 import { ProgressBar } from '../common/ProgressBar';
 import { ThemedText } from '../common/ThemedText';
 import { DocumentStatus } from '../feedback/DocumentStatus';
 import { Notice } from '../feedback/Notice';
 import { Row } from '../layout/Row';
+import { useStatementDraft } from './StatementDraftContext';
 
 interface CharacterCounterProps {
-  count: number;
   max: number;
-  /** How far the last edit would have passed `max`, if it was refused. */
-  excessCount: number;
-  status: DocumentSaveStatus;
 }
 
 export function CharacterCounter({
-  count,
   max,
-  excessCount,
-  status,
-}: CharacterCounterProps): ReactElement {
+}: CharacterCounterProps): ReactElement | null {
   const { t } = useTranslation('statement');
+  const {
+    query,
+    totalCharacters: count,
+    excessCount,
+    status,
+  } = useStatementDraft();
+  if (!query.data) {
+    return null;
+  }
   const isFull = count >= max;
   const isOneKeyOver = isFull && excessCount === 1;
 

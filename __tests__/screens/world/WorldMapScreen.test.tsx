@@ -1,0 +1,28 @@
+import { act, screen } from '@testing-library/react-native';
+import { createTestDevice } from '../../support/createTestDevice';
+import { renderApp } from '../../support/renderApp';
+
+const STORAGE_WRITE_TIME_MS = 5000;
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('the map draws from storage before the server answers', async () => {
+  const device = createTestDevice();
+  device.records.world.nextUp = {
+    title: 'Paramedic',
+    art: 'ambulance',
+    target: { screen: 'CareerProfile', id: 'paramedic' },
+  };
+  const { unmount } = await renderApp({ device });
+  await screen.findByText(/Paramedic/);
+  await act(() => jest.advanceTimersByTimeAsync(STORAGE_WRITE_TIME_MS));
+  unmount();
+  for (const route of ['GET /me', 'GET /world']) {
+    device.api.addRoute(route, () => new Promise(() => {}));
+  }
+
+  await renderApp({ device });
+
+  expect(screen.getByText(/Paramedic/)).toBeOnTheScreen();
+});
