@@ -1,20 +1,28 @@
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 
 from sqlalchemy import event
 
 from app.core.database import get_engine
 
 
+@contextmanager
+def record_statements() -> Iterator[list[str]]:
+    """Yield a list that collects the SQL statements that run inside the block."""
+    statements: list[str] = []
+
+    def record_statement(statement: str, **arguments: object) -> None:
+        statements.append(statement)
+
+    event.listen(get_engine(), "before_cursor_execute", record_statement, named=True)
+    try:
+        yield statements
+    finally:
+        event.remove(get_engine(), "before_cursor_execute", record_statement)
+
+
 def count_statements(action: Callable[[], object]) -> int:
     """Return the number of SQL statements that `action` runs."""
-    calls = []
-
-    def record_call(*arguments: object) -> None:
-        calls.append(arguments)
-
-    event.listen(get_engine(), "before_cursor_execute", record_call)
-    try:
+    with record_statements() as statements:
         action()
-    finally:
-        event.remove(get_engine(), "before_cursor_execute", record_call)
-    return len(calls)
+    return len(statements)
