@@ -42,8 +42,8 @@ def list_career_activities(
     career_id: str, user: CurrentStudent, session: DatabaseSession
 ) -> CareerSuggestions:
     career = get_career(session, career_id)
-    items = suggest_activities(ACTIVITIES.get(session), career.id, career.sector_id)
-    return CareerSuggestions(sector_id=career.sector_id, items=items)
+    items = suggest_activities(ACTIVITIES.get(session), career.id, career.sector)
+    return CareerSuggestions(sector_id=career.sector, items=items)
 
 
 @router.get("/activities/{activity_id}")

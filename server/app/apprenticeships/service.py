@@ -1,13 +1,11 @@
 from datetime import datetime
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from app.apprenticeships.content import SOURCE, STANDARDS, StandardContent
 from app.apprenticeships.schemas import ApprenticeshipDetails, ApprenticeshipSummary
-from app.careers.models import Career
 from app.careers.search import rank_titles
-from app.careers.service import get_career, list_career_summaries, list_sectors
+from app.careers.service import get_career, get_sector_names, list_careers, summarize_careers
 from app.core.errors import NotFoundError
 from app.progression.queries import has_activity
 from app.progression.rules import ActivityKind
@@ -38,12 +36,13 @@ def search_standards(
 
 def get_details(session: Session, user: User, reference: str) -> ApprenticeshipDetails:
     standard = get_standard(session, reference)
-    rows = session.execute(select(Career.id, Career.apprenticeship_references))
-    career_ids = [career_id for career_id, references in rows if reference in references]
+    careers = [
+        item for item in list_careers(session) if reference in item.apprenticeship_references
+    ]
     return ApprenticeshipDetails(
         **dict(standard),
         source=SOURCE.get(session),
-        careers=list_career_summaries(session, user, career_ids=career_ids),
+        careers=summarize_careers(session, user, careers),
         is_explored=has_activity(session, user.id, ActivityKind.APPRENTICESHIP_EXPLORED, reference),
     )
 
@@ -67,11 +66,11 @@ def _rank_standards(
         return [exact_match]
 
     titles = {item.reference: [item.title] for item in standards}
-    careers = select(Career.title, Career.alternative_titles, Career.apprenticeship_references)
-    for title, alternative_titles, references in session.execute(careers):
-        for reference in titles.keys() & references:
-            titles[reference] += [title, *alternative_titles]
-    sector_names = {sector.id: sector.name for sector in list_sectors(session)}
+    for career in list_careers(session):
+        for reference in career.apprenticeship_references:
+            if reference in titles:
+                titles[reference] += [career.title, *career.alternative_titles]
+    sector_names = get_sector_names(session)
     ranked_references = rank_titles(
         query, titles, {item.reference: sector_names[item.sector] for item in standards}
     )

@@ -49,11 +49,11 @@ def build_progress(session: Session, user: User, now: datetime) -> ArcadeProgres
         .where(is_own_play)
         .group_by(LedgerEntry.ref_id)
     )
+    latest_play_id = select(func.max(LedgerEntry.id)).where(is_own_play).correlate(None)
     latest_play = session.execute(
-        select(LedgerEntry.ref_id.label("game_id"), LedgerEntry.score, LedgerEntry.xp)
-        .where(is_own_play)
-        .order_by(LedgerEntry.id.desc())
-        .limit(1)
+        select(LedgerEntry.ref_id.label("game_id"), LedgerEntry.score, LedgerEntry.xp).where(
+            LedgerEntry.id == latest_play_id.scalar_subquery()
+        )
     ).first()
     xp_today = session.scalar(
         select(func.sum(LedgerEntry.xp)).where(

@@ -1,9 +1,7 @@
 from typing import Annotated
 
 from pydantic import Field
-from sqlalchemy.orm import Session
 
-from app.careers.models import Career, Sector
 from app.careers.schemas import (
     DayEntry,
     EntryRoute,
@@ -14,7 +12,6 @@ from app.careers.schemas import (
     WorkingHours,
 )
 from app.catalogue.documents import ContentDocument
-from app.catalogue.importer import Importer, sync_rows
 from app.catalogue.reader import ContentModel, ContentReader
 from app.core.schemas import ArtName, Slug
 from app.core.vocabulary import Skill
@@ -44,11 +41,6 @@ def load_sectors(reader: ContentReader) -> list[SectorSummary]:
     return reader.read_items("sectors.yaml", SectorSummary)
 
 
-def store_sectors(session: Session, sectors: list[SectorSummary]) -> None:
-    rows = [{**dict(sector), "position": position} for position, sector in enumerate(sectors)]
-    sync_rows(session, Sector, rows)
-
-
 def load_careers(reader: ContentReader, sectors: list[SectorSummary]) -> list[CareerContent]:
     careers = reader.read_items("careers/*.yaml", CareerContent)
     sector_ids = {sector.id for sector in sectors}
@@ -61,18 +53,13 @@ def load_careers(reader: ContentReader, sectors: list[SectorSummary]) -> list[Ca
     return careers
 
 
-def store_careers(session: Session, careers: list[CareerContent]) -> None:
-    rows = [dict(career) for career in careers]
-    for row in rows:
-        row["sector_id"] = row.pop("sector")
-    sync_rows(session, Career, rows)
-
-
 def load_uk_median_pay(reader: ContentReader) -> MedianPay:
     return reader.read_file("uk_median_pay.yaml", MedianPay)
 
 
-SECTORS = Importer("sectors", load_sectors, store_sectors)
-CAREERS = Importer("careers", load_careers, store_careers, requires=(SECTORS,))
+SECTOR_LIST = ContentDocument("sectors", list[SectorSummary], load_sectors)
+SECTORS = SECTOR_LIST.importer
+CAREER_LIST = ContentDocument("careers", list[CareerContent], load_careers, requires=(SECTORS,))
+CAREERS = CAREER_LIST.importer
 UK_MEDIAN_PAY = ContentDocument("uk-median-pay", MedianPay, load_uk_median_pay)
 IMPORTERS = [SECTORS, CAREERS, UK_MEDIAN_PAY.importer]

@@ -1,11 +1,10 @@
 import random
 
-from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
-from app.careers.models import Career
+from app.careers.service import list_careers
 from app.core.clock import to_uk_date
-from app.progression.models import LedgerEntry
+from app.progression.queries import get_recorded_ref_ids
 from app.progression.rules import ActivityKind
 from app.world.events import NextUpPriority, WorldDraft, world_requested
 from app.world.schemas import NavigationTarget, NextUp
@@ -13,14 +12,8 @@ from app.world.schemas import NavigationTarget, NextUp
 
 @world_requested.connect
 def suggest_unexplored_career(session: Session, draft: WorldDraft) -> None:
-    is_explored = exists().where(
-        LedgerEntry.user_id == draft.user.id,
-        LedgerEntry.kind == ActivityKind.CAREER_EXPLORED,
-        LedgerEntry.ref_id == Career.id,
-    )
-    careers = session.execute(
-        select(Career.id, Career.title, Career.art).where(~is_explored).order_by(Career.id)
-    ).all()
+    explored_ids = get_recorded_ref_ids(session, draft.user.id, ActivityKind.CAREER_EXPLORED)
+    careers = [career for career in list_careers(session) if career.id not in explored_ids]
     if not careers:
         return
     # Seeded, so that the card does not change each time the map is opened.

@@ -27,8 +27,9 @@ def list_careers(
     query: Annotated[str, Query(max_length=200)] = "",
     sector: str | None = None,
 ) -> Page[CareerSummary]:
-    careers = service.search_careers(session, user, query, sector)
-    return Page(items=page_range.slice_items(careers), total_count=len(careers))
+    careers = service.search_careers(session, query, sector)
+    items = service.summarize_careers(session, user, page_range.slice_items(careers))
+    return Page(items=items, total_count=len(careers))
 
 
 @router.get("/careers/{career_id}")

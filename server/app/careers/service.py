@@ -1,11 +1,9 @@
-from collections.abc import Collection
+from collections.abc import Iterable
 from datetime import datetime
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from app.careers.content import UK_MEDIAN_PAY
-from app.careers.models import Career, Sector
+from app.careers.content import CAREER_LIST, SECTOR_LIST, UK_MEDIAN_PAY, CareerContent
 from app.careers.schemas import CareerProfile, CareerSummary, SectorSummary
 from app.careers.search import rank_titles
 from app.core.errors import NotFoundError
@@ -17,50 +15,53 @@ from app.users.models import User
 
 
 def list_sectors(session: Session) -> list[SectorSummary]:
-    sectors = session.scalars(select(Sector).order_by(Sector.position))
-    return [SectorSummary.model_validate(sector) for sector in sectors]
+    return SECTOR_LIST.get(session)
 
 
-def get_career(session: Session, career_id: str) -> Career:
-    career = session.get(Career, career_id)
-    if career is None:
-        raise NotFoundError("career_not_found", "We couldn't find that career.")
-    return career
+def get_sector_names(session: Session) -> dict[str, str]:
+    return {sector.id: sector.name for sector in list_sectors(session)}
 
 
-def list_career_summaries(
-    session: Session,
-    user: User,
-    *,
-    career_ids: Collection[str] | None = None,
-    sector_id: str | None = None,
+def list_careers(session: Session) -> list[CareerContent]:
+    """Return every career, ordered by title."""
+    return sorted(CAREER_LIST.get(session), key=lambda career: career.title.casefold())
+
+
+def get_career(session: Session, career_id: str) -> CareerContent:
+    for career in CAREER_LIST.get(session):
+        if career.id == career_id:
+            return career
+    raise NotFoundError("career_not_found", "We couldn't find that career.")
+
+
+def summarize_careers(
+    session: Session, user: User, careers: Iterable[CareerContent]
 ) -> list[CareerSummary]:
-    """Return the careers that pass the filters, ordered by title."""
-    statement = select(
-        Career.id, Career.title, Career.alternative_titles, Career.sector_id, Career.art, Career.pay
-    ).order_by(Career.title)
-    if career_ids is not None:
-        statement = statement.where(Career.id.in_(career_ids))
-    if sector_id:
-        statement = statement.where(Career.sector_id == sector_id)
     explored_ids = get_recorded_ref_ids(session, user.id, ActivityKind.CAREER_EXPLORED)
     return [
-        CareerSummary(**row, is_explored=row["id"] in explored_ids)
-        for row in session.execute(statement).mappings()
+        CareerSummary(
+            id=career.id,
+            title=career.title,
+            alternative_titles=career.alternative_titles,
+            sector_id=career.sector,
+            art=career.art,
+            pay=career.pay,
+            is_explored=career.id in explored_ids,
+        )
+        for career in careers
     ]
 
 
-def search_careers(
-    session: Session, user: User, query: str, sector_id: str | None = None
-) -> list[CareerSummary]:
-    careers = list_career_summaries(session, user, sector_id=sector_id)
+def search_careers(session: Session, query: str, sector_id: str | None) -> list[CareerContent]:
+    """Order by relevance with a `query`, and otherwise by title."""
+    careers = [item for item in list_careers(session) if not sector_id or item.sector == sector_id]
     if not query.strip():
         return careers
-    sector_names = {sector.id: sector.name for sector in list_sectors(session)}
+    sector_names = get_sector_names(session)
     ranked_ids = rank_titles(
         query,
         {career.id: [career.title, *career.alternative_titles] for career in careers},
-        {career.id: sector_names[career.sector_id] for career in careers},
+        {career.id: sector_names[career.sector] for career in careers},
     )
     careers_by_id = {career.id: career for career in careers}
     return [careers_by_id[career_id] for career_id in ranked_ids]
@@ -68,19 +69,18 @@ def search_careers(
 
 def get_career_profile(session: Session, user: User, career_id: str) -> CareerProfile:
     career = get_career(session, career_id)
-    career_ids = [career.id, *career.similar_career_ids]
-    summaries = list_career_summaries(session, user, career_ids=career_ids)
-    summary, *similar_careers = sorted(summaries, key=lambda item: career_ids.index(item.id))
+    similar_careers = [get_career(session, similar_id) for similar_id in career.similar_career_ids]
+    summary, *similar_summaries = summarize_careers(session, user, [career, *similar_careers])
     return CareerProfile(
         **dict(summary),
-        sector_name=session.get_one(Sector, career.sector_id).name,
+        sector_name=get_sector_names(session)[career.sector],
         summary=career.summary,
         hours=career.hours,
         day=career.day,
         skills=career.skills,
         school_subjects=career.school_subjects,
         routes=career.routes,
-        similar_careers=similar_careers,
+        similar_careers=similar_summaries,
         uk_median_pay=UK_MEDIAN_PAY.get(session),
     )
 

@@ -3,14 +3,31 @@ from collections.abc import Callable
 from typing import Any, Generic, TypeVar
 
 from pydantic import TypeAdapter
-from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy import event, select
+from sqlalchemy.orm import Session, SessionTransaction
 
 from app.catalogue.importer import Importer
 from app.catalogue.models import StoredDocument
 from app.core.errors import UnavailableError
 
+CHECKSUMS_KEY = "content_checksums"
+
 ContentT = TypeVar("ContentT")
+
+
+def _get_checksums(session: Session) -> dict[str, str]:
+    """Return every document's checksum by name. A transaction reads them once."""
+    checksums: dict[str, str] | None = session.info.get(CHECKSUMS_KEY)
+    if checksums is None:
+        rows = session.execute(select(StoredDocument.name, StoredDocument.checksum))
+        checksums = session.info[CHECKSUMS_KEY] = dict(rows.all())
+    return checksums
+
+
+@event.listens_for(Session, "after_transaction_end")
+def _discard_checksums(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is None:
+        session.info.pop(CHECKSUMS_KEY, None)
 
 
 class ContentDocument(Generic[ContentT]):
@@ -33,9 +50,7 @@ class ContentDocument(Generic[ContentT]):
 
     def get(self, session: Session) -> ContentT:
         """Return the imported content. It is shared between requests: do not mutate it."""
-        checksum = session.scalar(
-            select(StoredDocument.checksum).where(StoredDocument.name == self.name)
-        )
+        checksum = _get_checksums(session).get(self.name)
         if checksum is None:
             raise UnavailableError("content_missing", "This isn't ready yet. Try again later.")
         if self._cache is None or self._cache[0] != checksum:
@@ -49,3 +64,4 @@ class ContentDocument(Generic[ContentT]):
         session.merge(
             StoredDocument(name=self.name, checksum=checksum, json_text=json_bytes.decode())
         )
+        session.info.pop(CHECKSUMS_KEY, None)

@@ -1,17 +1,15 @@
 """Imports the catalogue. Each domain lists its `IMPORTERS` in `app/<domain>/content.py`."""
 
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Callable
 from dataclasses import dataclass
 from graphlib import TopologicalSorter
 from pathlib import Path
 from typing import Any, Generic, TypeVar
 
-from sqlalchemy import inspect, select
 from sqlalchemy.orm import Session
 
 from app.catalogue.reader import ContentError, ContentReader
 from app.core.discovery import import_domain_modules
-from app.core.tables import Base
 
 ContentT = TypeVar("ContentT")
 
@@ -57,18 +55,3 @@ def import_catalogue(session: Session, directory: Path) -> list[str]:
         importer.store(session, content)
         session.flush()
     return [importer.name for importer in catalogue]
-
-
-def sync_rows(session: Session, model: type[Base], rows: Sequence[Mapping[str, Any]]) -> None:
-    """Make the table of `model` equal `rows`, matched by its single-column primary key."""
-    (key_column,) = inspect(model).primary_key
-    stored_rows = {getattr(row, key_column.name): row for row in session.scalars(select(model))}
-    for values in rows:
-        stored_row = stored_rows.pop(values[key_column.name], None)
-        if stored_row is None:
-            session.add(model(**values))
-        else:
-            for attribute, value in values.items():
-                setattr(stored_row, attribute, value)
-    for removed_row in stored_rows.values():
-        session.delete(removed_row)

@@ -86,9 +86,10 @@ def build_message_views(
     if not messages:
         return []
     author_ids = {message.user_id for message in messages}
+    author_columns = (getattr(User, name) for name in ChatPlayer.model_fields)
     authors = {
         author.id: ChatPlayer.model_validate(author)
-        for author in session.scalars(select(User).where(User.id.in_(author_ids)))
+        for author in session.execute(select(*author_columns).where(User.id.in_(author_ids)))
     }
     reaction_counts: dict[int, list[ChatReactionCount]] = defaultdict(list)
     own_reactions: dict[int, ReactionKind] = {}

@@ -36,7 +36,7 @@ def list_recent_activities(session: Session, student_id: UUID) -> list[StudentAc
     entries = session.scalars(
         select(LedgerEntry)
         .where(LedgerEntry.user_id == student_id, LedgerEntry.kind.in_(RECORDED_KINDS))
-        .order_by(LedgerEntry.occurred_at.desc(), LedgerEntry.id.desc())
+        .order_by(LedgerEntry.occurred_on.desc(), LedgerEntry.id.desc())
         .limit(RECENT_ACTIVITY_COUNT)
     )
     return [

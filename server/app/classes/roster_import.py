@@ -44,9 +44,12 @@ def plan_import(
 ) -> list[PlannedRow]:
     school = session.get_one(School, school_class.school_id)
     usernames = get_usernames(session, school)
+    has_listed_birth_date = User.birth_date.in_({row.birth_date for row in rows})
     students = {
         _build_key(member.first_name, member.last_name, user.birth_date): Student(user, member)
-        for user, member in list_students(session, User.school_id == school.id)
+        for user, member in list_students(
+            session, User.school_id == school.id, has_listed_birth_date
+        )
     }
     distinct_rows = {_build_key(row.first_name, row.last_name, row.birth_date): row for row in rows}
     plan = []

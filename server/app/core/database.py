@@ -33,6 +33,8 @@ def get_engine() -> Engine:
         isolation_level="READ COMMITTED",
         pool_size=settings.database_pool_size,
         pool_pre_ping=True,
+        # A session always ends its own transaction, so the pool's ROLLBACK is a wasted round trip.
+        pool_reset_on_return=None,
         hide_parameters=True,
         connect_args={"charset": "utf8mb4", "connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )

@@ -8,9 +8,16 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import JSON, Dialect, Enum, MetaData, TypeDecorator, Uuid
 from sqlalchemy.dialects.mysql import DATETIME
+from sqlalchemy.ext.compiler import compiles
 from sqlalchemy.orm import DeclarativeBase
 
 SLUG_LENGTH = 80
+
+
+@compiles(Uuid, "mysql")
+def compile_uuid(column_type: Uuid[UUID], compiler: object, **options: object) -> str:
+    """Most indexes start with a UUID, and MySQL compares bytes much faster than Unicode text."""
+    return "CHAR(32) CHARACTER SET ascii COLLATE ascii_bin"
 
 
 class UtcDateTime(TypeDecorator[datetime]):

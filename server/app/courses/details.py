@@ -3,10 +3,9 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from app.careers.models import Career
+from app.careers.service import list_careers
 from app.core.errors import InvalidInputError
 from app.courses.listing import CourseListing
 from app.courses.models import Course, Requirement
@@ -69,11 +68,10 @@ def list_ranks(snapshot: CatalogueSnapshot, listing: CourseListing) -> list[Cour
 def list_related_careers(session: Session, listing: CourseListing) -> list[RelatedCareer]:
     """Put first the careers whose main subject this is, and whose main route is a degree."""
     course_codes = {*listing.specialism_codes, *listing.subject_codes}
-    statement = select(
-        Career.id, Career.title, Career.art, Career.course_subject_codes, Career.routes
-    ).order_by(Career.title)
     careers = [
-        row for row in session.execute(statement) if course_codes & set(row.course_subject_codes)
+        row
+        for row in list_careers(session)
+        if not course_codes.isdisjoint(row.course_subject_codes)
     ]
     careers.sort(
         key=lambda row: (

@@ -17,6 +17,7 @@ from app.courses.listing import CourseListing
 from app.courses.models import Course, Requirement
 from app.courses.providers import ProviderProfile, load_providers
 from app.courses.rankings.queries import LeagueRank, load_ranks
+from app.courses.rankings.rules import OVERALL
 from app.courses.search.index import CourseIndex
 from app.courses.state import get_catalogue_version
 
@@ -37,6 +38,8 @@ class CatalogueSnapshot:
     league_table_codes: set[str]
     listings: dict[str, CourseListing]
     course_counts: Counter[str]
+    # The providers with a current course, by subject code.
+    ukprns_by_subject: dict[str, set[str]]
     index: CourseIndex
 
     def get_listing(self, course_id: str) -> CourseListing:
@@ -90,6 +93,10 @@ def build_snapshot(session: Session, version: UUID | None) -> CatalogueSnapshot:
         for course, points in session.execute(statement)
     }
     current_listings = [listing for listing in listings.values() if not listing.is_withdrawn]
+    ukprns_by_subject: dict[str, set[str]] = {}
+    for listing in current_listings:
+        for code in (OVERALL, *listing.subject_codes):
+            ukprns_by_subject.setdefault(code, set()).add(listing.provider_ukprn)
     return CatalogueSnapshot(
         version=version,
         reference=reference,
@@ -98,6 +105,7 @@ def build_snapshot(session: Session, version: UUID | None) -> CatalogueSnapshot:
         league_table_codes={subject_code for subject_code, _ in ranks},
         listings=listings,
         course_counts=Counter(code for item in current_listings for code in item.subject_codes),
+        ukprns_by_subject=ukprns_by_subject,
         index=CourseIndex(current_listings, reference.synonyms),
     )
 

@@ -23,11 +23,7 @@ def get_league_table(session: Session, subject_code: str) -> LeagueTable:
     if subject_code != OVERALL and subject_code not in snapshot.reference.subjects:
         raise NotFoundError("subject_not_found", "We couldn't find that subject.")
     entries = list_entries(session, subject_code)
-    teaching_ukprns = {
-        listing.provider_ukprn
-        for listing in snapshot.listings.values()
-        if not listing.is_withdrawn and subject_code in (OVERALL, *listing.subject_codes)
-    }
+    teaching_ukprns = snapshot.ukprns_by_subject.get(subject_code, set())
     rows = [
         LeagueTableRow(
             provider_ukprn=provider.ukprn,

@@ -7,8 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from app.careers.models import Career
-from app.careers.service import get_career, list_career_summaries
+from app.careers.service import get_career, list_careers, summarize_careers
 from app.core.errors import InvalidInputError
 from app.matching import rules
 from app.matching.content import INTEREST_CARDS
@@ -57,12 +56,13 @@ def get_match_result(session: Session, user: User) -> MatchResult | None:
     ranking = rules.rank_careers(result.scores, _list_candidates(session))
     best_matches = rules.select_best_matches(ranking)
     surprises = rules.select_surprises(ranking, best_matches)
+    matches = _describe_matches(session, user, best_matches + surprises)
     return MatchResult(
         completed_at=result.completed_at,
         scores=[InterestResult(interest=key, score=result.scores[key]) for key in Interest],
         top_interests=_describe_top_interests(session, result),
-        matches=_describe_matches(session, user, best_matches),
-        surprises=_describe_matches(session, user, surprises),
+        matches=matches[: len(best_matches)],
+        surprises=matches[len(best_matches) :],
         interest_by_career_id={
             match.career_id: match.shared_interests[0]
             for match in ranking
@@ -87,10 +87,9 @@ def count_top_interests(session: Session, user_ids: Collection[UUID]) -> list[In
 
 
 def _list_candidates(session: Session) -> list[Candidate]:
-    rows = session.execute(select(Career.id, Career.sector_id, Career.interests))
     return [
-        Candidate(career_id, sector_id, {key: getattr(profile, key) for key in Interest})
-        for career_id, sector_id, profile in rows
+        Candidate(item.id, item.sector, {key: getattr(item.interests, key) for key in Interest})
+        for item in list_careers(session)
     ]
 
 
@@ -106,14 +105,14 @@ def _describe_top_interests(session: Session, result: QuizResult) -> list[TopInt
 
 
 def _describe_matches(session: Session, user: User, matches: Sequence[Match]) -> list[CareerMatch]:
-    careers = list_career_summaries(session, user, career_ids=[item.career_id for item in matches])
-    careers_by_id = {career.id: career for career in careers}
+    careers = [get_career(session, match.career_id) for match in matches]
+    summaries = summarize_careers(session, user, careers)
     return [
         CareerMatch(
-            career=careers_by_id[match.career_id],
-            career_summary=get_career(session, match.career_id).summary,
+            career=summary,
+            career_summary=career.summary,
             strength=match.strength,
             shared_interests=match.shared_interests,
         )
-        for match in matches
+        for match, career, summary in zip(matches, careers, summaries, strict=True)
     ]

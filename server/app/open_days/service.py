@@ -1,12 +1,13 @@
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, tuple_
 from sqlalchemy.orm import Session
 
 from app.core.clock import to_uk_date
 from app.core.errors import ConflictError, InvalidFieldError
-from app.courses.snapshot import get_snapshot
+from app.courses.snapshot import CatalogueSnapshot, get_snapshot
 from app.open_days.calendar import build_calendar_entry, compute_reminder_time
 from app.open_days.models import Booking, OpenDay
 from app.open_days.schemas import BookingCreate, BookingSaved, OpenDayBooking, OpenDayEvent
@@ -33,10 +34,21 @@ def find_upcoming_bookings(session: Session, user_id: UUID, now: datetime) -> li
     return list(session.scalars(statement.order_by(Booking.day, Booking.created_at)))
 
 
-def describe_booking(session: Session, booking: Booking) -> OpenDayBooking:
+def describe_bookings(session: Session, bookings: Sequence[Booking]) -> list[OpenDayBooking]:
     snapshot = get_snapshot(session)
+    keys = [(snapshot.get_listing(row.course_id).provider_ukprn, row.day) for row in bookings]
+    statement = select(OpenDay).where(tuple_(OpenDay.provider_ukprn, OpenDay.day).in_(keys))
+    open_days = {(row.provider_ukprn, row.day): row for row in session.scalars(statement)}
+    return [
+        _describe_booking(snapshot, booking, open_days.get(key))
+        for booking, key in zip(bookings, keys, strict=True)
+    ]
+
+
+def _describe_booking(
+    snapshot: CatalogueSnapshot, booking: Booking, open_day: OpenDay | None
+) -> OpenDayBooking:
     course = snapshot.get_listing(booking.course_id)
-    open_day = session.get(OpenDay, (course.provider_ukprn, booking.day))
     url = (open_day.url if open_day else None) or snapshot.providers[course.provider_ukprn].website
     return OpenDayBooking(
         id=booking.id,
@@ -52,7 +64,7 @@ def describe_booking(session: Session, booking: Booking) -> OpenDayBooking:
 
 
 def list_bookings(session: Session, user_id: UUID, now: datetime) -> list[OpenDayBooking]:
-    return [describe_booking(session, row) for row in find_upcoming_bookings(session, user_id, now)]
+    return describe_bookings(session, find_upcoming_bookings(session, user_id, now))
 
 
 def book_open_day(
@@ -76,7 +88,7 @@ def book_open_day(
     reward = record_activity(
         session, user, ActivityKind.OPEN_DAY_BOOKED, course.id, course.provider_name, occurred_at
     )
-    return BookingSaved(booking=describe_booking(session, booking), reward=reward)
+    return BookingSaved(booking=describe_bookings(session, [booking])[0], reward=reward)
 
 
 def cancel_booking(session: Session, user: User, booking_id: UUID) -> None:

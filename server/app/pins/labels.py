@@ -3,8 +3,7 @@ from dataclasses import dataclass
 
 from sqlalchemy.orm import Session
 
-from app.careers.models import Sector
-from app.careers.service import get_career
+from app.careers.service import get_career, get_sector_names
 from app.courses.snapshot import get_snapshot
 from app.pins.models import PinKind
 from app.pins.schemas import PinRequest
@@ -20,8 +19,7 @@ class PinLabel:
 
 def build_career_label(session: Session, career_id: str) -> PinLabel:
     career = get_career(session, career_id)
-    sector = session.get_one(Sector, career.sector_id)
-    return PinLabel(career.id, career.title, sector.name, career.art)
+    return PinLabel(career.id, career.title, get_sector_names(session)[career.sector], career.art)
 
 
 def build_course_label(session: Session, course_id: str) -> PinLabel:

@@ -1,11 +1,12 @@
 from collections import defaultdict
 from datetime import datetime
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from app.core.signals import Signal
-from app.progression.models import Badge, LedgerEntry, UserBadge
+from app.progression.content import BADGE_LIST, BadgeContent
+from app.progression.models import LedgerEntry, UserBadge
 from app.progression.queries import load_player_progress
 from app.progression.schemas import BadgeSummary, Unlock
 from app.users.models import User
@@ -26,6 +27,11 @@ def get_earned_badge_ids(session: Session, user: User) -> set[str]:
     return set(session.scalars(select(UserBadge.badge_id).filter_by(user_id=user.id)))
 
 
+def list_unearned_badges(session: Session, user: User) -> list[BadgeContent]:
+    earned_ids = get_earned_badge_ids(session, user)
+    return [badge for badge in BADGE_LIST.get(session) if badge.id not in earned_ids]
+
+
 def award_certificate(
     session: Session, user: User, certificate: BadgeSummary, earned_at: datetime
 ) -> bool:
@@ -38,15 +44,15 @@ def award_certificate(
 
 def award_reached_badges(session: Session, user: User, entry: LedgerEntry) -> list[BadgeSummary]:
     """Award the content-defined badges whose rule holds now that `entry` is recorded."""
-    is_earned = exists().where(UserBadge.user_id == user.id, UserBadge.badge_id == Badge.id)
-    is_affected = or_(Badge.activity_kind == entry.kind, Badge.activity_kind.is_(None))
-    candidates = session.scalars(
-        select(Badge).where(is_affected, ~is_earned).order_by(Badge.position)
-    ).all()
+    candidates = [
+        badge
+        for badge in list_unearned_badges(session, user)
+        if badge.rule.activity in (entry.kind, None)
+    ]
     progress = load_player_progress(
         session,
         user,
-        {badge.activity_kind for badge in candidates if badge.activity_kind},
+        {badge.rule.activity for badge in candidates if badge.rule.activity},
         include_skills=bool(entry.skill_xp) and any(badge.rule.skill_level for badge in candidates),
     )
     reached_badges = [

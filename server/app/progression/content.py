@@ -1,12 +1,10 @@
 from pydantic import Field
-from sqlalchemy.orm import Session
 
-from app.catalogue.importer import Importer, sync_rows
+from app.catalogue.documents import ContentDocument
 from app.catalogue.reader import ContentModel, ContentReader
 from app.core.schemas import ArtName, Slug
 from app.core.vocabulary import District
 from app.progression.milestones import Milestone
-from app.progression.models import Badge
 
 
 class BadgeContent(ContentModel):
@@ -29,13 +27,6 @@ def check_badge_reference(
         reader.report_problem(item, "badge_id", f"unknown badge {badge_id!r}")
 
 
-def store_badges(session: Session, badges: list[BadgeContent]) -> None:
-    rows = [
-        {**dict(badge), "position": position, "activity_kind": badge.rule.activity}
-        for position, badge in enumerate(badges)
-    ]
-    sync_rows(session, Badge, rows)
-
-
-BADGES = Importer("badges", load_badges, store_badges)
+BADGE_LIST = ContentDocument("badges", list[BadgeContent], load_badges)
+BADGES = BADGE_LIST.importer
 IMPORTERS = [BADGES]

@@ -5,8 +5,7 @@ from sqlalchemy import BigInteger, ForeignKey, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.core.tables import SLUG_LENGTH, Base, PydanticJson
-from app.core.vocabulary import District, Region, Skill
-from app.progression.milestones import Milestone
+from app.core.vocabulary import Region, Skill
 from app.progression.rules import ActivityKind
 from app.users.models import user_id_column
 
@@ -19,7 +18,8 @@ class LedgerEntry(Base):
 
     __tablename__ = "ledger_entries"
     __table_args__ = (
-        Index(None, "user_id", "kind", "ref_id"),
+        # With `score`, best scores are read from the index alone.
+        Index(None, "user_id", "kind", "ref_id", "score"),
         Index(None, "user_id", "occurred_on"),
     )
 
@@ -80,20 +80,6 @@ class WeeklyScore(Base):
     is_hidden: Mapped[bool] = mapped_column(default=False)
     xp: Mapped[int]
     statement_item_count: Mapped[int] = mapped_column(default=0)
-
-
-class Badge(Base):
-    __tablename__ = "badges"
-
-    id: Mapped[str] = mapped_column(String(SLUG_LENGTH), primary_key=True)
-    position: Mapped[int]
-    name: Mapped[str] = mapped_column(String(TITLE_LENGTH))
-    description: Mapped[str] = mapped_column(String(300))
-    art: Mapped[str] = mapped_column(String(SLUG_LENGTH))
-    district: Mapped[District | None]
-    rule: Mapped[Milestone] = mapped_column(PydanticJson(Milestone))
-    # A copy of `rule.activity`, to select the badges that an activity can earn.
-    activity_kind: Mapped[ActivityKind | None]
 
 
 class UserBadge(Base):

@@ -1,10 +1,11 @@
 """Measures quests against a player's ledger, and draws the daily quests."""
 
 import random
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 from datetime import date, datetime, timedelta
+from functools import cached_property
 from typing import NamedTuple
 from uuid import UUID
 
@@ -37,9 +38,19 @@ class History:
     totals: Counter[Activity] = field(default_factory=Counter)
     recent_entries: list[tuple[Activity, datetime]] = field(default_factory=list)
 
+    @cached_property
+    def by_kind(self) -> defaultdict[ActivityKind, "History"]:
+        """A goal concerns one kind, so it need not scan the rest. Read it once fully loaded."""
+        histories: defaultdict[ActivityKind, History] = defaultdict(History)
+        for activity, count in self.totals.items():
+            histories[activity.kind].totals[activity] = count
+        for activity, time in self.recent_entries:
+            histories[activity.kind].recent_entries.append((activity, time))
+        return histories
+
     def count_before(self, instant: datetime) -> Counter[Activity]:
         later = Counter(activity for activity, time in self.recent_entries if time >= instant)
-        return self.totals - later
+        return self.totals - later if later else self.totals
 
     def count_during(self, period: Period) -> Counter[Activity]:
         return Counter(
@@ -69,6 +80,7 @@ def measure_class_goal(
     goal: Goal, history: History, period: Period, supply: Mapping[ActivityKind, int]
 ) -> int:
     """Count the work done in `period`, and earlier work where the student cannot do enough more."""
+    history = history.by_kind[goal.kind]
     can_start_afresh = not goal.counts_earlier_work and _has_supply(
         goal, history.count_before(period.start), supply
     )
@@ -82,14 +94,16 @@ def select_daily_quests(
     catalogue: QuestCatalogue, history: History, user_id: UUID, day: date
 ) -> list[QuestDefinition]:
     """Draw quests of different districts that the player could finish when `day` began."""
-    earlier_activities = history.count_before(get_uk_day_start(day))
-    earlier_kinds = {activity.kind for activity in earlier_activities}
+
+    def count_earlier(kind: ActivityKind) -> Counter[Activity]:
+        return history.by_kind[kind].count_before(get_uk_day_start(day))
+
     pool = catalogue.daily_quests
     quests: dict[District | None, QuestDefinition] = {}
     for quest in random.Random(f"{user_id}:{day}").sample(pool, len(pool)):
-        is_unlocked = quest.requires is None or quest.requires in earlier_kinds
+        is_unlocked = quest.requires is None or count_earlier(quest.requires)
         if is_unlocked and all(
-            _has_supply(goal, earlier_activities, catalogue.supply) for goal in quest.goals
+            _has_supply(goal, count_earlier(goal.kind), catalogue.supply) for goal in quest.goals
         ):
             quests.setdefault(quest.goals[0].district, quest)
         if len(quests) == DAILY_QUEST_COUNT:
@@ -100,7 +114,5 @@ def select_daily_quests(
 def _has_supply(
     goal: Goal, earlier_activities: Counter[Activity], supply: Mapping[ActivityKind, int]
 ) -> bool:
-    if goal.kind not in supply:
-        return True
-    used_count = sum(activity.kind == goal.kind for activity in earlier_activities)
-    return used_count + goal.count <= supply[goal.kind]
+    """`earlier_activities` are of the goal's kind."""
+    return goal.kind not in supply or len(earlier_activities) + goal.count <= supply[goal.kind]

@@ -134,7 +134,9 @@ def _list_challenges(catalogue: QuestCatalogue, history: History) -> list[Quest]
     quests = []
     active_districts = set()
     for definition in catalogue.challenges:
-        progress = [rules.measure_goal(goal, history.totals) for goal in definition.goals]
+        progress = [
+            rules.measure_goal(goal, history.by_kind[goal.kind].totals) for goal in definition.goals
+        ]
         quest_id = f"challenge:{definition.id}"
         quest = _build_quest(quest_id, QuestScope.CHALLENGE, definition, progress, history)
         if quest.state == QuestState.ACTIVE:

@@ -1,12 +1,13 @@
 from dataclasses import replace
 from datetime import datetime
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from app.core.clock import to_uk_date
-from app.progression.badges import collect_unlocks
-from app.progression.models import Badge, UserBadge
+from app.progression.badges import collect_unlocks, list_unearned_badges
+from app.progression.content import BADGE_LIST
+from app.progression.models import UserBadge
 from app.progression.queries import build_player_stats, load_player_progress
 from app.trophies.schemas import BadgeRequirement, EarnedCertificate, Trophy, TrophyCabinet
 from app.users.models import User
@@ -18,17 +19,18 @@ def list_unmet_requirements(
     session: Session, user: User, now: datetime
 ) -> dict[str, BadgeRequirement]:
     """Return the requirement of each badge that `user` has not earned, by badge id."""
-    is_earned = exists().where(UserBadge.user_id == user.id, UserBadge.badge_id == Badge.id)
+    badges = list_unearned_badges(session, user)
+    kinds = {badge.rule.activity for badge in badges if badge.rule.activity}
     # The stored streak outlives a gap until the next activity resets it.
     streak_days = build_player_stats(user, to_uk_date(now)).streak_days
-    progress = replace(load_player_progress(session, user), streak_days=streak_days)
+    progress = replace(load_player_progress(session, user, kinds), streak_days=streak_days)
     return {
         badge.id: BadgeRequirement(
             description=badge.description,
             progress=min(badge.rule.measure_progress(progress), badge.rule.target),
             target=badge.rule.target,
         )
-        for badge in session.scalars(select(Badge).where(~is_earned))
+        for badge in badges
     }
 
 
@@ -50,7 +52,7 @@ def build_cabinet(session: Session, user: User, now: datetime) -> TrophyCabinet:
             earned_at=earned_times.get(badge.id),
             requirement=requirements.get(badge.id),
         )
-        for badge in session.scalars(select(Badge).order_by(Badge.position))
+        for badge in BADGE_LIST.get(session)
     ]
     certificates = [
         EarnedCertificate(

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, String, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, MappedColumn, mapped_column
 
 from app.core.tables import Base, PydanticJson
@@ -29,6 +29,8 @@ class User(Base):
     __tablename__ = "users"
     __table_args__ = (
         UniqueConstraint("school_id", "username"),
+        # Finds a school's moderators, which every chat request does, without reading its students.
+        Index(None, "school_id", "role", "status"),
         CheckConstraint("coins >= 0", name="coins_not_negative"),
     )
 

@@ -2,11 +2,9 @@ import random
 from datetime import timedelta
 from uuid import uuid4
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from app.careers.models import Career
-from app.careers.service import explore_career
+from app.careers.service import explore_career, list_careers
 from app.pins.models import PinKind
 from app.pins.schemas import PinRequest
 from app.pins.service import save_pin
@@ -19,7 +17,7 @@ CAREERS_PER_DAY = 2
 
 def seed(session: Session, demo: DemoWorld) -> None:
     generator = random.Random(1)
-    career_ids = list(session.scalars(select(Career.id).order_by(Career.id)))
+    career_ids = sorted(career.id for career in list_careers(session))
 
     student_days = PLAY_DAYS_AGO * CAREERS_PER_DAY
     days_by_student = {demo.student: student_days, demo.child_student: (2, 1, 1)} | {

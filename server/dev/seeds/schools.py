@@ -3,11 +3,9 @@
 import random
 from datetime import date, timedelta
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from app.careers.models import Career
-from app.careers.service import explore_career
+from app.careers.service import explore_career, list_careers
 from app.core.clock import to_uk_date
 from app.membership.service import add_member
 from app.progression.rules import ActivityKind
@@ -93,7 +91,7 @@ def _set_quests(session: Session, demo: DemoWorld, school_class: SchoolClass) ->
 
     # Gives this week's boards scores even when the week began a moment ago.
     generator = random.Random(2)
-    career_ids = list(session.scalars(select(Career.id).order_by(Career.id)))
+    career_ids = sorted(career.id for career in list_careers(session))
     for classmate in demo.classmates[:16]:
         for career_id in generator.sample(career_ids, generator.randint(1, 4)):
             explore_career(session, classmate, career_id, demo.now)

@@ -4,14 +4,13 @@ from collections.abc import Iterator
 from pathlib import Path
 
 import pytest
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from app.activities.catalogue import ActivityCatalogue
 from app.activities.content import ACTIVITIES, load_activities
 from app.activities.steps import ChoiceStep, OrderStep, QuizStep, Step
 from app.activities.suggestions import suggest_activities
-from app.careers.models import Career
+from app.careers.service import list_careers
 from app.catalogue.reader import ContentReader
 from app.core.settings import CONTENT_DIRECTORY
 from app.employers.content import EMPLOYERS
@@ -53,8 +52,8 @@ def test_every_career_has_a_programme_or_taster_to_try(
 ) -> None:
     unmatched_ids = [
         career.id
-        for career in session.scalars(select(Career))
-        if {item.kind for item in suggest_activities(catalogue, career.id, career.sector_id)}
+        for career in list_careers(session)
+        if {item.kind for item in suggest_activities(catalogue, career.id, career.sector)}
         <= {"lesson"}
     ]
     assert unmatched_ids == []

@@ -3,12 +3,11 @@ from pathlib import Path
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from app.arcade.content import load_arcade_content
 from app.careers.content import load_careers, load_sectors
-from app.careers.models import Career
+from app.careers.service import list_careers
 from app.catalogue.reader import ContentError, ContentReader
 from app.core.settings import CONTENT_DIRECTORY
 from tests.support.client import UserClient
@@ -38,7 +37,7 @@ def test_content_fits_in_one_cache_entry(student: UserClient) -> None:
 def test_pay_comes_from_one_measure_of_the_catalogue(student: UserClient, session: Session) -> None:
     expected = {
         career.id: (career.pay.low, career.pay.high)
-        for career in session.scalars(select(Career))
+        for career in list_careers(session)
         if career.pay.measure == "starter_to_experienced"
     }
 
