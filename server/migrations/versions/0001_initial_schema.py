@@ -10,18 +10,6 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
-        "badges",
-        sa.Column("id", sa.String(length=80), nullable=False),
-        sa.Column("position", sa.Integer(), nullable=False),
-        sa.Column("name", sa.String(length=200), nullable=False),
-        sa.Column("description", sa.String(length=300), nullable=False),
-        sa.Column("art", sa.String(length=80), nullable=False),
-        sa.Column("district", sa.String(length=40), nullable=True),
-        sa.Column("rule", sa.JSON(), nullable=False),
-        sa.Column("activity_kind", sa.String(length=40), nullable=True),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_badges")),
-    )
-    op.create_table(
         "content_documents",
         sa.Column("name", sa.String(length=80), nullable=False),
         sa.Column("checksum", sa.String(length=64), nullable=False),
@@ -51,38 +39,6 @@ def upgrade() -> None:
         sa.Column("code", sa.String(length=6), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_schools")),
         sa.UniqueConstraint("code", name=op.f("uq_schools_code")),
-    )
-    op.create_table(
-        "sectors",
-        sa.Column("id", sa.String(length=80), nullable=False),
-        sa.Column("position", sa.Integer(), nullable=False),
-        sa.Column("name", sa.String(length=80), nullable=False),
-        sa.Column("art", sa.String(length=80), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_sectors")),
-    )
-    op.create_table(
-        "careers",
-        sa.Column("id", sa.String(length=80), nullable=False),
-        sa.Column("title", sa.String(length=80), nullable=False),
-        sa.Column("alternative_titles", sa.JSON(), nullable=False),
-        sa.Column("sector_id", sa.String(length=80), nullable=False),
-        sa.Column("art", sa.String(length=80), nullable=False),
-        sa.Column("summary", sa.String(length=300), nullable=False),
-        sa.Column("soc_code", sa.String(length=4), nullable=False),
-        sa.Column("pay", sa.JSON(), nullable=False),
-        sa.Column("hours", sa.JSON(), nullable=False),
-        sa.Column("day", sa.JSON(), nullable=False),
-        sa.Column("skills", sa.JSON(), nullable=False),
-        sa.Column("school_subjects", sa.JSON(), nullable=False),
-        sa.Column("routes", sa.JSON(), nullable=False),
-        sa.Column("similar_career_ids", sa.JSON(), nullable=False),
-        sa.Column("interests", sa.JSON(), nullable=False),
-        sa.Column("course_subject_codes", sa.JSON(), nullable=False),
-        sa.Column("apprenticeship_references", sa.JSON(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["sector_id"], ["sectors.id"], name=op.f("fk_careers_sector_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_careers")),
     )
     op.create_table(
         "chat_closures",
@@ -207,6 +163,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("school_id", "username", name=op.f("uq_users_school_id_username")),
+    )
+    op.create_index(
+        op.f("ix_users_school_id_role_status"),
+        "users",
+        ["school_id", "role", "status"],
+        unique=False,
     )
     op.create_index(op.f("ix_users_status"), "users", ["status"], unique=False)
     op.create_table(
@@ -568,9 +530,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
     )
     op.create_index(
-        op.f("ix_ledger_entries_user_id_kind_ref_id"),
+        op.f("ix_ledger_entries_user_id_kind_ref_id_score"),
         "ledger_entries",
-        ["user_id", "kind", "ref_id"],
+        ["user_id", "kind", "ref_id", "score"],
         unique=False,
     )
     op.create_index(
@@ -1109,10 +1071,7 @@ def downgrade() -> None:
     op.drop_table("league_entries")
     op.drop_table("courses")
     op.drop_table("chat_closures")
-    op.drop_table("careers")
-    op.drop_table("sectors")
     op.drop_table("schools")
     op.drop_table("course_providers")
     op.drop_table("course_catalogue_state")
     op.drop_table("content_documents")
-    op.drop_table("badges")
