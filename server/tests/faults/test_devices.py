@@ -5,9 +5,8 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select
 
-from app.careers.models import Career
+from app.careers.service import list_careers
 from app.progression.rules import ACTIVITY_RULES, ActivityKind
 from tests.auth.factories import create_tokens
 from tests.faults.device import EXPLORATION_XP
@@ -18,7 +17,7 @@ YEAR = timedelta(days=365)
 
 @pytest.fixture
 def career_ids(session):
-    return list(session.scalars(select(Career.id).order_by(Career.id).limit(7)))
+    return [career.id for career in list_careers(session)[:7]]
 
 
 def explore_career(student, career_id, **options):
