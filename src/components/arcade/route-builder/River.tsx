@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import type { ArcadeCareer, RouteStep } from '../../../api/generated/arcadeApi';
 import { gamePalettes, sceneColors } from '../../../theme/arcadePalette';
 import { colors, radii, sizes } from '../../../theme/tokens';
@@ -9,6 +9,7 @@ import { Art } from '../../common/Art';
 import { PopIn } from '../../common/PopIn';
 import { ThemedText } from '../../common/ThemedText';
 import { GradientPanel } from '../GradientPanel';
+import { SceneBackdrop } from '../SceneBackdrop';
 import { useSceneLayout } from '../useSceneLayout';
 
 const STONE_SIZE = 58;
@@ -40,30 +41,23 @@ export function River({ route, career, isCrossed }: RiverProps): ReactElement {
       stops={gamePalettes['route-builder'].panel}
       style={styles.river}
     >
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox="0 0 100 100"
-          preserveAspectRatio="none"
-        >
-          <Path
-            d="M0 0h13q4 25 3 50t-2 50H0zM100 0H87q-2 25-3 50t2 50h14z"
-            fill={sceneColors.riverBank}
-            stroke={sceneColors.wood}
-            strokeWidth={4}
-            vectorEffect="non-scaling-stroke"
-          />
-          <Path
-            d="M38 10q3-3 6 0t6 0M66 16q3-3 6 0t6 0M22 84q3-3 6 0t6 0M52 93q3-3 6 0t6 0"
-            fill="none"
-            stroke={colors.white}
-            strokeWidth={2}
-            vectorEffect="non-scaling-stroke"
-            opacity={0.35}
-          />
-        </Svg>
-      </View>
+      <SceneBackdrop>
+        <Path
+          d="M0 0h13q4 25 3 50t-2 50H0zM100 0H87q-2 25-3 50t2 50h14z"
+          fill={sceneColors.riverBank}
+          stroke={sceneColors.wood}
+          strokeWidth={4}
+          vectorEffect="non-scaling-stroke"
+        />
+        <Path
+          d="M38 10q3-3 6 0t6 0M66 16q3-3 6 0t6 0M22 84q3-3 6 0t6 0M52 93q3-3 6 0t6 0"
+          fill="none"
+          stroke={colors.white}
+          strokeWidth={2}
+          vectorEffect="non-scaling-stroke"
+          opacity={0.35}
+        />
+      </SceneBackdrop>
       <View style={styles.bank}>
         {isCrossed ? <Art name="school" size={sizes.touchTarget} /> : traveller}
         <ThemedText

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { getItemAt } from '../../../games/collections';
 import type { SalaryClaim } from '../../../games/salary-or-bluff/rules';
 import { gamePalettes, sceneColors } from '../../../theme/arcadePalette';
@@ -13,6 +13,7 @@ import { PopIn } from '../../common/PopIn';
 import { ThemedText } from '../../common/ThemedText';
 import { Row } from '../../layout/Row';
 import { GradientPanel } from '../GradientPanel';
+import { SceneBackdrop } from '../SceneBackdrop';
 import { useSceneLayout } from '../useSceneLayout';
 
 const ART_SIZE = 184;
@@ -47,25 +48,18 @@ export function ClaimStage({
       stops={gamePalettes['salary-or-bluff'].panel}
       style={styles.stage}
     >
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox="0 0 100 100"
-          preserveAspectRatio="none"
-        >
-          <Path
-            d="M0 0h10l75 100H30zM100 0H90L15 100h55z"
-            fill={sceneColors.spotlight}
-            opacity={0.1}
-          />
-          <Path
-            d="M0 0h16Q14 40 0 62zM100 0H84q2 40 16 62z"
-            fill={sceneColors.awning}
-            opacity={0.55}
-          />
-        </Svg>
-      </View>
+      <SceneBackdrop>
+        <Path
+          d="M0 0h10l75 100H30zM100 0H90L15 100h55z"
+          fill={sceneColors.spotlight}
+          opacity={0.1}
+        />
+        <Path
+          d="M0 0h16Q14 40 0 62zM100 0H84q2 40 16 62z"
+          fill={sceneColors.awning}
+          opacity={0.55}
+        />
+      </SceneBackdrop>
       <PopIn key={career.id} style={styles.bubble}>
         <ThemedText color={colors.textOnAccent} align="center">
           {t(`salaryOrBluff.claim.${stage}`)}

@@ -9,7 +9,7 @@ import Animated, {
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { CeoDecision } from '../../../api/generated/arcadeApi';
 import type { Side } from '../../../games/sixty-second-ceo/rules';
@@ -28,6 +28,7 @@ import { Tag } from '../../common/Tag';
 import { ThemedText } from '../../common/ThemedText';
 import { Row } from '../../layout/Row';
 import { GradientPanel } from '../GradientPanel';
+import { SceneBackdrop } from '../SceneBackdrop';
 import { useSceneLayout } from '../useSceneLayout';
 
 const ART_SIZE = 168;
@@ -82,20 +83,13 @@ export function DecisionCard({
             stops={gamePalettes['sixty-second-ceo'].panel}
             style={styles.card}
           >
-            <View aria-hidden style={styles.skyline}>
-              <Svg
-                width="100%"
-                height="100%"
-                viewBox="0 0 100 30"
-                preserveAspectRatio="none"
-              >
-                <Path
-                  d="M0 30V14h8V6h9v12h6v-7h10v10h8V15h9v6h9V9h8v9h6V2h9v12h8v-5h10v21z"
-                  fill={sceneColors.skyline}
-                  opacity={0.4}
-                />
-              </Svg>
-            </View>
+            <SceneBackdrop>
+              <Path
+                d="M0 100V84h8V76h9v12h6v-7h10v10h8V85h9v6h9V79h8v9h6V72h9v12h8v-5h10v21z"
+                fill={sceneColors.skyline}
+                opacity={0.4}
+              />
+            </SceneBackdrop>
             <Art name={decision.art} size={ART_SIZE * sceneScale} />
             <Tag label={decision.speaker} isSolid />
             <ThemedText variant="heading" align="center" selectable={false}>
@@ -137,13 +131,6 @@ const styles = StyleSheet.create({
     transform: [{ rotate: '2.5deg' }],
   },
   card: { gap: spacing.sm },
-  skyline: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: '32%',
-  },
   leftLabel: { position: 'absolute', top: spacing.lg, right: spacing.lg },
   rightLabel: { position: 'absolute', top: spacing.lg, left: spacing.lg },
 });
