@@ -1,4 +1,3 @@
-import { sumNumbers } from '../../src/games/arithmetic';
 import { getItemAt } from '../../src/games/collections';
 import {
   calculateReviewPoints,
@@ -8,6 +7,7 @@ import {
   tapLine,
 } from '../../src/games/cv-doctor/rules';
 import { shuffleItems } from '../../src/games/random';
+import { sumNumbers } from '../../src/utils/arithmetic';
 import { content } from './support/arcadeContent';
 import { assertForAnySeed, describeSimulation } from './support/simulation';
 

@@ -1,4 +1,3 @@
-import { sumNumbers } from '../../src/games/arithmetic';
 import {
   applyHint,
   calculateWordPoints,
@@ -10,6 +9,7 @@ import {
   type WordPuzzle,
 } from '../../src/games/jargon-buster/rules';
 import { shuffleItems } from '../../src/games/random';
+import { sumNumbers } from '../../src/utils/arithmetic';
 import { content } from './support/arcadeContent';
 import { assertForAnySeed, describeSimulation } from './support/simulation';
 

@@ -1,4 +1,3 @@
-import { roundToStep, sumNumbers } from '../../src/games/arithmetic';
 import { getItemAt } from '../../src/games/collections';
 import {
   calculateStallScore,
@@ -16,6 +15,7 @@ import {
   STOCK_STEP,
 } from '../../src/games/market-stall/rules';
 import { createRandom, pickInteger, type Random } from '../../src/games/random';
+import { roundToStep, sumNumbers } from '../../src/utils/arithmetic';
 import { content } from './support/arcadeContent';
 import {
   assertForAnySeed,

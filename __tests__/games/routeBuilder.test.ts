@@ -1,5 +1,4 @@
 import type { RouteStep } from '../../src/api/generated/arcadeApi';
-import { sumNumbers } from '../../src/games/arithmetic';
 import { getItemAt, getItemById } from '../../src/games/collections';
 import { sampleItems } from '../../src/games/random';
 import {
@@ -11,6 +10,7 @@ import {
   type RoutePuzzle,
   ROUTES_PER_PUZZLE,
 } from '../../src/games/route-builder/rules';
+import { sumNumbers } from '../../src/utils/arithmetic';
 import { content } from './support/arcadeContent';
 import { assertForAnySeed, describeSimulation } from './support/simulation';
 

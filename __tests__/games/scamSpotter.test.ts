@@ -1,4 +1,3 @@
-import { sumNumbers } from '../../src/games/arithmetic';
 import { getItemAt } from '../../src/games/collections';
 import { pickBoolean } from '../../src/games/random';
 import {
@@ -7,6 +6,7 @@ import {
   getWarningIndexes,
   isScam,
 } from '../../src/games/scam-spotter/rules';
+import { sumNumbers } from '../../src/utils/arithmetic';
 import { content } from './support/arcadeContent';
 import { assertForAnySeed, describeSimulation } from './support/simulation';
 

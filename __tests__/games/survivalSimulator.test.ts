@@ -1,5 +1,4 @@
 import type { BudgetOption } from '../../src/api/generated/arcadeApi';
-import { sumNumbers } from '../../src/games/arithmetic';
 import { getItemAt } from '../../src/games/collections';
 import { createRandom, pickItem } from '../../src/games/random';
 import { calculatePayslip } from '../../src/games/survival-simulator/payslip';
@@ -12,6 +11,7 @@ import {
   isBudgetGameOver,
   playMonth,
 } from '../../src/games/survival-simulator/rules';
+import { sumNumbers } from '../../src/utils/arithmetic';
 import { content } from './support/arcadeContent';
 import {
   assertForAnySeed,

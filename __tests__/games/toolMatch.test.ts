@@ -1,4 +1,3 @@
-import { sumNumbers } from '../../src/games/arithmetic';
 import { getItemAt } from '../../src/games/collections';
 import { pickInteger, type Random } from '../../src/games/random';
 import {
@@ -10,6 +9,7 @@ import {
   type MatchBoard,
   PAIRS_PER_BOARD,
 } from '../../src/games/tool-match/rules';
+import { sumNumbers } from '../../src/utils/arithmetic';
 import { content } from './support/arcadeContent';
 import { assertForAnySeed, describeSimulation } from './support/simulation';
 

@@ -1,5 +1,4 @@
 import type { ArcadeCareer } from '../../src/api/generated/arcadeApi';
-import { sumNumbers } from '../../src/games/arithmetic';
 import { getItemAt } from '../../src/games/collections';
 import { shuffleItems } from '../../src/games/random';
 import {
@@ -11,6 +10,7 @@ import {
   type Mystery,
   revealClue,
 } from '../../src/games/who-am-i/rules';
+import { sumNumbers } from '../../src/utils/arithmetic';
 import { content } from './support/arcadeContent';
 import { assertForAnySeed, describeSimulation } from './support/simulation';
 

@@ -3,11 +3,11 @@ import {
   joinSteps,
   removeEmptyLines,
   splitSteps,
-} from '../../src/components/interviews/answerText';
+} from '../../src/utils/interviews/answerText';
 import {
   getFollowingPrompt,
   recommendPrompt,
-} from '../../src/components/interviews/promptProgress';
+} from '../../src/utils/interviews/promptProgress';
 import { createPrompt } from './records';
 
 const PROMPTS = ['one', 'two', 'three'].map(createPrompt);

@@ -1,4 +1,4 @@
-import { getNextReminderTime, isFedOn } from '../../src/utils/petSchedule';
+import { getNextReminderTime, isFedOn } from '../../src/utils/pets/petSchedule';
 
 const UNFED_PET = { lastFedAt: null };
 

@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useOpenDayReminderSync } from '../hooks/courses/useOpenDayReminderSync';
-import { usePetReminderSync } from '../hooks/usePetReminderSync';
+import { usePetReminderSync } from '../hooks/pets/usePetReminderSync';
 import { DormScreen } from '../screens/dorm/DormScreen';
 import { GuideScreen } from '../screens/guide/GuideScreen';
 import { HouseScreen } from '../screens/leaderboards/HouseScreen';

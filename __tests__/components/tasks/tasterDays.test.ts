@@ -1,4 +1,4 @@
-import { getTasterDays } from '../../../src/components/tasks/tasterDays';
+import { getTasterDays } from '../../../src/utils/tasks/tasterDays';
 import {
   createActivityState,
   createTasterDays,

@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import { buildCardsHtml } from '../../../src/components/teacher/buildCardsHtml';
+import { buildCardsHtml } from '../../../src/utils/teacher/buildCardsHtml';
 import '../../../src/i18n';
 
 test('markup in a name is printed literally', () => {

@@ -3,7 +3,7 @@ import {
   sortStudents,
   type StudentSort,
   toggleSort,
-} from '../../../src/components/teacher/sortStudents';
+} from '../../../src/utils/teacher/sortStudents';
 
 const STUDENTS = [
   { name: 'Zoë', weekXp: 20, lastActiveOn: '2027-01-02' },

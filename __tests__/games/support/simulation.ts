@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { sumNumbers } from '../../../src/games/arithmetic';
 import { getItemById } from '../../../src/games/collections';
 import type { GameId } from '../../../src/games/gameCatalogue';
 import {
@@ -8,6 +7,7 @@ import {
   deriveSeed,
   type Random,
 } from '../../../src/games/random';
+import { sumNumbers } from '../../../src/utils/arithmetic';
 import { gameLimits } from './arcadeContent';
 
 export const SEEDS = Array.from({ length: 200 }, (_, index) => index + 1);

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { FakeSocket } from '../../../dev/fakeApi/FakeSocket';
 import { createProfile } from '../../../dev/fakeApi/records';
 import type { Leaderboard } from '../../../src/api/generated/leaderboardsApi';
-import { FOLLOW_UP_DELAY_MS } from '../../../src/hooks/useLeaderboard';
+import { FOLLOW_UP_DELAY_MS } from '../../../src/hooks/leaderboards/useLeaderboard';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
 

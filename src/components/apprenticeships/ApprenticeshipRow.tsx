@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApprenticeshipSummary } from '../../api/generated/apprenticeshipsApi';
 import { colors } from '../../theme/tokens';
+import { formatDuration } from '../../utils/apprenticeships/formatDuration';
 import { RowCard } from '../common/RowCard';
 import { ThemedText } from '../common/ThemedText';
-import { formatDuration } from './formatDuration';
 
 export function ApprenticeshipRow({
   apprenticeship,

@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { careersApi } from '../../api/generated/careersApi';
 import { APPRENTICESHIP_LEVELS } from '../../config/apprenticeships';
+import type { ApprenticeshipFilter } from '../../hooks/apprenticeships/useApprenticeshipSearch';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { colors } from '../../theme/tokens';
 import { Chip } from '../common/Chip';
 import { Row } from '../layout/Row';
 import { ScrollRow } from '../layout/ScrollRow';
 import { Sheet } from '../layout/Sheet';
-import type { ApprenticeshipFilter } from './useApprenticeshipSearch';
 
 interface FilterChipsProps {
   filter: ApprenticeshipFilter;

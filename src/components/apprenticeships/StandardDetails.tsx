@@ -8,6 +8,7 @@ import {
   VACANCY_URLS,
 } from '../../config/apprenticeships';
 import { colors, spacing } from '../../theme/tokens';
+import { formatDuration } from '../../utils/apprenticeships/formatDuration';
 import { formatDate } from '../../utils/format';
 import { CareerRow } from '../careers/CareerRow';
 import { Art } from '../common/Art';
@@ -18,7 +19,6 @@ import { ThemedText } from '../common/ThemedText';
 import { Notice } from '../feedback/Notice';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
-import { formatDuration } from './formatDuration';
 import { LevelSteps } from './LevelSteps';
 import { LinkCard } from './LinkCard';
 

@@ -6,10 +6,10 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useCountdown } from '../../hooks/arcade/useCountdown';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
-import { useCountdown } from './useCountdown';
 
 const MS_PER_SECOND = 1000;
 const WARNING_SECONDS = 10;

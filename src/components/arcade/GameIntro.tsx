@@ -2,6 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GameEntry } from '../../games/gameCatalogue';
+import { useSceneLayout } from '../../hooks/arcade/useSceneLayout';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { preferencesChanged } from '../../store/preferencesSlice';
 import { gamePalettes } from '../../theme/arcadePalette';
@@ -15,7 +16,6 @@ import { Screen } from '../layout/Screen';
 import { GamePicture } from './GamePicture';
 import { GradientPanel } from './GradientPanel';
 import { HowToPlay } from './HowToPlay';
-import { useSceneLayout } from './useSceneLayout';
 
 const PICTURE_SIZE = 140;
 

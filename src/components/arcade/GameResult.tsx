@@ -7,6 +7,7 @@ import type {
   ArcadeProgress,
 } from '../../api/generated/arcadeApi';
 import type { GameEntry } from '../../games/gameCatalogue';
+import { useSceneLayout } from '../../hooks/arcade/useSceneLayout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { gamePalettes } from '../../theme/arcadePalette';
 import { sizes, spacing } from '../../theme/tokens';
@@ -26,7 +27,6 @@ import { Section } from '../layout/Section';
 import { EarnedXpPill } from './EarnedXpPill';
 import type { GameOutcome } from './gameTypes';
 import { GradientPanel } from './GradientPanel';
-import { useSceneLayout } from './useSceneLayout';
 
 const GLIM_SIZE = 112;
 const MAX_LESSON_COUNT = 3;

@@ -1,4 +1,4 @@
-import { useCountdown } from './useCountdown';
+import { useCountdown } from '../../hooks/arcade/useCountdown';
 
 interface GameTimeoutProps {
   durationMs: number;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { StudioOption } from '../../api/generated/avatarsApi';
 import type { Avatar } from '../../api/generated/profileApi';
+import { useNewOptions } from '../../hooks/avatars/useNewOptions';
 import { useFeedback } from '../../hooks/useFeedback';
 import { spacing } from '../../theme/tokens';
 import { Chip } from '../common/Chip';
@@ -15,7 +16,6 @@ import {
   STUDIO_TABS,
   type StudioTab,
 } from './studioTabs';
-import { useNewOptions } from './useNewOptions';
 
 interface StudioEditorProps {
   avatar: Avatar;

@@ -11,15 +11,15 @@ import {
 } from '../../games/business/pitch';
 import type { Business } from '../../games/business/types';
 import { colors } from '../../theme/tokens';
+import { formatPercent } from '../../utils/business/formatBusiness';
 import { formatPounds } from '../../utils/format';
 import { Card } from '../common/Card';
 import { SegmentedTabs } from '../common/SegmentedTabs';
 import { ThemedText } from '../common/ThemedText';
 import { Notice } from '../feedback/Notice';
+import { Stepper } from '../forms/Stepper';
 import { Section } from '../layout/Section';
-import { formatPercent } from './formatBusiness';
 import { OwnershipBar } from './OwnershipBar';
-import { Stepper } from './Stepper';
 
 interface AskEditorProps {
   business: Business;

@@ -10,6 +10,7 @@ import {
 import { listLessons } from '../../games/business/insights';
 import type { Business } from '../../games/business/types';
 import { colors, spacing } from '../../theme/tokens';
+import { formatPercent, formatSignedPounds } from '../../utils/business/formatBusiness';
 import { formatPounds } from '../../utils/format';
 import { MoneySheet } from '../arcade/MoneySheet';
 import { Glim } from '../common/Glim';
@@ -17,7 +18,6 @@ import { SpeechBubble } from '../common/SpeechBubble';
 import { Tag } from '../common/Tag';
 import { ThemedText } from '../common/ThemedText';
 import { AdviceList } from './AdviceList';
-import { formatPercent, formatSignedPounds } from './formatBusiness';
 
 interface BusinessOutcomeProps {
   business: Business;

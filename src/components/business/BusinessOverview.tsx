@@ -9,6 +9,7 @@ import {
 } from '../../games/business/business';
 import type { Business } from '../../games/business/types';
 import { colors, fonts } from '../../theme/tokens';
+import { formatSignedPounds } from '../../utils/business/formatBusiness';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { Glim } from '../common/Glim';
@@ -21,7 +22,6 @@ import { Section } from '../layout/Section';
 import { BrandSign } from './BrandSign';
 import { BusinessOutcome } from './BusinessOutcome';
 import { CashChart } from './CashChart';
-import { formatSignedPounds } from './formatBusiness';
 import { JourneyPath } from './JourneyPath';
 import { MarketStanding } from './MarketStanding';
 import { OwnershipBar } from './OwnershipBar';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MonthReport } from '../../games/business/types';
 import { colors } from '../../theme/tokens';
+import { formatSignedPounds, formatThousandsOfPounds } from '../../utils/business/formatBusiness';
 import { LineChart } from '../charts/LineChart';
 import { Card } from '../common/Card';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
-import { formatSignedPounds, formatThousandsOfPounds } from './formatBusiness';
 
 const AXIS_STEP = 2000;
 const PERIOD_MONTH_COUNT = 6;

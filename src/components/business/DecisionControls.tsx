@@ -16,7 +16,7 @@ import {
 import type { Business, MonthDecision } from '../../games/business/types';
 import { formatNumber, formatPounds } from '../../utils/format';
 import { Card } from '../common/Card';
-import { Stepper } from './Stepper';
+import { Stepper } from '../forms/Stepper';
 
 interface DecisionControlsProps {
   business: Business;

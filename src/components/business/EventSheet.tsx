@@ -8,12 +8,12 @@ import {
   EVENTS,
 } from '../../games/business/events';
 import type { EventChoice } from '../../games/business/types';
+import { formatChange } from '../../utils/business/formatBusiness';
 import { formatPounds } from '../../utils/format';
 import { Art } from '../common/Art';
 import { OptionCard } from '../common/OptionCard';
 import { ThemedText } from '../common/ThemedText';
 import { Sheet } from '../layout/Sheet';
-import { formatChange } from './formatBusiness';
 
 const CHOICES: EventChoice[] = ['accept', 'decline'];
 const POINT_EFFECTS = ['awareness', 'reputation'] as const;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MonthReport } from '../../games/business/types';
+import { formatSignedPounds } from '../../utils/business/formatBusiness';
 import { formatNumber, formatPounds } from '../../utils/format';
 import { MoneySheet } from '../arcade/MoneySheet';
-import { formatSignedPounds } from './formatBusiness';
 
 export function MonthAccounts({
   report,

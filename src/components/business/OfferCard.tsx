@@ -5,6 +5,7 @@ import { INVESTORS } from '../../games/business/investors';
 import { MIN_OFFER_INTEREST } from '../../games/business/pitch';
 import type { Deal, InvestorResponse } from '../../games/business/types';
 import { colors, spacing } from '../../theme/tokens';
+import { formatChange } from '../../utils/business/formatBusiness';
 import { formatPounds } from '../../utils/format';
 import { LabelledBar } from '../charts/LabelledBar';
 import { Art } from '../common/Art';
@@ -13,7 +14,6 @@ import { Card } from '../common/Card';
 import { Tag } from '../common/Tag';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
-import { formatChange } from './formatBusiness';
 
 const FACTORS = ['slides', 'numbers', 'answer', 'price'] as const;
 

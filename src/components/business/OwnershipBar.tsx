@@ -5,9 +5,9 @@ import { listShareholdings } from '../../games/business/business';
 import type { Deal } from '../../games/business/types';
 import { shareholderColors } from '../../theme/businessPalette';
 import { radii, spacing } from '../../theme/tokens';
+import { formatPercent } from '../../utils/business/formatBusiness';
 import { Tag } from '../common/Tag';
 import { Row } from '../layout/Row';
-import { formatPercent } from './formatBusiness';
 
 /** `pendingPercent` adds a share that has been offered to an investor who is not yet known. */
 export function OwnershipBar({

@@ -9,10 +9,10 @@ import { IDEAS } from '../../games/business/ideas';
 import { PITCH_ANGLES, type SlideId } from '../../games/business/pitch';
 import type { Business, PitchAngle } from '../../games/business/types';
 import { createRandom, deriveSeed, shuffleItems } from '../../games/random';
+import { formatSignedPounds } from '../../utils/business/formatBusiness';
 import { formatNumber, formatPounds } from '../../utils/format';
 import { OptionCard } from '../common/OptionCard';
 import { Section } from '../layout/Section';
-import { formatSignedPounds } from './formatBusiness';
 
 interface SlidePickerProps {
   business: Business;

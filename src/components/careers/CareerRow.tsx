@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CareerSummary } from '../../api/generated/careersApi';
 import { colors, sizes } from '../../theme/tokens';
+import { formatPay } from '../../utils/careers/formatPay';
 import { RowCard } from '../common/RowCard';
-import { formatPay } from './formatPay';
 
 export function CareerRow({ career }: { career: CareerSummary }): ReactElement {
   const { t } = useTranslation('careers');

@@ -3,7 +3,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CourseDetail } from '../../api/generated/coursesApi';
-import { useOpenLink } from '../../hooks/courses/useOpenLink';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { Notice } from '../feedback/Notice';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useOpenLink } from '../../hooks/courses/useOpenLink';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { colors, sizes } from '../../theme/tokens';
 import { SpringPressable } from '../common/SpringPressable';
 import { ThemedText } from '../common/ThemedText';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Dorm } from '../../api/generated/dormApi';
 import type { PetCare } from '../../api/generated/petsApi';
+import { usePetMeal } from '../../hooks/pets/usePetMeal';
 import { sizes } from '../../theme/tokens';
 import { Art } from '../common/Art';
 import { Floating } from '../common/Floating';
@@ -12,7 +13,6 @@ import { SpringPressable } from '../common/SpringPressable';
 import { PetCard } from '../pets/PetCard';
 import { PetFigure } from '../pets/PetFigure';
 import { RoomPet } from '../pets/RoomPet';
-import { usePetMeal } from '../pets/usePetMeal';
 import { DormRoom } from './DormRoom';
 
 interface DormSceneProps {

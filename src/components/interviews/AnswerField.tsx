@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { countWords } from '../../utils/interviews/answerText';
 import { TextField } from '../forms/TextField';
-import { countWords } from './answerText';
 
 interface AnswerFieldProps {
   label: string;

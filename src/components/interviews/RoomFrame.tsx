@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { roomPalettes } from '../../theme/interviewPalette';
+import { countWords } from '../../utils/interviews/answerText';
 import { Button } from '../common/Button';
 import { Screen } from '../layout/Screen';
-import { countWords } from './answerText';
 import type { RoomProps } from './roomProps';
 import { TimerBar } from './TimerBar';
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatMinutesAndSeconds, useAnswerTimer } from '../../hooks/interviews/useAnswerTimer';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors } from '../../theme/tokens';
 import { Chip } from '../common/Chip';
 import { ProgressBar } from '../common/ProgressBar';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
-import { formatMinutesAndSeconds, useAnswerTimer } from './useAnswerTimer';
 
 const EXTENSION_SECONDS = 60;
 

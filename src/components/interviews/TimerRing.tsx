@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { formatMinutesAndSeconds, useAnswerTimer } from '../../hooks/interviews/useAnswerTimer';
 import { spacing } from '../../theme/tokens';
 import { RingGauge } from '../charts/RingGauge';
 import { Chip } from '../common/Chip';
 import { ThemedText } from '../common/ThemedText';
-import { formatMinutesAndSeconds, useAnswerTimer } from './useAnswerTimer';
 
 const EXTENSION_SECONDS = 30;
 

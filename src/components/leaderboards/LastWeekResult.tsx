@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Board, Leaderboard } from '../../api/generated/leaderboardsApi';
 import { getHouse } from '../../config/houses';
+import { useScoreFormatter } from '../../hooks/leaderboards/useScoreFormatter';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { Art } from '../common/Art';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
-import { useScoreFormatter } from './useScoreFormatter';
 
 interface LastWeekResultProps {
   board: Board;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Board, Leaderboard } from '../../api/generated/leaderboardsApi';
+import { useScoreFormatter } from '../../hooks/leaderboards/useScoreFormatter';
 import { createTargetAction } from '../../navigation/navigationTarget';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { StateMessage } from '../feedback/StateMessage';
@@ -12,7 +13,6 @@ import { HouseCupChart } from './HouseCupChart';
 import { LastWeekResult } from './LastWeekResult';
 import { PlayerRow } from './PlayerRow';
 import { Podium, PODIUM_SIZE } from './Podium';
-import { useScoreFormatter } from './useScoreFormatter';
 import { ViewerFooter } from './ViewerFooter';
 
 /** In a shorter window, the podium would push the list out of view. */

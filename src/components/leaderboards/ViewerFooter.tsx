@@ -5,13 +5,13 @@ import type {
   Board,
   ViewerStanding,
 } from '../../api/generated/leaderboardsApi';
+import { useScoreFormatter } from '../../hooks/leaderboards/useScoreFormatter';
 import { useProfile } from '../../hooks/useProfile';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { PlayerAvatar } from '../common/PlayerAvatar';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
 import { PlayerRow } from './PlayerRow';
-import { useScoreFormatter } from './useScoreFormatter';
 
 interface ViewerFooterProps {
   board: Board;

@@ -5,6 +5,7 @@ import type {
   LetterRequest,
   LifeDesignQuestions,
 } from '../../api/generated/lifeDesignApi';
+import { useLetterDraft } from '../../hooks/lifeDesign/useLetterDraft';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { colors } from '../../theme/tokens';
@@ -13,7 +14,6 @@ import { ProgressBar } from '../common/ProgressBar';
 import { Row } from '../layout/Row';
 import { Screen } from '../layout/Screen';
 import { QuestionFields } from './QuestionFields';
-import { useLetterDraft } from './useLetterDraft';
 
 interface QuestionPagerProps extends LifeDesignQuestions {
   onComplete: (answers: LetterRequest['answers']) => void;

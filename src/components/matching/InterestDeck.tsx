@@ -7,6 +7,7 @@ import type {
   InterestCard,
   InterestQuizRequest,
 } from '../../api/generated/matchingApi';
+import { useQuizDraft } from '../../hooks/matching/useQuizDraft';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFeedback } from '../../hooks/useFeedback';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
@@ -18,7 +19,6 @@ import { AnswerButtons } from './AnswerButtons';
 import { CardFace } from './CardFace';
 import { DepartingCard, type Departure } from './DepartingCard';
 import { SwipeCard } from './SwipeCard';
-import { useQuizDraft } from './useQuizDraft';
 
 interface InterestDeckProps {
   cards: InterestCard[];

@@ -6,11 +6,11 @@ import type {
   Passport,
 } from '../../api/generated/passportApi';
 import { SKILL_APPEARANCE, SKILL_IDS } from '../../config/skills';
+import { CATEGORY_ART } from '../../utils/passport/experienceCategories';
 import { Chip } from '../common/Chip';
 import { FieldFrame } from '../forms/FieldFrame';
 import { TextField } from '../forms/TextField';
 import { Row } from '../layout/Row';
-import { CATEGORY_ART } from './experienceCategories';
 
 const CATEGORIES = Object.keys(CATEGORY_ART) as ExperienceCategory[];
 

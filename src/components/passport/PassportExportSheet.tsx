@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PassportStamp } from '../../api/generated/passportApi';
 import { usePdfExport } from '../../hooks/usePdfExport';
+import { buildPassportHtml } from '../../utils/passport/buildPassportHtml';
 import { Button } from '../common/Button';
 import { TextField } from '../forms/TextField';
 import { Sheet } from '../layout/Sheet';
-import { buildPassportHtml } from './buildPassportHtml';
 
 interface PassportExportSheetProps {
   stamps: PassportStamp[];

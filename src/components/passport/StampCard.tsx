@@ -11,11 +11,11 @@ import {
   sizes,
   spacing,
 } from '../../theme/tokens';
+import { describeStamp } from '../../utils/passport/describeStamp';
+import { CATEGORY_ART } from '../../utils/passport/experienceCategories';
 import { Art } from '../common/Art';
 import { Card } from '../common/Card';
 import { ThemedText } from '../common/ThemedText';
-import { describeStamp } from './describeStamp';
-import { CATEGORY_ART } from './experienceCategories';
 
 interface StampCardProps {
   stamp: PassportStamp;

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PetCare, PetSummary } from '../../api/generated/petsApi';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, sizes, spacing } from '../../theme/tokens';
+import { isFedOn } from '../../utils/pets/petSchedule';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { ProgressBar } from '../common/ProgressBar';
@@ -15,7 +16,6 @@ import { ThemedText } from '../common/ThemedText';
 import { Price } from '../dorm/Price';
 import { Row } from '../layout/Row';
 import type { PetMood } from './PetFace';
-import { isFedOn } from '../../utils/petSchedule';
 import { RenamePetSheet } from './RenamePetSheet';
 
 interface PetCardProps {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { PetSummary } from '../../api/generated/petsApi';
+import { useTemporaryFlag } from '../../hooks/pets/useTemporaryFlag';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useLoopProgress } from '../../hooks/useLoopProgress';
 import { Art } from '../common/Art';
@@ -10,7 +11,6 @@ import { PopIn } from '../common/PopIn';
 import { SpringPressable } from '../common/SpringPressable';
 import type { PetMood } from './PetFace';
 import { PetFigure } from './PetFigure';
-import { useTemporaryFlag } from './useTemporaryFlag';
 
 const BREATH_DURATION_MS = 1600;
 const CHEW_DURATION_MS = 220;

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Quest } from '../../api/generated/questsApi';
 import { colors, spacing } from '../../theme/tokens';
+import { isQuestFinished } from '../../utils/quests/questSelectors';
 import { RingGauge } from '../charts/RingGauge';
 import { Glim } from '../common/Glim';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
 import { QuestCard } from './QuestCard';
-import { isQuestFinished } from './questSelectors';
 
 interface DailyQuestsProps {
   quests: Quest[];

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import type { Quest } from '../../api/generated/questsApi';
 import { type DistrictId, DISTRICTS } from '../../config/districts';
 import { colors, spacing } from '../../theme/tokens';
+import { isQuestFinished } from '../../utils/quests/questSelectors';
 import { Button } from '../common/Button';
 import { ProgressBar } from '../common/ProgressBar';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
 import { Island } from '../world/Island';
 import { QuestCard } from './QuestCard';
-import { isQuestFinished } from './questSelectors';
 
 interface DistrictChallengesProps {
   districtId: DistrictId;

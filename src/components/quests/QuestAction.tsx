@@ -7,10 +7,10 @@ import { useWrite } from '../../hooks/useWrite';
 import { createTargetAction } from '../../navigation/navigationTarget';
 import { claimQuestWrite } from '../../store/writes/questsWrites';
 import { colors } from '../../theme/tokens';
+import { isGoalReached } from '../../utils/quests/questSelectors';
 import { Button } from '../common/Button';
 import { PopIn } from '../common/PopIn';
 import { Tag } from '../common/Tag';
-import { isGoalReached } from './questSelectors';
 
 export function QuestAction({ quest }: { quest: Quest }): ReactElement {
   const { t } = useTranslation('quests');

@@ -6,6 +6,7 @@ import type { Quest } from '../../api/generated/questsApi';
 import { DISTRICTS } from '../../config/districts';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { formatShortDate } from '../../utils/format';
+import { isGoalReached } from '../../utils/quests/questSelectors';
 import { LabelledBar } from '../charts/LabelledBar';
 import { ArtTile } from '../common/ArtTile';
 import { Card } from '../common/Card';
@@ -13,7 +14,6 @@ import { Tag } from '../common/Tag';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
 import { QuestAction } from './QuestAction';
-import { isGoalReached } from './questSelectors';
 import { RewardAmounts } from './RewardAmounts';
 
 export function QuestCard({ quest }: { quest: Quest }): ReactElement {

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Taster } from '../../api/generated/activitiesApi';
 import { colors, radii, spacing } from '../../theme/tokens';
+import { findCurrentDay, type TasterDay } from '../../utils/tasks/tasterDays';
 import { ArtTile } from '../common/ArtTile';
 import { Card } from '../common/Card';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
 import { getSectorColor } from './sectorColors';
-import { findCurrentDay, type TasterDay } from './tasterDays';
 
 export function TasterCard({
   taster,

@@ -6,17 +6,17 @@ import type { StudentProgress } from '../../api/generated/classesApi';
 import { useContentLayout } from '../../hooks/useContentLayout';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import { formatNumber, formatShortDate } from '../../utils/format';
+import {
+  type SortColumn,
+  sortStudents,
+  type StudentSort,
+} from '../../utils/teacher/sortStudents';
 import { Card } from '../common/Card';
 import { PlayerAvatar } from '../common/PlayerAvatar';
 import { SpringPressable } from '../common/SpringPressable';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
 import { SortHeader } from './SortHeader';
-import {
-  type SortColumn,
-  sortStudents,
-  type StudentSort,
-} from './sortStudents';
 
 type ValueColumn = Exclude<SortColumn, 'name'>;
 

@@ -11,12 +11,12 @@ import {
 import { useDraft } from '../../hooks/useDraft';
 import { useToast } from '../../hooks/useToast';
 import type { QuestChoice } from '../../navigation/routes/teacherRoutes';
-import { Stepper } from '../business/Stepper';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { RowCard } from '../common/RowCard';
 import { FormTextField } from '../forms/FormTextField';
 import { showFieldErrors } from '../forms/showFieldErrors';
+import { Stepper } from '../forms/Stepper';
 import { SubmitButton } from '../forms/SubmitButton';
 import { Row } from '../layout/Row';
 import { Screen } from '../layout/Screen';

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { SignInCards } from '../../api/generated/classesApi';
 import { usePdfExport } from '../../hooks/usePdfExport';
 import { colors, spacing } from '../../theme/tokens';
+import { buildCardsHtml, listCardFields } from '../../utils/teacher/buildCardsHtml';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Glim } from '../common/Glim';
@@ -14,7 +15,6 @@ import { Notice } from '../feedback/Notice';
 import { Grid } from '../layout/Grid';
 import { Row } from '../layout/Row';
 import { Screen } from '../layout/Screen';
-import { buildCardsHtml, listCardFields } from './buildCardsHtml';
 
 /** A whole screen. The passwords exist only in `signInCards`, and are never stored on the device. */
 export function SignInCardsView({

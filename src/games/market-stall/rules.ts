@@ -3,7 +3,7 @@ import type {
   MarketStallContent,
   StallProduct,
 } from '../../api/generated/arcadeApi';
-import { clampNumber, sumNumbers } from '../arithmetic';
+import { clampNumber, sumNumbers } from '../../utils/arithmetic';
 import { getItemAt } from '../collections';
 import {
   createRandom,

@@ -1,4 +1,4 @@
-import { sumNumbers } from '../arithmetic';
+import { sumNumbers } from '../../utils/arithmetic';
 
 export const COMMANDS = ['forward', 'left', 'right'] as const;
 const MIN_REPEAT_COUNT = 2;

@@ -1,5 +1,5 @@
 import type { ArcadeCareer } from '../../api/generated/arcadeApi';
-import { roundToStep } from '../arithmetic';
+import { roundToStep } from '../../utils/arithmetic';
 import { type CareerWithPay, filterCareersWithPay } from '../careerPay';
 import {
   createRandom,

@@ -1,5 +1,5 @@
 import type { CeoDecision, CeoMeters } from '../../api/generated/arcadeApi';
-import { clampNumber } from '../arithmetic';
+import { clampNumber } from '../../utils/arithmetic';
 import { getItemAt } from '../collections';
 import { createRandom, pickBoolean, sampleItems } from '../random';
 

@@ -1,5 +1,5 @@
 import type { TaxBand, TaxRates } from '../../api/generated/arcadeApi';
-import { sumNumbers } from '../arithmetic';
+import { sumNumbers } from '../../utils/arithmetic';
 
 const MONTHS_PER_YEAR = 12;
 

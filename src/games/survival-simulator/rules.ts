@@ -4,7 +4,7 @@ import type {
   BudgetSurprise,
   SurvivalContent,
 } from '../../api/generated/arcadeApi';
-import { clampNumber } from '../arithmetic';
+import { clampNumber } from '../../utils/arithmetic';
 import { type CareerWithPay, filterCareersWithPay } from '../careerPay';
 import { createRandom, sampleItems } from '../random';
 

@@ -12,7 +12,7 @@ import { GlimPrompt } from '../../components/common/GlimPrompt';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
-import { useSessionForm } from '../../hooks/useSessionForm';
+import { useSessionForm } from '../../hooks/account/useSessionForm';
 import type { ScreenProps } from '../../navigation/types';
 
 type SchoolSignUpValues = Record<

@@ -17,7 +17,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
-import { useSessionForm } from '../../hooks/useSessionForm';
+import { useSessionForm } from '../../hooks/account/useSessionForm';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
 

@@ -3,10 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ApprenticeshipRow } from '../../components/apprenticeships/ApprenticeshipRow';
 import { FilterChips } from '../../components/apprenticeships/FilterChips';
-import {
-  type ApprenticeshipFilter,
-  useApprenticeshipSearch,
-} from '../../components/apprenticeships/useApprenticeshipSearch';
 import { YardShortcuts } from '../../components/apprenticeships/YardShortcuts';
 import { ThemedText } from '../../components/common/ThemedText';
 import { QueryContent } from '../../components/feedback/QueryContent';
@@ -14,6 +10,10 @@ import { StateMessage } from '../../components/feedback/StateMessage';
 import { SearchField } from '../../components/forms/SearchField';
 import { Screen } from '../../components/layout/Screen';
 import { VirtualList } from '../../components/layout/VirtualList';
+import {
+  type ApprenticeshipFilter,
+  useApprenticeshipSearch,
+} from '../../hooks/apprenticeships/useApprenticeshipSearch';
 import { spacing } from '../../theme/tokens';
 
 export function ApprenticeshipBrowserScreen(): ReactElement {

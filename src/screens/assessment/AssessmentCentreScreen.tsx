@@ -9,16 +9,16 @@ import {
   EXERCISE_ART,
   FullRunCard,
 } from '../../components/assessment/FullRunCard';
-import {
-  useAssessmentHistory,
-  useScenarios,
-} from '../../components/assessment/useAssessmentQueries';
 import { ScoreRing } from '../../components/charts/ScoreRing';
 import { Button } from '../../components/common/Button';
 import { RowCard } from '../../components/common/RowCard';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
+import {
+  useAssessmentHistory,
+  useScenarios,
+} from '../../hooks/assessment/useAssessmentQueries';
 import { useQueuedWrites } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
 import { submitAssessmentWrite } from '../../store/writes/interviewsWrites';

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BusinessIsland } from '../../components/business/BusinessIsland';
 import { BusinessOverview } from '../../components/business/BusinessOverview';
-import { formatSignedPounds } from '../../components/business/formatBusiness';
 import { JourneyPath } from '../../components/business/JourneyPath';
 import { PastBusinessList } from '../../components/business/PastBusinessList';
 import { STAGE_ROUTES } from '../../components/business/stageRoutes';
@@ -22,6 +21,7 @@ import type { BusinessPortfolio } from '../../games/business/types';
 import { useDocument } from '../../hooks/useDocument';
 import type { ScreenProps } from '../../navigation/types';
 import { businessDocument } from '../../store/writes/businessWrites';
+import { formatSignedPounds } from '../../utils/business/formatBusiness';
 import { formatPounds } from '../../utils/format';
 
 export function BusinessScreen({

@@ -4,7 +4,6 @@ import {
   BusinessGate,
   type BusinessStepProps,
 } from '../../components/business/BusinessGate';
-import { formatPercent } from '../../components/business/formatBusiness';
 import { OfferCard } from '../../components/business/OfferCard';
 import { OwnershipBar } from '../../components/business/OwnershipBar';
 import { Art } from '../../components/common/Art';
@@ -23,6 +22,7 @@ import { closeRound } from '../../games/business/pitch';
 import type { Deal } from '../../games/business/types';
 import { useCelebrationPause } from '../../hooks/useCelebrationPause';
 import type { ScreenProps } from '../../navigation/types';
+import { formatPercent } from '../../utils/business/formatBusiness';
 import { formatPounds } from '../../utils/format';
 
 const RESPONSE_DELAY_MS = 400;

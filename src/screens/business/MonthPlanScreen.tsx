@@ -7,7 +7,6 @@ import {
 import { DecisionControls } from '../../components/business/DecisionControls';
 import { EventSheet } from '../../components/business/EventSheet';
 import { ForecastCard } from '../../components/business/ForecastCard';
-import { formatMonthName } from '../../components/business/formatBusiness';
 import { Button } from '../../components/common/Button';
 import { RowCard } from '../../components/common/RowCard';
 import { StatPill } from '../../components/common/StatPill';
@@ -26,6 +25,7 @@ import type { EventChoice } from '../../games/business/types';
 import { useCelebrationPause } from '../../hooks/useCelebrationPause';
 import type { ScreenProps } from '../../navigation/types';
 import { colors } from '../../theme/tokens';
+import { formatMonthName } from '../../utils/business/formatBusiness';
 import { formatPounds } from '../../utils/format';
 
 const BUDGET_COLORS = {

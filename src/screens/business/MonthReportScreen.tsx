@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AdviceList } from '../../components/business/AdviceList';
 import { BusinessGate } from '../../components/business/BusinessGate';
 import { CashChart } from '../../components/business/CashChart';
-import { formatMonthName } from '../../components/business/formatBusiness';
 import { MarketStanding } from '../../components/business/MarketStanding';
 import { MonthAccounts } from '../../components/business/MonthAccounts';
 import { STAGE_ROUTES } from '../../components/business/stageRoutes';
@@ -19,6 +18,7 @@ import { listInsights } from '../../games/business/insights';
 import type { Business } from '../../games/business/types';
 import type { ScreenProps } from '../../navigation/types';
 import { colors, spacing } from '../../theme/tokens';
+import { formatMonthName } from '../../utils/business/formatBusiness';
 import { formatNumber, formatPounds } from '../../utils/format';
 
 export function MonthReportScreen({

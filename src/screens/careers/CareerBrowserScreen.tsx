@@ -12,8 +12,8 @@ import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollRow } from '../../components/layout/ScrollRow';
 import { VirtualList } from '../../components/layout/VirtualList';
+import { useCareerSearch } from '../../hooks/careers/useCareerSearch';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
-import { useCareerSearch } from '../../hooks/useCareerSearch';
 import { colors } from '../../theme/tokens';
 
 export function CareerBrowserScreen(): ReactElement {

@@ -9,15 +9,14 @@ import { AnswerComparison } from '../../components/interviews/AnswerComparison';
 import { AwaitingFeedback } from '../../components/interviews/AwaitingFeedback';
 import { FeedbackSummary } from '../../components/interviews/FeedbackSummary';
 import { FindingCard } from '../../components/interviews/FindingCard';
-import { getFollowingPrompt } from '../../components/interviews/promptProgress';
 import { UnavailableMessage } from '../../components/interviews/UnavailableMessage';
-import {
-  useInterviewFormats,
-  useInterviewHistory,
-} from '../../components/interviews/useInterviewQueries';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { HelpLines } from '../../components/safety/HelpLines';
+import {
+  useInterviewFormats,
+  useInterviewHistory,
+} from '../../hooks/interviews/useInterviewQueries';
 import { useDraft } from '../../hooks/useDraft';
 import { useQueuedWrites } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
@@ -26,6 +25,7 @@ import {
   submitAnswerWrite,
 } from '../../store/writes/interviewsWrites';
 import { roomPalettes } from '../../theme/interviewPalette';
+import { getFollowingPrompt } from '../../utils/interviews/promptProgress';
 
 export function InterviewFeedbackScreen({
   navigation,

@@ -10,12 +10,12 @@ import { RowCard } from '../../components/common/RowCard';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { StateMessage } from '../../components/feedback/StateMessage';
 import { ScoreTrend } from '../../components/interviews/ScoreTrend';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollRow } from '../../components/layout/ScrollRow';
 import {
   useInterviewFormats,
   useInterviewHistory,
-} from '../../components/interviews/useInterviewQueries';
-import { Screen } from '../../components/layout/Screen';
-import { ScrollRow } from '../../components/layout/ScrollRow';
+} from '../../hooks/interviews/useInterviewQueries';
 import { useQueuedWrites } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
 import { submitAnswerWrite } from '../../store/writes/interviewsWrites';

@@ -8,23 +8,23 @@ import { RowCard } from '../../components/common/RowCard';
 import { SpeechBubble } from '../../components/common/SpeechBubble';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { DeskScene } from '../../components/interviews/DeskScene';
-import {
-  getBestScores,
-  recommendPrompt,
-} from '../../components/interviews/promptProgress';
 import { UnavailableMessage } from '../../components/interviews/UnavailableMessage';
-import {
-  useInterviewFormats,
-  useInterviewHistory,
-} from '../../components/interviews/useInterviewQueries';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollRow } from '../../components/layout/ScrollRow';
 import { Section } from '../../components/layout/Section';
 import { SKILL_APPEARANCE } from '../../config/skills';
+import {
+  useInterviewFormats,
+  useInterviewHistory,
+} from '../../hooks/interviews/useInterviewQueries';
 import { useQueuedWrites } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
 import { submitAnswerWrite } from '../../store/writes/interviewsWrites';
 import { roomPalettes } from '../../theme/interviewPalette';
+import {
+  getBestScores,
+  recommendPrompt,
+} from '../../utils/interviews/promptProgress';
 
 export function InterviewLobbyScreen({
   navigation,

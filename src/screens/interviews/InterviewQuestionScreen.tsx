@@ -2,8 +2,6 @@ import { type ComponentType, type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { InterviewFormatId } from '../../api/generated/interviewsApi';
 import { QueryContent } from '../../components/feedback/QueryContent';
-import { removeEmptyLines } from '../../components/interviews/answerText';
-import { getFollowingPrompt } from '../../components/interviews/promptProgress';
 import type { RoomProps } from '../../components/interviews/roomProps';
 import { CompetencyRoom } from '../../components/interviews/rooms/CompetencyRoom';
 import { GroupRoom } from '../../components/interviews/rooms/GroupRoom';
@@ -12,8 +10,8 @@ import { TechnicalRoom } from '../../components/interviews/rooms/TechnicalRoom';
 import { VideoRoom } from '../../components/interviews/rooms/VideoRoom';
 import { SelfRatingSheet } from '../../components/interviews/SelfRatingSheet';
 import { UnavailableMessage } from '../../components/interviews/UnavailableMessage';
-import { useInterviewFormats } from '../../components/interviews/useInterviewQueries';
 import { Screen } from '../../components/layout/Screen';
+import { useInterviewFormats } from '../../hooks/interviews/useInterviewQueries';
 import { useCelebrationPause } from '../../hooks/useCelebrationPause';
 import { useDraft } from '../../hooks/useDraft';
 import { useWrite } from '../../hooks/useWrite';
@@ -24,6 +22,8 @@ import {
   submitAnswerWrite,
 } from '../../store/writes/interviewsWrites';
 import { roomPalettes } from '../../theme/interviewPalette';
+import { removeEmptyLines } from '../../utils/interviews/answerText';
+import { getFollowingPrompt } from '../../utils/interviews/promptProgress';
 
 const ROOMS: Record<InterviewFormatId, ComponentType<RoomProps>> = {
   competency: CompetencyRoom,

@@ -1,24 +1,24 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  useAssessmentHistory,
-  useScenarios,
-} from '../../components/assessment/useAssessmentQueries';
 import { Glim } from '../../components/common/Glim';
 import { IconButton } from '../../components/common/IconButton';
 import { SpeechBubble } from '../../components/common/SpeechBubble';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
-import { getBestScores } from '../../components/interviews/promptProgress';
 import { RoomDoor } from '../../components/interviews/RoomDoor';
+import { Grid } from '../../components/layout/Grid';
+import { Screen } from '../../components/layout/Screen';
+import {
+  useAssessmentHistory,
+  useScenarios,
+} from '../../hooks/assessment/useAssessmentQueries';
 import {
   useInterviewFormats,
   useInterviewHistory,
-} from '../../components/interviews/useInterviewQueries';
-import { Grid } from '../../components/layout/Grid';
-import { Screen } from '../../components/layout/Screen';
+} from '../../hooks/interviews/useInterviewQueries';
 import type { ScreenProps } from '../../navigation/types';
+import { getBestScores } from '../../utils/interviews/promptProgress';
 
 export function InterviewRoomsScreen({
   navigation,

@@ -10,7 +10,7 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { ClosedBoard } from '../../components/leaderboards/ClosedBoard';
 import { Standings } from '../../components/leaderboards/Standings';
-import { useLeaderboard } from '../../hooks/useLeaderboard';
+import { useLeaderboard } from '../../hooks/leaderboards/useLeaderboard';
 import type { TabRoutes } from '../../navigation/StudentTabs';
 
 const BOARDS = ['house', 'school', 'region', 'statement'] as const;

@@ -10,7 +10,7 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { EnvelopeScene } from '../../components/lifeDesign/EnvelopeScene';
-import { useLetterDraft } from '../../components/lifeDesign/useLetterDraft';
+import { useLetterDraft } from '../../hooks/lifeDesign/useLetterDraft';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useQueuedWrites } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';

@@ -8,7 +8,7 @@ import { StateMessage } from '../../components/feedback/StateMessage';
 import { Screen } from '../../components/layout/Screen';
 import { MatchResults } from '../../components/matching/MatchResults';
 import { QuizIntroduction } from '../../components/matching/QuizIntroduction';
-import { useQuizDraft } from '../../components/matching/useQuizDraft';
+import { useQuizDraft } from '../../hooks/matching/useQuizDraft';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useQueuedWrites } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';

@@ -11,7 +11,7 @@ import { DailyQuests } from '../../components/quests/DailyQuests';
 import { DistrictChallenges } from '../../components/quests/DistrictChallenges';
 import { SchoolQuests } from '../../components/quests/SchoolQuests';
 import { DISTRICT_IDS } from '../../config/districts';
-import { useQuestBoard } from '../../hooks/useQuestBoard';
+import { useQuestBoard } from '../../hooks/quests/useQuestBoard';
 import type { TabRoutes } from '../../navigation/StudentTabs';
 
 const SCOPES = ['daily', 'school', 'challenge'] as const;

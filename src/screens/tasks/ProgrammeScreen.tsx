@@ -14,8 +14,8 @@ import { EmployerMonogram } from '../../components/tasks/EmployerMonogram';
 import { MissingContent } from '../../components/tasks/MissingContent';
 import { RelatedCareers } from '../../components/tasks/RelatedCareers';
 import { SkillTags } from '../../components/tasks/SkillTags';
-import { useActivityPrefetch } from '../../hooks/useActivityStates';
-import { useProgramme } from '../../hooks/useProgramme';
+import { useActivityPrefetch } from '../../hooks/tasks/useActivityStates';
+import { useProgramme } from '../../hooks/tasks/useProgramme';
 import type { ScreenProps } from '../../navigation/types';
 import { colors } from '../../theme/tokens';
 

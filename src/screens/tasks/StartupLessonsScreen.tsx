@@ -11,7 +11,7 @@ import { WindingPath } from '../../components/tasks/WindingPath';
 import {
   useActivityPrefetch,
   useActivityStates,
-} from '../../hooks/useActivityStates';
+} from '../../hooks/tasks/useActivityStates';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import type { ScreenProps } from '../../navigation/types';
 

@@ -7,9 +7,8 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { StateMessage } from '../../components/feedback/StateMessage';
 import { Screen } from '../../components/layout/Screen';
 import { ActivityResult } from '../../components/tasks/player/ActivityResult';
-import { markAnswers } from '../../components/tasks/player/stepAnswers';
 import { StepView } from '../../components/tasks/player/StepView';
-import { useActivityStates } from '../../hooks/useActivityStates';
+import { useActivityStates } from '../../hooks/tasks/useActivityStates';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useCelebrationPause } from '../../hooks/useCelebrationPause';
 import { useQueuedWrites, useWrite } from '../../hooks/useWrite';
@@ -18,6 +17,7 @@ import {
   completeActivityWrite,
   saveAnswersWrite,
 } from '../../store/writes/tasksWrites';
+import { markAnswers } from '../../utils/tasks/stepAnswers';
 
 export function TaskPlayerScreen({
   navigation,

@@ -8,18 +8,18 @@ import { Screen } from '../../components/layout/Screen';
 import { MissingContent } from '../../components/tasks/MissingContent';
 import type { PathStopProps } from '../../components/tasks/PathStop';
 import { RelatedCareers } from '../../components/tasks/RelatedCareers';
-import {
-  findCurrentDay,
-  getTasterDays,
-  type TasterDay,
-} from '../../components/tasks/tasterDays';
 import { WindingPath } from '../../components/tasks/WindingPath';
 import {
   useActivityPrefetch,
   useActivityStates,
-} from '../../hooks/useActivityStates';
+} from '../../hooks/tasks/useActivityStates';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import type { ScreenProps } from '../../navigation/types';
+import {
+  findCurrentDay,
+  getTasterDays,
+  type TasterDay,
+} from '../../utils/tasks/tasterDays';
 
 const STOP_STATUSES = {
   completed: 'completed',

@@ -6,9 +6,9 @@ import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { TasterCard } from '../../components/tasks/TasterCard';
-import { getTasterDays } from '../../components/tasks/tasterDays';
-import { useActivityStates } from '../../hooks/useActivityStates';
+import { useActivityStates } from '../../hooks/tasks/useActivityStates';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { getTasterDays } from '../../utils/tasks/tasterDays';
 
 export function TastersScreen(): ReactElement {
   const { t } = useTranslation('tasks');

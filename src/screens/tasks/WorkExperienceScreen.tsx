@@ -12,7 +12,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { ProgrammeCard } from '../../components/tasks/ProgrammeCard';
 import { SectorFilter } from '../../components/tasks/SectorFilter';
-import { useActivityStates } from '../../hooks/useActivityStates';
+import { useActivityStates } from '../../hooks/tasks/useActivityStates';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import type { ScreenProps } from '../../navigation/types';
 import { colors } from '../../theme/tokens';

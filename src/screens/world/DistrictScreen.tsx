@@ -10,16 +10,16 @@ import { Tag } from '../../components/common/Tag';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { QuestCard } from '../../components/quests/QuestCard';
+import { Island } from '../../components/world/Island';
+import { DISTRICTS } from '../../config/districts';
+import { useQuestBoard } from '../../hooks/quests/useQuestBoard';
+import { useContentLayout } from '../../hooks/useContentLayout';
+import type { ScreenProps } from '../../navigation/types';
+import { colors } from '../../theme/tokens';
 import {
   countBuildingQuests,
   selectDistrictQuests,
-} from '../../components/quests/questSelectors';
-import { Island } from '../../components/world/Island';
-import { DISTRICTS } from '../../config/districts';
-import { useContentLayout } from '../../hooks/useContentLayout';
-import { useQuestBoard } from '../../hooks/useQuestBoard';
-import type { ScreenProps } from '../../navigation/types';
-import { colors } from '../../theme/tokens';
+} from '../../utils/quests/questSelectors';
 
 const MAX_ISLAND_WIDTH = 340;
 

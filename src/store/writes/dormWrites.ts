@@ -10,7 +10,7 @@ import {
   type SavedPet,
 } from '../../api/generated/petsApi';
 import { worldApi } from '../../api/generated/worldApi';
-import { isFedOn } from '../../utils/petSchedule';
+import { isFedOn } from '../../utils/pets/petSchedule';
 import { patchQuery, type QueryPatch } from '../writeQueue/queryPatch';
 import {
   defineWrite,

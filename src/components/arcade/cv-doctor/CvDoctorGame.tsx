@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sumNumbers } from '../../../games/arithmetic';
 import { getItemAt, getItemById } from '../../../games/collections';
 import {
   calculateReviewPoints,
@@ -14,9 +13,11 @@ import {
   tapLine,
   TIME_PER_CV_MS,
 } from '../../../games/cv-doctor/rules';
+import { useRounds } from '../../../hooks/arcade/useRounds';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { gamePalettes } from '../../../theme/arcadePalette';
 import { colors, radii, sizes, spacing } from '../../../theme/tokens';
+import { sumNumbers } from '../../../utils/arithmetic';
 import { Art } from '../../common/Art';
 import { Button } from '../../common/Button';
 import { PopIn } from '../../common/PopIn';
@@ -27,7 +28,6 @@ import { GameLayout } from '../GameLayout';
 import type { GameProps } from '../gameTypes';
 import { HeartRow } from '../HeartRow';
 import { ScorePill } from '../ScorePill';
-import { useRounds } from '../useRounds';
 import { CvLine } from './CvLine';
 
 export function CvDoctorGame({

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CareerWithPay } from '../../../games/careerPay';
+import { useSceneLayout } from '../../../hooks/arcade/useSceneLayout';
 import { sceneColors } from '../../../theme/arcadePalette';
 import { colors, spacing } from '../../../theme/tokens';
 import { formatPounds } from '../../../utils/format';
@@ -9,7 +10,6 @@ import { Art } from '../../common/Art';
 import { PopIn } from '../../common/PopIn';
 import { ThemedText } from '../../common/ThemedText';
 import { GradientPanel } from '../GradientPanel';
-import { useSceneLayout } from '../useSceneLayout';
 
 const ART_SIZE = 112;
 

@@ -7,6 +7,7 @@ import {
   isWordSolved,
   type WordPuzzle,
 } from '../../../games/jargon-buster/rules';
+import { useSceneLayout } from '../../../hooks/arcade/useSceneLayout';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { gamePalettes, sceneColors } from '../../../theme/arcadePalette';
 import {
@@ -21,7 +22,6 @@ import { PopIn } from '../../common/PopIn';
 import { ThemedText } from '../../common/ThemedText';
 import { Row } from '../../layout/Row';
 import { GradientPanel } from '../GradientPanel';
-import { useSceneLayout } from '../useSceneLayout';
 
 const ART_SIZE = 120;
 

@@ -2,7 +2,6 @@ import Delete from 'lucide-react-native/icons/delete';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sumNumbers } from '../../../games/arithmetic';
 import { getItemById } from '../../../games/collections';
 import {
   applyHint,
@@ -14,14 +13,15 @@ import {
   removeLastTile,
   type WordPuzzle,
 } from '../../../games/jargon-buster/rules';
+import { useRounds } from '../../../hooks/arcade/useRounds';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { sumNumbers } from '../../../utils/arithmetic';
 import { Button } from '../../common/Button';
 import { GameLayout } from '../GameLayout';
 import type { GameProps } from '../gameTypes';
 import { KeyRow } from '../KeyRow';
 import { RoundVerdict } from '../RoundVerdict';
 import { ScorePill } from '../ScorePill';
-import { useRounds } from '../useRounds';
 import { Chalkboard } from './Chalkboard';
 import { TileRack } from './TileRack';
 

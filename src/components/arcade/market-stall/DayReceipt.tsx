@@ -6,9 +6,9 @@ import {
   PITCH_FEE_PENCE,
 } from '../../../games/market-stall/rules';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { formatPence } from '../../../utils/arcade/formatPence';
 import { PopIn } from '../../common/PopIn';
 import { MoneySheet } from '../MoneySheet';
-import { formatPence } from './formatPence';
 
 interface DayReceiptProps {
   report: DayReport;

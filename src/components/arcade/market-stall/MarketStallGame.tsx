@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { sumNumbers } from '../../../games/arithmetic';
 import { getItemAt } from '../../../games/collections';
 import {
   calculateStallScore,
@@ -17,14 +16,15 @@ import {
 } from '../../../games/market-stall/rules';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { spacing } from '../../../theme/tokens';
-import { Stepper } from '../../business/Stepper';
+import { formatPence } from '../../../utils/arcade/formatPence';
+import { sumNumbers } from '../../../utils/arithmetic';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { StatPill } from '../../common/StatPill';
+import { Stepper } from '../../forms/Stepper';
 import { GameLayout } from '../GameLayout';
 import type { GameProps } from '../gameTypes';
 import { DayReceipt } from './DayReceipt';
-import { formatPence } from './formatPence';
 import { StallScene } from './StallScene';
 
 const RELATED_CAREER_IDS = [

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { StallProduct } from '../../../api/generated/arcadeApi';
 import type { MarketDay, Weather } from '../../../games/market-stall/rules';
+import { useSceneLayout } from '../../../hooks/arcade/useSceneLayout';
 import { sceneColors } from '../../../theme/arcadePalette';
 import type { ArtName } from '../../../theme/art.generated';
 import { colors, radii, sizes, spacing } from '../../../theme/tokens';
@@ -11,7 +12,6 @@ import { PopIn } from '../../common/PopIn';
 import { ThemedText } from '../../common/ThemedText';
 import { Row } from '../../layout/Row';
 import { GradientPanel } from '../GradientPanel';
-import { useSceneLayout } from '../useSceneLayout';
 
 const ART_SIZE = 96;
 const SHOPPERS_PER_CROWD_UNIT = 3.5;

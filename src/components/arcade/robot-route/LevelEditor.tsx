@@ -25,6 +25,7 @@ import {
   type RobotRun,
   runProgram,
 } from '../../../games/robot-route/rules';
+import { useSceneLayout } from '../../../hooks/arcade/useSceneLayout';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { gamePalettes } from '../../../theme/arcadePalette';
@@ -38,7 +39,6 @@ import { GameKey } from '../GameKey';
 import { GameLayout } from '../GameLayout';
 import { GameTimeout } from '../GameTimeout';
 import { KeyRow } from '../KeyRow';
-import { useSceneLayout } from '../useSceneLayout';
 import { COMMAND_ICONS } from './commandIcons';
 import { ProgramStrip } from './ProgramStrip';
 import { Warehouse } from './Warehouse';

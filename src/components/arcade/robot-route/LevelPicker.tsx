@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RobotLevel } from '../../../api/generated/arcadeApi';
+import { useSceneLayout } from '../../../hooks/arcade/useSceneLayout';
 import { gamePalettes } from '../../../theme/arcadePalette';
 import { colors, sizes, spacing } from '../../../theme/tokens';
 import { Art } from '../../common/Art';
@@ -9,7 +10,6 @@ import { ThemedText } from '../../common/ThemedText';
 import { Grid } from '../../layout/Grid';
 import { GameKey } from '../GameKey';
 import { GameLayout } from '../GameLayout';
-import { useSceneLayout } from '../useSceneLayout';
 
 interface LevelPickerProps {
   levels: RobotLevel[];

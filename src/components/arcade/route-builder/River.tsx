@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import type { ArcadeCareer, RouteStep } from '../../../api/generated/arcadeApi';
+import { useSceneLayout } from '../../../hooks/arcade/useSceneLayout';
 import { gamePalettes, sceneColors } from '../../../theme/arcadePalette';
 import { colors, radii, sizes } from '../../../theme/tokens';
 import { Art } from '../../common/Art';
@@ -10,7 +11,6 @@ import { PopIn } from '../../common/PopIn';
 import { ThemedText } from '../../common/ThemedText';
 import { GradientPanel } from '../GradientPanel';
 import { SceneBackdrop } from '../SceneBackdrop';
-import { useSceneLayout } from '../useSceneLayout';
 
 const STONE_SIZE = 58;
 const MIN_STONE_SIZE = 44;

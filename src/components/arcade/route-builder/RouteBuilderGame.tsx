@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RouteStep } from '../../../api/generated/arcadeApi';
-import { sumNumbers } from '../../../games/arithmetic';
 import { getItemAt, getItemById } from '../../../games/collections';
 import {
   createRoutePuzzles,
   type RoutePuzzle,
   ROUTES_PER_PUZZLE,
 } from '../../../games/route-builder/rules';
+import { formatRoute } from '../../../utils/arcade/formatRoute';
+import { sumNumbers } from '../../../utils/arithmetic';
 import type { GameProps } from '../gameTypes';
-import { formatRoute } from './formatRoute';
 import { RouteRound } from './RouteRound';
 
 interface Crossing {

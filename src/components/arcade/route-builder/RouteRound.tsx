@@ -13,6 +13,7 @@ import {
 } from '../../../games/route-builder/rules';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { colors, spacing } from '../../../theme/tokens';
+import { formatRoute } from '../../../utils/arcade/formatRoute';
 import { Button } from '../../common/Button';
 import { ThemedText } from '../../common/ThemedText';
 import { Notice } from '../../feedback/Notice';
@@ -21,7 +22,6 @@ import { GameLayout } from '../GameLayout';
 import { KeyRow } from '../KeyRow';
 import { RoundVerdict } from '../RoundVerdict';
 import { ScorePill } from '../ScorePill';
-import { formatRoute } from './formatRoute';
 import { River } from './River';
 import { StepStone } from './StepStone';
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { getItemAt } from '../../../games/collections';
 import type { SalaryClaim } from '../../../games/salary-or-bluff/rules';
+import { useSceneLayout } from '../../../hooks/arcade/useSceneLayout';
 import { gamePalettes, sceneColors } from '../../../theme/arcadePalette';
 import type { ArtName } from '../../../theme/art.generated';
 import { colors, radii, sizes, spacing } from '../../../theme/tokens';
@@ -14,7 +15,6 @@ import { ThemedText } from '../../common/ThemedText';
 import { Row } from '../../layout/Row';
 import { GradientPanel } from '../GradientPanel';
 import { SceneBackdrop } from '../SceneBackdrop';
-import { useSceneLayout } from '../useSceneLayout';
 
 const ART_SIZE = 184;
 const CONTESTANT_ART: ArtName[] = [

@@ -10,6 +10,7 @@ import {
   STAKES,
   STARTING_POINTS,
 } from '../../../games/salary-or-bluff/rules';
+import { useRounds } from '../../../hooks/arcade/useRounds';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { formatPounds } from '../../../utils/format';
 import { Button } from '../../common/Button';
@@ -21,7 +22,6 @@ import type { GameProps } from '../gameTypes';
 import { KeyRow } from '../KeyRow';
 import { RoundVerdict } from '../RoundVerdict';
 import { ScorePill } from '../ScorePill';
-import { useRounds } from '../useRounds';
 import { ClaimStage } from './ClaimStage';
 
 function describeActualPay(

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { JobOffer } from '../../../api/generated/arcadeApi';
-import { sumNumbers } from '../../../games/arithmetic';
 import { toggleItem } from '../../../games/collections';
 import {
   calculateOfferPoints,
@@ -13,10 +12,13 @@ import {
   isScam,
   LOOKUP_COUNT,
 } from '../../../games/scam-spotter/rules';
+import { useRounds } from '../../../hooks/arcade/useRounds';
+import { useSceneLayout } from '../../../hooks/arcade/useSceneLayout';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { gamePalettes } from '../../../theme/arcadePalette';
 import type { ArtName } from '../../../theme/art.generated';
 import { colors, sizes, spacing } from '../../../theme/tokens';
+import { sumNumbers } from '../../../utils/arithmetic';
 import { Art } from '../../common/Art';
 import { PopIn } from '../../common/PopIn';
 import { Tag } from '../../common/Tag';
@@ -29,8 +31,6 @@ import { GradientPanel } from '../GradientPanel';
 import { KeyRow } from '../KeyRow';
 import { RoundVerdict } from '../RoundVerdict';
 import { ScorePill } from '../ScorePill';
-import { useRounds } from '../useRounds';
-import { useSceneLayout } from '../useSceneLayout';
 import { OfferBubble } from './OfferBubble';
 
 const RELATED_CAREER_IDS = [

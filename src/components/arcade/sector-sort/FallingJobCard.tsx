@@ -9,9 +9,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
-import { clampNumber } from '../../../games/arithmetic';
 import { getItemAt } from '../../../games/collections';
 import type { FallingJob } from '../../../games/sector-sort/rules';
+import { useCountdown } from '../../../hooks/arcade/useCountdown';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { sceneColors } from '../../../theme/arcadePalette';
 import {
@@ -21,9 +21,9 @@ import {
   spacing,
   springConfig,
 } from '../../../theme/tokens';
+import { clampNumber } from '../../../utils/arithmetic';
 import { Art } from '../../common/Art';
 import { ThemedText } from '../../common/ThemedText';
-import { useCountdown } from '../useCountdown';
 
 const CARD_WIDTH = 168;
 const CANOPY_HEIGHT = 62;

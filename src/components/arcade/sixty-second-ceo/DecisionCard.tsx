@@ -13,6 +13,7 @@ import { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { CeoDecision } from '../../../api/generated/arcadeApi';
 import type { Side } from '../../../games/sixty-second-ceo/rules';
+import { useSceneLayout } from '../../../hooks/arcade/useSceneLayout';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { gamePalettes, sceneColors } from '../../../theme/arcadePalette';
 import {
@@ -29,7 +30,6 @@ import { ThemedText } from '../../common/ThemedText';
 import { Row } from '../../layout/Row';
 import { GradientPanel } from '../GradientPanel';
 import { SceneBackdrop } from '../SceneBackdrop';
-import { useSceneLayout } from '../useSceneLayout';
 
 const ART_SIZE = 168;
 const SWIPE_DISTANCE = 80;

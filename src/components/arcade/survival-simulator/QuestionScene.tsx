@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSceneLayout } from '../../../hooks/arcade/useSceneLayout';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { sceneColors } from '../../../theme/arcadePalette';
 import { radii, sizes, spacing } from '../../../theme/tokens';
@@ -7,7 +8,6 @@ import { Art, type ArtReference } from '../../common/Art';
 import { PopIn } from '../../common/PopIn';
 import { ThemedText } from '../../common/ThemedText';
 import { GradientPanel } from '../GradientPanel';
-import { useSceneLayout } from '../useSceneLayout';
 
 const ART_SIZE = 132;
 

@@ -11,13 +11,13 @@ import {
   MONTH_COUNT,
   playMonth,
 } from '../../../games/survival-simulator/rules';
+import { useSceneLayout } from '../../../hooks/arcade/useSceneLayout';
 import { formatPounds } from '../../../utils/format';
 import { Button } from '../../common/Button';
 import { StatPill } from '../../common/StatPill';
 import { Notice } from '../../feedback/Notice';
 import { GameLayout } from '../GameLayout';
 import { MoneySheet } from '../MoneySheet';
-import { useSceneLayout } from '../useSceneLayout';
 import { BankCard } from './BankCard';
 import { BudgetOptions } from './BudgetOptions';
 import { QuestionScene } from './QuestionScene';

@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import type { MatchCard } from '../../../games/tool-match/rules';
+import { useSceneLayout } from '../../../hooks/arcade/useSceneLayout';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { sceneColors } from '../../../theme/arcadePalette';
 import {
@@ -20,7 +21,6 @@ import {
 import { Art, type ArtReference } from '../../common/Art';
 import { SpringPressable } from '../../common/SpringPressable';
 import { ThemedText } from '../../common/ThemedText';
-import { useSceneLayout } from '../useSceneLayout';
 
 const FLIP_DURATION_MS = 260;
 const ART_SIZE = 72;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sumNumbers } from '../../../games/arithmetic';
 import { getItemAt, getItemById } from '../../../games/collections';
 import {
   BOARD_COUNT,
@@ -11,17 +10,18 @@ import {
   isBoardComplete,
   PAIRS_PER_BOARD,
 } from '../../../games/tool-match/rules';
+import { useRounds } from '../../../hooks/arcade/useRounds';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { gamePalettes } from '../../../theme/arcadePalette';
 import { radii, sizes, spacing } from '../../../theme/tokens';
+import { sumNumbers } from '../../../utils/arithmetic';
 import { Button } from '../../common/Button';
 import { ThemedText } from '../../common/ThemedText';
 import { GameLayout } from '../GameLayout';
 import type { GameProps } from '../gameTypes';
 import { GradientPanel } from '../GradientPanel';
 import { ScorePill } from '../ScorePill';
-import { useRounds } from '../useRounds';
 import { FlipCard } from './FlipCard';
 
 const COLUMN_COUNT = 3;

@@ -7,6 +7,7 @@ import {
   type ClueKind,
   type Mystery,
 } from '../../../games/who-am-i/rules';
+import { useSceneLayout } from '../../../hooks/arcade/useSceneLayout';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { sceneColors } from '../../../theme/arcadePalette';
 import { colors, radii, spacing } from '../../../theme/tokens';
@@ -14,7 +15,6 @@ import { Art } from '../../common/Art';
 import { Card } from '../../common/Card';
 import { PopIn } from '../../common/PopIn';
 import { ThemedText } from '../../common/ThemedText';
-import { useSceneLayout } from '../useSceneLayout';
 
 const PORTRAIT_SIZE = 96;
 

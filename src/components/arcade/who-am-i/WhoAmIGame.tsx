@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { sumNumbers } from '../../../games/arithmetic';
 import { getItemById } from '../../../games/collections';
 import {
   calculateMysteryPoints,
@@ -10,8 +9,10 @@ import {
   guessSuspect,
   revealClue,
 } from '../../../games/who-am-i/rules';
+import { useRounds } from '../../../hooks/arcade/useRounds';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { spacing } from '../../../theme/tokens';
+import { sumNumbers } from '../../../utils/arithmetic';
 import { Button } from '../../common/Button';
 import { StatPill } from '../../common/StatPill';
 import { Grid } from '../../layout/Grid';
@@ -20,7 +21,6 @@ import { GameLayout } from '../GameLayout';
 import type { GameProps } from '../gameTypes';
 import { RoundVerdict } from '../RoundVerdict';
 import { ScorePill } from '../ScorePill';
-import { useRounds } from '../useRounds';
 import { CaseFile } from './CaseFile';
 import { SuspectCard } from './SuspectCard';
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors, sizes } from '../../../theme/tokens';
+import { appendPhrase } from '../../../utils/interviews/answerText';
 import { Art } from '../../common/Art';
 import { Chip } from '../../common/Chip';
 import { PopIn } from '../../common/PopIn';
@@ -8,7 +9,6 @@ import { RowCard } from '../../common/RowCard';
 import { SpeechBubble } from '../../common/SpeechBubble';
 import { Row } from '../../layout/Row';
 import { AnswerField } from '../AnswerField';
-import { appendPhrase } from '../answerText';
 import { RoomFrame } from '../RoomFrame';
 import type { RoomProps } from '../roomProps';
 

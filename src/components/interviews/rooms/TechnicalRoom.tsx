@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { furniturePalette } from '../../../theme/interviewPalette';
 import { colors, radii, sizes, spacing } from '../../../theme/tokens';
+import { joinSteps, splitSteps } from '../../../utils/interviews/answerText';
 import { Art } from '../../common/Art';
 import { Button } from '../../common/Button';
 import { Tag } from '../../common/Tag';
 import { ThemedText } from '../../common/ThemedText';
 import { TextField } from '../../forms/TextField';
 import { Row } from '../../layout/Row';
-import { joinSteps, splitSteps } from '../answerText';
 import { RoomFrame } from '../RoomFrame';
 import type { RoomProps } from '../roomProps';
 

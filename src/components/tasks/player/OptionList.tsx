@@ -5,8 +5,8 @@ import type {
   QuizStep,
 } from '../../../api/generated/activitiesApi';
 import { spacing } from '../../../theme/tokens';
+import type { StepInputProps } from '../../../utils/tasks/stepAnswers';
 import { OptionCard } from '../../common/OptionCard';
-import type { StepInputProps } from './stepAnswers';
 
 export function OptionList({
   step,

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { OrderStep } from '../../../api/generated/activitiesApi';
 import { colors, radii, sizes, spacing } from '../../../theme/tokens';
+import { type StepInputProps, toggleIndex } from '../../../utils/tasks/stepAnswers';
 import { SpringPressable } from '../../common/SpringPressable';
 import { ThemedText } from '../../common/ThemedText';
 import { getResultColor, ResultIcon } from './ResultIcon';
-import { type StepInputProps, toggleIndex } from './stepAnswers';
 
 /** Items are numbered in the order of tapping. Once checked, they are listed in the correct order. */
 export function OrderList({

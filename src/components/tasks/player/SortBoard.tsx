@@ -12,13 +12,13 @@ import {
   sizes,
   spacing,
 } from '../../../theme/tokens';
+import { type StepInputProps, UNSORTED } from '../../../utils/tasks/stepAnswers';
 import { Card } from '../../common/Card';
 import { PopIn } from '../../common/PopIn';
 import { SpringPressable } from '../../common/SpringPressable';
 import { ThemedText } from '../../common/ThemedText';
 import { Row } from '../../layout/Row';
 import { ResultIcon } from './ResultIcon';
-import { type StepInputProps, UNSORTED } from './stepAnswers';
 
 const GROUP_COLORS = [colors.blue, colors.pink, colors.lilac];
 

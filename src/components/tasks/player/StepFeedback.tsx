@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { colors } from '../../../theme/tokens';
+import { matchesSolution, type Step } from '../../../utils/tasks/stepAnswers';
 import { Card } from '../../common/Card';
 import { Glim } from '../../common/Glim';
 import { PopIn } from '../../common/PopIn';
 import { ThemedText } from '../../common/ThemedText';
 import { Row } from '../../layout/Row';
-import { matchesSolution, type Step } from './stepAnswers';
 
 interface StepFeedbackProps {
   step: Extract<Step, { solution: number[] }>;

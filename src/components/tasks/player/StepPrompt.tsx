@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Activity, SceneStep } from '../../../api/generated/activitiesApi';
 import { colors, spacing } from '../../../theme/tokens';
+import type { Step } from '../../../utils/tasks/stepAnswers';
 import { ThemedText } from '../../common/ThemedText';
 import { ActivityStage } from '../ActivityStage';
 import { ChartExhibit } from './ChartExhibit';
 import { DocumentExhibit } from './DocumentExhibit';
-import type { Step } from './stepAnswers';
 
 /** On a shorter window, the picture would push the answers out of sight. */
 const MIN_HEIGHT_FOR_PICTURE = 700;

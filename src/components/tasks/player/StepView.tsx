@@ -6,6 +6,11 @@ import type { StepAnswer } from '../../../api/generated/activityProgressApi';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useDraft } from '../../../hooks/useDraft';
 import { useFeedback } from '../../../hooks/useFeedback';
+import {
+  createSelection,
+  isAnswerComplete,
+  matchesSolution,
+} from '../../../utils/tasks/stepAnswers';
 import { Button } from '../../common/Button';
 import { ProgressBar } from '../../common/ProgressBar';
 import { ThemedText } from '../../common/ThemedText';
@@ -16,11 +21,6 @@ import { OrderList } from './OrderList';
 import { SceneView } from './SceneView';
 import { ShortAnswer } from './ShortAnswer';
 import { SortBoard } from './SortBoard';
-import {
-  createSelection,
-  isAnswerComplete,
-  matchesSolution,
-} from './stepAnswers';
 import { StepFeedback } from './StepFeedback';
 import { StepPrompt } from './StepPrompt';
 
