@@ -2,12 +2,12 @@ import type { Page } from '@playwright/test';
 import { signInAsDemo, signInAsNewStudent } from '../support/accounts';
 import { pressButton } from '../support/accountSteps';
 import {
-  checkAnswer,
   enterAnswer,
   expectStepNumber,
   fetchActivity,
   leaveStep,
   playSteps,
+  pressCheckButton,
 } from '../support/activitySteps';
 import { captureScreen } from '../support/captureScreen';
 import { openScreen } from '../support/navigation';
@@ -51,7 +51,7 @@ test('every step type, before and after checking', async ({ page }) => {
     await captureScreen(page, name);
     if (step.type !== 'scene') {
       await enterAnswer(page, step, index % 2 === 0);
-      await checkAnswer(page);
+      await pressCheckButton(page);
       await captureScreen(page, `${name}-checked`);
     }
     await leaveStep(page);
@@ -68,7 +68,7 @@ test('sorting, code and a bar chart', async ({ page }) => {
   await playSteps(page, activity, 2, 3);
   await captureWithText(page, 'step-sort', 'Card 1 of 5');
   await enterAnswer(page, activity.steps[3], false);
-  await checkAnswer(page);
+  await pressCheckButton(page);
   await captureWithText(page, 'step-sort-checked', 'Not quite');
 
   await openScreen(page, 'TaskPlayer', { activityId: 'programme:sage' });

@@ -46,7 +46,7 @@ export async function enterAnswer(page: Page, step: Step, isCorrect = true) {
   }
 }
 
-export function checkAnswer(page: Page) {
+export function pressCheckButton(page: Page) {
   return page
     .getByRole('button', { name: /^(Check|See what happens|Compare answers)$/ })
     .click();
@@ -79,7 +79,7 @@ export async function playSteps(
     await expectStepNumber(page, activity, index + 1);
     if (step.type !== 'scene') {
       await enterAnswer(page, step);
-      await checkAnswer(page);
+      await pressCheckButton(page);
     }
     await leaveStep(page);
   }

@@ -3,7 +3,7 @@ import { pressButton } from './accountSteps';
 
 export const TEAMWORK_ANSWER =
   'Last term our group had to build a robot. We split up the parts and we worked on it together after lessons, and everyone tried really hard to get it finished for the competition. In the end we came second out of 12 teams.';
-export const PRESENTATION_REPLY =
+const PRESENTATION_REPLY =
   'I suggest bike racks, because 46 people asked for somewhere safe to leave a bike at school.';
 
 export async function rateAndSubmitAnswer(page: Page) {

@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 import { e2eSettings } from '../settings.mjs';
 
 /** Returns the messages sent to `recipient`, oldest first. */
-export function readMail(recipient: string) {
+function readMail(recipient: string) {
   return fs
     .readdirSync(e2eSettings.mailDirectory)
     .sort()

@@ -14,7 +14,7 @@ import {
 import type { StoreContext } from '../store/storeContext';
 import { type ApiError, createApiError, NO_RESPONSE_STATUS } from './apiError';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 type RequestResult =
   { data: unknown; error?: undefined } | { error: ApiError; data?: undefined };

@@ -1,7 +1,8 @@
+import { getRetryDelayMs } from '../utils/getRetryDelayMs';
+
 const CLOSE_CODE_UNAUTHORIZED = 4401;
 const CLOSE_CODE_FORBIDDEN = 4403;
 const READY_TIMEOUT_MS = 10_000;
-const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 export type SocketStatus = 'connecting' | 'ready' | 'reconnecting' | 'refused';
@@ -12,15 +13,6 @@ interface SocketOptions<Event> {
   renewAccessToken: () => Promise<void>;
   onStatus: (status: SocketStatus) => void;
   onEvent: (event: Event) => void;
-}
-
-/** The delay is random so that a school's devices do not all reconnect at once. */
-function getRetryDelayMs(failureCount: number): number {
-  const ceilingMs = Math.min(
-    MAX_RETRY_DELAY_MS,
-    FIRST_RETRY_DELAY_MS * 2 ** failureCount,
-  );
-  return ceilingMs * (0.5 + Math.random() / 2);
 }
 
 /** Keeps an authenticated socket open until the server refuses it. Returns the function that closes it. */
@@ -49,7 +41,10 @@ export function openSocket<Event>(options: SocketOptions<Event>): () => void {
       await options.renewAccessToken();
     }
     if (!isClosed) {
-      timer = setTimeout(connectSocket, getRetryDelayMs(failureCount));
+      timer = setTimeout(
+        connectSocket,
+        getRetryDelayMs(failureCount, MAX_RETRY_DELAY_MS),
+      );
       failureCount += 1;
     }
   }

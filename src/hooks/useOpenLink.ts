@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../services/ServicesContext';
 import { useToast } from './useToast';
 
-export function useOpenLink(): (url: string) => void {
-  const { t } = useTranslation('courses');
+/** Returns a function that opens a URL, and shows `failureMessage` in a toast when it cannot. */
+export function useOpenLink(failureMessage: string): (url: string) => void {
   const { links } = useServices();
   const showToast = useToast();
 
   return url => {
-    links.openUrl(url).catch(() => showToast('error', t('detail.linkFailed')));
+    links.openUrl(url).catch(() => showToast('error', failureMessage));
   };
 }

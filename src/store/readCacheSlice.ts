@@ -2,7 +2,7 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { userDataLoaded } from './userData';
 
-export const MAX_CACHE_ENTRY_COUNT = 500;
+const MAX_CACHE_ENTRY_COUNT = 500;
 
 interface CacheEntry {
   data: unknown;

@@ -30,7 +30,7 @@ const DECISION: MonthDecision = {
 const business = createTradingBusiness(3);
 const wealthyBusiness = { ...business, cash: 50_000 };
 
-function play(
+function playMonthWith(
   overrides: Partial<MonthDecision>,
   start: Business = wealthyBusiness,
 ): Business {
@@ -38,26 +38,31 @@ function play(
 }
 
 function listInsightKinds(overrides: Partial<MonthDecision>, start?: Business) {
-  return listInsights(play(overrides, start), 1).map(insight => insight.kind);
+  return listInsights(playMonthWith(overrides, start), 1).map(
+    insight => insight.kind,
+  );
 }
 
 describe('monthly turn', () => {
   it('attracts fewer customers at a higher price', () => {
-    expect(play({ price: 30 }).months[0].demandCount).toBeLessThan(
-      play({ price: 20 }).months[0].demandCount,
+    expect(playMonthWith({ price: 30 }).months[0].demandCount).toBeLessThan(
+      playMonthWith({ price: 20 }).months[0].demandCount,
     );
   });
 
   it('gains less awareness from each extra pound of marketing', () => {
     const [none, some, most] = [0, 1500, 3000].map(
-      marketingSpend => play({ marketingSpend }).months[0].awareness,
+      marketingSpend => playMonthWith({ marketingSpend }).months[0].awareness,
     );
 
     expect(most - some).toBeLessThan(some - none);
   });
 
   it('charges the hiring cost only in the first month', () => {
-    const { months } = play({ staffCount: 1 }, play({ staffCount: 1 }));
+    const { months } = playMonthWith(
+      { staffCount: 1 },
+      playMonthWith({ staffCount: 1 }),
+    );
 
     expect(months.map(report => report.staffCost)).toEqual([
       MONTHLY_WAGE + HIRING_COST,
@@ -74,21 +79,25 @@ describe('monthly turn', () => {
   });
 
   it('lowers reputation when customers are turned away', () => {
-    expect(play({ orderCount: 10 }).months[0].reputation).toBeLessThan(50);
+    expect(playMonthWith({ orderCount: 10 }).months[0].reputation).toBeLessThan(
+      50,
+    );
   });
 
   it('refuses a decision that costs more than the cash', () => {
-    expect(() => play({ orderCount: 1000 }, business)).toThrow(RangeError);
+    expect(() => playMonthWith({ orderCount: 1000 }, business)).toThrow(
+      RangeError,
+    );
   });
 
   it('fails the business when the month ends with negative cash', () => {
-    expect(getStage(play({ staffCount: 5 }, business))).toBe('failed');
+    expect(getStage(playMonthWith({ staffCount: 5 }, business))).toBe('failed');
   });
 
   it('values a failed business at nothing', () => {
-    expect(getValuation(play({ staffCount: 5 }, business)).founderValue).toBe(
-      0,
-    );
+    expect(
+      getValuation(playMonthWith({ staffCount: 5 }, business)).founderValue,
+    ).toBe(0);
   });
 
   it('completes after 24 months', () => {
@@ -143,9 +152,9 @@ describe('insights', () => {
   });
 
   it('ranks the most frequent problem first among the lessons', () => {
-    const played = play(
+    const played = playMonthWith(
       { orderCount: 10, marketingSpend: 1500 },
-      play({ orderCount: 10, marketingSpend: 1500, staffCount: 2 }),
+      playMonthWith({ orderCount: 10, marketingSpend: 1500, staffCount: 2 }),
     );
 
     expect(listLessons(played)[0]).toEqual({ kind: 'soldOut', monthCount: 2 });

@@ -55,7 +55,7 @@ export interface Settings {
   funding: Priority | 'none';
 }
 
-export function getDefaultSettings(seed: number): Settings {
+function getDefaultSettings(seed: number): Settings {
   const random = createRandom(deriveSeed(seed, 'settings'));
   return {
     ideaId: pickItem(random, IDEA_IDS),
@@ -96,7 +96,7 @@ export function createBrandedBusiness(
   );
 }
 
-export function raiseFunds(
+function raiseFunds(
   business: Business,
   funding: Settings['funding'],
 ): Business {
@@ -165,7 +165,7 @@ function decideSensibly(business: Business, settings: Settings): MonthDecision {
   return { ...decision, staffCount, orderCount };
 }
 
-export function decideRandomly(business: Business): MonthDecision {
+function decideRandomly(business: Business): MonthDecision {
   const random = createRandom(
     deriveSeed(business.seed, 'player', business.months.length),
   );
@@ -185,7 +185,7 @@ export function decideRandomly(business: Business): MonthDecision {
   return getInitialDecision(business);
 }
 
-export function playToEnd(
+function playToEnd(
   start: Business,
   decide: (business: Business) => MonthDecision,
   funding: Settings['funding'],

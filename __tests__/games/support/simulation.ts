@@ -16,7 +16,7 @@ const MIN_SKILL_ADVANTAGE = 1.25;
 /** Plays the game of `seed` and returns the score. `random` is for the player's own choices. */
 export type Player = (seed: number, random: Random) => number;
 
-export function simulateScores(player: Player): number[] {
+function simulateScores(player: Player): number[] {
   return SEEDS.map(seed =>
     player(seed, createRandom(deriveSeed(seed, 'player'))),
   );

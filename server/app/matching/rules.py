@@ -39,14 +39,6 @@ class MatchStrength(StrEnum):
     POSSIBLE = "possible"
 
 
-INTEREST_NAMES = {
-    Interest.REALISTIC: "Doer",
-    Interest.INVESTIGATIVE: "Thinker",
-    Interest.ARTISTIC: "Creator",
-    Interest.SOCIAL: "Helper",
-    Interest.ENTERPRISING: "Persuader",
-    Interest.CONVENTIONAL: "Organiser",
-}
 ANSWER_POINTS = {CardAnswer.NO: 0, CardAnswer.MAYBE: 50, CardAnswer.YES: 100}
 
 InterestScores = Mapping[Interest, float]

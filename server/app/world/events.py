@@ -14,7 +14,6 @@ class NextUpPriority(IntEnum):
     SCHOOL_QUEST = 2
     UNFINISHED_ACTIVITY = 3
     NEW_CAREER = 4
-    NEW_ACTIVITY = 5
 
 
 @dataclass

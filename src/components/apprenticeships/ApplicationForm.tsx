@@ -1,9 +1,4 @@
-import {
-  type NavigationAction,
-  StackActions,
-  useNavigation,
-  usePreventRemove,
-} from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import {
   type ComponentProps,
@@ -16,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { ConfirmDialog } from '../feedback/ConfirmDialog';
+import { LeaveGuard } from '../feedback/LeaveGuard';
 import { Screen } from '../layout/Screen';
 import { ApplicationFields, type ApplicationValues } from './ApplicationFields';
 
@@ -41,12 +37,8 @@ export function ApplicationForm({
   });
   const [isFinished, setIsFinished] = useState(false);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
-  usePreventRemove(formState.isDirty && !isFinished, ({ data }) =>
-    setBlockedAction(data.action),
-  );
-  // Navigates in an effect, after the render that lifts the guard above.
+  // Navigates in an effect, after the render that disables `LeaveGuard`.
   useEffect(() => {
     if (isFinished) {
       navigation.dispatch(StackActions.popTo('ApprenticeshipTracker'));
@@ -62,13 +54,6 @@ export function ApplicationForm({
     setIsConfirmingRemoval(false);
     onRemove?.();
     setIsFinished(true);
-  }
-
-  function discardChanges(): void {
-    setBlockedAction(undefined);
-    if (blockedAction) {
-      navigation.dispatch(blockedAction);
-    }
   }
 
   return (
@@ -102,15 +87,12 @@ export function ApplicationForm({
         onConfirm={confirmRemoval}
         onCancel={() => setIsConfirmingRemoval(false)}
       />
-      <ConfirmDialog
-        isDestructive
-        isOpen={blockedAction !== undefined}
+      <LeaveGuard
+        isEnabled={formState.isDirty && !isFinished}
         title={t('form.discardTitle')}
         message={t('form.discardMessage')}
-        confirmLabel={t('form.discard')}
-        cancelLabel={t('form.keepEditing')}
-        onConfirm={discardChanges}
-        onCancel={() => setBlockedAction(undefined)}
+        leaveLabel={t('form.discard')}
+        stayLabel={t('form.keepEditing')}
       />
     </Screen>
   );

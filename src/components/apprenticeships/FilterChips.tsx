@@ -6,6 +6,7 @@ import { APPRENTICESHIP_LEVELS } from '../../config/apprenticeships';
 import type { ApprenticeshipFilter } from '../../hooks/apprenticeships/useApprenticeshipSearch';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { colors } from '../../theme/tokens';
+import { SectorChips } from '../careers/SectorChips';
 import { Chip } from '../common/Chip';
 import { Row } from '../layout/Row';
 import { ScrollRow } from '../layout/ScrollRow';
@@ -65,22 +66,12 @@ export function FilterChips({
         onClose={() => setIsSheetOpen(false)}
       >
         <Row isWrapping>
-          <Chip
-            role="radio"
-            label={t('browser.allSectors')}
-            isSelected={!selectedSector}
-            onPress={() => selectSector(undefined)}
+          <SectorChips
+            sectors={sectors ?? []}
+            sectorId={selectedSector?.id}
+            allLabel={t('browser.allSectors')}
+            onChange={selectSector}
           />
-          {sectors?.map(({ id, name, art }) => (
-            <Chip
-              key={id}
-              role="radio"
-              label={name}
-              art={art}
-              isSelected={id === filter.sectorId}
-              onPress={() => selectSector(id)}
-            />
-          ))}
         </Row>
       </Sheet>
     </>

@@ -1,8 +1,7 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../hooks/useToast';
-import { useServices } from '../../services/ServicesContext';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import type { ArtName } from '../../theme/art.generated';
 import { colors, sizes } from '../../theme/tokens';
 import { RowCard } from '../common/RowCard';
@@ -17,17 +16,14 @@ interface LinkCardProps {
 /** A row that opens `url` in the browser. */
 export function LinkCard({ url, ...rowProps }: LinkCardProps): ReactElement {
   const { t } = useTranslation('apprenticeships');
-  const { links } = useServices();
-  const showToast = useToast();
+  const openLink = useOpenLink(t('linkFailed'));
 
   return (
     <RowCard
       {...rowProps}
       accentColor={colors.lilac}
       trailing={<ExternalLink color={colors.textMuted} size={sizes.icon} />}
-      onPress={() =>
-        links.openUrl(url).catch(() => showToast('error', t('linkFailed')))
-      }
+      onPress={() => openLink(url)}
     />
   );
 }

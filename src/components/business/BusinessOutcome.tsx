@@ -10,7 +10,10 @@ import {
 import { listLessons } from '../../games/business/insights';
 import type { Business } from '../../games/business/types';
 import { colors, spacing } from '../../theme/tokens';
-import { formatPercent, formatSignedPounds } from '../../utils/business/formatBusiness';
+import {
+  formatPercent,
+  formatSignedPounds,
+} from '../../utils/business/formatBusiness';
 import { formatPounds } from '../../utils/format';
 import { MoneySheet } from '../arcade/MoneySheet';
 import { Glim } from '../common/Glim';

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MonthReport } from '../../games/business/types';
 import { colors } from '../../theme/tokens';
-import { formatSignedPounds, formatThousandsOfPounds } from '../../utils/business/formatBusiness';
+import {
+  formatSignedPounds,
+  formatThousandsOfPounds,
+} from '../../utils/business/formatBusiness';
 import { LineChart } from '../charts/LineChart';
 import { Card } from '../common/Card';
 import { ThemedText } from '../common/ThemedText';

@@ -1,7 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../theme/tokens';
+import { StyleSheet } from 'react-native';
+import { colors, radii, spacing } from '../../theme/tokens';
+import { SelectionMark } from '../common/SelectionMark';
 import { SpringPressable } from '../common/SpringPressable';
 
 interface ChoiceTileProps {
@@ -27,15 +27,7 @@ export function ChoiceTile({
       style={[styles.tile, isSelected && styles.selectedTile]}
     >
       {children}
-      {isSelected && (
-        <View style={styles.check}>
-          <Check
-            color={colors.textOnAccent}
-            size={sizes.iconSmall}
-            strokeWidth={3.5}
-          />
-        </View>
-      )}
+      {isSelected && <SelectionMark style={styles.mark} />}
     </SpringPressable>
   );
 }
@@ -56,12 +48,5 @@ const styles = StyleSheet.create({
     borderColor: colors.primary,
     backgroundColor: colors.surfaceRaised,
   },
-  check: {
-    position: 'absolute',
-    top: -2,
-    right: -2,
-    padding: 3,
-    borderRadius: radii.pill,
-    backgroundColor: colors.primary,
-  },
+  mark: { top: -2, right: -2, padding: 3 },
 });

@@ -6,7 +6,7 @@ import { RingGauge } from './RingGauge';
 const HIGH_SCORE = 80;
 const MIDDLE_SCORE = 50;
 
-export function getScoreColor(score: number): string {
+function getScoreColor(score: number): string {
   if (score >= HIGH_SCORE) {
     return colors.success;
   }

@@ -5,6 +5,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { colors, radii, spacing } from '../../theme/tokens';
+import { clampNumber } from '../../utils/arithmetic';
 
 const FILL_DURATION_MS = 350;
 
@@ -25,7 +26,7 @@ export function ProgressBar({
   height = spacing.sm,
   style,
 }: ProgressBarProps): ReactElement {
-  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  const percent = Math.round(clampNumber(fraction, 0, 1) * 100);
   const fillStyle = useAnimatedStyle(() => ({
     width: withTiming(`${percent}%` as const, { duration: FILL_DURATION_MS }),
   }));

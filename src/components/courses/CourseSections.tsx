@@ -25,7 +25,7 @@ export function CourseSections({
 }): ReactElement {
   const { t } = useTranslation('courses');
   const navigation = useNavigation();
-  const openLink = useOpenLink();
+  const openLink = useOpenLink(t('detail.linkFailed'));
   const url = course.url ?? course.providerWebsite;
 
   return (

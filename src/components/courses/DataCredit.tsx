@@ -12,7 +12,7 @@ const LICENCE_URL = 'https://creativecommons.org/licenses/by/4.0/';
 /** The attribution that the dataset's licence requires. */
 export function DataCredit(): ReactElement {
   const { t } = useTranslation('courses');
-  const openLink = useOpenLink();
+  const openLink = useOpenLink(t('detail.linkFailed'));
 
   return (
     <SpringPressable

@@ -11,6 +11,9 @@ interface LeaveGuardProps {
   isEnabled: boolean;
   title: string;
   message: string;
+  leaveLabel?: string;
+  stayLabel?: string;
+  isDestructive?: boolean;
 }
 
 /** Asks before the user leaves the screen, while `isEnabled`. */
@@ -18,6 +21,9 @@ export function LeaveGuard({
   isEnabled,
   title,
   message,
+  leaveLabel,
+  stayLabel,
+  isDestructive = true,
 }: LeaveGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,12 +39,12 @@ export function LeaveGuard({
 
   return (
     <ConfirmDialog
-      isDestructive
+      isDestructive={isDestructive}
       isOpen={blockedAction !== undefined}
       title={title}
       message={message}
-      confirmLabel={t('actions.leave')}
-      cancelLabel={t('actions.stay')}
+      confirmLabel={leaveLabel ?? t('actions.leave')}
+      cancelLabel={stayLabel ?? t('actions.stay')}
       onConfirm={leaveScreen}
       onCancel={() => setBlockedAction(undefined)}
     />

@@ -78,7 +78,7 @@ export function Stepper({
   formatValue = String,
   onChange,
 }: StepperProps): ReactElement {
-  const { t } = useTranslation('business');
+  const { t } = useTranslation();
   return (
     <View>
       <Row gap={0}>

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatMinutesAndSeconds, useAnswerTimer } from '../../hooks/interviews/useAnswerTimer';
+import {
+  formatMinutesAndSeconds,
+  useAnswerTimer,
+} from '../../hooks/interviews/useAnswerTimer';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors } from '../../theme/tokens';
 import { Chip } from '../common/Chip';

@@ -1,7 +1,10 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatMinutesAndSeconds, useAnswerTimer } from '../../hooks/interviews/useAnswerTimer';
+import {
+  formatMinutesAndSeconds,
+  useAnswerTimer,
+} from '../../hooks/interviews/useAnswerTimer';
 import { spacing } from '../../theme/tokens';
 import { RingGauge } from '../charts/RingGauge';
 import { Chip } from '../common/Chip';

@@ -1,9 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { LifeDesignOption } from '../../api/generated/lifeDesignApi';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { Art } from '../common/Art';
+import { SelectionMark } from '../common/SelectionMark';
 import { SpringPressable } from '../common/SpringPressable';
 import { ThemedText } from '../common/ThemedText';
 
@@ -32,15 +32,7 @@ export function OptionTile({
       <ThemedText variant="captionStrong" align="center">
         {option.label}
       </ThemedText>
-      {isSelected && (
-        <View style={styles.mark}>
-          <Check
-            color={colors.textOnAccent}
-            size={sizes.iconSmall}
-            strokeWidth={3.5}
-          />
-        </View>
-      )}
+      {isSelected && <SelectionMark style={styles.mark} />}
     </SpringPressable>
   );
 }
@@ -58,12 +50,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.glass,
   },
   selectedTile: { borderColor: colors.primary },
-  mark: {
-    position: 'absolute',
-    top: spacing.xs,
-    right: spacing.xs,
-    padding: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.primary,
-  },
+  mark: { top: spacing.xs, right: spacing.xs },
 });

@@ -1,10 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Avatar } from '../../api/generated/profileApi';
-import { colors, radii, sizes, spacing } from '../../theme/tokens';
+import { colors, radii, spacing } from '../../theme/tokens';
 import { PlayerAvatar } from '../common/PlayerAvatar';
+import { SelectionMark } from '../common/SelectionMark';
 import { SpringPressable } from '../common/SpringPressable';
 import { Tag } from '../common/Tag';
 import { Row } from '../layout/Row';
@@ -51,15 +51,7 @@ export function AvatarOptionRow({
                 style={styles.newTag}
               />
             )}
-            {isSelected && (
-              <View style={styles.mark}>
-                <Check
-                  color={colors.textOnAccent}
-                  size={sizes.iconSmall}
-                  strokeWidth={3.5}
-                />
-              </View>
-            )}
+            {isSelected && <SelectionMark style={styles.mark} />}
           </SpringPressable>
         );
       })}
@@ -84,12 +76,5 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
   },
   newTag: { position: 'absolute', top: -spacing.sm, left: 0 },
-  mark: {
-    position: 'absolute',
-    right: -spacing.xs,
-    bottom: -spacing.xs,
-    padding: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.primary,
-  },
+  mark: { right: -spacing.xs, bottom: -spacing.xs },
 });

@@ -31,7 +31,7 @@ export function BookingCard({
   showsCourse = false,
 }: BookingCardProps): ReactElement {
   const { t } = useTranslation('courses');
-  const openLink = useOpenLink();
+  const openLink = useOpenLink(t('detail.linkFailed'));
   const shareBooking = useShareBooking();
   const cancelBooking = useWrite(cancelBookingWrite);
   const [isConfirming, setIsConfirming] = useState(false);

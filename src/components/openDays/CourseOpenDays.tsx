@@ -27,7 +27,7 @@ export function CourseOpenDays({
   course: CourseDetail;
 }): ReactElement {
   const { t } = useTranslation('courses');
-  const openLink = useOpenLink();
+  const openLink = useOpenLink(t('detail.linkFailed'));
   const [isAddingDate, setIsAddingDate] = useState(false);
   const events = useCachedQuery(openDaysApi.endpoints.listOpenDays, {
     courseId: course.id,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Employer } from '../../api/generated/activitiesApi';
-import { Chip } from '../common/Chip';
+import { SectorChips } from '../careers/SectorChips';
 import { ScrollRow } from '../layout/ScrollRow';
 
 interface SectorFilterProps {
@@ -19,25 +19,20 @@ export function SectorFilter({
   const employersBySector = new Map(
     employers.map(employer => [employer.sectorId, employer]),
   );
+  const sectors = [...employersBySector].map(([id, employer]) => ({
+    id,
+    name: employer.sectorName,
+    art: employer.sectorArt,
+  }));
 
   return (
     <ScrollRow>
-      <Chip
-        role="radio"
-        label={t('allSectors')}
-        isSelected={sectorId === undefined}
-        onPress={() => onChange(undefined)}
+      <SectorChips
+        sectors={sectors}
+        sectorId={sectorId}
+        allLabel={t('allSectors')}
+        onChange={onChange}
       />
-      {[...employersBySector].map(([id, { sectorName, sectorArt }]) => (
-        <Chip
-          key={id}
-          role="radio"
-          label={sectorName}
-          art={sectorArt}
-          isSelected={id === sectorId}
-          onPress={() => onChange(id)}
-        />
-      ))}
     </ScrollRow>
   );
 }

@@ -6,6 +6,7 @@ import {
 } from '../../api/generated/classesApi';
 import { INTEREST_APPEARANCE } from '../../config/interests';
 import { colors } from '../../theme/tokens';
+import { sumNumbers } from '../../utils/arithmetic';
 import { LabelledBar } from '../charts/LabelledBar';
 import { Card } from '../common/Card';
 import { ThemedText } from '../common/ThemedText';
@@ -14,15 +15,11 @@ import { SettingsGroup } from '../settings/SettingsGroup';
 import { ExportRecordLink } from './ExportRecordLink';
 import { StatTiles } from './StatTiles';
 
-function sumValues(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
 export function InsightsTab({ detail }: { detail: ClassDetail }): ReactElement {
   const { t } = useTranslation(['teacher', 'matching']);
   const [exportRecord] = useExportClassRecordMutation();
   const { id: classId, students, interests } = detail;
-  const quizCount = sumValues(
+  const quizCount = sumNumbers(
     interests.map(({ studentCount }) => studentCount),
   );
 
@@ -38,14 +35,14 @@ export function InsightsTab({ detail }: { detail: ClassDetail }): ReactElement {
           },
           {
             label: t('table.activityCount'),
-            value: sumValues(
+            value: sumNumbers(
               students.map(({ activityCount }) => activityCount),
             ),
             color: colors.blue,
           },
           {
             label: t('record.weekXp'),
-            value: sumValues(students.map(({ weekXp }) => weekXp)),
+            value: sumNumbers(students.map(({ weekXp }) => weekXp)),
             color: colors.primary,
           },
         ]}

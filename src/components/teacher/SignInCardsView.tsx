@@ -5,7 +5,10 @@ import { StyleSheet } from 'react-native';
 import type { SignInCards } from '../../api/generated/classesApi';
 import { usePdfExport } from '../../hooks/usePdfExport';
 import { colors, spacing } from '../../theme/tokens';
-import { buildCardsHtml, listCardFields } from '../../utils/teacher/buildCardsHtml';
+import {
+  buildCardsHtml,
+  listCardFields,
+} from '../../utils/teacher/buildCardsHtml';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Glim } from '../common/Glim';

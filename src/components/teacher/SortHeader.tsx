@@ -4,7 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { colors, sizes, spacing } from '../../theme/tokens';
-import { type SortColumn, type StudentSort, toggleSort } from '../../utils/teacher/sortStudents';
+import {
+  type SortColumn,
+  type StudentSort,
+  toggleSort,
+} from '../../utils/teacher/sortStudents';
 import { SpringPressable } from '../common/SpringPressable';
 import { ThemedText } from '../common/ThemedText';
 

@@ -1,3 +1,4 @@
+import { clampNumber } from '../../utils/arithmetic';
 import { getLastReport, getPosition, getStage } from './business';
 import { getEventEffect } from './events';
 import { IDEAS } from './ideas';
@@ -182,7 +183,7 @@ export function playMonth(
     stockCount: plan.availableCount - soldCount - wastedCount,
     stockValue: availableValue - costOfSales - wasteCost,
     awareness: getNextAwareness(business, decision),
-    reputation: Math.round(Math.min(100, Math.max(0, reputation))),
+    reputation: Math.round(clampNumber(reputation, 0, 100)),
   };
   return {
     ...business,

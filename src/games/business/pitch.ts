@@ -1,3 +1,4 @@
+import { clampNumber } from '../../utils/arithmetic';
 import { createRandom, deriveSeed, pickInteger, shuffleItems } from '../random';
 import {
   getLastReport,
@@ -194,7 +195,7 @@ function rateNumbers(business: Business, priority: Priority): number {
     growth: recentRevenue / earlierRevenue - 1,
     customers: getPosition(business).reputation / 100,
   }[priority];
-  return Math.min(1, Math.max(0, rating));
+  return clampNumber(rating, 0, 1);
 }
 
 function scoreSlide(angle: PitchAngle, priority: Priority): number {

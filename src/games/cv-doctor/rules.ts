@@ -1,7 +1,7 @@
 import type { SampleCv } from '../../api/generated/arcadeApi';
 import { createRandom, sampleItems } from '../random';
 
-export const CV_COUNT = 3;
+const CV_COUNT = 3;
 export const MISTAKES_PER_CV = 3;
 export const TIME_PER_CV_MS = 45_000;
 export const MAX_WRONG_TAPS = 2;

@@ -2,7 +2,7 @@ import type { JargonTerm } from '../../api/generated/arcadeApi';
 import { getItemAt } from '../collections';
 import { createRandom, sampleItems, shuffleItems } from '../random';
 
-export const WORD_COUNT = 6;
+const WORD_COUNT = 6;
 const TILE_COUNT = 10;
 const FILLER_LETTERS = [...'AEIOURSTLNDMPC'];
 const MAX_POINTS = 100;

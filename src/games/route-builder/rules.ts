@@ -5,7 +5,7 @@ import type {
 import { deduplicateBy, getItemById } from '../collections';
 import { createRandom, sampleItems, shuffleItems } from '../random';
 
-export const PUZZLE_COUNT = 3;
+const PUZZLE_COUNT = 3;
 export const ROUTES_PER_PUZZLE = 2;
 export const MAX_ROUTE_LENGTH = 4;
 const MAX_POINTS = 100;

@@ -9,7 +9,7 @@ import {
   sampleItems,
 } from '../random';
 
-export const CLAIM_COUNT = 8;
+const CLAIM_COUNT = 8;
 export const STARTING_POINTS = 100;
 export const STAKES = [10, 30, 50] as const;
 const SALARY_STEP = 1000;

@@ -6,7 +6,7 @@ import {
   shuffleItems,
 } from '../random';
 
-export const OFFER_COUNT = 5;
+const OFFER_COUNT = 5;
 export const LOOKUP_COUNT = 2;
 const VERDICT_POINTS = 40;
 const EVIDENCE_POINTS = 60;

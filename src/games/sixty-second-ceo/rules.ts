@@ -4,7 +4,7 @@ import { getItemAt } from '../collections';
 import { createRandom, pickBoolean, sampleItems } from '../random';
 
 export const TIME_LIMIT_MS = 60_000;
-export const DECISION_COUNT = 15;
+const DECISION_COUNT = 15;
 export const METER_NAMES = [
   'cash',
   'staff',

@@ -8,7 +8,7 @@ import {
   shuffleItems,
 } from '../random';
 
-export const MYSTERY_COUNT = 5;
+const MYSTERY_COUNT = 5;
 export const CLUE_KINDS = ['subjects', 'pattern', 'moment', 'sector'] as const;
 const SUSPECT_COUNT = 6;
 const MAX_POINTS = 100;

@@ -9,7 +9,7 @@ import { useWorld } from '../useWorld';
 import { useWrite } from '../useWrite';
 import { useTemporaryFlag } from './useTemporaryFlag';
 
-export const MEAL_DURATION_MS = 2600;
+const MEAL_DURATION_MS = 2600;
 
 /** Returns the pet's mood, and a function that pays for a meal and shows the pet eating it. */
 export function usePetMeal({ pet, mealPrice }: PetCare): {

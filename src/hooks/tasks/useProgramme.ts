@@ -1,4 +1,7 @@
-import { activitiesApi, type Programme } from '../../api/generated/activitiesApi';
+import {
+  activitiesApi,
+  type Programme,
+} from '../../api/generated/activitiesApi';
 import type { ActivityState } from '../../api/generated/activityProgressApi';
 import type { QueryState } from '../queryState';
 import { useCachedQuery } from '../useCachedQuery';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { careersApi } from '../../api/generated/careersApi';
 import { CareerRow } from '../../components/careers/CareerRow';
-import { Chip } from '../../components/common/Chip';
+import { SectorChips } from '../../components/careers/SectorChips';
 import { ThemedText } from '../../components/common/ThemedText';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { StateMessage } from '../../components/feedback/StateMessage';
@@ -39,24 +39,13 @@ export function CareerBrowserScreen(): ReactElement {
       />
       {sectors && (
         <ScrollRow>
-          <Chip
-            role="radio"
-            label={t('browser.allSectors')}
-            isSelected={sectorId === undefined}
+          <SectorChips
+            sectors={sectors}
+            sectorId={sectorId}
+            allLabel={t('browser.allSectors')}
             selectedColor={colors.white}
-            onPress={() => setSectorId(undefined)}
+            onChange={setSectorId}
           />
-          {sectors.map(sector => (
-            <Chip
-              key={sector.id}
-              role="radio"
-              label={sector.name}
-              art={sector.art}
-              isSelected={sector.id === sectorId}
-              selectedColor={colors.white}
-              onPress={() => setSectorId(sector.id)}
-            />
-          ))}
         </ScrollRow>
       )}
       <QueryContent query={results}>

@@ -1,7 +1,3 @@
-import {
-  type NavigationAction,
-  usePreventRemove,
-} from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
@@ -9,7 +5,7 @@ import { avatarsApi } from '../../api/generated/avatarsApi';
 import type { Avatar } from '../../api/generated/profileApi';
 import { StudioEditor } from '../../components/avatars/StudioEditor';
 import { Button } from '../../components/common/Button';
-import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
+import { LeaveGuard } from '../../components/feedback/LeaveGuard';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
@@ -17,14 +13,11 @@ import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useProfile } from '../../hooks/useProfile';
 import { useToast } from '../../hooks/useToast';
 import { useWrite } from '../../hooks/useWrite';
-import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../store/hooks';
 import { profileUpdated } from '../../store/sessionSlice';
 import { saveAvatarWrite } from '../../store/writes/dormWrites';
 
-export function AvatarStudioScreen({
-  navigation,
-}: ScreenProps<'AvatarStudio'>): ReactElement {
+export function AvatarStudioScreen(): ReactElement {
   const { t } = useTranslation('dorm');
   const dispatch = useAppDispatch();
   const profile = useProfile();
@@ -32,12 +25,9 @@ export function AvatarStudioScreen({
   const query = useCachedQuery(avatarsApi.endpoints.getAvatarStudio, undefined);
   const queueAvatar = useWrite(saveAvatarWrite);
   const [editedAvatar, setEditedAvatar] = useState<Avatar>();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const savedAvatar = query.data?.avatar ?? profile.avatar;
   const avatar = editedAvatar ?? savedAvatar;
   const hasChanges = !shallowEqual(avatar, savedAvatar);
-
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
   function saveAvatar(): void {
     queueAvatar({ body: avatar });
@@ -72,17 +62,13 @@ export function AvatarStudioScreen({
           />
         )}
       </QueryContent>
-      {blockedAction && (
-        <ConfirmDialog
-          isOpen
-          title={t('avatar.leaveTitle')}
-          message={t('avatar.leaveMessage')}
-          confirmLabel={t('avatar.leave')}
-          cancelLabel={t('avatar.stay')}
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onCancel={() => setBlockedAction(undefined)}
-        />
-      )}
+      <LeaveGuard
+        isEnabled={hasChanges}
+        isDestructive={false}
+        title={t('avatar.leaveTitle')}
+        message={t('avatar.leaveMessage')}
+        stayLabel={t('avatar.stay')}
+      />
     </Screen>
   );
 }

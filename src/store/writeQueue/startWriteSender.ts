@@ -1,5 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { baseApi } from '../../api/baseApi';
+import { getRetryDelayMs } from '../../utils/getRetryDelayMs';
 import { networkChanged } from '../connectionSlice';
 import type { RootState, StartAppListening } from '../createStore';
 import { signedOut } from '../sessionSlice';
@@ -7,7 +8,6 @@ import { getWriteDefinition } from '../writes/writeRegistry';
 import { sendWrite } from './sendWrite';
 import { type QueuedWrite, selectQueuedWrites } from './writeQueueSlice';
 
-const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 /** Groups the keystrokes of a document into one save. */
 const DOCUMENT_SAVE_DELAY_MS = 1500;
@@ -25,15 +25,6 @@ function selectNextWrite(state: RootState): QueuedWrite | undefined {
   return canSend
     ? selectQueuedWrites(state).find(write => write.status === 'pending')
     : undefined;
-}
-
-/** Returns an exponential delay with jitter, so that a whole class does not retry in step. */
-function getRetryDelayMs(attemptCount: number): number {
-  const delayMs = Math.min(
-    MAX_RETRY_DELAY_MS,
-    FIRST_RETRY_DELAY_MS * 2 ** attemptCount,
-  );
-  return delayMs * (0.5 + Math.random() / 2);
 }
 
 /** Sends the signed-in user's queued writes one at a time, in order. */
@@ -64,7 +55,8 @@ export function startWriteSender(startListening: StartAppListening): void {
               action =>
                 signedOut.match(action) ||
                 (!error.retryAfterMs && isRetryTrigger(action)),
-              error.retryAfterMs ?? getRetryDelayMs(write.attemptCount),
+              error.retryAfterMs ??
+                getRetryDelayMs(write.attemptCount, MAX_RETRY_DELAY_MS),
             );
           }
         }

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Booth } from '../../../api/generated/employersApi';
-import { useToast } from '../../../hooks/useToast';
-import { useServices } from '../../../services/ServicesContext';
+import { useOpenLink } from '../../../hooks/useOpenLink';
 import type { ArtName } from '../../../theme/art.generated';
 import { colors, spacing } from '../../../theme/tokens';
 import { ArtTile } from '../../common/ArtTile';
@@ -26,14 +25,7 @@ const OPPORTUNITY_ART: Record<Booth['opportunities'][number], ArtName> = {
 
 export function BoothDetails({ booth }: { booth: Booth }): ReactElement {
   const { t } = useTranslation('tasks');
-  const { links } = useServices();
-  const showToast = useToast();
-
-  function openWebsite(): void {
-    links
-      .openUrl(booth.website)
-      .catch(() => showToast('error', t('booth.linkFailed')));
-  }
+  const openLink = useOpenLink(t('booth.linkFailed'));
 
   return (
     <>
@@ -71,7 +63,7 @@ export function BoothDetails({ booth }: { booth: Booth }): ReactElement {
             icon={ExternalLink}
             variant="secondary"
             isCompact
-            onPress={openWebsite}
+            onPress={() => openLink(booth.website)}
           />
           <ThemedText variant="caption" align="center" color={colors.textMuted}>
             {t('booth.websiteHint', {

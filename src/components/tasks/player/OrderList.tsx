@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { OrderStep } from '../../../api/generated/activitiesApi';
 import { colors, radii, sizes, spacing } from '../../../theme/tokens';
-import { type StepInputProps, toggleIndex } from '../../../utils/tasks/stepAnswers';
+import {
+  type StepInputProps,
+  toggleIndex,
+} from '../../../utils/tasks/stepAnswers';
 import { SpringPressable } from '../../common/SpringPressable';
 import { ThemedText } from '../../common/ThemedText';
 import { getResultColor, ResultIcon } from './ResultIcon';

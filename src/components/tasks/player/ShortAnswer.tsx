@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WriteStep } from '../../../api/generated/activitiesApi';
 import { colors } from '../../../theme/tokens';
-import { type StepInputProps, toggleIndex } from '../../../utils/tasks/stepAnswers';
+import {
+  type StepInputProps,
+  toggleIndex,
+} from '../../../utils/tasks/stepAnswers';
 import { Card } from '../../common/Card';
 import { OptionCard } from '../../common/OptionCard';
 import { ThemedText } from '../../common/ThemedText';

@@ -12,7 +12,10 @@ import {
   sizes,
   spacing,
 } from '../../../theme/tokens';
-import { type StepInputProps, UNSORTED } from '../../../utils/tasks/stepAnswers';
+import {
+  type StepInputProps,
+  UNSORTED,
+} from '../../../utils/tasks/stepAnswers';
 import { Card } from '../../common/Card';
 import { PopIn } from '../../common/PopIn';
 import { SpringPressable } from '../../common/SpringPressable';

@@ -72,7 +72,7 @@ export function StepView({
     return () => subscription.remove();
   }, []);
 
-  function checkAnswer(): void {
+  function revealFeedback(): void {
     Keyboard.dismiss();
     setIsChecked(true);
     if ('solution' in step) {
@@ -101,7 +101,7 @@ export function StepView({
       <Button
         label={t(`player.check.${step.type}`)}
         isDisabled={!isAnswerComplete(step, { selection, text })}
-        onPress={checkAnswer}
+        onPress={revealFeedback}
       />
     );
 

@@ -3,12 +3,12 @@ import {
   joinSteps,
   removeEmptyLines,
   splitSteps,
-} from '../../src/utils/interviews/answerText';
+} from '../../../src/utils/interviews/answerText';
 import {
   getFollowingPrompt,
   recommendPrompt,
-} from '../../src/utils/interviews/promptProgress';
-import { createPrompt } from './records';
+} from '../../../src/utils/interviews/promptProgress';
+import { createPrompt } from '../../support/interviewRecords';
 
 const PROMPTS = ['one', 'two', 'three'].map(createPrompt);
 

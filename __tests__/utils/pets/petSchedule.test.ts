@@ -1,4 +1,7 @@
-import { getNextReminderTime, isFedOn } from '../../src/utils/pets/petSchedule';
+import {
+  getNextReminderTime,
+  isFedOn,
+} from '../../../src/utils/pets/petSchedule';
 
 const UNFED_PET = { lastFedAt: null };
 

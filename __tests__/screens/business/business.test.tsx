@@ -1,17 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { MAX_BRAND_TEST_COUNT } from '../../src/games/business/brand';
+import { MAX_BRAND_TEST_COUNT } from '../../../src/games/business/brand';
 import {
   evaluatePitch,
   getInitialPitch,
   recordPitch,
-} from '../../src/games/business/pitch';
-import type { Business } from '../../src/games/business/types';
+} from '../../../src/games/business/pitch';
+import type { Business } from '../../../src/games/business/types';
 import {
   createBrandedBusiness,
   createTradingBusiness,
-} from '../games/business/strategies';
-import { createTestDevice } from '../support/createTestDevice';
-import { renderApp } from '../support/renderApp';
+} from '../../games/business/strategies';
+import { createTestDevice } from '../../support/createTestDevice';
+import { renderApp } from '../../support/renderApp';
 
 const tradingBusiness = createTradingBusiness(3);
 

@@ -1,6 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderApp } from '../support/renderApp';
-import { createAttempt, createInterviewDevice } from './records';
+import {
+  createAttempt,
+  createInterviewDevice,
+} from '../../support/interviewRecords';
+import { renderApp } from '../../support/renderApp';
 
 function openFeedback(attempts = [createAttempt()]) {
   return renderApp({

@@ -1,6 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderApp } from '../support/renderApp';
-import { createAttempt, createInterviewDevice } from './records';
+import {
+  createAttempt,
+  createInterviewDevice,
+} from '../../support/interviewRecords';
+import { renderApp } from '../../support/renderApp';
 
 async function openQuestion(
   formatId: string,

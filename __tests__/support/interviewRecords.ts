@@ -4,7 +4,7 @@ import type {
   InterviewFormatId,
   InterviewPrompt,
 } from '../../src/api/generated/interviewsApi';
-import { createTestDevice } from '../support/createTestDevice';
+import { createTestDevice } from './createTestDevice';
 
 export function createPrompt(id: string): InterviewPrompt {
   return {

@@ -2,7 +2,7 @@ import '../../src/i18n';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
-import { TimerBar } from '../../src/components/interviews/TimerBar';
+import { TimerBar } from '../../../src/components/interviews/TimerBar';
 
 function renderTimer() {
   const onParentRender = jest.fn();
