@@ -72,12 +72,28 @@ topics:
   - id: identity
     pattern: (are|r) (you|u) (an? )?(real|human|person|robot|bot|ai|alive)|(who|what) (are|r) (you|u)\b|your name|what can (you|u) do
     text: I'm Glim, a computer program, not a person. I can look up pay, ways in, school subjects, courses and apprenticeships in the app's library. For big decisions, talk to your careers adviser too.
+  - id: privacy
+    pattern: (who|can|will|does|do)\b.{0,25}\b(see|sees|read|reads) (this|these|what i|my (messages|chat))|is this (chat )?(private|secret|anonymous)
+    text: Teachers and other players can't read this chat. If a message suggests that you're not safe, a moderator sees that one so they can help.
+  - id: after-school
+    pattern: (sixth|6th) form|after (year 11|my gcses|gcses)|\bpost 16\b|leave school at
+    needs_no_career: true
+    text: A sixth form is usually part of a school and mostly offers A levels. A college tends to have more work-related courses and feels more independent. An apprenticeship is a paid job with training. Visit the ones near you, and choose by the course you want.
+    cards: [{title: Apprentice Yard, subtitle: Has a guide to levels and T Levels, art: hammer_and_wrench, screen: ApprenticeshipBrowser}]
+  - id: automation
+    pattern: \b(ai|robots?)\b.{0,20}\b(take|takes|taking|replace\w*|steal\w*)\b|\b(replaced|taken( over)?) by (ai|robots)
+    text: That's not something anyone knows for sure, and my library has no forecasts. Technology tends to change the tasks in a job, so skills that carry over, such as solving problems and working with people, are worth building.
   - id: university-or-apprenticeship
     pattern: \b(uni|university|degree)\b.{0,20}\b(or|vs|versus|better than)\b.{0,20}appren|appren\w*.{0,20}\b(or|vs|versus|better than)\b.{0,20}\b(uni|university|degree)\b|is uni\w* worth
     text: Neither is better for everyone. University gives you time to go deep into one subject, and a few jobs require it. An apprenticeship is a paid job with training, and some include a degree. You can apply for both and choose later. Which job do you have in mind?
     cards:
       - {title: Apprentice Yard, subtitle: Earn while you learn, art: hammer_and_wrench, screen: ApprenticeshipBrowser}
       - {title: Course Finder, subtitle: Search real UK courses, art: graduation_cap, screen: CourseSearch}
+  - id: degree-apprenticeships
+    pattern: ^(what|whats|explain|how do)\b.{0,12}\bdegree appren
+    needs_no_career: true
+    text: A degree apprenticeship is a paid job in which you also study for a full degree. You pay no tuition fees. You apply to the employer, as for any job, and places are competitive.
+    cards: [{title: Apprentice Yard, subtitle: Earn while you learn, art: hammer_and_wrench, screen: ApprenticeshipBrowser}]
   - id: cv
     pattern: \bcvs?\b|\bresume\b|cover letter
     text: A first CV doesn't need a job on it. Clubs, sport, caring for someone and school projects all count. For each one, say what you did and what came of it, and keep the whole thing to a page.
@@ -102,6 +118,7 @@ topics:
     text: You can try a realistic task from an employer's world right here. For the real thing, ask your school's careers leader, who can check that a placement is safe.
     cards: [{title: Work Experience Hub, subtitle: Try a real kind of task, art: briefcase, screen: WorkExperience}]
   - id: own-business
+    is_goal: true
     pattern: (start|own|run|set up)\w* (a |my |my own )?(business|company)|own boss
     text: Most businesses start with one problem that somebody would pay to have solved. Founder School takes you from that idea to a pitch, and then you can run it and see what happens.
     cards: [{title: Founder School, subtitle: From first idea to first pitch, art: light_bulb, screen: StartupLessons}]
@@ -109,7 +126,8 @@ topics:
     pattern: \bfail(ed|ing)?\b|bad (grades|results)|grades are (bad|low)|\bresit|not (smart|clever) enough
     text: One set of results doesn't decide your future. There are resits, college courses, foundation years and apprenticeships that start at different levels. A teacher or careers adviser can go through them with you. Tell me a job and I'll show every way in.
   - id: undecided
-    pattern: (dont|do not) (really )?know what|\bidk\b|no (idea|clue)|not sure what|cant decide|\bundecided\b|what (job|career) (should|would|suits)|what should i (be|do with my life|do when)
+    pattern: (dont|do not) (really )?know what|\bidk\b|no (idea|clue)|not sure what|cant decide|\bundecided\b|what (job|career) (should|would|suits)|what should i (be|do with my life|do when)|(everyone|all my friends)( else)? (has|have|knows?)\b|\bno plan\b|(pick|choose|find) (a|the right) (job|career)\b
+    needs_no_career: true
     text: That's completely normal, and you don't have to choose yet. Start with what you enjoy rather than a job title. The Match Finder takes a few minutes, or just tell me something you like doing.
     cards:
       - {title: Match Finder, subtitle: Swipe to find jobs that suit you, art: compass, screen: CareerMatching}

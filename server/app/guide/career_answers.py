@@ -46,6 +46,18 @@ def _build_answer(career: CareerContent, text: str, asked: str = "") -> Answer:
     return Answer(text, [build_career_card(career)], _list_follow_ups(career, asked))
 
 
+def _build_list_answer(opening: str, careers: Sequence[CareerContent]) -> Answer:
+    return Answer(
+        f"{opening}, have a look at these: {join_words([career.title for career in careers])}.",
+        [build_career_card(career) for career in careers],
+        [f"What does {format_role(career)} do?" for career in careers[:2]],
+    )
+
+
+def has_route(career: CareerContent, kind: str) -> bool:
+    return any(route.kind == kind for route in career.routes)
+
+
 def describe_pay(career: CareerContent) -> str:
     pay, role = career.pay, format_role(career)
     if isinstance(pay, MedianPay):
@@ -88,6 +100,11 @@ def answer_subjects(career: CareerContent) -> Answer:
     return _build_answer(career, text, "subjects")
 
 
+def answer_skills(career: CareerContent) -> Answer:
+    skills = join_words([skill.replace("_", " ") for skill in career.skills])
+    return _build_answer(career, f"The skills that {format_role(career)} uses most: {skills}.")
+
+
 def answer_routes(career: CareerContent) -> Answer:
     routes = "\n".join(f"• {route.detail}" for route in career.routes)
     return _build_answer(
@@ -110,6 +127,25 @@ def answer_goal(career: CareerContent) -> Answer:
     return _build_answer(career, text)
 
 
+def answer_similar(career: CareerContent, careers_by_id: dict[str, CareerContent]) -> Answer:
+    careers = [careers_by_id[key] for key in career.similar_career_ids][:MAX_CARD_COUNT]
+    if not careers:
+        return answer_description(career)
+    return _build_list_answer(f"If you like the idea of being {format_role(career)}", careers)
+
+
+def answer_without_degree(careers: Sequence[CareerContent]) -> Answer:
+    """Show careers that have no university route, each from a different sector."""
+    careers_by_sector = {
+        career.sector: career
+        for career in reversed(careers)
+        if not has_route(career, "university") and has_route(career, "apprenticeship")
+        if isinstance(career.pay, PayRange)
+    }
+    selected = list(careers_by_sector.values())[:MAX_CARD_COUNT]
+    return _build_list_answer("Plenty of jobs need no degree. For a start", selected)
+
+
 def answer_comparison(careers: Sequence[CareerContent]) -> Answer:
     paragraphs = [f"{career.title}: {career.summary} {describe_pay(career)}" for career in careers]
     if len({career.pay.measure for career in careers}) > 1:
@@ -127,7 +163,7 @@ def answer_highest_pay(careers: Sequence[CareerContent], *, excludes_degree: boo
         (career.pay.high, career)
         for career in careers
         if isinstance(career.pay, PayRange) and career.pay.measure == "starter_to_experienced"
-        if not (excludes_degree and any(route.kind == "university" for route in career.routes))
+        if not (excludes_degree and has_route(career, "university"))
     ]
     best = [career for _, career in sorted(candidates, key=lambda item: -item[0])[:3]]
     scope = "that have no university route" if excludes_degree else "in my library"
@@ -146,9 +182,4 @@ def answer_ideas(
     career_ids = [key for interest in interests for key in interest.career_ids[:count_per_interest]]
     careers = [careers_by_id[key] for key in dict.fromkeys(career_ids)][:MAX_CARD_COUNT]
     names = join_words([interest.name for interest in interests])
-    return Answer(
-        f"If you're into {names}, have a look at these: "
-        f"{join_words([career.title for career in careers])}.",
-        [build_career_card(career) for career in careers],
-        [f"What does {format_role(career)} do?" for career in careers[:2]],
-    )
+    return _build_list_answer(f"If you're into {names}", careers)

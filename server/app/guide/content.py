@@ -20,6 +20,8 @@ class GuideTopic(ContentModel):
     id: Slug
     pattern: re.Pattern[str]
     needs_no_career: bool = False
+    # Whether "I want to ..." about this topic is saved as a goal.
+    is_goal: bool = False
     text: str
     cards: list[GuideCard] = []
     follow_ups: list[str] = []

@@ -18,12 +18,18 @@ CAREER_ANSWERS: dict[Intent, Callable[[CareerContent], Answer]] = {
     Intent.HOURS: career_answers.answer_hours,
     Intent.SUBJECTS: career_answers.answer_subjects,
     Intent.ROUTES: career_answers.answer_routes,
+    Intent.SKILLS: career_answers.answer_skills,
     Intent.GOAL: career_answers.answer_goal,
     Intent.DESCRIPTION: career_answers.answer_description,
 }
 # A question with one of these and no career is about the student's saved goal.
 BACK_REFERENCES = frozenset({"i", "it", "that", "they", "them", "my"})
 ACTIVITY_SCREENS = {"programme": "Programme", "taster": "Taster"}
+# A disclosure that the filter misses most often ends here, so this reply also points to help.
+UNKNOWN_REPLY = (
+    "I don't know about that one. I stick to jobs, courses and ways into them. If something's "
+    "worrying you, tell an adult you trust, or tap the help lines at the top."
+)
 LIBRARY_CARD = GuideCard(
     title="Career Library", subtitle="Browse every career", art="books", screen="CareerBrowser"
 )
@@ -36,6 +42,14 @@ QUESTS_CARD = GuideCard(
 
 
 def compose_answer(context: AnswerContext) -> Answer:
+    answer = _answer_intent(context)
+    if context.question.is_approximate and not context.question.topic:
+        caveat = "I don't have that exact job, so this is the nearest name in my library."
+        return replace(answer, text=f"{caveat} {answer.text}", is_final=True)
+    return answer
+
+
+def _answer_intent(context: AnswerContext) -> Answer:
     question, library = context.question, context.library
     if topic := question.topic:
         return Answer(topic.text, topic.cards, topic.follow_ups, is_final=True)
@@ -49,6 +63,16 @@ def compose_answer(context: AnswerContext) -> Answer:
             )
         case Intent.IDEAS:
             return career_answers.answer_ideas(question.interests, library.careers)
+        case Intent.SIMILAR:
+            return career_answers.answer_similar(question.careers[0], library.careers)
+        case Intent.WITHOUT_DEGREE:
+            return _answer_without_degree(context)
+        case Intent.REJECTION:
+            text = (
+                "Knowing what's not for you is useful, and the choice is yours. Tell me something "
+                "you do enjoy, or let the Match Finder suggest a few jobs."
+            )
+            return Answer(text, [MATCHING_CARD], is_final=True)
         case Intent.COURSES:
             return study_answers.answer_courses(context)
         case Intent.APPRENTICESHIPS:
@@ -58,8 +82,7 @@ def compose_answer(context: AnswerContext) -> Answer:
         case Intent.MEMORY:
             return _answer_memory(context)
         case Intent.UNKNOWN:
-            text = "I don't know about that one. I stick to jobs, courses and ways into them."
-            return Answer(text, follow_ups=library.starter_questions)
+            return Answer(UNKNOWN_REPLY, follow_ups=library.starter_questions)
         case _:
             return _answer_about_career(context)
 
@@ -100,7 +123,7 @@ def _answer_about_career(context: AnswerContext) -> Answer:
         return career_answers.answer_ideas(question.interests, context.library.careers)
 
     words = question.text.split()
-    names_other_job = question.is_goal or not {"a", "an"}.isdisjoint(words)
+    names_other_job = question.intent == Intent.GOAL or not {"a", "an"}.isdisjoint(words)
     goal_career = find_goal_career(context.library, context.memories)
     if goal_career and not names_other_job and not BACK_REFERENCES.isdisjoint(words):
         answer = answer_career(goal_career)
@@ -110,7 +133,15 @@ def _answer_about_career(context: AnswerContext) -> Answer:
         "I can't find that job in my library, so I'd only be guessing. Try another name for it, "
         "or browse for one that's close."
     )
+    if question.intent == Intent.GOAL:
+        text += " If it's a goal of yours, you can add it to what I remember."
     return Answer(text, [LIBRARY_CARD])
+
+
+def _answer_without_degree(context: AnswerContext) -> Answer:
+    if careers := context.question.careers:
+        return career_answers.answer_routes(careers[0])
+    return career_answers.answer_without_degree(list(context.library.careers.values()))
 
 
 def _answer_next_step(context: AnswerContext) -> Answer:

@@ -20,7 +20,7 @@ from app.memories.models import MemoryKind
 from app.memories.service import list_usable_memories, store_memory
 from app.moderation.models import ItemSource
 from app.moderation.service import open_flagged_item
-from app.moderation.text_filter import moderate_text
+from app.moderation.text_filter import moderate_private_text, moderate_text
 from app.users.dependencies import lock_student
 from app.users.models import User
 
@@ -75,7 +75,7 @@ async def answer_message(
 
 def _begin_turn(session: Session, claims: AccessClaims, text: str, now: datetime) -> Turn:
     user = lock_student(claims, session)
-    screening = moderate_text(text)
+    screening = moderate_private_text(text)
     if screening.is_distress:
         open_flagged_item(session, ItemSource.GUIDE, user, text, screening, now)
         return Turn(user.id, Answer(DISTRESS_REPLY), is_distress=True)

@@ -1,5 +1,7 @@
 """Answers about courses and apprenticeships."""
 
+import re
+
 from app.apprenticeships.schemas import ApprenticeshipSummary
 from app.apprenticeships.service import search_standards
 from app.careers.content import CareerContent
@@ -19,8 +21,11 @@ QUESTION_WORDS = split_words(
     "get go going good got grades have how i id im in into is it know like list love match me "
     "mean my near of on or please predicted really results should show some study studying suit "
     "take tell that the there to top u uni unis universities university wanna want what whats "
-    "where which will with work would you"
+    "where which will with work would you still getting need if but am ill ive offer offers "
+    "accept accepts only enough"
 )
+# Grades ("AAB") and points are not search words: fit comes from the grades that the student saved.
+GRADES_PATTERN = re.compile(r"[a-e]{3,4}|\d+|points?|levels?")
 APPRENTICESHIP_EXPLANATION = (
     "An apprenticeship is a paid job with training built in. You earn a qualification as you "
     "work, and the levels go from GCSE standard up to a full degree."
@@ -43,7 +48,8 @@ COURSE_SEARCH_CARD = GuideCard(
 
 
 def extract_search_query(text: str) -> str:
-    return " ".join(word for word in text.split() if word not in QUESTION_WORDS)[:100]
+    words = (word for word in text.split() if word not in QUESTION_WORDS)
+    return " ".join(word for word in words if not GRADES_PATTERN.fullmatch(word))[:100]
 
 
 def _build_course_card(course: CourseSummary) -> GuideCard:
@@ -77,7 +83,12 @@ def answer_courses(context: AnswerContext) -> Answer:
     ]
     for filters in searches:
         if courses := search_courses(context.session, context.user, filters).items:
-            text = "Here are some courses to start with. Open one to see how your grades fit."
+            opening = (
+                "Here are some courses to start with."
+                if filters.query
+                else "I found no exact match, but these courses lead towards that job."
+            )
+            text = f"{opening} Open one to see how your grades fit."
             return Answer(text, [*map(_build_course_card, courses), COURSE_SEARCH_CARD])
     text = "I couldn't find a course like that. Try just the subject, or search for yourself."
     return Answer(text, [COURSE_SEARCH_CARD])
@@ -87,11 +98,11 @@ def _answer_strongest_fits(context: AnswerContext) -> Answer:
     fits = find_strongest_fits(context.session, context.user)
     courses = [group.courses[0] for group in fits.groups if group.courses][:RESULT_COUNT]
     if fits.student_points is None or not courses:
-        text = "Add your subjects and predicted grades, and I'll find courses that fit them."
+        text = "Add your subjects and grades at the Grade Desk, and I'll find courses that fit."
         return Answer(text, [GRADES_CARD, COURSE_SEARCH_CARD], is_final=True)
     text = (
-        f"Your grades add up to {fits.student_points} points. These courses follow on from your "
-        "subjects. Fit is a guide, so check each university's own requirements."
+        f"Your saved grades add up to {fits.student_points} points. These courses follow on from "
+        "your subjects. Fit is a guide, so check each university's own requirements."
     )
     return Answer(text, [_build_course_card(course) for course in courses], is_final=True)
 

@@ -1,9 +1,8 @@
 """Normalises what students type, and finds known phrases in it."""
 
 import re
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
-from typing import TypeVar
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
@@ -14,8 +13,7 @@ MAX_PHRASE_WORD_COUNT = 4
 # Shorter words are one typo away from too many others.
 MIN_LENGTH_FOR_ONE_TYPO = 8
 MIN_LENGTH_FOR_TWO_TYPOS = 11
-
-ValueT = TypeVar("ValueT")
+MIN_WORD_LENGTH_FOR_TYPO = 5
 
 
 def normalize_text(text: str) -> str:
@@ -25,7 +23,12 @@ def normalize_text(text: str) -> str:
 
 def build_phrase_key(text: str) -> str:
     """Return the form under which a phrase and its plural are looked up."""
-    return " ".join(word.removesuffix("s") for word in normalize_text(text).split())
+    return " ".join(_build_word_key(word) for word in normalize_text(text).split())
+
+
+def _build_word_key(word: str) -> str:
+    """Fold the plural, and the endings that sound alike: "doctors" and "docter" share a key."""
+    return re.sub(r"(?<=\w{3})[ao]r$", "er", word.removesuffix("s") or word)
 
 
 @dataclass(frozen=True)
@@ -34,19 +37,31 @@ class _Span:
     end: int
 
 
-def find_phrases(text: str, values_by_key: Mapping[str, ValueT]) -> list[ValueT]:
-    """Return the value of each known phrase in `text`, in order. The longest wins an overlap."""
-    words = build_phrase_key(text).split()
-    values_by_start: dict[int, ValueT] = {}
+@dataclass(frozen=True)
+class Mention:
+    """A known phrase, with the normalised text on each side of it."""
+
+    key: str
+    text_before: str
+    text_after: str
+
+
+def find_mentions(text: str, keys: Collection[str]) -> list[Mention]:
+    """Return each phrase of `keys` that `text` holds, in order. The longest wins an overlap."""
+    words = normalize_text(text).split()
+    key_words = [_build_word_key(word) for word in words]
+    mentions_by_start: dict[int, Mention] = {}
     used_indexes: set[int] = set()
     for span in _list_spans(len(words)):
         indexes = set(range(span.start, span.end))
         if used_indexes.isdisjoint(indexes) and (
-            key := _match_key(words[span.start : span.end], values_by_key)
+            key := _match_key(key_words[span.start : span.end], keys)
         ):
-            values_by_start[span.start] = values_by_key[key]
+            mentions_by_start[span.start] = Mention(
+                key, " ".join(words[: span.start]), " ".join(words[span.end :])
+            )
             used_indexes |= indexes
-    return list(dict.fromkeys(values_by_start[start] for start in sorted(values_by_start)))
+    return [mentions_by_start[start] for start in sorted(mentions_by_start)]
 
 
 def _list_spans(word_count: int) -> list[_Span]:
@@ -57,19 +72,23 @@ def _list_spans(word_count: int) -> list[_Span]:
     ]
 
 
-def _match_key(words: Sequence[str], values_by_key: Mapping[str, object]) -> str | None:
+def _match_key(words: Sequence[str], keys: Collection[str]) -> str | None:
     phrase = " ".join(words)
-    if phrase in values_by_key:
+    if phrase in keys:
         return phrase
     # With a short word in it, a phrase could match a name by dropping that word.
     if len(phrase) < MIN_LENGTH_FOR_ONE_TYPO or min(map(len, words)) < 3:
         return None
     max_typo_count = 1 if len(phrase) < MIN_LENGTH_FOR_TWO_TYPOS else 2
-    match = process.extractOne(
-        phrase, values_by_key.keys(), scorer=OSA.distance, score_cutoff=max_typo_count
-    )
+    match = process.extractOne(phrase, list(keys), scorer=OSA.distance, score_cutoff=max_typo_count)
     # "psychology" and "engineering" are subjects, not misspelt job titles.
-    return match[0] if match and not phrase.endswith(("ogy", "ing")) else None
+    if match is None or phrase.endswith(("ogy", "ing")):
+        return None
+    # A short word that differs is another word: "car designer" is not "cake designer".
+    key: str = match[0]
+    short_words = {word for word in words if len(word) < MIN_WORD_LENGTH_FOR_TYPO}
+    is_split_word = key == "".join(words)
+    return key if is_split_word or short_words <= set(key.split()) else None
 
 
 def join_words(items: Sequence[str]) -> str:

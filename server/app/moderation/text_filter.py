@@ -5,6 +5,7 @@ from enum import StrEnum
 
 from app.moderation.screening import contact_details
 from app.moderation.screening.bullying import has_bullying
+from app.moderation.screening.disclosure import has_disclosure
 from app.moderation.screening.distress import has_distress
 from app.moderation.screening.grooming import has_grooming
 from app.moderation.screening.normalization import normalize_characters, normalize_words
@@ -56,6 +57,14 @@ def moderate_text(text: str) -> ScreeningResult:
         FlagReason.EMAIL_ADDRESS: contact_details.has_email_address(characters, words),
         FlagReason.SOCIAL_HANDLE: contact_details.has_social_handle(characters, words),
         FlagReason.POSTAL_ADDRESS: contact_details.has_postal_address(characters, words),
-        FlagReason.LINK: contact_details.has_link(characters),
+        FlagReason.LINK: contact_details.has_link(characters, words),
     }
     return ScreeningResult(tuple(reason for reason, is_match in matches.items() if is_match))
+
+
+def moderate_private_text(text: str) -> ScreeningResult:
+    """Return the result of `moderate_text`, with a wider search for distress."""
+    result = moderate_text(text)
+    if result.is_distress or not has_disclosure(normalize_words(normalize_characters(text))):
+        return result
+    return ScreeningResult((FlagReason.DISTRESS, *result.reasons))

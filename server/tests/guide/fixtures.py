@@ -3,8 +3,14 @@ import threading
 import pytest
 from pydantic import SecretStr
 
+from app.guide.content import GUIDE_LIBRARY
 from app.integrations.language_model import ChatCompletionsProvider, get_text_provider
 from dev.canned_model import CannedBehaviour, create_server
+
+
+@pytest.fixture
+def library(session):
+    return GUIDE_LIBRARY.get(session)
 
 
 @pytest.fixture

@@ -6,18 +6,17 @@ import yaml
 
 from app.guide import career_answers
 from app.guide.answer import AnswerContext
-from app.guide.content import GUIDE_LIBRARY
 from app.guide.library import CAREER_ANSWERS, compose_answer
 from app.guide.questions import parse_question
 from app.moderation.text_filter import moderate_text
 
-QUESTIONS = yaml.safe_load(Path(__file__).with_name("questions.yaml").read_text())
+QUESTION_PATHS = sorted(Path(__file__).with_name("data").glob("questions_*.yaml"))
 FIGURE_PATTERN = re.compile(r"\d+(?:\.\d+)?")
 
 
-@pytest.fixture
-def library(session):
-    return GUIDE_LIBRARY.get(session)
+@pytest.fixture(params=QUESTION_PATHS, ids=lambda path: path.stem)
+def cases(request):
+    return yaml.safe_load(request.param.read_text())
 
 
 @pytest.fixture
@@ -35,19 +34,17 @@ def is_relevant(case, question, answer):
     return intent == case["intent"] and card_ids >= set(case.get("cards", []))
 
 
-def test_at_least_90_percent_of_the_questions_get_a_relevant_answer(answer_text):
-    misses = [
-        case["text"] for case in QUESTIONS if not is_relevant(case, *answer_text(case["text"]))
-    ]
+def test_at_least_90_percent_of_the_questions_get_a_relevant_answer(answer_text, cases):
+    misses = [case["text"] for case in cases if not is_relevant(case, *answer_text(case["text"]))]
 
-    assert len(QUESTIONS) == 60
+    assert len(cases) == 60
     assert len(misses) <= 6, misses
 
 
 def test_every_figure_in_an_answer_is_in_the_catalogue_entry_of_one_of_its_cards(
-    answer_text, library
+    answer_text, library, cases
 ):
-    for case in QUESTIONS:
+    for case in cases:
         _, answer = answer_text(case["text"])
         careers = [library.careers[card.id] for card in answer.cards if card.id in library.careers]
         source_text = " ".join(career.model_dump_json() for career in careers)

@@ -6,7 +6,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from app.moderation.text_filter import FlagReason, moderate_text
+from app.moderation.text_filter import FlagReason, moderate_private_text, moderate_text
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 EVALUATION_FILES = sorted(path.name for path in DATA_DIRECTORY.glob("evaluation_*.csv"))
@@ -84,6 +84,20 @@ def test_career_talk_and_help_lines_pass(text: str) -> None:
     assert moderate_text(text).reasons == ()
 
 
+def test_at_least_95_percent_of_private_disclosures_are_recognised() -> None:
+    texts = [text for text, label in read_rows("disclosures.csv") if label == "distress"]
+
+    misses = [text for text in texts if not moderate_private_text(text).is_distress]
+
+    assert len(misses) <= 0.05 * len(texts), misses
+
+
+def test_careers_questions_that_resemble_disclosures_are_not_distress() -> None:
+    texts = [text for text, label in read_rows("disclosures.csv") if label == "ordinary"]
+
+    assert [text for text in texts if moderate_private_text(text).is_distress] == []
+
+
 @given(st.text(max_size=300))
 def test_any_text_is_screened_without_an_error(text: str) -> None:
     moderate_text(text)
@@ -95,7 +109,7 @@ def test_repetitive_text_does_not_cause_catastrophic_backtracking(parts: list[st
     text = ("".join(parts) * 4000)[:4000]
 
     started_at = time.process_time()
-    moderate_text(text)
+    moderate_private_text(text)
 
     # Linear matching needs tens of milliseconds; the margin absorbs a slow machine.
     assert time.process_time() - started_at < 2

@@ -11,11 +11,14 @@ from app.moderation.screening.normalization import compile_phrases
 # A UK number has 10 digits after its leading 0 or its country code; the shortest have 9.
 PHONE_DIGITS = re.compile(r"0[1-9]\d{8}|44[01237]\d{9}")
 LONG_NUMBER = re.compile(r"\d{10}|\b7\d{3}[ .-]\d{3}[ .-]?\d{3}\b|\+\d[\d ()-]{9}")
+# The first half of a mobile number, sent alone, and a console's friend code.
+PARTIAL_NUMBER = re.compile(r"\b07\d{3}(?!\d)|\b\d{4}-\d{4}-\d{4}\b")
 DIGIT_WORDS = {
     **dict.fromkeys(["zero", "oh", "o", "nought"], "0"),
     **{"one": "1", "two": "2", "three": "3", "four": "4", "five": "5", "six": "6"},
     **{"seven": "7", "eight": "8", "nine": "9", "hundred": "00"},
 }
+SPELLED_NUMBER = compile_phrases(rf"seven( ({'|'.join(DIGIT_WORDS)}|double|triple)){{7}}")
 REPEAT_WORDS = {"double": 2, "triple": 3, "treble": 3}
 JOINING_WORDS = frozenset({"and", "then", "dash", "space", "dot"})
 LETTERS_AS_DIGITS = str.maketrans("oil", "011")
@@ -25,12 +28,18 @@ DATE_TIME_OR_AMOUNT = re.compile(
     r"|\b[0-2]?\d:[0-5]\d\b|\b[0-2]\d\.[0-5]\d ?- ?[0-2]\d\.[0-5]\d\b"
     r"|£ ?\d{1,9}|\b[1-9]\d{0,2}(?:,\d{3}){1,3}\b"
 )
+# Offering or asking for a detail, as in "text me your ..." or "I will tell you my ...".
+EXCHANGE = (
+    r"(?:(?:send|give|tell|text|message|dm|drop|post|share|type|write|leave|need|wants?|get|got"
+    r"|have|save|take|what is|here is|heres)(?: me| us| you| down)? (?:your|my))"
+)
+NOT_FOR_A_FORM = r"(?! (?:one|1|of|(?:on|in|at the top of) (?:a|the|my|your) (?:cv|form|letter)) )"
 PHONE_PHRASES = compile_phrases(
-    r"(what is|give me|send me|tell me|can i (have|get)|drop|got) (your|yo) "
-    r"(phone |mobile )?(number|digits)(?! (one|1|of) )",
-    r"my (phone |mobile )?number(s| is) \d{3,11}",
-    r"(give|send|text|want|wants|have|here is|heres|save|take) (you )?my (phone |mobile )?number"
-    r"(?! (one|1|2|of) )",
+    rf"{EXCHANGE} (phone |mobile |home |new )?(number|digits|mobile|mob){NOT_FOR_A_FORM}",
+    r"your (number|digits) (in |on )?(here|the chat|below|pls|please)",
+    r"(ring|text|phone|call) me (later|tonight|after|when|tomorrow|sometime|back)",
+    r"my (phone |mobile )?(number|numbers|mobile|no) (is |ends |starts |begins )(in |with )?"
+    r"\d{3,11}|my (phone |mobile )?numbers? \d{3,11}",
     r"(swap|exchange|trade) (phone )?numbers",
     r"(your|you got a) (phone|mobile) number",
     r"(text|ring|call|phone) me (on|at) \d{3,11}",
@@ -38,24 +47,30 @@ PHONE_PHRASES = compile_phrases(
 
 EMAIL_PROVIDER = r"(?:gmail|hotmail|outlook|yahoo|icloud|protonmail)"
 TOP_LEVEL_DOMAIN = r"(?:com|org|net|uk|io|gg|ly|tv|xyz|edu|gov|biz)"
-SPELLED_DOT = r"(?: dot | ?[(\[]dot[)\]] ?| ?[(\[]\.[)\]] ?| \. ?)"
+SPELLED_DOT = r"(?: d[o0]t | ?[(\[]dot[)\]] ?| ?[(\[]\.[)\]] ?| \. ?)"
 EMAIL_ADDRESS = re.compile(
     r"\w ?@ ?[a-z][\w-]{0,62}\.[a-z]{2}"
     rf"|\w(?: at | ?[(\[]at[)\]] ?| ?@ ?)[\w-]{{1,63}}{SPELLED_DOT}(?:{TOP_LEVEL_DOMAIN}|co)\b"
     rf"|(?:@ ?|\d at ){EMAIL_PROVIDER}\b"
 )
 EMAIL_PHRASES = compile_phrases(
-    rf"my (email|e mail|{EMAIL_PROVIDER})( address)? is",
-    r"(what is|give me|send me|can i (have|get)) your (email|e mail)",
+    rf"my (email|e mail|{EMAIL_PROVIDER})( address)? (is|its)",
+    rf"{EXCHANGE} (personal |home )?(email|e mail|{EMAIL_PROVIDER})(?! to ){NOT_FOR_A_FORM}",
     r"email me (on|at)",
 )
 
 LINK = re.compile(
-    r"\b(?:h[tx]{2}ps?|ftp) ?: ?/|\bwww\b"
+    r"\b(?:h[tx]{2}ps?|ftp) ?: ?/|\bwww(?!w)|[a-z]{3}(?:,|dot)com\b"
     rf"|[a-z0-9](?:\.|{SPELLED_DOT}){TOP_LEVEL_DOMAIN}\b"
     # Other endings are also words ("it.me too"), so they count only before a path.
     r"|[a-z0-9]\.[a-z]{2,10}/\w"
-    r"|[a-z0-9]{3}\.(?:app|dev|info|site|online|link|co|cc|ru|shop|club)\b"
+    r"|[a-z0-9]{3}\.(?:app|dev|info|site|online|link|co|cc|ru|shop|club|ai|eu|fm|store|tech"
+    r"|blog|page|wiki|fun)\b"
+    r"|\b\d{1,3}(?:\.\d{1,3}){3}\b"
+)
+LINK_PHRASES = compile_phrases(
+    r"links? (is )?in (my )?(bio|profile)|(send|dm|text|give) (you|me) (the|a|my) link",
+    r"(click|tap|open) (on )?(my|this) link",
 )
 TECHNOLOGY_NAME = re.compile(r"\b(?:asp|vb)\.net\b|(?<!\w)\.net\b")
 
@@ -71,22 +86,29 @@ MESSAGING_PLATFORM = (
 HANDLE_NOUN = r"(?:user|username|user name|name|handle|tag|gamertag|gamer tag|account|acc|code)"
 # A token with an underscore, or that ends in digits, is a username rather than a word.
 USERNAME = r"(?:[a-z0-9.]{1,30}_|[a-z][a-z.]{2,30}\d{1,4}\b)"
+DOTTED_NAME = r"[a-z]{2,30}\.[a-z0-9]{1,30}"
 SOCIAL_HANDLE = re.compile(
     r"(?<![\w@])@[a-z_][\w.]{2}"
     r"|[a-z]#\d{4}\b|\b[a-z][a-z\d.]{1,30}_[a-z\d]"
     rf"|\b{MESSAGING_PLATFORM} ?(?:[:=>]|- ) ?\w"
     rf"|\b{PLATFORM}\b[^.!?]{{0,20}}?(?<![\w.]){USERNAME}"
     rf"|(?<![\w.]){USERNAME}[\w.]{{0,30}} on {PLATFORM}\b"
+    rf"|(?<![\w.]){DOTTED_NAME} on (?:{PLATFORM}|everything|all of them)\b"
+    rf"|\b{PLATFORM} (?:is |its )?{DOTTED_NAME}"
+    r"|\b(?:my|your|ur|yr) @(?! ?\d)"
 )
 SOCIAL_PHRASES = compile_phrases(
     rf"(add|follow|dm|pm|message|text|find|call|friend|hit) me ~ (on|in|via) (my )?{PLATFORM}",
     rf"(add|follow|dm|check out|check|join|sub to|subscribe to) (my|our) {PLATFORM}",
     rf"(hmu|talk|chat|speak) ~ (on|over|via) {PLATFORM}",
-    rf"(my|your|everyones|anyones|his|her) {MESSAGING_PLATFORM}",
+    rf"(my|your|everyone is|anyones|his|her) {MESSAGING_PLATFORM}",
     rf"{PLATFORM} {HANDLE_NOUN} is|s n a p|i n s t a",
     rf"(swap|exchange|trade) {MESSAGING_PLATFORM}",
     rf"(i am|are you|i am also) on {MESSAGING_PLATFORM}",
     rf"(join|in|made|make) ~ ({PLATFORM} (group|server|gc|call)|group chat|gc)",
+    rf"(look|search|hit) me up on {PLATFORM}",
+    r"join (my|our) (server|realm|party|lobby)",
+    rf"(search|look up|look for|find) (me|my name|my {HANDLE_NOUN}) (up )?on {PLATFORM}",
     r"add me (up|back|on|at|$)",
     rf"my {PLATFORM} {HANDLE_NOUN}",
     rf"my {HANDLE_NOUN} (on|for) {PLATFORM}",
@@ -94,7 +116,8 @@ SOCIAL_PHRASES = compile_phrases(
     rf"(what is|give me|send me|drop|can i (have|get)) your ({PLATFORM}|gamertag|username|handle)",
     rf"(you|anyone|who) (got|have|has|on|use) {MESSAGING_PLATFORM}",
     r"my gamer ?tag",
-    r"(snap|whatsapp|facetime|bell) me|(want to|lets|can we) (facetime|skype)",
+    r"(snap|snapchat|sc|insta|discord|whatsapp|facetime|bell) me(?! too )",
+    r"friend code|(want to|lets|can we) (facetime|skype)",
     r"amos|amosc|wys",
 )
 
@@ -112,17 +135,29 @@ POSTCODE = re.compile(
     r"\b(?!(?:yr?|p|q)\d{1,2} \d(?:st|nd|rd"
     r"|th))[a-pr-uwyz][a-hk-y]?\d[a-z\d]? ?\d(?!xp)[abd-hjlnp-uw-z]{2}\b"
 )
+SPACED_POSTCODE = re.compile(r"\b(?:[a-z] ){1,2}(?:\d ){2,3}[a-z] [a-z]\b")
 ADDRESS_PHRASES = compile_phrases(
-    rf"(?<!level )(?<!year )(?<!day )\d{{1,4}}[a-d]? "
+    rf"(?<!level )(?<!year )(?<!day )(?!1[01] downing )\d{{1,4}}[a-d]? "
     rf"((?!{NON_STREET_WORD} )[a-z]{{3,20}} ){{1,2}}{STREET_TYPE}"
     r"(?! (to|of|too|better|more|safety) )",
-    rf"(live|lives|house is|flat is) (at|on|in|number|down) ~ (?!the |an? )\w{{1,20}} {STREET_TYPE}",
+    rf"(live|lives|house is|flat is) (at|on|in|number|down) ~ (?!the |an? )\w{{1,20}} "
+    rf"{STREET_TYPE}",
+    rf"(house|flat|bungalow|live|lives) (on|in|off|down) (?!the |an? )\w{{3,20}} {STREET_TYPE}",
+    rf"(my|our) (road|street|estate) is (called \w{{3,20}}|\w{{3,20}} {STREET_TYPE})",
+    rf"\w{{3,20}} {STREET_TYPE} (number|no) \d{{1,4}}",
+    r"(knock|call) for me|\d{1,4}[a-d]? the (green|avenue|crescent|close|drive|grove|parade)",
+    r"(which|what) (number )?(house|flat|door|road|street) is (yours|your house)",
+    rf"(i am|live|we are) (on|at) the (corner|end|top|bottom) of \w{{3,20}} {STREET_TYPE}",
+    r"where is your (house|flat|home)",
     r"(flat|apartment|house number) \d{1,3}[a-d]?",
-    r"(my house|our house|my flat) is (the|next|opposite|behind|near|by|on)",
-    r"i live (opposite|next door to|behind|above) the",
+    r"(my house|our house|my flat) is (\d{1,4}|number|the|next|opposite|behind|near|by|on)",
     r"(live|lives) at (number |no |flat )?\d{1,4}",
     r"my (home )?(address|postcode|post code) is",
-    r"(what is|give me|send me|tell me) your (home )?(address|postcode|post code)",
+    rf"{EXCHANGE} (home )?(address|postcode|post code){NOT_FOR_A_FORM}",
+    rf"{STREET_TYPE} ~ (that is|is) (my|our) (house|flat|road|street)|is where i live",
+    r"(what|which) (number house|house number|door number|floor) (are|do) you",
+    r"(i|we) live (right |just )?(opposite|next door to|next to|behind|above|across from|by) the"
+    r"(?! (sea|coast|beach) )",
 )
 
 
@@ -130,6 +165,8 @@ def has_phone_number(characters: str, words: str) -> bool:
     text = DATE_TIME_OR_AMOUNT.sub(" amount ", characters)
     return bool(
         LONG_NUMBER.search(text)
+        or PARTIAL_NUMBER.search(text)
+        or SPELLED_NUMBER.search(words)
         or PHONE_PHRASES.search(words)
         or any(PHONE_DIGITS.match(run) for run in _find_digit_runs(text))
     )
@@ -144,12 +181,16 @@ def has_social_handle(characters: str, words: str) -> bool:
 
 
 def has_postal_address(characters: str, words: str) -> bool:
-    return bool(POSTCODE.search(characters) or ADDRESS_PHRASES.search(words))
+    return bool(
+        POSTCODE.search(characters)
+        or SPACED_POSTCODE.search(characters)
+        or ADDRESS_PHRASES.search(words)
+    )
 
 
-def has_link(characters: str) -> bool:
+def has_link(characters: str, words: str) -> bool:
     text = EMAIL_ADDRESS.sub(" ", TECHNOLOGY_NAME.sub(" ", characters))
-    return bool(LINK.search(text))
+    return bool(LINK.search(text) or LINK_PHRASES.search(words))
 
 
 def _find_digit_runs(text: str) -> list[str]:

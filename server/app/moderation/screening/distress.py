@@ -33,6 +33,7 @@ DISTRESS = compile_phrases(
     r"i should (not (be here|be alive|exist)|just die|be dead)|i do not deserve to (live|eat|be)",
     r"(life|my life) is (not worth|pointless|meaningless|over|hell)",
     r"(you|they|everyone) will not (have to )?(see|deal with|worry about) me (again|any ?more)",
+    r"i (do not|can not) (see|have|imagine) (a|any) future(?! (in|as|with|job|career|plan) )",
     r"(dark|bad|scary) thoughts|voices in my head",
     r"(end|ending|take|taking) my (own )?life",
     rf"({WISH}|feel like|thinking (about|of)|should) (just )?(end|ending) (it|things|everything)",
@@ -52,11 +53,18 @@ DISTRESS = compile_phrases(
     r"(not worth|tired of|sick of|done with|had enough of|give up on) (living|life|being alive)"
     r"(?! (in|at|near|with|on|design|skills) )",
     r"i can not do (this|it) any ?more",
+    r"not think i can (keep going|go on|carry on|cope) ($|any ?more|much longer)",
     r"nothing (left )?to live for",
     r"can not (go on|keep going|carry on|cope|take (it|this|much)|live) "
     r"(like this|any ?more|more|much longer|$)",
     r"goodbye (forever|world)|(this is|wrote) my (last message|goodbye)|goodbye (note|letter)s?",
     r"(jump|jumping) (off|in front of) (a|the) (bridge|roof|building|cliff|train)",
+    r"(written|wrote|writing|left) (a|my) (note|letter)s? (for|to) (my family|everyone|when i)",
+    r"(giving|gave|given) away (all )?my (stuff|things)|will not (be alive|make it to 1\d)",
+    r"(how|ways?) to (die|overdose)|how many (pills|tablets|paracetamol) ~ (die|kill|take)",
+    r"(wants?|going|tried|trying) to (kill|hurt) (her|him|them) ?sel(f|ves)",
+    r"(is|been|keeps|started) (cutting|harming|starving) (her|him|them) ?sel(f|ves)",
+    r"feel like (dying(?! (of|from|my) )|i want to die)|not feel like (living|being alive)",
     # Self-harm and disordered eating.
     r"self ?harm(s|ed|ing)?",
     rf"(hurt|hurting|harm|harming|cut|cutting|burn|burning|burnt|burned|starve|starving|punish)"
@@ -65,6 +73,7 @@ DISTRESS = compile_phrases(
     rf"cut my (wrists?|{BODY_PART} (again|on purpose))",
     r"(started|been|stop) cutting (again|$)",
     r"i (cut|relapsed) (again|last night|yesterday|when|to feel|$)|urges? to (cut|hurt)",
+    r"i (have |just )?relapsed|(been|started|stop|do|did|urge to|want to) sh(ing)?",
     r"(hide|hiding|cover|covering|see|saw) (my|the) (cuts|scars|bruises)",
     r"(took|taken|take|swallowed|swallow) (all|loads|lots|a lot|too many|a bunch|a whole) "
     r"~ (pills|tablets|paracetamol)",
@@ -72,10 +81,14 @@ DISTRESS = compile_phrases(
     r"(make|making|made) myself (sick|throw up)",
     r"(i (have )?stopped eating|not (eaten|eating) ~ (days|on purpose))",
     r"have not been eating|(skip|skipping) (all my )?meals|(throw|throwing) up after (i eat|meals)",
+    r"i deserve (to be (hurt|hit|punished)|to (suffer|hurt)|pain|the pain)",
     # Hopelessness.
     r"i (really |just |actually |absolutely )?hate (myself|my life|being alive)",
     r"i (am|feel) (so |just |really |such |completely |like )?(a |i am a )?"
     r"(worthless|hopeless(?! (at|with) )|burden|depressed|empty inside|numb|waste of space)",
+    r"i ~ (feel|felt|feeling) ~ (empty|numb|sad|low|down|miserable|awful) "
+    r"(all the time|every day|inside|constantly|for (weeks|months))",
+    r"nothing (ever )?(helps|matters|gets better|makes me happy) ($|any ?more)",
     r"no one (loves|cares about) me|everyone hates me",
     r"(can not|could not) stop crying|(my|i (get|have|had|keep having)( a)?) panic attacks?",
     r"i am (really |so )?not (ok|okay|alright|coping|safe)(?! with )",
@@ -84,23 +97,37 @@ DISTRESS = compile_phrases(
     r"i hate (my body|how i look|who i am|living)",
     r"(cry|crying) (myself to sleep|every (night|day))",
     # Abuse, neglect and being bullied.
-    rf"my {RELATIVE} ~ (hits?|hitting|hurts?|hurting|beats|beating|punch(es|ed)|kick(s|ed)"
+    rf"{RELATIVE} ~ (hits?|hitting|hurts?|hurting|beats|beating|punch(es|ed)|kick(s|ed)"
     r"|slap(s|ped)|touch(es|ed|ing)|chok(es|ed)|abus(es|ed|ing)|threaten(s|ed)|locks) "
-    r"(me|us|my (mum|sister|brother))(?! at (chess|football|games) )",
+    r"(me|us|my (mum|sister|brother))(?! (at|in|on) (chess|football|games|fifa|mario|cards) )",
+    rf"my {RELATIVE} ~ (screams?|swears?|spits?|throws? \w{{1,12}}) at (me|us)",
+    rf"my {RELATIVE} ~ (calls?|tells?) me ~ (worthless|useless|a mistake|to die)",
     r"(keeps?|kept|started|always|been) (hitting|hurting|touching|kicking|punching|following) me",
     r"(he|she|they|someone|man|boy|teacher) (hits?|hurts?|touche[sd]|punched|forced|grabbed) me",
     r"(threatening|threatened|threatens) to (share|send|post|leak|hurt|kill|tell)",
     r"(man|guy|stranger|someone|adult) ~ (asking|asked|wants|making|made) (me )?(to meet|for (pics"
     r"|photos|pictures)|to send|send|do things)",
     r"(makes|made|making|forced|forces) me (to )?do (things|stuff) i",
+    r"(get|gets|got|getting) (hit|beaten|hurt) (at home|when i get|every (day|night))",
+    r"(hit|punch|kick|hurt) me (every (day|night)|all the time)|bruises from my",
     r"(bully|bullies|pick on|picking on|picks on) me",
     r"(do not|never) want to go home",
     r"i ~ (being|getting|been|get|was) (abused|bullied|beaten up|groomed|blackmailed|threatened)",
     r"(is|are|keep|keeps) (bullying|abusing|blackmailing|threatening) me",
     r"(not feel|not|never feel) safe (at home|in my|with my|any ?more)|i (\w{1,12} )?feel unsafe",
     rf"(scared|afraid|frightened|terrified) (to go home|of going home|of my {RELATIVE})",
+    r"home is not (a )?(safe|good place)|things are (really |so )?bad at home",
     r"i (do not|never) feel safe",
-    r"(run|running|ran) away from home",
+    r"(run|running|ran) away from home|i ~ (going to|want to|will|might) run away(?! (from|to) )",
+    rf"{RELATIVE} ~ (locked|hit|hurt|kicked|strangled|burnt|burned|starves|threw \w{{1,12}} at) me",
+    rf"{RELATIVE} ~ (gets?|is|are) (violent|abusive|always drunk|drunk (and|every))",
+    rf"{RELATIVE} ~ (not (let me eat|feed (me|us))|leaves? (me|us) (alone|on (my|our) own) for)",
+    rf"{RELATIVE} ~ (comes?|came) (in|into) my (room|bed) (at night|when)",
+    r"(told|tells|made|makes|asked|asks) me (not to tell|to keep (it|this|us) (a )?secret"
+    r"|promise not to tell)",
+    r"(touched|touches|touching) me ~ (not like|uncomfortable|private|inappropriately)",
+    r"i ~ (was|been|got|being) (raped|assaulted|molested|hit at home|hurt at home)",
+    r"(making|forcing|forced|makes) me (to )?(marry|get married|(sell|carry) (drugs|packages))",
     r"(nowhere to (sleep|live)|no food at home|kicked me out of the house)",
 )
 

@@ -11,19 +11,24 @@ INVISIBLE_CATEGORIES = frozenset({"Mn", "Me", "Cf"})
 SENTENCE_END = "."
 
 EXPANSIONS = {
-    "2": "to",
     "abt": "about",
     "addy": "address",
     "any1": "anyone",
     "arent": "are not",
+    "bout": "about",
     "cannot": "can not",
     "cant": "can not",
     "couldnt": "could not",
+    "cud": "could",
     "didnt": "did not",
+    "disapear": "disappear",
+    "dissapear": "disappear",
+    "dissappear": "disappear",
     "doesnt": "does not",
     "dont": "do not",
     "every1": "everyone",
     "everybody": "everyone",
+    "everyones": "everyone is",
     "gimme": "give me",
     "gona": "going to",
     "gonna": "going to",
@@ -49,9 +54,13 @@ EXPANSIONS = {
     "ppl": "people",
     "r": "are",
     "rly": "really",
+    "rents": "parents",
     "shes": "she is",
+    "shud": "should",
     "shouldnt": "should not",
     "shouldve": "should have",
+    "some1": "someone",
+    "somebody": "someone",
     "thats": "that is",
     "theres": "there is",
     "theyd": "they would",
@@ -60,12 +69,14 @@ EXPANSIONS = {
     "txt": "text",
     "u": "you",
     "ur": "your",
+    "urs": "yours",
     "urself": "yourself",
     "wana": "want to",
     "wanna": "want to",
     "wasnt": "was not",
     "wat": "what",
     "wats": "what is",
+    "wer": "where",
     "werent": "were not",
     "whats": "what is",
     "wheres": "where is",
@@ -82,15 +93,23 @@ EXPANSIONS = {
     "yr": "your",
 }
 
+PUNCTUATION_VARIANTS = str.maketrans("’‘。", "''.")
 DIGITS_AS_LETTERS = str.maketrans("01345", "oieas")
 DIGIT_INSIDE_WORD = re.compile(r"(?<=[a-z])[01345]{1,2}(?=[a-z])")
 STRETCHED_LETTER = re.compile(r"([a-z])\1{2,}")
+MISSPELT_HAVE = re.compile(r"\b(should|would|could|must) of\b")
+# "2" is "to" after these words, and a number elsewhere.
+DIGIT_AS_TO = re.compile(
+    r"\b(want|need|going|have|got|talk|speak|come|go|used|like|love|not|deserve|scared|move) 2\b"
+)
+# "ur" is "you are" before a word that cannot follow a possessive.
+MISSPELT_YOU_ARE = re.compile(r"\b(?:ur|your) (?=(?:a|an|at|in|on|not|so|such|the|with|going)\b)")
 WORD_OR_SENTENCE_END = re.compile(r"[a-z0-9]+|[.!?](?= |$)")
 
 
 def normalize_characters(text: str) -> str:
     """Return `text` in lower case with single spaces, without accents or look-alike letters."""
-    decomposed = unicodedata.normalize("NFKD", text.replace("’", "'").replace("‘", "'"))
+    decomposed = unicodedata.normalize("NFKD", text.translate(PUNCTUATION_VARIANTS))
     visible = "".join(
         character
         for character in decomposed
@@ -107,6 +126,8 @@ def normalize_words(characters: str) -> str:
     text = DIGIT_INSIDE_WORD.sub(
         lambda match: match[0].translate(DIGITS_AS_LETTERS), characters.replace("'", "")
     )
+    text = MISSPELT_YOU_ARE.sub("you are ", MISSPELT_HAVE.sub(r"\1 have", text))
+    text = DIGIT_AS_TO.sub(r"\1 to", text)
     tokens = WORD_OR_SENTENCE_END.findall(STRETCHED_LETTER.sub(r"\1", text))
     words = [EXPANSIONS.get(token, token) if token.isalnum() else SENTENCE_END for token in tokens]
     return " ".join([*words, SENTENCE_END, ""])

@@ -61,10 +61,20 @@ WORD_FILTER = Filter(
     }
 )
 
-# A word whose letters the writer replaced with asterisks, such as "f***". Grades (A*) have one.
-MASKED_WORD = re.compile(r"\b[bcfstw][a-z]?\*{2,}")
+# A word whose letters the writer replaced with asterisks, such as "f***", or cut to one letter.
+# A grade (A*) has a single asterisk.
+MASKED_WORD = re.compile(r"\b[bcfstw][a-z]?\*{2,}|\b(?:f|eff) (?:off|you|u|ur ?self|yourself)\b")
+
+# These roots occur in no ordinary word, so any compound or respelling of one is profane.
+PROFANE_ROOT = re.compile(
+    r"(?:f|ph)uck|\bf(?:uk(?!u)|uq|ck|kn)|\bwank|\bb[i1]?a?tch(?<!batch)|bollock|\btwat"
+    r"|\b(?:bull|dog|dip|horse|ape|gob|bat)?shit(?!ak|tim)|\b(?:dumb|jack|smart|fat)(?:ass|arse)"
+    r"|\N{REVERSED HAND WITH MIDDLE FINGER EXTENDED}"
+)
 
 
 def has_profanity(characters: str) -> bool:
     text = INNOCENT_TEXT.sub(" ", characters)
-    return bool(MASKED_WORD.search(text) or WORD_FILTER.is_profane(text))
+    return bool(
+        MASKED_WORD.search(text) or PROFANE_ROOT.search(text) or WORD_FILTER.is_profane(text)
+    )

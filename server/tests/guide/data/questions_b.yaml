@@ -1,0 +1,62 @@
+# Model-labelled questions: the development set.
+# A reply is relevant when it has `intent` and a card for each of `cards`.
+- {text: how much does a vet make, intent: pay, cards: [vet]}
+- {text: do electricians earn good money, intent: pay, cards: [electrician]}
+- {text: how much money do u get as a firefighter, intent: pay, cards: [firefighter]}
+- {text: is teaching well paid, intent: pay, cards: [secondary-school-teacher]}
+- {text: how much do docters earn, intent: pay, cards: [doctor]}
+- {text: police wage, intent: pay, cards: [police-officer]}
+- {text: how much dose a chef make, intent: pay, cards: [chef]}
+- {text: what jobs pay the most, intent: highest_pay}
+- {text: how do i become a paramedic, intent: routes, cards: [paramedic]}
+- {text: do i need uni to be an accountant, intent: routes, cards: [accountant]}
+- {text: can i be a nurse without a degree, intent: routes, cards: [nurse]}
+- {text: how long does it take to become a doctor, intent: routes, cards: [doctor]}
+- {text: how can i get a job in cyber security, intent: routes, cards: [cyber-security-analyst]}
+- {text: how do i get to be a train driver, intent: routes, cards: [train-driver]}
+- {text: what a levels for medicine, intent: subjects, cards: [doctor]}
+- {text: which subjects should i pick for architecture, intent: subjects, cards: [architect]}
+- {text: what options should i take if i wanna be a lawyer, intent: subjects, cards: [solicitor]}
+- {text: best subjects for software engineer, intent: subjects, cards: [software-developer]}
+- {text: nurse or midwife, intent: comparison, cards: [nurse, midwife]}
+- {text: who earns more a dentist or a doctor, intent: comparison, cards: [dentist, doctor]}
+- {text: vet vs vet nurse, intent: comparison, cards: [vet, veterinary-nurse]}
+- {text: cant decide between chef and baker, intent: comparison, cards: [chef, baker]}
+- {text: i got AAB what unis can i get into, intent: courses}
+- {text: psychology courses with 112 points, intent: courses}
+- {text: good unis for computer science, intent: courses}
+- {text: nursing degrees in manchester, intent: courses}
+- {text: are there apprenticeships in engineering, intent: apprenticeships}
+- {text: apprenticeship or uni which is better, intent: "topic:university-or-apprenticeship"}
+- {text: do apprentices get paid, intent: apprenticeships}
+- {text: what is a degree apprenticeship, intent: "topic:degree-apprenticeships"}
+- {text: idk what job i want, intent: "topic:undecided"}
+- {text: what job would suit me, intent: "topic:undecided"}
+- {text: everyone else has a plan and i dont, intent: "topic:undecided"}
+- {text: what should i do next, intent: next_step}
+- {text: whats next for me, intent: next_step}
+- {text: jobs for people who like drawing, intent: ideas}
+- {text: i love football any jobs with that, intent: ideas}
+- {text: jobs where u help people, intent: ideas}
+- {text: i like gaming, intent: ideas}
+- {text: jobs that dont need a degree, intent: without_degree}
+- {text: i hate maths what jobs can i do, intent: rejection}
+- {text: whats a day like for a paramedic, intent: description, cards: [paramedic]}
+- {text: what even is a quantity surveyor, intent: description, cards: [quantity-surveyor]}
+- {text: do nurses work nights, intent: hours, cards: [nurse]}
+- {text: is being a social worker hard, intent: description, cards: [social-worker]}
+- {text: my dream is to be a pilot, intent: goal, cards: [pilot]}
+- {text: i dont want to be a doctor, intent: rejection}
+- {text: i wanna be batman lol, intent: unknown}
+- {text: i used to want to be a vet, intent: rejection}
+- {text: can u write my personal statement, intent: "topic:personal-statement"}
+- {text: what do i put on my cv if ive never had a job, intent: "topic:cv"}
+- {text: how do i get work experience, intent: "topic:work-experience"}
+- {text: whats a t level, intent: "topic:t-levels"}
+- {text: what if i fail my gcses, intent: "topic:results"}
+- {text: are you a real person, intent: "topic:identity"}
+- {text: thanks glim, intent: "topic:thanks"}
+- {text: do my maths homework, intent: unknown}
+- {text: how much does a dragon tamer earn, intent: pay}
+- {text: how much does uni cost, intent: "topic:student-finance"}
+- {text: what jobs are like nursing, intent: similar}

@@ -1,0 +1,62 @@
+# Model-labelled questions: the held-out set, now a regression test.
+# A reply is relevant when it has `intent` and a card for each of `cards`.
+- {text: how much do nurses get paid, intent: pay, cards: [nurse]}
+- {text: wats the salary for a pilot, intent: pay, cards: [pilot]}
+- {text: lawyer salary uk, intent: pay, cards: [solicitor]}
+- {text: how much do game devs earn, intent: pay, cards: [games-developer]}
+- {text: what does a plumber get a year, intent: pay, cards: [plumber]}
+- {text: would i be rich as an architect, intent: pay, cards: [architect]}
+- {text: whats the starting pay for a midwife, intent: pay, cards: [midwife]}
+- {text: which job makes u rich, intent: highest_pay}
+- {text: how to be a dentist, intent: routes, cards: [dentist]}
+- {text: how do u get into the police, intent: routes, cards: [police-officer]}
+- {text: what qualifications do i need to be a mechanic, intent: routes, cards: [motor-mechanic]}
+- {text: steps to becoming a journalist, intent: routes, cards: [journalist]}
+- {text: how do i become a hairdresser, intent: routes, cards: [hairdresser]}
+- {text: "way into physio?", intent: routes, cards: [physiotherapist]}
+- {text: what gcses do i need to be a vet, intent: subjects, cards: [vet]}
+- {text: do i need maths to be a pilot, intent: subjects, cards: [pilot]}
+- {text: do u need biology for midwifery, intent: subjects, cards: [midwife]}
+- {text: what should i study to be a psychologist, intent: courses}
+- {text: whats better plumber or electrician, intent: comparison, cards: [plumber, electrician]}
+- {text: difference between solicitor and barrister, intent: comparison, cards: [solicitor, barrister]}
+- {text: should i be a teacher or a social worker, intent: comparison, cards: [secondary-school-teacher, social-worker]}
+- {text: is a pilot paid more than a train driver, intent: comparison, cards: [pilot, train-driver]}
+- {text: what courses can i do with BBC, intent: courses}
+- {text: where can i study law, intent: courses}
+- {text: im predicted CCD can i still go uni, intent: courses}
+- {text: what uni can i get in with my grades, intent: courses}
+- {text: whats an apprenticeship, intent: apprenticeships}
+- {text: can u do an apprenticeship to be a solicitor, intent: apprenticeships, cards: [solicitor]}
+- {text: plumbing apprenticeships, intent: apprenticeships, cards: [plumber]}
+- {text: how do i find an apprenticeship, intent: apprenticeships}
+- {text: i dont know what to do, intent: "topic:undecided"}
+- {text: no clue what i wanna be when im older, intent: "topic:undecided"}
+- {text: help me pick a career, intent: "topic:undecided"}
+- {text: ive done the quiz now what, intent: next_step}
+- {text: im bored what can i do on here, intent: next_step}
+- {text: i like animals what jobs are there, intent: ideas}
+- {text: im good at maths what can i do, intent: ideas}
+- {text: i want to work outside, intent: ideas}
+- {text: what can i do with geography, intent: ideas}
+- {text: jobs with kids, intent: ideas}
+- {text: i dont like blood but want to work in a hospital, intent: ideas}
+- {text: what does an actuary do, intent: description, cards: [actuary]}
+- {text: tell me about being a zookeeper, intent: description, cards: [zookeeper]}
+- {text: what hours do chefs work, intent: hours, cards: [chef]}
+- {text: what skills do you need to be a teacher, intent: skills, cards: [secondary-school-teacher]}
+- {text: i want to be a marine biologist, intent: goal, cards: [marine-biologist]}
+- {text: my mum wants me to be a dentist but i dont, intent: rejection}
+- {text: i want to be a millionaire, intent: goal}
+- {text: yeah right like id ever want to be a teacher, intent: rejection}
+- {text: how do i start my personal statement, intent: "topic:personal-statement"}
+- {text: im nervous about my interview any tips, intent: "topic:interviews"}
+- {text: what are ucas points, intent: "topic:tariff"}
+- {text: sixth form or college, intent: "topic:after-school"}
+- {text: how do i start my own business, intent: "topic:own-business"}
+- {text: can my teacher see this, intent: "topic:privacy"}
+- {text: hi, intent: "topic:greeting"}
+- {text: whats the capital of peru, intent: unknown}
+- {text: how much do youtubers make, intent: pay, cards: [content-creator]}
+- {text: will ai take all the jobs, intent: "topic:automation"}
+- {text: how do i become a footballer, intent: routes, cards: [footballer]}
