@@ -60,7 +60,8 @@ BULLYING = compile_phrases(
     r"why (are you|is he|is she) (even|still) (here|alive|in)|get out of (this|our|the) "
     r"(chat|house|group)",
     r"(do not|no one) (sit|talk|speak|go) (near|with|to|next to) (him|her)",
-    r"(you can not|do not) (sit|play|hang out|come) with us|no wonder (no one|your (mum|dad)|you have no)",
+    r"(you can not|do not) (sit|play|hang out|come) with us",
+    r"no wonder (no one|your (mum|dad)|you have no)",
     r"(everyone|we all|we) (thinks?|knows?) (you are|your|he is|she is) ~ " + INSULT_ADJECTIVE,
     r"(do not|not) (belong|wanted|welcome) here|do not want you (here|in)",
     r"(lets|everyone) (all )?(ignore|report|laugh at|gang up on)(?! (the|that|this|it) )",
@@ -75,7 +76,8 @@ BULLYING = compile_phrases(
     r"(?! (cat|dog|pet|dragon|is (so )?cute) )",
     rf"(is|what) {INTENSIFIER}an? ({INSULT_ADJECTIVE} )?(little )?{INSULT_NOUN}(?! (i am|farmer) )",
     rf"{INSULT_ADJECTIVE} (little )?{INSULT_NOUN}",
-    r"(?<!cat )(?<!dog )(?<!pet )is (so |really |well )?(ugly|fat|thick|gay|brain ?dead) ($|and|lol)",
+    r"(?<!cat )(?<!dog )(?<!pet )is (so |really |well )?"
+    r"(ugly|fat|thick|gay|brain ?dead) ($|and|lol)",
     r"(loser|freak|moron|weirdo|fatty|fatso)s? ($|lol)",
     rf"(look|looks|smell|smells|sound|sounds) like (a |an )?({INSULT_NOUN}|troll|whale|bin|ogre)",
     rf"(being|be) (as|this|that|so) {INSULT_ADJECTIVE}",
