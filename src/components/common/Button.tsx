@@ -89,9 +89,15 @@ export function Button({
       <View
         style={[
           styles.face,
-          isCompact && styles.compactFace,
-          isPressed && styles.pressedFace,
+          isPressed && styles.pressed,
           { backgroundColor: face },
+        ]}
+      />
+      <View
+        style={[
+          styles.content,
+          isCompact && styles.compactContent,
+          isPressed && styles.pressed,
         ]}
       >
         {isLoading && <ActivityIndicator aria-hidden color={text} />}
@@ -113,9 +119,21 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  edge: { borderRadius: radii.control + 2, paddingBottom: sizes.buttonEdge },
+  edge: {
+    justifyContent: 'center',
+    borderRadius: radii.control + 2,
+    paddingBottom: sizes.buttonEdge,
+  },
+  // Positioned, because Yoga stretches a centred button to the screen's height if its child has flexGrow.
   face: {
-    flexGrow: 1,
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    bottom: sizes.buttonEdge,
+    borderRadius: radii.control + 2,
+  },
+  content: {
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
@@ -123,9 +141,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
-    borderRadius: radii.control + 2,
   },
-  compactFace: { minHeight: sizes.touchTarget - sizes.buttonEdge },
-  pressedFace: { transform: [{ translateY: sizes.buttonEdge - 1 }] },
+  compactContent: { minHeight: sizes.touchTarget - sizes.buttonEdge },
+  pressed: { transform: [{ translateY: sizes.buttonEdge - 1 }] },
   label: { flexShrink: 1 },
 });
