@@ -1,12 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Art } from '../components/common/Art';
 import { CountBadge } from '../components/common/CountBadge';
 import { Glim } from '../components/common/Glim';
 import { SpringPressable } from '../components/common/SpringPressable';
 import { ThemedText } from '../components/common/ThemedText';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { useWorld } from '../hooks/useWorld';
 import { colors, radii, sizes, spacing } from '../theme/tokens';
 import type { TabRoutes } from './StudentTabs';
@@ -35,9 +36,14 @@ export function TabBar({
   state,
   navigation,
   insets,
-}: BottomTabBarProps): ReactElement {
+}: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation('world');
   const questCount = useWorld().data?.questCounts.total ?? 0;
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  // The keyboard covers the bar on iOS. On Android it would lift the bar into the form's space.
+  if (isKeyboardOpen && Platform.OS === 'android') {
+    return null;
+  }
 
   return (
     <View

@@ -1,6 +1,6 @@
 import { type ReactElement, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
@@ -32,6 +32,8 @@ function CelebrationDialog({
   );
 
   useEffect(() => playFeedback('levelUp'), [playFeedback]);
+  // The keyboard would cover the dialog's button.
+  useEffect(() => Keyboard.dismiss(), []);
   useAnnouncement(celebration.title);
   useHardwareBack(dismissCelebration);
 

@@ -1,10 +1,18 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { type ReactElement, type Ref, useState } from 'react';
+import {
+  type ReactElement,
+  type Ref,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors, sizes, spacing, typography } from '../../theme/tokens';
 import { SpringPressable } from '../common/SpringPressable';
+import { FocusedFieldContext } from '../layout/FormScrollView';
 import { FieldFrame, type FieldProps, fieldStyles } from './FieldFrame';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
@@ -26,6 +34,15 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const RevealIcon = isRevealed ? EyeOff : Eye;
+  const boxRef = useRef<View>(null);
+  const setFocusedField = useContext(FocusedFieldContext);
+
+  useEffect(() => {
+    if (isFocused) {
+      setFocusedField?.(boxRef.current);
+      return () => setFocusedField?.(null);
+    }
+  }, [isFocused, setFocusedField]);
 
   return (
     <FieldFrame
@@ -35,6 +52,7 @@ export function TextField({
       error={error}
     >
       <View
+        ref={boxRef}
         style={[
           fieldStyles.box,
           isFocused && fieldStyles.focusedBox,
@@ -91,6 +109,8 @@ const styles = StyleSheet.create({
   },
   multilineInput: {
     minHeight: 120,
+    // Longer text scrolls inside the field, so that the caret stays above the keyboard.
+    maxHeight: 220,
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
   },

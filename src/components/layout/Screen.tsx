@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
-  ScrollView,
+  type ScrollView,
   type StyleProp,
   StyleSheet,
   View,
@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { Backdrop, type BackdropStyle } from './Backdrop';
+import { FormScrollView } from './FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 /** On Android, MainActivity already resizes the window for the keyboard. */
@@ -53,9 +54,8 @@ export function Screen({
       </View>
       <KeyboardAvoidingView behavior={KEYBOARD_BEHAVIOR} style={styles.fill}>
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.column,
               styles.scrollContent,
@@ -64,7 +64,7 @@ export function Screen({
             ]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View
             style={[

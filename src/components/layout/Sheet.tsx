@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
 import { ThemedText } from '../common/ThemedText';
+import { FormScrollView } from './FormScrollView';
 import { ModalLayer } from './ModalLayer';
 
 interface SheetProps {
@@ -48,12 +49,9 @@ export function Sheet({
           </ThemedText>
           <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <FormScrollView contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FormScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </ModalLayer>

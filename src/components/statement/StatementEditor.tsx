@@ -50,9 +50,12 @@ export function StatementEditor({
   const counts = questions.map(item => countCharacters(answers[item.id]));
   const count = counts[questionIndex];
   const isTyping = keyboardHeight > 0;
-  const fieldHeight = isTyping
-    ? windowHeight - keyboardHeight - insets.top - TYPING_CHROME_HEIGHT
-    : windowHeight * FIELD_HEIGHT_FRACTION;
+  const fieldHeight = Math.max(
+    MIN_FIELD_HEIGHT,
+    isTyping
+      ? windowHeight - keyboardHeight - insets.top - TYPING_CHROME_HEIGHT
+      : windowHeight * FIELD_HEIGHT_FRACTION,
+  );
 
   function copyAnswer(): void {
     clipboard.copyText(answers[question.id]);
@@ -87,7 +90,7 @@ export function StatementEditor({
         multiline
         value={answers[question.id]}
         onChangeText={text => onEdit(question.id, text)}
-        style={[styles.field, { height: fieldHeight }]}
+        style={{ minHeight: fieldHeight, maxHeight: fieldHeight }}
       />
       <Row isWrapping>
         <Button
@@ -121,6 +124,5 @@ export function StatementEditor({
 }
 
 const styles = StyleSheet.create({
-  field: { minHeight: MIN_FIELD_HEIGHT },
   action: { flexGrow: 1 },
 });
