@@ -10,8 +10,9 @@ import {
   PIN_NOTE_DRAFT_KEY,
   savePinWrite,
 } from '../../store/writes/pinsWrites';
+import { colors } from '../../theme/tokens';
 import { Button } from '../common/Button';
-import { ConfirmDialog } from '../feedback/ConfirmDialog';
+import { ThemedText } from '../common/ThemedText';
 import { TextField } from '../forms/TextField';
 import { Sheet } from '../layout/Sheet';
 
@@ -67,6 +68,26 @@ export function NoteSheet({
     onClose();
   }
 
+  // The same sheet asks, because iOS cannot dismiss a dialog and the sheet under it at once.
+  if (note && isConfirmingRemoval) {
+    return (
+      <Sheet isOpen title={t('moodBoard.removeNoteTitle')} onClose={onClose}>
+        <ThemedText color={colors.textMuted}>
+          {t('moodBoard.removeNoteMessage')}
+        </ThemedText>
+        <Button
+          variant="danger"
+          label={t('common:actions.remove')}
+          onPress={() => removeNote(note.id)}
+        />
+        <Button
+          variant="secondary"
+          label={t('common:actions.cancel')}
+          onPress={() => setIsConfirmingRemoval(false)}
+        />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       isOpen
@@ -99,17 +120,6 @@ export function NoteSheet({
         value={text}
         onChangeText={setText}
       />
-      {note && (
-        <ConfirmDialog
-          isDestructive
-          isOpen={isConfirmingRemoval}
-          title={t('moodBoard.removeNoteTitle')}
-          message={t('moodBoard.removeNoteMessage')}
-          confirmLabel={t('common:actions.remove')}
-          onConfirm={() => removeNote(note.id)}
-          onCancel={() => setIsConfirmingRemoval(false)}
-        />
-      )}
     </Sheet>
   );
 }
