@@ -65,6 +65,8 @@ export function RootNavigator({
           screenLayout={renderScreenLayout}
           screenOptions={{
             headerShown: false,
+            // iOS 26 otherwise goes back on a swipe from anywhere, which competes with the swipe cards.
+            fullScreenGestureEnabled: false,
             animation: isMotionReduced ? 'none' : 'default',
           }}
         >
