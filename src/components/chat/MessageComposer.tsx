@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDraft } from '../../hooks/useDraft';
 import { colors } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
-import { ThemedText } from '../common/ThemedText';
+import { LiveText } from '../feedback/LiveText';
 import { TextField } from '../forms/TextField';
 import { Row } from '../layout/Row';
 
@@ -45,16 +45,15 @@ export function MessageComposer({
   return (
     <>
       {remainingCount <= COUNTER_THRESHOLD && (
-        <ThemedText
+        <LiveText
           variant="captionStrong"
           align="right"
-          aria-live="polite"
           color={remainingCount < 0 ? colors.error : colors.textMuted}
         >
           {t(remainingCount < 0 ? 'composer.over' : 'composer.remaining', {
             count: Math.abs(remainingCount),
           })}
-        </ThemedText>
+        </LiveText>
       )}
       <Row>
         <View style={styles.field}>

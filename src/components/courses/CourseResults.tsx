@@ -12,6 +12,7 @@ import {
 import { Button } from '../common/Button';
 import { SpringPressable } from '../common/SpringPressable';
 import { ThemedText } from '../common/ThemedText';
+import { LiveText } from '../feedback/LiveText';
 import { QueryContent } from '../feedback/QueryContent';
 import { Skeleton } from '../feedback/Skeleton';
 import { StateMessage } from '../feedback/StateMessage';
@@ -88,17 +89,16 @@ export function CourseResults({
         ) : (
           <View style={styles.results}>
             <Row style={styles.summary}>
-              <ThemedText
+              <LiveText
                 variant="caption"
                 color={colors.textMuted}
-                aria-live="polite"
                 style={styles.count}
               >
                 {t('search.summary', {
                   courses: t('course.count', { count: totalCount }),
                   order: t(`search.order.${sort}`),
                 })}
-              </ThemedText>
+              </LiveText>
               <SpringPressable
                 onPress={() => navigation.navigate('Grades')}
                 style={styles.gradesButton}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '../../theme/tokens';
 import { SpringPressable } from '../common/SpringPressable';
 import { ThemedText } from '../common/ThemedText';
+import { LiveText } from '../feedback/LiveText';
 import { Row } from '../layout/Row';
 
 const HOLD_DELAY_MS = 300;
@@ -91,14 +92,9 @@ export function Stepper({
           isDisabled={value <= min}
           onStep={() => onChange(Math.max(min, value - step))}
         />
-        <ThemedText
-          variant="subheading"
-          align="center"
-          aria-live="polite"
-          style={styles.value}
-        >
+        <LiveText variant="subheading" align="center" style={styles.value}>
           {formatValue(value)}
-        </ThemedText>
+        </LiveText>
         <StepButton
           icon={Plus}
           label={t('stepper.increase', { label })}

@@ -9,6 +9,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { colors, spacing } from '../../theme/tokens';
 import { Glim } from '../common/Glim';
 import { ThemedText } from '../common/ThemedText';
+import { LiveText } from '../feedback/LiveText';
 import { TextField } from '../forms/TextField';
 import { Grid } from '../layout/Grid';
 import { Row } from '../layout/Row';
@@ -69,13 +70,13 @@ export function QuestionFields({
       </Row>
       {options.length > 0 && (
         <>
-          <ThemedText variant="captionStrong" aria-live="polite">
+          <LiveText variant="captionStrong">
             {isSingleChoice
               ? t('questions.pickOne')
               : t(isFull ? 'questions.limitReached' : 'questions.pickSeveral', {
                   count: maxChoiceCount,
                 })}
-          </ThemedText>
+          </LiveText>
           <Grid columnCount={hasThreeColumns ? 3 : 2}>
             {options.map(option => (
               <OptionTile

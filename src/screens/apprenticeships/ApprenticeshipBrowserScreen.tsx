@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ApprenticeshipRow } from '../../components/apprenticeships/ApprenticeshipRow';
 import { FilterChips } from '../../components/apprenticeships/FilterChips';
 import { YardShortcuts } from '../../components/apprenticeships/YardShortcuts';
-import { ThemedText } from '../../components/common/ThemedText';
+import { LiveText } from '../../components/feedback/LiveText';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { StateMessage } from '../../components/feedback/StateMessage';
 import { SearchField } from '../../components/forms/SearchField';
@@ -47,9 +47,9 @@ export function ApprenticeshipBrowserScreen(): ReactElement {
           ListHeaderComponent={
             <View style={styles.listHeader}>
               {shortcuts}
-              <ThemedText variant="caption" aria-live="polite">
+              <LiveText variant="caption">
                 {t('browser.count', { count: results.data.length })}
-              </ThemedText>
+              </LiveText>
             </View>
           }
         />

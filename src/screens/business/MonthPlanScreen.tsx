@@ -10,7 +10,7 @@ import { ForecastCard } from '../../components/business/ForecastCard';
 import { Button } from '../../components/common/Button';
 import { RowCard } from '../../components/common/RowCard';
 import { StatPill } from '../../components/common/StatPill';
-import { ThemedText } from '../../components/common/ThemedText';
+import { LiveText } from '../../components/feedback/LiveText';
 import { Screen } from '../../components/layout/Screen';
 import { getPosition, getStage } from '../../games/business/business';
 import { EVENTS, getUpcomingEventId } from '../../games/business/events';
@@ -78,18 +78,17 @@ function MonthPlanner({
       }
       footer={
         <>
-          <ThemedText
+          <LiveText
             variant="captionStrong"
             color={BUDGET_COLORS[budgetStatus]}
             align="center"
-            aria-live="polite"
           >
             {t(`plan.budget.${budgetStatus}`, {
               upfront: formatPounds(plan.upfrontCost),
               monthEnd: formatPounds(plan.monthEndCost),
               cash,
             })}
-          </ThemedText>
+          </LiveText>
           {eventId && !eventChoice ? (
             <Button
               label={t('plan.decideEvent')}

@@ -5,6 +5,7 @@ import { careersApi } from '../../api/generated/careersApi';
 import { CareerRow } from '../../components/careers/CareerRow';
 import { SectorChips } from '../../components/careers/SectorChips';
 import { ThemedText } from '../../components/common/ThemedText';
+import { LiveText } from '../../components/feedback/LiveText';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { StateMessage } from '../../components/feedback/StateMessage';
 import { SearchField } from '../../components/forms/SearchField';
@@ -63,9 +64,9 @@ export function CareerBrowserScreen(): ReactElement {
           ) : (
             <>
               <Row style={styles.counts}>
-                <ThemedText variant="caption" aria-live="polite">
+                <LiveText variant="caption">
                   {t('browser.count', { count: careers.length })}
-                </ThemedText>
+                </LiveText>
                 <ThemedText variant="captionStrong">
                   {t('browser.exploredCount', {
                     count: careers.filter(career => career.isExplored).length,

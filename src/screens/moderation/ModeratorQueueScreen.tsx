@@ -7,6 +7,7 @@ import { Art } from '../../components/common/Art';
 import { IconButton } from '../../components/common/IconButton';
 import { SegmentedTabs } from '../../components/common/SegmentedTabs';
 import { ThemedText } from '../../components/common/ThemedText';
+import { LiveText } from '../../components/feedback/LiveText';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { ItemsTab } from '../../components/moderation/ItemsTab';
@@ -61,13 +62,9 @@ export function ModeratorQueueScreen({
           <ThemedText variant="subheading">
             {school?.name ?? t('summary.allSchools')}
           </ThemedText>
-          <ThemedText
-            variant="caption"
-            color={colors.textMuted}
-            aria-live="polite"
-          >
+          <LiveText variant="caption" color={colors.textMuted}>
             {counts.filter(Boolean).join(' · ') || t('summary.fallback')}
-          </ThemedText>
+          </LiveText>
         </View>
       </Row>
       <SegmentedTabs

@@ -22,6 +22,7 @@ import { Art } from '../../common/Art';
 import { Button } from '../../common/Button';
 import { PopIn } from '../../common/PopIn';
 import { ThemedText } from '../../common/ThemedText';
+import { LiveText } from '../../feedback/LiveText';
 import { Row } from '../../layout/Row';
 import { CountdownBar } from '../CountdownBar';
 import { GameLayout } from '../GameLayout';
@@ -113,13 +114,9 @@ export function CvDoctorGame({
               name="man_office_worker_dark_skin_tone"
               size={sizes.touchTarget}
             />
-            <ThemedText
-              variant="subheading"
-              aria-live="polite"
-              style={styles.fill}
-            >
+            <LiveText variant="subheading" style={styles.fill}>
               {getRecruiterLine()}
-            </ThemedText>
+            </LiveText>
             <HeartRow
               remainingCount={MAX_WRONG_TAPS - countWrongTaps(review)}
               totalCount={MAX_WRONG_TAPS}
