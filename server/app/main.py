@@ -10,6 +10,7 @@ from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
 from app.core.body_limit import BodyLimitMiddleware
+from app.core.cache_control import NoStoreMiddleware
 from app.core.clock import Clock, SystemClock
 from app.core.discovery import import_domain_modules
 from app.core.error_handlers import add_error_handlers
@@ -49,6 +50,7 @@ def create_app(clock: Clock | None = None) -> FastAPI:
     )
     app.state.clock = clock or SystemClock()
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=4)
     app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
