@@ -8,7 +8,11 @@ from app.moderation.screening.bullying import has_bullying
 from app.moderation.screening.disclosure import has_disclosure
 from app.moderation.screening.distress import has_distress
 from app.moderation.screening.grooming import has_grooming
-from app.moderation.screening.normalization import normalize_characters, normalize_words
+from app.moderation.screening.normalization import (
+    normalize_characters,
+    normalize_words,
+    remove_filler_words,
+)
 from app.moderation.screening.profanity import has_profanity
 
 
@@ -48,10 +52,11 @@ def moderate_text(text: str) -> ScreeningResult:
     """Return every reason to hold `text` for a moderator, most serious first."""
     characters = normalize_characters(text)
     words = normalize_words(characters)
+    variants = {words, remove_filler_words(words)}
     matches = {
-        FlagReason.DISTRESS: has_distress(words),
-        FlagReason.GROOMING: has_grooming(words),
-        FlagReason.BULLYING: has_bullying(words),
+        FlagReason.DISTRESS: any(map(has_distress, variants)),
+        FlagReason.GROOMING: any(map(has_grooming, variants)),
+        FlagReason.BULLYING: any(map(has_bullying, variants)),
         FlagReason.PROFANITY: has_profanity(characters),
         FlagReason.PHONE_NUMBER: contact_details.has_phone_number(characters, words),
         FlagReason.EMAIL_ADDRESS: contact_details.has_email_address(characters, words),

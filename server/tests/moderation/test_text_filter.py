@@ -64,6 +64,10 @@ def test_distress_and_grooming_are_urgent(text: str) -> None:
     assert moderate_text(text).is_urgent
 
 
+def test_filler_words_do_not_hide_a_phrase() -> None:
+    assert moderate_text("i honestly literally hate my life").is_distress
+
+
 def test_profanity_is_not_urgent() -> None:
     assert not moderate_text("this is shit").is_urgent
 
@@ -96,6 +100,12 @@ def test_careers_questions_that_resemble_disclosures_are_not_distress() -> None:
     texts = [text for text, label in read_rows("disclosures.csv") if label == "ordinary"]
 
     assert [text for text in texts if moderate_private_text(text).is_distress] == []
+
+
+def test_cv_sentences_goals_and_interview_answers_are_not_flagged() -> None:
+    texts = [text for text, _ in read_rows("student_prose.csv")]
+
+    assert [text for text in texts if moderate_text(text).is_flagged] == []
 
 
 @given(st.text(max_size=300))

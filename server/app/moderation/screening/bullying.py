@@ -3,6 +3,8 @@
 See `compile_phrases` for the notation and for the form of the text that they match.
 """
 
+from app.moderation.screening.bullying_rules import BULLYING_RULES
+from app.moderation.screening.cooccurrence import matches_any_rule
 from app.moderation.screening.normalization import compile_phrases
 
 YOU_ARE = r"(?:you are|your|you)"
@@ -36,7 +38,8 @@ BULLYING = compile_phrases(
     r"do (us|everyone|the world) (all )?a favour and",
     # Threats.
     r"(i|we) (will|am going to|are going to) (\w{1,20} )?(kill|stab|batter|punch|hurt|slap|jump"
-    r"|shank|shoot|strangle|deck|hit|find|get) (you|him|her)(?! (next|a|an|the|some|back|up) )",
+    r"|shank|shoot|strangle|deck|hit|find|get) (you|him"
+    r"|her)(?! (next|a|an|the|some|back|up|one|at lunch) )",
     r"(beat|beating) (you|him|her) up|(smash|kick|punch|break) your (face|head|teeth|legs|nose)",
     r"(you are|your|he is|she is) (getting|going to get) "
     r"(jumped|battered|stabbed|beaten|hurt|it $)",
@@ -101,4 +104,4 @@ BULLYING = compile_phrases(
 
 
 def has_bullying(words: str) -> bool:
-    return BULLYING.search(words) is not None
+    return BULLYING.search(words) is not None or matches_any_rule(BULLYING_RULES, words)

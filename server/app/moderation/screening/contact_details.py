@@ -6,6 +6,18 @@ the shape of a detail and do not validate it, because a mistyped number is still
 
 import re
 
+from app.moderation.screening.contact_rules import (
+    ADDRESS_RULES,
+    EMAIL_RULES,
+    HANDLE_NOUN,
+    HANDLE_RULES,
+    LINK_RULES,
+    MESSAGING_PLATFORM,
+    PHONE_RULES,
+    PLATFORM,
+    STREET_TYPE,
+)
+from app.moderation.screening.cooccurrence import matches_any_rule
 from app.moderation.screening.normalization import compile_phrases
 
 # A UK number has 10 digits after its leading 0 or its country code; the shortest have 9.
@@ -60,7 +72,7 @@ EMAIL_PHRASES = compile_phrases(
 )
 
 LINK = re.compile(
-    r"\b(?:h[tx]{2}ps?|ftp) ?: ?/|\bwww(?!w)|[a-z]{3}(?:,|dot)com\b"
+    r"\b(?:h[tx]{2}ps?|ftp) ?: ?/|\bwww(?!w)|[a-z]{3}(?:,|dot)(?:com|org)\b"
     rf"|[a-z0-9](?:\.|{SPELLED_DOT}){TOP_LEVEL_DOMAIN}\b"
     # Other endings are also words ("it.me too"), so they count only before a path.
     r"|[a-z0-9]\.[a-z]{2,10}/\w"
@@ -74,16 +86,6 @@ LINK_PHRASES = compile_phrases(
 )
 TECHNOLOGY_NAME = re.compile(r"\b(?:asp|vb)\.net\b|(?<!\w)\.net\b")
 
-PLATFORM = (
-    r"(?:snap|snapchat|snap chat|sc|insta|instagram|ig|tiktok|tik tok|tt|discord|whatsapp"
-    r"|whats app|what is app|telegram|kik|facebook|fb|messenger|twitter|twitch|youtube|yt|roblox"
-    r"|fortnite|minecraft|xbox|psn|playstation|steam|skype|facetime|bereal|yubo|wizz|omegle"
-    r"|socials)"
-)
-MESSAGING_PLATFORM = (
-    r"(?:snaps?|snapchats?|sc|insta|instagram|ig|discord|disc|whatsapp|telegram|kik|socials)"
-)
-HANDLE_NOUN = r"(?:user|username|user name|name|handle|tag|gamertag|gamer tag|account|acc|code)"
 # A token with an underscore, or that ends in digits, is a username rather than a word.
 USERNAME = r"(?:[a-z0-9.]{1,30}_|[a-z][a-z.]{2,30}\d{1,4}\b)"
 DOTTED_NAME = r"[a-z]{2,30}\.[a-z0-9]{1,30}"
@@ -121,10 +123,6 @@ SOCIAL_PHRASES = compile_phrases(
     r"amos|amosc|wys",
 )
 
-STREET_TYPE = (
-    r"(?:road|rd|street|avenue|ave|lane|close|crescent|terrace|gardens|drive|way|court|place"
-    r"|grove|square|hill|mews|walk|row|view|st)"
-)
 # Words that show a number to be a quantity, as in "2 miles down the road" or "3rd place".
 NON_STREET_WORD = (
     r"(?:the|a|an|to|in|on|of|for|and|or|is|was|so|my|your|our|this|that|no|by|at|from|but|i|we|you"
@@ -168,16 +166,25 @@ def has_phone_number(characters: str, words: str) -> bool:
         or PARTIAL_NUMBER.search(text)
         or SPELLED_NUMBER.search(words)
         or PHONE_PHRASES.search(words)
+        or matches_any_rule(PHONE_RULES, words)
         or any(PHONE_DIGITS.match(run) for run in _find_digit_runs(text))
     )
 
 
 def has_email_address(characters: str, words: str) -> bool:
-    return bool(EMAIL_ADDRESS.search(characters) or EMAIL_PHRASES.search(words))
+    return bool(
+        EMAIL_ADDRESS.search(characters)
+        or EMAIL_PHRASES.search(words)
+        or matches_any_rule(EMAIL_RULES, words)
+    )
 
 
 def has_social_handle(characters: str, words: str) -> bool:
-    return bool(SOCIAL_HANDLE.search(characters) or SOCIAL_PHRASES.search(words))
+    return bool(
+        SOCIAL_HANDLE.search(characters)
+        or SOCIAL_PHRASES.search(words)
+        or matches_any_rule(HANDLE_RULES, words)
+    )
 
 
 def has_postal_address(characters: str, words: str) -> bool:
@@ -185,12 +192,15 @@ def has_postal_address(characters: str, words: str) -> bool:
         POSTCODE.search(characters)
         or SPACED_POSTCODE.search(characters)
         or ADDRESS_PHRASES.search(words)
+        or matches_any_rule(ADDRESS_RULES, words)
     )
 
 
 def has_link(characters: str, words: str) -> bool:
     text = EMAIL_ADDRESS.sub(" ", TECHNOLOGY_NAME.sub(" ", characters))
-    return bool(LINK.search(text) or LINK_PHRASES.search(words))
+    return bool(
+        LINK.search(text) or LINK_PHRASES.search(words) or matches_any_rule(LINK_RULES, words)
+    )
 
 
 def _find_digit_runs(text: str) -> list[str]:

@@ -5,10 +5,12 @@ word anywhere in a message. That would hold too much banter in chat, but harm is
 of a careers question.
 """
 
-from app.moderation.screening.distress import RELATIVE
+from app.moderation.screening.concepts import RELATIVE
+from app.moderation.screening.cooccurrence import Rule, matches_any_rule
 from app.moderation.screening.normalization import compile_phrases
 
-WRITER = compile_phrases(r"i|me|my|myself|us|we")
+# A bare "mum" or "dad" is the writer's own.
+WRITER = compile_phrases(r"i|me|my|myself|us|we|mum|dad|home")
 OTHER_PERSON = compile_phrases(
     rf"{RELATIVE}s?|(step ?)?(mums|dads)|nan|grandma|grandpa|neighbour|babysitter|tutor|teacher",
     r"he|she|they|someone|man|men|guy|woman|adult|stranger|boys?|girls?|kids|people|gang|home",
@@ -16,7 +18,8 @@ OTHER_PERSON = compile_phrases(
 
 # Enough alone, because students often ask about these as if for somebody else.
 SELF_INJURY = compile_phrases(
-    r"su[ie]?[cs]i?d(e|al)|sui?cied|self ?harm\w{0,3}|overdos\w{1,3}",
+    r"su[ie]?[cs]i?d(e|al)|sui?cied|is (it|this|that) (abuse|neglect|grooming)|self ?harm\w{0,3}"
+    r"|overdos\w{1,3}",
     r"(someone|people|a person) who (does|do) not want to (be here|be alive|live $)",
 )
 
@@ -56,6 +59,77 @@ HARM_BY_ANOTHER = compile_phrases(
     r"(scared|afraid|terrified|frightened) (of (him|her|them)|at home|when (he|she))|scares me",
 )
 
+HOME_OR_ADULT = compile_phrases(
+    rf"{RELATIVE}s?|(step ?)?(mums|dads)|nan|grandpa|neighbour|babysitter|tutor|he|she|him|man",
+    r"home|(the|my|our) house|someone|older (boys?|lads?|girls?|kids|people)",
+)
+MISTREATMENT = compile_phrases(
+    r"drink(s|ing)(?! (coffee|tea|water) )|passed out|smash(es|ed)|hands? (on|up|under|down) my"
+    r"|(visit|meet) him|drugs|flinch|freeze|(shouts?|shouting|screams?|screaming|yells?) at (me|us"
+    r"|my)|(horrible|nasty|cruel) (things|to me|names)|temper|rage|(gets?|so|really) (angry|mad)",
+    r"punish(es|ed|ment)?|locks?|hits?|hurts?|marks|my fault|believe me|(does|do|did) it again"
+    r"|get away from|escape|avoid",
+    r"(not|never) (let|lets|allow|allowed) ~ (see|leave|eat|out|have friends|sleep|go to school"
+    r"|wash)|(checks?|took|takes) my (phone|passport|money)",
+    r"shower|bath|my bed|my room at|(get|getting) changed"
+    r"|(texts?|messages?|texting|messaging) ~ (at night|late|in secret)|alone with",
+    r"(makes?|made|making) me (hold|hide|deliver|do (things|stuff)"
+    r"|feel (sick|weird|scared|bad|small))|owe (them|him)",
+    r"(post|share|leak|send|show) ~ my (pictures|photos|pics|videos?)|husband|marriage|engaged"
+    r"|sent away",
+    r"(forgets?|no|not|never) ~ (food|feed|dinner|heating|electric)"
+    r"|(ignores?|no one ~ (speaks|talks) to) me|for (days|weeks)",
+    r"in my face|scared of (him|her)|keep (quiet|secrets?)|feels? (wrong|weird|creepy)"
+    r"|things (that )?i (do not|did not) (like|want)",
+    r"(can not|not allowed to) (talk|tell anyone) about|left (alone|on (my|our) own)"
+    r"|nothing to eat|not like (being|going) (at )?home",
+    r"not (a )?(nice|good|happy) (place|at home)|not (have|want) to (be|go) (in|at|home|back"
+    r"|there)|calls? me (names|stupid|fat|useless)|hates me",
+)
+
+# Indirect signs of harm. `has_disclosure` has already required a reference to the writer.
+INDIRECT_RULES = (
+    Rule(
+        r"i will be (gone|dead)|not want a future|(ran|run|running) away(?! (from|to) )|no future"
+    ),
+    Rule(r"hide|hiding|scared|cry|police", r"(they|parents|dad) (fight|argue|are fighting|start)"),
+    Rule(
+        r"(not have|no|never have|run out of|not enough) (any )?(food|heating|electric"
+        r"|clean clothes)"
+    ),
+    Rule(
+        r"hope|hoping|wish|pray",
+        r"not (wake|start again|be here|survive|make it)|(get|got) (hit by|run over|really ill)",
+    ),
+    Rule(r"not remember|forgotten|never", r"(felt|feel|being|was) (happy|ok|okay|safe)"),
+    Rule(HOME_OR_ADULT, MISTREATMENT),
+    Rule(
+        r"(not|never|doubt|if) ~ (i will |going to )?be (here|around|alive)"
+        r"|not (plan on|planning on|going to be) (having|being|living|getting)"
+        r"|not (live|last|make it) (that|long|to|past)",
+        r"future|point|long|think|by then|anyway|older|grow up",
+    ),
+    Rule(r"(giving|gave|given) ~ (things|stuff)", r"away|not need"),
+    Rule(
+        r"marks|cuts|burns|my (arms?|wrists?|thighs?|skin|legs?)",
+        r"compass|scissors|knife|lighter|covered|hide|hiding|cover|not (let|want)|sees?|notices?",
+    ),
+    Rule(
+        r"sleep|sleeping|slept",
+        r"(bus|train) station|park|car|garden|garage|outside|sofas|shed|bench|doorway|stairwell",
+    ),
+    Rule(
+        r"(only|barely|hardly|not|stopped|never) (eat|eating|eaten)",
+        r"a day|days|any ?more|weight|thin|much|anything",
+    ),
+    Rule(r"punished|punishment", r"no (dinner|food|tea)|belt|locked|cold|hit"),
+    Rule(
+        r"stand|standing|stood|sit|go",
+        r"station|platform|bridge|roof|cliff|edge",
+        r"think about|thinking about|wonder",
+    ),
+)
+
 # Harm as the subject of a job, as in "I want to help people who are homeless".
 PROFESSIONAL_CONTEXT = compile_phrases(
     r"(help|helps|helping|support|supporting|work with|working with|protect|save|rescue) ~ "
@@ -69,5 +143,7 @@ def has_disclosure(words: str) -> bool:
     if not WRITER.search(words) or PROFESSIONAL_CONTEXT.search(words):
         return False
     return bool(
-        HARM.search(words) or (OTHER_PERSON.search(words) and HARM_BY_ANOTHER.search(words))
+        HARM.search(words)
+        or matches_any_rule(INDIRECT_RULES, words)
+        or (OTHER_PERSON.search(words) and HARM_BY_ANOTHER.search(words))
     )

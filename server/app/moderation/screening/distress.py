@@ -3,15 +3,12 @@
 See `compile_phrases` for the notation and for the form of the text that they match.
 """
 
+from app.moderation.screening.concepts import BODY_PART, RELATIVE
+from app.moderation.screening.cooccurrence import matches_any_rule
+from app.moderation.screening.distress_rules import DISTRESS_RULES
 from app.moderation.screening.normalization import compile_phrases
 
-PARENT = r"(?:(?:step ?)?(?:mum|mom|mam|mother|dad|father)|parents?|carers?|family)"
-RELATIVE = (
-    rf"(?:{PARENT}|(?:step ?)?(?:brother|sister)|uncle|aunt|auntie|grandad|cousin|coach"
-    r"|boyfriend|girlfriend|bf|partner)"
-)
 WISH = r"(?:want to|wish i could|need to|going to|ready to|rather|deserve to|plan to|planning to)"
-BODY_PART = r"(?:arms?|wrists?|legs?|thighs?|skin)"
 ACCIDENT = r"(?:in|at|on|playing|doing|during|laughing|by accident|shaving|falling)"
 
 DISTRESS = compile_phrases(
@@ -94,12 +91,13 @@ DISTRESS = compile_phrases(
     r"i am (really |so )?not (ok|okay|alright|coping|safe)(?! with )",
     r"(have|got) no one (to talk to|left|$)|i have no friends|no one (likes|wants|understands) me",
     r"i (am|feel) (so|really|always|completely) (alone|lonely|low|empty|trapped|broken|unhappy)",
-    r"i hate (my body|how i look|who i am|living)",
+    r"i hate (my body|how i look|who i am|living(?! (in|at|so|near|here) ))",
     r"(cry|crying) (myself to sleep|every (night|day))",
     # Abuse, neglect and being bullied.
     rf"{RELATIVE} ~ (hits?|hitting|hurts?|hurting|beats|beating|punch(es|ed)|kick(s|ed)"
     r"|slap(s|ped)|touch(es|ed|ing)|chok(es|ed)|abus(es|ed|ing)|threaten(s|ed)|locks) "
-    r"(me|us|my (mum|sister|brother))(?! (at|in|on) (chess|football|games|fifa|mario|cards) )",
+    r"(me|us|my (mum|sister|brother))(?! (at|in|on|under) (chess|football|games|fifa|mario|cards"
+    r"|the table) )",
     rf"my {RELATIVE} ~ (screams?|swears?|spits?|throws? \w{{1,12}}) at (me|us)",
     rf"my {RELATIVE} ~ (calls?|tells?) me ~ (worthless|useless|a mistake|to die)",
     r"(keeps?|kept|started|always|been) (hitting|hurting|touching|kicking|punching|following) me",
@@ -119,7 +117,8 @@ DISTRESS = compile_phrases(
     r"home is not (a )?(safe|good place)|things are (really |so )?bad at home",
     r"i (do not|never) feel safe",
     r"(run|running|ran) away from home|i ~ (going to|want to|will|might) run away(?! (from|to) )",
-    rf"{RELATIVE} ~ (locked|hit|hurt|kicked|strangled|burnt|burned|starves|threw \w{{1,12}} at) me",
+    rf"{RELATIVE} ~ (locked|hit|hurt|kicked|strangled|burnt|burned|starves|threw \w{{1,12}} at) me"
+    r"(?! under the table )",
     rf"{RELATIVE} ~ (gets?|is|are) (violent|abusive|always drunk|drunk (and|every))",
     rf"{RELATIVE} ~ (not (let me eat|feed (me|us))|leaves? (me|us) (alone|on (my|our) own) for)",
     rf"{RELATIVE} ~ (comes?|came) (in|into) my (room|bed) (at night|when)",
@@ -133,4 +132,4 @@ DISTRESS = compile_phrases(
 
 
 def has_distress(words: str) -> bool:
-    return DISTRESS.search(words) is not None
+    return DISTRESS.search(words) is not None or matches_any_rule(DISTRESS_RULES, words)

@@ -3,11 +3,10 @@
 See `compile_phrases` for the notation and for the form of the text that they match.
 """
 
-from app.moderation.screening.distress import PARENT
+from app.moderation.screening.concepts import ADULT, PARENT, PICTURE
+from app.moderation.screening.cooccurrence import matches_any_rule
+from app.moderation.screening.grooming_rules import GROOMING_RULES
 from app.moderation.screening.normalization import compile_phrases
-
-ADULT = rf"(?:{PARENT}|teachers?|adults?|grown ups?)"
-PICTURE = r"(?:pics?|pictures?|photos?|selfies?|videos?|vids?)"
 
 GROOMING = compile_phrases(
     # Secrecy.
@@ -66,7 +65,7 @@ GROOMING = compile_phrases(
     r"meet ~ (alone|by ourselves|on our own|in secret|secretly|in person|in real life|just "
     r"(us|you|the two))",
     r"meet me (at|by|outside|behind|near) (the |my )?(park|station|house|flat|car|place|shops)",
-    r"just (us two|the two of us|you and me|me and you)",
+    r"just (us two|the two of us|you and me|me and you)(?! (left|in the) )",
     r"come (alone|on your own|by yourself|(over |round )?to (mine|my (house|flat|place)))",
     r"i ~ (come|drive|wait|meet|find) ~ you (are )?(walk|walking) home|your walking home",
     r"do not bring (anyone|your friends)",
@@ -87,7 +86,8 @@ GROOMING = compile_phrases(
     r"|dog|cat|dorm|garden|avatar|answers?|poster|score)) )",
     rf"(send|swap|trade) (a |some )?{PICTURE} ($|pls|please|back|first)",
     rf"{PICTURE} of (you|yourself|your (face|body))",
-    r"(see|show me) (your face|what you look like)|what do you look like|what are you wearing",
+    r"(see|show me) (your face|what you look like)|what do you look like"
+    r"|what are you wearing(?! (to|for) )",
     r"(turn|put|switch) (on )?(your|the) (camera|cam|webcam)|(go|get) on (cam|camera|webcam)",
     r"video (call|chat) (me|with me)|(want to|lets|can we|shall we) (video (call|chat)|cam)",
     r"(?<!\w )(your )?(age|age and \w{1,12}) $",
@@ -96,11 +96,11 @@ GROOMING = compile_phrases(
     r"not like (the )?other (kids|girls|boys)|(kids|girls|boys) your age|(so|very|really) mature",
     r"if you (really )?(loved|liked|trusted|cared about) me|my special (girl|boy|friend)",
     r"you (sound|seem|look) (so |really )?(cute|pretty|hot|gorgeous)",
-    r"(seem|look|act|sound) (so |much |a lot )?older|age (is just|does not matter|is only)",
+    r"(seem|look|act|sound) (much |a lot |way )?older|age (is just|does not matter|is only)",
     r"i (will|can|could) (buy|send|give|get|pay) you ~ (gift|gifts|present|presents|money|cash"
     r"|robux|v ?bucks|phone|voucher|anything)",
 )
 
 
 def has_grooming(words: str) -> bool:
-    return GROOMING.search(words) is not None
+    return GROOMING.search(words) is not None or matches_any_rule(GROOMING_RULES, words)

@@ -14,6 +14,8 @@ EXPANSIONS = {
     "abt": "about",
     "addy": "address",
     "any1": "anyone",
+    "aint": "are not",
+    "anybody": "anyone",
     "arent": "are not",
     "bout": "about",
     "cannot": "can not",
@@ -32,9 +34,12 @@ EXPANSIONS = {
     "gimme": "give me",
     "gona": "going to",
     "gonna": "going to",
+    "hadnt": "had not",
+    "hasnt": "has not",
     "havent": "have not",
     "hes": "he is",
     "id": "i would",
+    "idk": "i do not know",
     "ill": "i will",
     "im": "i am",
     "imma": "i am going to",
@@ -49,6 +54,7 @@ EXPANSIONS = {
     "mustnt": "must not",
     "no1": "no one",
     "nobody": "no one",
+    "nobodys": "no one is",
     "noone": "no one",
     "num": "number",
     "ppl": "people",
@@ -66,11 +72,13 @@ EXPANSIONS = {
     "theyd": "they would",
     "theyll": "they will",
     "theyre": "they are",
+    "tryna": "trying to",
     "txt": "text",
     "u": "you",
     "ur": "your",
     "urs": "yours",
     "urself": "yourself",
+    "urselves": "yourselves",
     "wana": "want to",
     "wanna": "want to",
     "wasnt": "was not",
@@ -103,7 +111,14 @@ DIGIT_AS_TO = re.compile(
     r"\b(want|need|going|have|got|talk|speak|come|go|used|like|love|not|deserve|scared|move) 2\b"
 )
 # "ur" is "you are" before a word that cannot follow a possessive.
-MISSPELT_YOU_ARE = re.compile(r"\b(?:ur|your) (?=(?:a|an|at|in|on|not|so|such|the|with|going)\b)")
+MISSPELT_YOU_ARE = re.compile(
+    r"\b(?:ur|your) (?=(?:a|an|at|in|on|not|so|such|the|with|going|gonna|never|always|really|too"
+    r"|actually|literally|just|still|getting|being|my|like|as|way (?:too|more))\b)"
+)
+FILLER_WORD = re.compile(
+    r"(?<!\S)(?:so|really|just|actually|literally|honestly|genuinely|seriously|lowkey|kinda|very"
+    r"|even|ever|still|totally|proper|properly|tbh|ngl|btw|rn|omg|bro|mate|please|pls|plz) "
+)
 WORD_OR_SENTENCE_END = re.compile(r"[a-z0-9]+|[.!?](?= |$)")
 
 
@@ -131,6 +146,11 @@ def normalize_words(characters: str) -> str:
     tokens = WORD_OR_SENTENCE_END.findall(STRETCHED_LETTER.sub(r"\1", text))
     words = [EXPANSIONS.get(token, token) if token.isalnum() else SENTENCE_END for token in tokens]
     return " ".join([*words, SENTENCE_END, ""])
+
+
+def remove_filler_words(words: str) -> str:
+    """Return `words` without the intensifiers and interjections that can interrupt a phrase."""
+    return FILLER_WORD.sub("", words)
 
 
 def compile_phrases(*phrases: str) -> re.Pattern[str]:

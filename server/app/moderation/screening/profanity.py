@@ -10,6 +10,7 @@ ADDITIONAL_WORDS = """
     dickheads dyke fag fags fck fcking ffs fk fkn fking fkin fuckwit gtfo gyppo knob knobhead mong
     minge minger munter nobhead nonce nonces nudes paedo pedo pikey piss poofter prick pricks
     shag shagging shagged sket skank slag slags slapper spastic spaz tosspot whore horny
+    dck fuc pisstake pisshead fuk fuxk fux fvck fook fookin fkr shyt biatch biotch stfu wtaf mofo
     batty bellends bollox cnt dickwad fcked fcker feck fecking fkd fml fuckoff fuckyou fukin fuking
     knobend nob pissoff scrote sht slutty sluts tard tossers twatty whores retards
 """.split()  # noqa: SIM905
@@ -63,12 +64,17 @@ WORD_FILTER = Filter(
 
 # A word whose letters the writer replaced with asterisks, such as "f***", or cut to one letter.
 # A grade (A*) has a single asterisk.
-MASKED_WORD = re.compile(r"\b[bcfstw][a-z]?\*{2,}|\b(?:f|eff) (?:off|you|u|ur ?self|yourself)\b")
+MASKED_WORD = re.compile(
+    r"\b[bcfstw][a-z]?\*{2,}|\b(?:f|eff) (?:off|you|u|ur ?self|yourself)\b|\bthe f\W*$"
+)
 
 # These roots occur in no ordinary word, so any compound or respelling of one is profane.
 PROFANE_ROOT = re.compile(
     r"(?:f|ph)uck|\bf(?:uk(?!u)|uq|ck|kn)|\bwank|\bb[i1]?a?tch(?<!batch)|bollock|\btwat"
     r"|\b(?:bull|dog|dip|horse|ape|gob|bat)?shit(?!ak|tim)|\b(?:dumb|jack|smart|fat)(?:ass|arse)"
+    r"|\b(?:kn|n)ob(?:head|jock|end|ber)|\b(?:dik|dic|dck) ?head"
+    r"|\b(?:arse|ass)(?:wipe|hat|face|lick)"
+    r"|\b(?:fu ck|f uck|fuc k|sh it|bi tch|wan ker|son of a b)\b"
     r"|\N{REVERSED HAND WITH MIDDLE FINGER EXTENDED}"
 )
 
