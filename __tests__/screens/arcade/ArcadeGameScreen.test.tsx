@@ -1,33 +1,42 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
-import {AppState} from 'react-native';
-import {createErrorResponse} from '../../../dev/fakeApi/FakeApi';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { createErrorResponse } from '../../../dev/fakeApi/FakeApi';
 import * as meterBoardModule from '../../../src/components/arcade/sixty-second-ceo/MeterBoard';
-import {TIME_LIMIT_MS} from '../../../src/games/sixty-second-ceo/rules';
-import {content} from '../../games/support/arcadeContent';
-import {createTestDevice} from '../../support/createTestDevice';
-import {renderApp} from '../../support/renderApp';
+import { TIME_LIMIT_MS } from '../../../src/games/sixty-second-ceo/rules';
+import { content } from '../../games/support/arcadeContent';
+import { createTestDevice } from '../../support/createTestDevice';
+import { renderApp } from '../../support/renderApp';
 
-const EMPTY_PROGRESS = {bestScores: {}, latestPlay: null, xpToday: 0, dailyXpCap: 200};
+const EMPTY_PROGRESS = {
+  bestScores: {},
+  latestPlay: null,
+  xpToday: 0,
+  dailyXpCap: 200,
+};
 const TIMEOUT_SUMMARY = 'Time ran out before your first decision.';
 
-function createArcadeDevice({xp = 5} = {}) {
+function createArcadeDevice({ xp = 5 } = {}) {
   const device = createTestDevice();
   let progress = EMPTY_PROGRESS;
-  device.api.addRoute('GET /arcade/content', {body: content});
-  device.api.addRoute('GET /arcade/progress', () => ({body: progress}));
-  device.api.addRoute('POST /arcade/plays', ({body}) => {
-    progress = {...progress, latestPlay: {...body, xp}};
-    return {body: {reward: null, progress}};
+  device.api.addRoute('GET /arcade/content', { body: content });
+  device.api.addRoute('GET /arcade/progress', () => ({ body: progress }));
+  device.api.addRoute('POST /arcade/plays', ({ body }) => {
+    progress = { ...progress, latestPlay: { ...body, xp } };
+    return { body: { reward: null, progress } };
   });
   return device;
 }
 
 function openCeoGame(device = createArcadeDevice()) {
-  return renderApp({device, screen: 'ArcadeGame', params: {gameId: 'sixty-second-ceo'}});
+  return renderApp({
+    device,
+    screen: 'ArcadeGame',
+    params: { gameId: 'sixty-second-ceo' },
+  });
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
+  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function pressPlay() {
@@ -45,7 +54,11 @@ afterEach(() => jest.useRealTimers());
 describe('arcade game screen', () => {
   it('offers a retry when the content fails to load', async () => {
     const device = createArcadeDevice();
-    device.api.addRoute('GET /arcade/content', createErrorResponse(500, 'internal_error'), 1);
+    device.api.addRoute(
+      'GET /arcade/content',
+      createErrorResponse(500, 'internal_error'),
+      1,
+    );
     await openCeoGame(device);
 
     await pressButton('Try again');
@@ -54,17 +67,19 @@ describe('arcade game screen', () => {
   });
 
   it('sends the score once when the time runs out', async () => {
-    const {api} = await openCeoGame();
+    const { api } = await openCeoGame();
     await pressPlay();
 
     await advanceTime(TIME_LIMIT_MS);
     await screen.findByText('+5 XP');
 
-    expect(api.findRequests('POST', '/arcade/plays').map(({body}) => body)).toEqual([{gameId: 'sixty-second-ceo', score: 0}]);
+    expect(
+      api.findRequests('POST', '/arcade/plays').map(({ body }) => body),
+    ).toEqual([{ gameId: 'sixty-second-ceo', score: 0 }]);
   });
 
   it('says when the daily cap paid no XP', async () => {
-    await openCeoGame(createArcadeDevice({xp: 0}));
+    await openCeoGame(createArcadeDevice({ xp: 0 }));
     await pressPlay();
 
     await advanceTime(TIME_LIMIT_MS);
@@ -92,14 +107,22 @@ describe('arcade game screen', () => {
     jest.mocked(AppState.addEventListener).mockClear();
     await pressPlay();
 
-    act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('background')));
+    act(() =>
+      jest
+        .mocked(AppState.addEventListener)
+        .mock.calls.forEach(([, listener]) => listener('background')),
+    );
 
     expect(screen.getByText('Paused')).toBeOnTheScreen();
   });
 
   it('has no time limit in relaxed mode', async () => {
     await openCeoGame();
-    fireEvent(await screen.findByRole('switch', {name: 'Relaxed mode'}), 'valueChange', true);
+    fireEvent(
+      await screen.findByRole('switch', { name: 'Relaxed mode' }),
+      'valueChange',
+      true,
+    );
     await pressPlay();
 
     await advanceTime(2 * TIME_LIMIT_MS);
@@ -115,7 +138,9 @@ describe('arcade game screen', () => {
 
     await advanceTime(5500);
 
-    expect(screen.getByRole('timer', {name: /^5[45] seconds left/})).toBeOnTheScreen();
+    expect(
+      screen.getByRole('timer', { name: /^5[45] seconds left/ }),
+    ).toBeOnTheScreen();
     expect(renderCount).toBeGreaterThan(0);
     expect(renderMeterBoard).toHaveBeenCalledTimes(renderCount);
   });
