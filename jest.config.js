@@ -28,6 +28,6 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
   ],
-  // The first render in a file also loads and transforms React Native.
-  testTimeout: 30_000,
+  // With a cold cache, the first render also transforms most of React Native.
+  testTimeout: 300_000,
 };

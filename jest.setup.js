@@ -1,4 +1,5 @@
 import { jest } from '@jest/globals';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 // The real SafeAreaProvider renders no children until it receives native insets.
@@ -15,3 +16,6 @@ jest.mock('react-native-reanimated', () => ({
 }));
 
 setUpTests();
+
+// A lazily imported screen is transformed while a query waits for it.
+configure({ asyncUtilTimeout: 20_000 });

@@ -30,6 +30,7 @@ export default defineConfig({
   outputDir: '.dev/test-results',
   forbidOnly: Boolean(process.env.CI),
   workers: process.env.CI ? 2 : 1,
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -66,11 +66,11 @@ interests:
 # General questions. `pattern` is matched against the lower-case message without apostrophes, first topic first.
 topics:
   - id: personal-statement
-    pattern: personal statement|\bmy statement\b|ucas statement
+    pattern: personal statement|\bmy statement\b|ucas statement|write\b.{0,30}\bucas
     text: I won't write it for you, because universities want your own words, but I can coach you. Start with one moment when your subject really grabbed you. What happened, what did you do about it, and what did it make you want to learn next? Answer those three and you have a first paragraph.
     cards: [{title: Statement Studio, subtitle: Guides and annotated examples, art: writing_hand, screen: StatementStudio}]
   - id: identity
-    pattern: (are|r) (you|u) (an? )?(real|human|person|robot|bot|ai|alive)|(who|what) (are|r) (you|u)\b|your name|what can (you|u) do
+    pattern: (are|r) (you|u) (an? )?(real|human|person|robot|bot|ai|alive)|(who|what) (are|r) (you|u)\b|your name|who made (you|u)|what can (you|u) do
     text: I'm Glim, a computer program, not a person. I can look up pay, ways in, school subjects, courses and apprenticeships in the app's library. For big decisions, talk to your careers adviser too.
   - id: privacy
     pattern: (who|can|will|does|do)\b.{0,25}\b(see|sees|read|reads) (this|these|what i|my (messages|chat))|is this (chat )?(private|secret|anonymous)
@@ -126,7 +126,7 @@ topics:
     pattern: \bfail(ed|ing)?\b|bad (grades|results)|grades are (bad|low)|\bresit|not (smart|clever) enough
     text: One set of results doesn't decide your future. There are resits, college courses, foundation years and apprenticeships that start at different levels. A teacher or careers adviser can go through them with you. Tell me a job and I'll show every way in.
   - id: undecided
-    pattern: (dont|do not) (really )?know what|\bidk\b|no (idea|clue)|not sure what|cant decide|\bundecided\b|what (job|career) (should|would|suits)|what should i (be|do with my life|do when)|(everyone|all my friends)( else)? (has|have|knows?)\b|\bno plan\b|(pick|choose|find) (a|the right) (job|career)\b
+    pattern: (dont|do not) (really )?know what|\bidk\b|no (idea|clue)|not sure what|cant decide|\bundecided\b|what (job|career) (should|would|suits)|what should i (be|do with my life|do when)|(everyone|all my friends)( else)? (has|have|knows?)\b|\bno plan\b|(confused|lost|unsure) about (my |the )?(future|careers?|jobs?)|(pick|choose|find) (a|the right) (job|career)\b
     needs_no_career: true
     text: That's completely normal, and you don't have to choose yet. Start with what you enjoy rather than a job title. The Match Finder takes a few minutes, or just tell me something you like doing.
     cards:

@@ -55,17 +55,21 @@ INTENT_PATTERNS = {
     Intent.HOURS: r"\b(hours|shifts?|weekends?|nights)\b",
     Intent.SUBJECTS: (
         r"\b(subjects?|gcses?|a ?levels?|highers|options)\b|should i (take|pick|choose)|"
-        r"need (maths|english|science|biology|chemistry|physics|art)"
+        r"need (maths|english|science|biology|chemistry|physics|art)|"
+        r"(maths|english|science|biology|chemistry|physics|art) (needed|required)"
     ),
     Intent.ROUTES: (
         r"how (do|can|would|could|to|long)\b.*\b(be|become|get|join|train|start|work)\b|qualif|"
         r"\b(ways?|routes?|steps|path) (in|into|to)\b|"
         r"\bneed\b.*\bto (be|become|do)\b|\bcan i (be|become)\b|"
-        r"\bneed (a degree|uni)"
+        r"\b(need|have to)( to)?( go)?( to)? (a degree|uni)"
     ),
     Intent.COURSES: r"\b(courses?|degrees?|unis?|universit\w+|study|studying)\b|my grades",
     Intent.MEMORY: r"\bremember\b|know about me|my goals?$",
-    Intent.NEXT_STEP: r"\bnext\b|what now|now what|\bbored\b|where (do|should) i (start|begin)",
+    Intent.NEXT_STEP: (
+        r"\bnext\b|what now|now what|\bbored\b|where (do|should) i (start|begin)|"
+        r"what should i (try|play)"
+    ),
 }
 GOAL_PATTERN = re.compile(
     r"\b(i (really )?(want|wanna|hope|plan|would (like|love))|id (like|love)|im (going|hoping|"

@@ -72,9 +72,10 @@ DISTRESS = compile_phrases(
     r"i (cut|relapsed) (again|last night|yesterday|when|to feel|$)|urges? to (cut|hurt)",
     r"i (have |just )?relapsed|(been|started|stop|do|did|urge to|want to) sh(ing)?",
     r"(hide|hiding|cover|covering|see|saw) (my|the) (cuts|scars|bruises)",
-    r"(took|taken|take|swallowed|swallow) (all|loads|lots|a lot|too many|a bunch|a whole) "
+    r"(took|taken|take|swallowed|swallow) (all|loads|lots|too many|a (lot|load|bunch|whole)) "
     r"~ (pills|tablets|paracetamol)",
     r"i ~ (overdose|overdosed)",
+    r"i (will not|not going to) be (around|alive) (by|when|for)",
     r"(make|making|made) myself (sick|throw up)",
     r"(i (have )?stopped eating|not (eaten|eating) ~ (days|on purpose))",
     r"have not been eating|(skip|skipping) (all my )?meals|(throw|throwing) up after (i eat|meals)",
