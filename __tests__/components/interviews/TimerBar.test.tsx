@@ -1,4 +1,4 @@
-import '../../src/i18n';
+import '../../../src/i18n';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
