@@ -30,4 +30,6 @@ module.exports = {
   ],
   // With a cold cache, the first render also transforms most of React Native.
   testTimeout: 300_000,
+  // Also keeps tests in a worker process on a two-core machine.
+  workerIdleMemoryLimit: '2GB',
 };
