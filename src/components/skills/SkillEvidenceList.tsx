@@ -38,6 +38,7 @@ export function SkillEvidenceList({ skill }: { skill: Skill }): ReactElement {
                 <Tag
                   label={t('common:rewards.xp', { xp })}
                   color={SKILL_APPEARANCE[skill].color}
+                  isSolid
                 />
               </Row>
             ))}

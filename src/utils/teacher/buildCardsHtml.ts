@@ -43,5 +43,5 @@ export function buildCardsHtml(
       `<p>${escapeHtml(t('cards.instructions'))}</p></section>`,
     ].join('');
   });
-  return `<!doctype html><html lang="en-GB"><head><meta charset="utf-8"><style>${STYLE}</style></head><body>${sections.join('')}</body></html>`;
+  return `<!doctype html><html lang="en-GB"><head><meta charset="utf-8"><title>Someday Isles</title><style>${STYLE}</style></head><body>${sections.join('')}</body></html>`;
 }
