@@ -1,14 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
-import { previewUrl, screenSize } from './e2e/settings.mjs';
+import { previewUrl, SCREEN_SIZES } from './e2e/settings.mjs';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-const VIEWPORTS = {
-  small: { width: 320, height: 568 },
-  phone: { width: 390, height: 844 },
-  tablet: { width: 820, height: 1180 },
-};
 
 /** Returns undefined if there is none, which selects Playwright's own browser. */
 function findChromium() {
@@ -17,12 +12,6 @@ function findChromium() {
       CHROMIUM_COMMANDS.map(command => path.join(directory, command)),
     )
     .find(candidate => fs.existsSync(candidate));
-}
-
-if (!VIEWPORTS[screenSize]) {
-  throw new Error(
-    `SCREEN_SIZE must be small, phone or tablet, got '${screenSize}'.`,
-  );
 }
 
 export default defineConfig({
@@ -36,7 +25,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     baseURL: previewUrl,
-    viewport: VIEWPORTS[screenSize],
+    viewport: SCREEN_SIZES.phone.viewport,
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     // Playwright does not click an element that is still moving.

@@ -17,4 +17,19 @@ export const e2eSettings = {
 
 export const previewUrl = `http://127.0.0.1:${e2eSettings.previewPort}`;
 export const apiUrl = `http://127.0.0.1:${e2eSettings.apiPort}`;
-export const screenSize = process.env.SCREEN_SIZE ?? 'phone';
+
+export const SCREEN_SIZES = {
+  phone: { viewport: { width: 390, height: 844 }, fontScale: 1 },
+  small: { viewport: { width: 320, height: 568 }, fontScale: 1 },
+  tablet: { viewport: { width: 820, height: 1180 }, fontScale: 1 },
+  'large-text': { viewport: { width: 390, height: 844 }, fontScale: 2 },
+};
+
+export const screenSizeNames =
+  process.env.SCREEN_SIZES?.split(',') ?? Object.keys(SCREEN_SIZES);
+
+if (!screenSizeNames.every(name => name in SCREEN_SIZES)) {
+  throw new Error(
+    `SCREEN_SIZES takes ${Object.keys(SCREEN_SIZES)}, got '${screenSizeNames}'.`,
+  );
+}
