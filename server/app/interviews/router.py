@@ -29,4 +29,5 @@ def list_interview_attempts(
 
 @router.post("/interview-attempts")
 def submit_interview_answer(body: InterviewAnswer, write: QueuedWrite) -> InterviewAnswerResult:
-    return write.respond(service.submit_answer(write.session, write.user, body, write.occurred_at))
+    result = service.submit_answer(write.session, write.user, body, write.occurred_at, write.now)
+    return write.respond(result)

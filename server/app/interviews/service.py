@@ -17,7 +17,9 @@ from app.interviews.schemas import (
     InterviewHistory,
     PractisedPrompt,
 )
-from app.moderation.text_filter import moderate_text
+from app.moderation.models import ItemSource
+from app.moderation.service import open_flagged_item
+from app.moderation.text_filter import moderate_private_text
 from app.progression.rules import ActivityKind
 from app.progression.service import record_activity
 from app.users.models import User
@@ -53,13 +55,16 @@ def get_history(session: Session, user: User, page_range: PageRange) -> Intervie
 
 
 def submit_answer(
-    session: Session, user: User, answer: InterviewAnswer, occurred_at: datetime
+    session: Session, user: User, answer: InterviewAnswer, occurred_at: datetime, now: datetime
 ) -> InterviewAnswerResult:
     """Store the answer with its feedback. An unrated or repeated answer earns no reward."""
     if session.get(InterviewAttempt, answer.id) is not None:
         raise ConflictError("attempt_exists", "That answer has already been sent.")
     format_, prompt = _get_prompt(session, answer)
     feedback = review_interview_answer(answer.text, format_, prompt)
+    screening = moderate_private_text(answer.text)
+    if screening.is_distress:
+        open_flagged_item(session, ItemSource.INTERVIEW, user, answer.text, screening, now)
 
     reward = None
     if feedback.verdict is not AnswerVerdict.UNRATED and not _is_repeated(session, user, answer):
@@ -81,7 +86,7 @@ def submit_answer(
         user_id=user.id,
         score=feedback.score,
         feedback=feedback,
-        is_support_offered=moderate_text(answer.text).is_distress,
+        is_support_offered=screening.is_distress,
         answered_at=occurred_at,
     )
     session.add(attempt)

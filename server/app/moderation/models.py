@@ -15,6 +15,7 @@ class ItemSource(StrEnum):
     GUIDE = "guide"
     FAIR_QUESTION = "fair_question"
     LIFE_DESIGN = "life_design"
+    INTERVIEW = "interview"
 
 
 class ModerationAction(StrEnum):

@@ -4,8 +4,10 @@ from uuid import uuid4
 import pytest
 from sqlalchemy.orm import Session
 
+from tests.chat.factories import DISTRESS_TEXT, ChatSchool
 from tests.support.client import SignIn, UserClient
 from tests.support.clock import FakeClock
+from tests.support.mail import get_queued_mail
 from tests.users.factories import create_student, create_teacher
 
 URL = "/interview-attempts"
@@ -59,6 +61,25 @@ def test_support_is_offered_for_distress(student: UserClient, text: str, is_expe
     attempt = student.post(URL, json=build_answer(text=text)).json()["attempt"]
 
     assert attempt["isSupportOffered"] is is_expected
+
+
+def test_distressed_answer_is_an_urgent_moderation_item(chat_school: ChatSchool) -> None:
+    chat_school.sender.post(URL, json=build_answer(text=DISTRESS_TEXT))
+
+    item = chat_school.get_open_item()
+    assert (item["source"], item["text"], item["isUrgent"]) == ("interview", DISTRESS_TEXT, True)
+
+
+def test_distressed_answer_emails_the_moderator(chat_school: ChatSchool) -> None:
+    chat_school.sender.post(URL, json=build_answer(text=DISTRESS_TEXT))
+
+    assert [mail.recipient for mail in get_queued_mail()] == [chat_school.moderator.user.email]
+
+
+def test_answer_flagged_for_another_reason_reaches_no_moderator(chat_school: ChatSchool) -> None:
+    chat_school.sender.post(URL, json=build_answer(text=f"{STRONG_TEXT} See www.example.com"))
+
+    assert chat_school.moderator.get("/moderation/items").json()["items"] == []
 
 
 def test_nonsense_earns_no_reward(student: UserClient) -> None:

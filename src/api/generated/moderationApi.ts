@@ -153,7 +153,8 @@ export type RejectModerationQuestionApiResponse = unknown;
 export type RejectModerationQuestionApiArg = {
   questionId: string;
 };
-export type ItemSource = 'chat' | 'guide' | 'fair_question' | 'life_design';
+export type ItemSource =
+  'chat' | 'guide' | 'fair_question' | 'life_design' | 'interview';
 export type Avatar = {
   skinColor: string;
   top: string;
