@@ -19,11 +19,11 @@ import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { Art } from '../common/Art';
 import { Chip } from '../common/Chip';
 import { OptionCard } from '../common/OptionCard';
+import { OptionTile } from '../common/OptionTile';
 import { ThemedText } from '../common/ThemedText';
 import { TextField } from '../forms/TextField';
 import { Grid } from '../layout/Grid';
 import { Row } from '../layout/Row';
-import { ChoiceTile } from './ChoiceTile';
 
 export const BRAND_PARTS = ['audience', 'mark', 'palette', 'tagline'] as const;
 
@@ -71,7 +71,7 @@ function MarkPicker({ brand, onChange }: BrandPartProps): ReactElement {
       {MARK_IDS.map(markId => {
         const style = t(`brand.styles.${MARKS[markId].style}`);
         return (
-          <ChoiceTile
+          <OptionTile
             key={markId}
             label={`${t(`brand.marks.${markId}`)}, ${style}`}
             isSelected={brand.markId === markId}
@@ -81,7 +81,7 @@ function MarkPicker({ brand, onChange }: BrandPartProps): ReactElement {
             <ThemedText variant="caption" maxFontSizeMultiplier={1.1}>
               {style}
             </ThemedText>
-          </ChoiceTile>
+          </OptionTile>
         );
       })}
     </Grid>
@@ -96,7 +96,7 @@ function PalettePicker({ brand, onChange }: BrandPartProps): ReactElement {
       {PALETTE_IDS.map(paletteId => {
         const style = t(`brand.styles.${PALETTE_STYLES[paletteId]}`);
         return (
-          <ChoiceTile
+          <OptionTile
             key={paletteId}
             label={`${t(`brand.palettes.${paletteId}`)}, ${style}`}
             isSelected={brand.paletteId === paletteId}
@@ -109,7 +109,7 @@ function PalettePicker({ brand, onChange }: BrandPartProps): ReactElement {
             <ThemedText variant="caption" maxFontSizeMultiplier={1.1}>
               {style}
             </ThemedText>
-          </ChoiceTile>
+          </OptionTile>
         );
       })}
     </Grid>

@@ -6,14 +6,15 @@ import type {
   LifeDesignQuestion,
 } from '../../api/generated/lifeDesignApi';
 import { useFeedback } from '../../hooks/useFeedback';
-import { colors, spacing } from '../../theme/tokens';
+import { colors, sizes, spacing } from '../../theme/tokens';
+import { Art } from '../common/Art';
 import { Glim } from '../common/Glim';
+import { OptionTile } from '../common/OptionTile';
 import { ThemedText } from '../common/ThemedText';
 import { LiveText } from '../feedback/LiveText';
 import { TextField } from '../forms/TextField';
 import { Grid } from '../layout/Grid';
 import { Row } from '../layout/Row';
-import { OptionTile } from './OptionTile';
 
 const MAX_TWO_COLUMN_OPTION_COUNT = 6;
 /** In points at the default font size. */
@@ -81,11 +82,16 @@ export function QuestionFields({
             {options.map(option => (
               <OptionTile
                 key={option.id}
-                option={option}
+                label={option.label}
                 role={isSingleChoice ? 'radio' : 'checkbox'}
                 isSelected={optionIds.includes(option.id)}
                 onPress={() => toggleOption(option.id)}
-              />
+              >
+                <Art name={option.art} size={sizes.control} />
+                <ThemedText variant="captionStrong" align="center">
+                  {option.label}
+                </ThemedText>
+              </OptionTile>
             ))}
           </Grid>
         </>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceTile } from '../../components/business/ChoiceTile';
 import { Art } from '../../components/common/Art';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
+import { OptionTile } from '../../components/common/OptionTile';
 import { Tag } from '../../components/common/Tag';
 import { ThemedText } from '../../components/common/ThemedText';
 import { QueryContent } from '../../components/feedback/QueryContent';
@@ -73,7 +73,7 @@ export function NewBusinessScreen({
           <>
             <Grid columnCount={3} gap={spacing.sm}>
               {IDEA_IDS.map(id => (
-                <ChoiceTile
+                <OptionTile
                   key={id}
                   label={t(`ideas.${id}.name`)}
                   isSelected={id === ideaId}
@@ -83,7 +83,7 @@ export function NewBusinessScreen({
                   <ThemedText variant="captionStrong" align="center">
                     {t(`ideas.${id}.name`)}
                   </ThemedText>
-                </ChoiceTile>
+                </OptionTile>
               ))}
             </Grid>
             <TextField

@@ -1,29 +1,32 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../theme/tokens';
-import { SelectionMark } from '../common/SelectionMark';
-import { SpringPressable } from '../common/SpringPressable';
+import { SelectionMark } from './SelectionMark';
+import { SpringPressable } from './SpringPressable';
 
-interface ChoiceTileProps {
+interface OptionTileProps {
+  /** The accessibility label. */
   label: string;
+  role?: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress: () => void;
   children: ReactNode;
 }
 
-/** A picture that acts as a radio button in a `Grid`. */
-export function ChoiceTile({
+/** A selectable picture in a `Grid`. `OptionCard` is the full-width form. */
+export function OptionTile({
   label,
+  role = 'radio',
   isSelected,
   onPress,
   children,
-}: ChoiceTileProps): ReactElement {
+}: OptionTileProps): ReactElement {
   return (
     <SpringPressable
-      role="radio"
+      role={role}
       aria-label={label}
       aria-checked={isSelected}
-      onPress={onPress}
+      onPress={() => onPress()}
       style={[styles.tile, isSelected && styles.selectedTile]}
     >
       {children}
@@ -42,11 +45,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: 2,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.glass,
   },
-  selectedTile: {
-    borderColor: colors.primary,
-    backgroundColor: colors.surfaceRaised,
-  },
+  selectedTile: { borderColor: colors.primary },
   mark: { top: -2, right: -2, padding: 3 },
 });
