@@ -2,7 +2,14 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { colors, type TextVariant, typography } from '../../theme/tokens';
 
-const LARGE_VARIANTS: readonly TextVariant[] = ['display', 'title', 'heading'];
+const MAX_BODY_FONT_SCALE = 2;
+/** Headings scale less, so that a long word still fits on one line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.4,
+  heading: 1.4,
+  subheading: 1.6,
+};
 
 interface ThemedTextProps extends TextProps {
   variant?: TextVariant;
@@ -19,7 +26,7 @@ export function ThemedText({
 }: ThemedTextProps): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.4 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_BODY_FONT_SCALE}
       {...textProps}
       style={[typography[variant], { color, textAlign: align }, style]}
     />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { Art, type ArtReference } from '../common/Art';
@@ -16,7 +16,7 @@ interface StateMessageProps {
   action?: { label: string; onPress: () => void };
 }
 
-/** An empty, error or finished state: a picture, a line and at most one action. */
+/** An empty, error or finished state: a picture, a line and at most one action. It scrolls where it does not fit. */
 export function StateMessage({
   art,
   pose = 'think',
@@ -26,7 +26,11 @@ export function StateMessage({
 }: StateMessageProps): ReactElement {
   useAnnouncement(title);
   return (
-    <View style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       <View style={styles.halo}>
         {art === undefined ? (
           <Glim pose={pose} size={128} />
@@ -47,7 +51,7 @@ export function StateMessage({
         </ThemedText>
       )}
       {action && <Button {...action} style={styles.action} />}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -47,10 +47,7 @@ export function DateField({
     <FieldFrame {...fieldProps}>
       <View style={styles.row}>
         {(['day', 'month', 'year'] as const).map(name => (
-          <View
-            key={name}
-            style={name === 'year' ? styles.widePart : styles.part}
-          >
+          <View key={name} style={styles.part}>
             <TextField
               label={t(`fields.${name}`)}
               placeholder={t(`fields.${name}Format`)}
@@ -68,6 +65,5 @@ export function DateField({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  part: { flex: 2 },
-  widePart: { flex: 3 },
+  part: { flex: 1 },
 });

@@ -41,7 +41,7 @@ export function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.4}
         value={text}
         onChangeText={setText}
         style={styles.input}
