@@ -91,9 +91,7 @@ export const sceneColors = {
   wood: '#F3CF94',
   woodEdge: '#B07B35',
   awning: '#F0506E',
-  mistakeOnPaper: '#B3261E',
   mistakeHighlight: '#FFE0DB',
-  correctOnPaper: '#166534',
   weather: {
     hot: ['#C2500F', '#A3285A'],
     mild: ['#1777BD', '#2B4FA8'],

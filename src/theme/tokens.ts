@@ -17,6 +17,8 @@ export const colors = {
   textMuted: '#B9B4E6',
   textOnAccent: '#1E1B4B',
   textMutedOnPaper: '#5B5788',
+  successOnPaper: '#166534',
+  errorOnPaper: '#B3261E',
 
   primary: '#FFC83D',
   primaryEdge: '#C98A0B',

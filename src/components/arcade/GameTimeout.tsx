@@ -1,4 +1,5 @@
-import { useCountdown } from '../../hooks/arcade/useCountdown';
+import { useCountdown } from '../../hooks/useCountdown';
+import { usePlayControls } from './PlayContext';
 
 interface GameTimeoutProps {
   durationMs: number;
@@ -7,6 +8,7 @@ interface GameTimeoutProps {
 
 /** A timeout that runs while it is mounted and the game is not paused. Change its `key` to restart it. */
 export function GameTimeout({ durationMs, onElapsed }: GameTimeoutProps): null {
-  useCountdown(durationMs, onElapsed);
+  const { isPaused } = usePlayControls();
+  useCountdown(durationMs, { isPaused, onExpire: onElapsed });
   return null;
 }

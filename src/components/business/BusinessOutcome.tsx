@@ -15,7 +15,7 @@ import {
   formatSignedPounds,
 } from '../../utils/business/formatBusiness';
 import { formatPounds } from '../../utils/format';
-import { MoneySheet } from '../arcade/MoneySheet';
+import { MoneySheet } from '../charts/MoneySheet';
 import { Glim } from '../common/Glim';
 import { SpeechBubble } from '../common/SpeechBubble';
 import { Tag } from '../common/Tag';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { MonthReport } from '../../games/business/types';
 import { formatSignedPounds } from '../../utils/business/formatBusiness';
 import { formatNumber, formatPounds } from '../../utils/format';
-import { MoneySheet } from '../arcade/MoneySheet';
+import { MoneySheet } from '../charts/MoneySheet';
 
 export function MonthAccounts({
   report,

@@ -1,14 +1,12 @@
+import { MS_PER_SECOND, useCountdown } from '../../hooks/useCountdown';
+import { formatMinutesAndSeconds } from '../../utils/interviews/formatMinutesAndSeconds';
+import { CountdownTrack } from '../common/CountdownTrack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  formatMinutesAndSeconds,
-  useAnswerTimer,
-} from '../../hooks/interviews/useAnswerTimer';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors } from '../../theme/tokens';
 import { Chip } from '../common/Chip';
-import { ProgressBar } from '../common/ProgressBar';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
 
@@ -27,26 +25,22 @@ export function TimerBar({
   isPaused,
 }: TimerBarProps): ReactElement {
   const { t } = useTranslation('interviews');
-  const { remainingSeconds, totalSeconds, extend } = useAnswerTimer(
-    durationSeconds,
-    isPaused,
+  const { remainingSeconds, elapsedFraction, addSeconds } = useCountdown(
+    durationSeconds * MS_PER_SECOND,
+    { isPaused },
   );
   const hasExpired = remainingSeconds === 0;
   useAnnouncement(hasExpired ? t('timer.expiredAnnouncement') : undefined);
 
   return (
     <Row>
-      <ProgressBar
-        fraction={remainingSeconds / totalSeconds}
-        label={t('timer.label')}
-        color={color}
-        style={styles.fill}
-      />
+      <CountdownTrack elapsedFraction={elapsedFraction} color={color} />
       <ThemedText
         role="timer"
         variant="subheading"
         color={hasExpired ? colors.warning : colors.text}
         align="center"
+        maxFontSizeMultiplier={1.3}
         style={styles.time}
       >
         {hasExpired
@@ -55,15 +49,13 @@ export function TimerBar({
       </ThemedText>
       <Chip
         label={t('timer.addMinute')}
-
         isSelected={hasExpired}
-        onPress={() => extend(EXTENSION_SECONDS)}
+        onPress={() => addSeconds(EXTENSION_SECONDS)}
       />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   time: { minWidth: 40 },
 });

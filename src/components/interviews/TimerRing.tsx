@@ -1,10 +1,8 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { MS_PER_SECOND, useCountdown } from '../../hooks/useCountdown';
+import { formatMinutesAndSeconds } from '../../utils/interviews/formatMinutesAndSeconds';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  formatMinutesAndSeconds,
-  useAnswerTimer,
-} from '../../hooks/interviews/useAnswerTimer';
 import { spacing } from '../../theme/tokens';
 import { RingGauge } from '../charts/RingGauge';
 import { Chip } from '../common/Chip';
@@ -24,15 +22,10 @@ export function TimerRing({
   onExpire,
 }: TimerRingProps): ReactElement {
   const { t } = useTranslation('interviews');
-  const { remainingSeconds, totalSeconds, extend } =
-    useAnswerTimer(durationSeconds);
-  const reportExpiry = useEffectEvent(onExpire);
-
-  useEffect(() => {
-    if (remainingSeconds === 0) {
-      reportExpiry();
-    }
-  }, [remainingSeconds]);
+  const { remainingSeconds, totalSeconds, addSeconds } = useCountdown(
+    durationSeconds * MS_PER_SECOND,
+    { onExpire },
+  );
 
   return (
     <View style={styles.timer}>
@@ -47,8 +40,7 @@ export function TimerRing({
       </RingGauge>
       <Chip
         label={t('timer.addHalfMinute')}
-
-        onPress={() => extend(EXTENSION_SECONDS)}
+        onPress={() => addSeconds(EXTENSION_SECONDS)}
       />
     </View>
   );

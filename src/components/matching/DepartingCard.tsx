@@ -7,7 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import type { CardAnswer, InterestCard } from '../../api/generated/matchingApi';
 import { CardFace } from './CardFace';
-import { getCardTransform } from './swipeGeometry';
+import { getCardTransform } from '../common/swipeGeometry';
 
 const DEPARTURE_MS = 320;
 const DIRECTIONS: Record<CardAnswer, { x: number; y: number }> = {

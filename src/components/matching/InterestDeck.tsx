@@ -13,12 +13,12 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
 import { ProgressBar } from '../common/ProgressBar';
+import { SwipeCard } from '../common/SwipeCard';
 import { ThemedText } from '../common/ThemedText';
 import { Screen } from '../layout/Screen';
 import { AnswerButtons } from './AnswerButtons';
 import { CardFace } from './CardFace';
 import { DepartingCard, type Departure } from './DepartingCard';
-import { SwipeCard } from './SwipeCard';
 
 interface InterestDeckProps {
   cards: InterestCard[];
@@ -103,7 +103,18 @@ export function InterestDeck({
           </>
         )}
         {!isComplete && (
-          <SwipeCard key={card.id} card={card} onSwipe={recordAnswer} />
+          <SwipeCard
+            key={card.id}
+            stamps={{
+              left: { label: t('quiz.answers.no'), color: colors.error },
+              right: { label: t('quiz.answers.yes'), color: colors.success },
+            }}
+            onSwipe={(side, releaseX) =>
+              recordAnswer(side === 'right' ? 'yes' : 'no', releaseX)
+            }
+          >
+            <CardFace card={card} />
+          </SwipeCard>
         )}
         {departure && (
           <DepartingCard

@@ -51,11 +51,7 @@ export function CvLine({
         {(isMistakeShown || isClearedShown) && (
           <ThemedText
             variant="captionStrong"
-            color={
-              isMistake
-                ? sceneColors.mistakeOnPaper
-                : sceneColors.correctOnPaper
-            }
+            color={isMistake ? colors.errorOnPaper : colors.successOnPaper}
           >
             {note}
           </ThemedText>

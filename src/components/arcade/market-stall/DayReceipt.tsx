@@ -8,7 +8,7 @@ import {
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { formatPence } from '../../../utils/arcade/formatPence';
 import { PopIn } from '../../common/PopIn';
-import { MoneySheet } from '../MoneySheet';
+import { MoneySheet } from '../../charts/MoneySheet';
 
 interface DayReceiptProps {
   report: DayReport;

@@ -37,9 +37,7 @@ export function OfferBubble({
         {isRevealed && (isMarked || isFlagged) && (
           <ThemedText
             variant="captionStrong"
-            color={
-              isMarked ? sceneColors.mistakeOnPaper : sceneColors.correctOnPaper
-            }
+            color={isMarked ? colors.errorOnPaper : colors.successOnPaper}
           >
             {warning ?? t('scamSpotter.falseFlag')}
           </ThemedText>

@@ -11,7 +11,8 @@ import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import { getItemAt } from '../../../games/collections';
 import type { FallingJob } from '../../../games/sector-sort/rules';
-import { useCountdown } from '../../../hooks/arcade/useCountdown';
+import { useCountdown } from '../../../hooks/useCountdown';
+import { usePlayControls } from '../PlayContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { sceneColors } from '../../../theme/arcadePalette';
 import {
@@ -51,11 +52,11 @@ export function FallingJobCard({
   onLand,
 }: FallingJobCardProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const elapsedFraction = useCountdown(
-    durationMs,
-    () => onLand(null),
-    isFalling,
-  );
+  const { isPaused } = usePlayControls();
+  const { elapsedFraction } = useCountdown(durationMs, {
+    isPaused: isPaused || !isFalling,
+    onExpire: () => onLand(null),
+  });
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
   const fallHeight = area.height - CARD_HEIGHT;

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CeoChoice } from '../../../api/generated/arcadeApi';
 import { METER_NAMES, type Side } from '../../../games/sixty-second-ceo/rules';
-import { sceneColors } from '../../../theme/arcadePalette';
 import { colors, sizes, spacing } from '../../../theme/tokens';
 import { Art } from '../../common/Art';
 import { Row } from '../../layout/Row';
@@ -50,8 +49,8 @@ export function ChoiceKey({
                 strokeWidth={4}
                 color={
                   effects[name] > 0
-                    ? sceneColors.correctOnPaper
-                    : sceneColors.mistakeOnPaper
+                    ? colors.successOnPaper
+                    : colors.errorOnPaper
                 }
               />
             </Fragment>

@@ -17,7 +17,7 @@ import { Button } from '../../common/Button';
 import { StatPill } from '../../common/StatPill';
 import { Notice } from '../../feedback/Notice';
 import { GameLayout } from '../GameLayout';
-import { MoneySheet } from '../MoneySheet';
+import { MoneySheet } from '../../charts/MoneySheet';
 import { BankCard } from './BankCard';
 import { BudgetOptions } from './BudgetOptions';
 import { QuestionScene } from './QuestionScene';

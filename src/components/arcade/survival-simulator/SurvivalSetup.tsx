@@ -12,7 +12,7 @@ import { formatPounds } from '../../../utils/format';
 import { RowCard } from '../../common/RowCard';
 import { ThemedText } from '../../common/ThemedText';
 import { GameLayout } from '../GameLayout';
-import { MoneySheet } from '../MoneySheet';
+import { MoneySheet } from '../../charts/MoneySheet';
 import { BudgetOptions } from './BudgetOptions';
 import { QuestionScene } from './QuestionScene';
 

@@ -9,7 +9,6 @@ import {
 } from '../../../games/who-am-i/rules';
 import { useSceneLayout } from '../../../hooks/arcade/useSceneLayout';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { sceneColors } from '../../../theme/arcadePalette';
 import { colors, radii, spacing } from '../../../theme/tokens';
 import { Art } from '../../common/Art';
 import { Card } from '../../common/Card';
@@ -55,7 +54,7 @@ export function CaseFile({ mystery, sectorName }: CaseFileProps): ReactElement {
             >
               <ThemedText
                 variant={isShortScreen ? 'captionStrong' : 'bodyStrong'}
-                color={sceneColors.mistakeOnPaper}
+                color={colors.errorOnPaper}
               >
                 {t(`whoAmI.clues.${kind}`)}{' '}
               </ThemedText>

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { sceneColors } from '../../theme/arcadePalette';
 import { colors, spacing } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { ThemedText } from '../common/ThemedText';
@@ -48,9 +47,7 @@ export function MoneySheet({
           <ThemedText
             variant="bodyStrong"
             color={
-              line.amount < 0
-                ? sceneColors.mistakeOnPaper
-                : sceneColors.correctOnPaper
+              line.amount < 0 ? colors.errorOnPaper : colors.successOnPaper
             }
           >
             {formatAmount(line.amount)}

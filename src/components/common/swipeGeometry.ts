@@ -1,21 +1,21 @@
-import type { CardAnswer } from '../../api/generated/matchingApi';
+export type SwipeSide = 'left' | 'right';
 
 export const SWIPE_DISTANCE = 80;
 const MOMENTUM_SECONDS = 0.1;
 const POINTS_PER_DEGREE = 18;
 
-/** Returns the answer of a drag that ended at `offsetX`, counting its momentum, or undefined if it was too short. */
+/** Returns the side of a drag that ended at `offsetX`, counting its momentum, or undefined if it was too short. */
 export function resolveSwipe(
   offsetX: number,
   velocityX: number,
-): CardAnswer | undefined {
+): SwipeSide | undefined {
   'worklet';
   const projectedX = offsetX + velocityX * MOMENTUM_SECONDS;
   const isReturning = Math.sign(projectedX) !== Math.sign(offsetX);
   if (isReturning || Math.abs(projectedX) < SWIPE_DISTANCE) {
     return undefined;
   }
-  return projectedX > 0 ? 'yes' : 'no';
+  return projectedX > 0 ? 'right' : 'left';
 }
 
 export function getCardTransform(
