@@ -10,6 +10,7 @@ from sqlalchemy import make_url
 from sqlalchemy.orm import Session
 
 from app.core.database import create_session, get_engine
+from app.core.import_versions import clear_import_versions
 from app.core.provisioning import drop_database
 from app.core.redis import build_key, get_redis
 from app.core.settings import Settings, get_settings
@@ -64,6 +65,7 @@ def database(database_snapshots: DatabaseSnapshots) -> Iterator[None]:
     """Undo the test's changes to MySQL and Redis."""
     yield
     database_snapshots.restore()
+    clear_import_versions()
     redis = get_redis()
     for key in redis.scan_iter(build_key("*"), count=1000):
         redis.delete(key)

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from app.activities import rules
@@ -23,17 +23,19 @@ class InvalidAnswersError(InvalidInputError):
         super().__init__("answers_invalid", "This activity has changed. Please start it again.")
 
 
+SELECT_PROGRESS = (
+    select(ActivityProgress)
+    .filter_by(user_id=bindparam("user_id"))
+    .order_by(ActivityProgress.updated_at.desc(), ActivityProgress.activity_id)
+)
+
+
 def list_states(session: Session, user: User) -> list[ActivityState]:
     """Return the state of each activity that `user` has started, most recent first."""
     catalogue = ACTIVITIES.get(session)
-    statement = (
-        select(ActivityProgress)
-        .filter_by(user_id=user.id)
-        .order_by(ActivityProgress.updated_at.desc(), ActivityProgress.activity_id)
-    )
     return [
         _build_state(catalogue, progress)
-        for progress in session.scalars(statement)
+        for progress in session.scalars(SELECT_PROGRESS, {"user_id": user.id})
         if progress.activity_id in catalogue.activities
     ]
 

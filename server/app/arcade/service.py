@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from app.arcade import rules
@@ -11,12 +11,23 @@ from app.arcade.schemas import ArcadePlay, ArcadeProgress, PaidArcadePlay
 from app.core.clock import to_uk_date
 from app.core.errors import InvalidInputError, NotFoundError
 from app.progression.models import LedgerEntry
+from app.progression.queries import sum_daily_xp
 from app.progression.rules import ACTIVITY_RULES, ActivityKind
 from app.progression.schemas import Reward
 from app.progression.service import record_activity
 from app.users.models import User
 
 PLAY_KIND = ActivityKind.ARCADE_GAME_PLAYED
+IS_OWN_PLAY = (LedgerEntry.user_id == bindparam("user_id")) & (LedgerEntry.kind == PLAY_KIND)
+SELECT_BEST_SCORES = (
+    select(LedgerEntry.ref_id, func.max(LedgerEntry.score))
+    .where(IS_OWN_PLAY)
+    .group_by(LedgerEntry.ref_id)
+)
+LATEST_PLAY_ID = select(func.max(LedgerEntry.id)).where(IS_OWN_PLAY).correlate(None)
+SELECT_LATEST_PLAY = select(
+    LedgerEntry.ref_id.label("game_id"), LedgerEntry.score, LedgerEntry.xp
+).where(LedgerEntry.id == LATEST_PLAY_ID.scalar_subquery())
 
 
 def record_play(
@@ -43,26 +54,11 @@ def record_play(
 
 
 def build_progress(session: Session, user: User, now: datetime) -> ArcadeProgress:
-    is_own_play = (LedgerEntry.user_id == user.id) & (LedgerEntry.kind == PLAY_KIND)
-    best_scores = session.execute(
-        select(LedgerEntry.ref_id, func.max(LedgerEntry.score))
-        .where(is_own_play)
-        .group_by(LedgerEntry.ref_id)
-    )
-    latest_play_id = select(func.max(LedgerEntry.id)).where(is_own_play).correlate(None)
-    latest_play = session.execute(
-        select(LedgerEntry.ref_id.label("game_id"), LedgerEntry.score, LedgerEntry.xp).where(
-            LedgerEntry.id == latest_play_id.scalar_subquery()
-        )
-    ).first()
-    xp_today = session.scalar(
-        select(func.sum(LedgerEntry.xp)).where(
-            is_own_play, LedgerEntry.occurred_on == to_uk_date(now)
-        )
-    )
+    best_scores = session.execute(SELECT_BEST_SCORES, {"user_id": user.id})
+    latest_play = session.execute(SELECT_LATEST_PLAY, {"user_id": user.id}).first()
     return ArcadeProgress(
         best_scores={game_id: score or 0 for game_id, score in best_scores},
         latest_play=PaidArcadePlay.model_validate(latest_play) if latest_play else None,
-        xp_today=xp_today or 0,
+        xp_today=sum_daily_xp(session, user.id, PLAY_KIND, to_uk_date(now)),
         daily_xp_cap=ACTIVITY_RULES[PLAY_KIND].daily_xp_cap or 0,
     )

@@ -1,8 +1,10 @@
+from functools import cached_property
 from typing import Annotated
 
 from pydantic import Field
 
 from app.careers.schemas import (
+    CareerSummary,
     DayEntry,
     EntryRoute,
     InterestProfile,
@@ -36,6 +38,14 @@ class CareerContent(ContentModel):
     course_subject_codes: list[Annotated[str, Field(pattern=r"^CAH\d\d(-\d\d){1,2}$")]] = []
     apprenticeship_references: list[str] = []
 
+    @cached_property
+    def summaries(self) -> dict[bool, CareerSummary]:
+        """The career as lists show it, by `is_explored`. Requests share these objects."""
+        return {
+            is_explored: CareerSummary(**vars(self), sector_id=self.sector, is_explored=is_explored)
+            for is_explored in (False, True)
+        }
+
 
 def load_sectors(reader: ContentReader) -> list[SectorSummary]:
     return reader.read_items("sectors.yaml", SectorSummary)
@@ -50,7 +60,7 @@ def load_careers(reader: ContentReader, sectors: list[SectorSummary]) -> list[Ca
             reader.report_problem(career, "similar_career_ids", f"unknown career {unknown_id!r}")
         if career.sector not in sector_ids:
             reader.report_problem(career, "sector", f"unknown sector {career.sector!r}")
-    return careers
+    return sorted(careers, key=lambda career: career.title.casefold())
 
 
 def load_uk_median_pay(reader: ContentReader) -> MedianPay:

@@ -24,7 +24,7 @@ def get_sector_names(session: Session) -> dict[str, str]:
 
 def list_careers(session: Session) -> list[CareerContent]:
     """Return every career, ordered by title."""
-    return sorted(CAREER_LIST.get(session), key=lambda career: career.title.casefold())
+    return list(CAREER_LIST.get(session))
 
 
 def get_career(session: Session, career_id: str) -> CareerContent:
@@ -38,18 +38,7 @@ def summarize_careers(
     session: Session, user: User, careers: Iterable[CareerContent]
 ) -> list[CareerSummary]:
     explored_ids = get_recorded_ref_ids(session, user.id, ActivityKind.CAREER_EXPLORED)
-    return [
-        CareerSummary(
-            id=career.id,
-            title=career.title,
-            alternative_titles=career.alternative_titles,
-            sector_id=career.sector,
-            art=career.art,
-            pay=career.pay,
-            is_explored=career.id in explored_ids,
-        )
-        for career in careers
-    ]
+    return [career.summaries[career.id in explored_ids] for career in careers]
 
 
 def search_careers(session: Session, query: str, sector_id: str | None) -> list[CareerContent]:
@@ -72,7 +61,7 @@ def get_career_profile(session: Session, user: User, career_id: str) -> CareerPr
     similar_careers = [get_career(session, similar_id) for similar_id in career.similar_career_ids]
     summary, *similar_summaries = summarize_careers(session, user, [career, *similar_careers])
     return CareerProfile(
-        **dict(summary),
+        **vars(summary),
         sector_name=get_sector_names(session)[career.sector],
         summary=career.summary,
         hours=career.hours,

@@ -3,31 +3,21 @@ from collections.abc import Callable
 from typing import Any, Generic, TypeVar
 
 from pydantic import TypeAdapter
-from sqlalchemy import event, select
-from sqlalchemy.orm import Session, SessionTransaction
+from sqlalchemy import select
+from sqlalchemy.orm import Session
 
 from app.catalogue.importer import Importer
 from app.catalogue.models import StoredDocument
 from app.core.errors import UnavailableError
-
-CHECKSUMS_KEY = "content_checksums"
+from app.core.import_versions import cache_import_version, expire_import_versions
 
 ContentT = TypeVar("ContentT")
 
 
+@cache_import_version
 def _get_checksums(session: Session) -> dict[str, str]:
-    """Return every document's checksum by name. A transaction reads them once."""
-    checksums: dict[str, str] | None = session.info.get(CHECKSUMS_KEY)
-    if checksums is None:
-        rows = session.execute(select(StoredDocument.name, StoredDocument.checksum))
-        checksums = session.info[CHECKSUMS_KEY] = dict(rows.all())
-    return checksums
-
-
-@event.listens_for(Session, "after_transaction_end")
-def _discard_checksums(session: Session, transaction: SessionTransaction) -> None:
-    if transaction.parent is None:
-        session.info.pop(CHECKSUMS_KEY, None)
+    """Return every document's checksum by name."""
+    return dict(session.execute(select(StoredDocument.name, StoredDocument.checksum)).all())
 
 
 class ContentDocument(Generic[ContentT]):
@@ -64,4 +54,4 @@ class ContentDocument(Generic[ContentT]):
         session.merge(
             StoredDocument(name=self.name, checksum=checksum, json_text=json_bytes.decode())
         )
-        session.info.pop(CHECKSUMS_KEY, None)
+        expire_import_versions(session)

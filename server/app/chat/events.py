@@ -3,15 +3,20 @@
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import select, union
+from sqlalchemy import bindparam, select, union
 from sqlalchemy.orm import Session
 
 from app.chat.models import ChatBlock, ChatMessage, ChatReport
-from app.chat.queries import build_message_views
+from app.chat.queries import load_message_view
 from app.chat.rooms import Room
 from app.chat.schemas import ChatMessageView, ChatReactionCount
 from app.core.schemas import ApiModel
 from app.realtime.publishing import close_topic_sockets, publish_after_commit
+
+SELECT_OPTED_OUT_USER_IDS = union(
+    select(ChatBlock.user_id).where(ChatBlock.blocked_user_id == bindparam("author_id")),
+    select(ChatReport.user_id).where(ChatReport.message_id == bindparam("message_id")),
+)
 
 
 class MessageShared(ApiModel):
@@ -42,15 +47,12 @@ def list_topics(room: Room, student_id: UUID) -> list[str]:
 
 
 def publish_message(session: Session, message: ChatMessage) -> None:
-    opted_out_user_ids = union(
-        select(ChatBlock.user_id).where(ChatBlock.blocked_user_id == message.user_id),
-        select(ChatReport.user_id).where(ChatReport.message_id == message.id),
-    )
+    parameters = {"author_id": message.user_id, "message_id": message.id}
     publish_after_commit(
         session,
         _build_topic(message.room_key),
-        MessageShared(message=build_message_views(session, [message], None)[0]),
-        excluded_user_ids=session.scalars(opted_out_user_ids).all(),
+        MessageShared(message=load_message_view(session, message.id, None)),
+        excluded_user_ids=session.scalars(SELECT_OPTED_OUT_USER_IDS, parameters).all(),
     )
 
 

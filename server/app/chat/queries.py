@@ -1,12 +1,12 @@
 """Reads chat as one student sees it."""
 
-from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, exists, func, or_, select
-from sqlalchemy.orm import Session
+from sqlalchemy import Row, and_, bindparam, exists, func, or_, select
+from sqlalchemy.orm import Bundle, Session
 
 from app.chat.models import (
     MAX_MESSAGE_LENGTH,
@@ -15,7 +15,7 @@ from app.chat.models import (
     ChatReaction,
     ChatReport,
     MessageState,
-    ReactionKind,
+    RoomId,
 )
 from app.chat.phrases import PHRASES
 from app.chat.rooms import Room, list_rooms
@@ -33,13 +33,73 @@ from app.schools.models import School
 from app.users.models import User, UserStatus
 
 PAGE_SIZE = 50
+MAX_MESSAGE_ID = 2**31
+
+MessageRow = Row[int, RoomId, str, MessageState, datetime, Any]
+
+VIEWER_ID = bindparam("viewer_id", type_=ChatMessage.user_id.type)
+# The viewer's own messages, and the visible ones that they have not opted out of.
+IS_READABLE = or_(
+    ChatMessage.user_id == VIEWER_ID,
+    and_(
+        ChatMessage.state == MessageState.VISIBLE,
+        User.status != UserStatus.DISABLED,
+        ~exists().where(
+            ChatBlock.user_id == VIEWER_ID, ChatBlock.blocked_user_id == ChatMessage.user_id
+        ),
+        ~exists().where(ChatReport.user_id == VIEWER_ID, ChatReport.message_id == ChatMessage.id),
+    ),
+)
+SELECT_MESSAGES = select(
+    ChatMessage.id,
+    ChatMessage.room_id,
+    ChatMessage.text,
+    ChatMessage.state,
+    ChatMessage.created_at,
+    Bundle("author", *(getattr(User, name) for name in ChatPlayer.model_fields)),
+).join(User, User.id == ChatMessage.user_id)
+SELECT_MESSAGE = SELECT_MESSAGES.where(ChatMessage.id == bindparam("message_id"))
+SELECT_PAGE = (
+    SELECT_MESSAGES.where(
+        IS_READABLE,
+        ChatMessage.room_key == bindparam("room_key"),
+        ChatMessage.id < bindparam("before_id"),
+    )
+    .order_by(ChatMessage.id.desc())
+    .limit(bindparam("limit"))
+)
+COUNT_REACTIONS = (
+    select(
+        ChatReaction.message_id,
+        ChatReaction.kind,
+        func.count(),
+        func.max(ChatReaction.user_id == VIEWER_ID),
+    )
+    .where(ChatReaction.message_id.in_(bindparam("message_ids")))
+    .group_by(ChatReaction.message_id, ChatReaction.kind)
+    .order_by(ChatReaction.kind)
+)
 
 
 def build_overview(session: Session, student: User, now: datetime) -> ChatOverview:
     school = session.get(School, student.school_id) if student.school_id else None
     rooms = list_rooms(session, student, now)
+    latest_rows = [
+        row for room in rooms if room.is_open for row in _load_page(session, student, room, None, 1)
+    ]
+    latest_messages = {
+        view.room_id: view for view in _build_message_views(session, latest_rows, student.id)
+    }
     return ChatOverview(
-        rooms=[_build_room_view(session, student, room) for room in rooms],
+        rooms=[
+            ChatRoomView(
+                id=room.id,
+                status=room.status,
+                allows_free_text=room.allows_free_text,
+                latest_message=latest_messages.get(room.id),
+            )
+            for room in rooms
+        ],
         school_name=school.name if school else None,
         muted_until=get_mute_end(student, now),
         max_message_length=MAX_MESSAGE_LENGTH,
@@ -51,16 +111,11 @@ def get_mute_end(student: User, now: datetime) -> datetime | None:
     return student.muted_until if student.muted_until and student.muted_until > now else None
 
 
-def load_history(
-    session: Session, student: User, room: Room, before_id: int | None, limit: int = PAGE_SIZE
-) -> ChatHistory:
-    statement = _select_readable(student).where(ChatMessage.room_key == room.key)
-    if before_id is not None:
-        statement = statement.where(ChatMessage.id < before_id)
-    messages = session.scalars(statement.order_by(ChatMessage.id.desc()).limit(limit + 1)).all()
+def load_history(session: Session, student: User, room: Room, before_id: int | None) -> ChatHistory:
+    rows = _load_page(session, student, room, before_id, PAGE_SIZE + 1)
     return ChatHistory(
-        items=build_message_views(session, messages[:limit][::-1], student.id),
-        has_earlier=len(messages) > limit,
+        items=_build_message_views(session, rows[:PAGE_SIZE][::-1], student.id),
+        has_earlier=len(rows) > PAGE_SIZE,
     )
 
 
@@ -70,9 +125,10 @@ def lock_readable_message(
     """Return a message that is in one of the student's open rooms and shown to them."""
     room_keys = [room.key for room in list_rooms(session, student, now) if room.is_open]
     readable_message = session.scalar(
-        _select_readable(student).where(
-            ChatMessage.id == message_id, ChatMessage.room_key.in_(room_keys)
-        )
+        select(ChatMessage)
+        .join(User, User.id == ChatMessage.user_id)
+        .where(IS_READABLE, ChatMessage.id == message_id, ChatMessage.room_key.in_(room_keys)),
+        {"viewer_id": student.id},
     )
     if readable_message is None:
         raise NotFoundError("message_not_found", "That message isn't there any more.")
@@ -80,46 +136,9 @@ def lock_readable_message(
     return readable_message
 
 
-def build_message_views(
-    session: Session, messages: Sequence[ChatMessage], viewer_id: UUID | None
-) -> list[ChatMessageView]:
-    if not messages:
-        return []
-    author_ids = {message.user_id for message in messages}
-    author_columns = (getattr(User, name) for name in ChatPlayer.model_fields)
-    authors = {
-        author.id: ChatPlayer.model_validate(author)
-        for author in session.execute(select(*author_columns).where(User.id.in_(author_ids)))
-    }
-    reaction_counts: dict[int, list[ChatReactionCount]] = defaultdict(list)
-    own_reactions: dict[int, ReactionKind] = {}
-    for message_id, kind, count, is_own in session.execute(
-        select(
-            ChatReaction.message_id,
-            ChatReaction.kind,
-            func.count(),
-            func.max(ChatReaction.user_id == viewer_id),
-        )
-        .where(ChatReaction.message_id.in_(message.id for message in messages))
-        .group_by(ChatReaction.message_id, ChatReaction.kind)
-        .order_by(ChatReaction.kind)
-    ):
-        reaction_counts[message_id].append(ChatReactionCount(kind=kind, count=count))
-        if is_own:
-            own_reactions[message_id] = kind
-    return [
-        ChatMessageView(
-            id=message.id,
-            room_id=message.room_id,
-            author=authors[message.user_id],
-            text=message.text,
-            state=message.state,
-            created_at=message.created_at,
-            reactions=reaction_counts[message.id],
-            own_reaction=own_reactions.get(message.id),
-        )
-        for message in messages
-    ]
+def load_message_view(session: Session, message_id: int, viewer_id: UUID | None) -> ChatMessageView:
+    row = session.execute(SELECT_MESSAGE, {"message_id": message_id}).one()
+    return _build_message_views(session, [row], viewer_id)[0]
 
 
 def list_blocked_players(session: Session, student: User) -> list[ChatPlayer]:
@@ -132,32 +151,40 @@ def list_blocked_players(session: Session, student: User) -> list[ChatPlayer]:
     return [ChatPlayer.model_validate(user) for user in blocked_users]
 
 
-def _build_room_view(session: Session, student: User, room: Room) -> ChatRoomView:
-    latest = load_history(session, student, room, None, limit=1).items if room.is_open else []
-    return ChatRoomView(
-        id=room.id,
-        status=room.status,
-        allows_free_text=room.allows_free_text,
-        latest_message=latest[0] if latest else None,
-    )
+def _load_page(
+    session: Session, student: User, room: Room, before_id: int | None, limit: int
+) -> Sequence[MessageRow]:
+    """Return rows of SELECT_MESSAGES, newest first."""
+    parameters = {
+        "viewer_id": student.id,
+        "room_key": room.key,
+        "before_id": MAX_MESSAGE_ID if before_id is None else before_id,
+        "limit": limit,
+    }
+    return session.execute(SELECT_PAGE, parameters).all()
 
 
-def _select_readable(student: User) -> Select[ChatMessage]:
-    """Select the student's own messages, and the visible ones that they have not opted out of."""
-    is_blocked = exists().where(
-        ChatBlock.user_id == student.id, ChatBlock.blocked_user_id == ChatMessage.user_id
-    )
-    is_reported = exists().where(
-        ChatReport.user_id == student.id, ChatReport.message_id == ChatMessage.id
-    )
-    is_shared = and_(
-        ChatMessage.state == MessageState.VISIBLE,
-        User.status != UserStatus.DISABLED,
-        ~is_blocked,
-        ~is_reported,
-    )
-    return (
-        select(ChatMessage)
-        .join(User, User.id == ChatMessage.user_id)
-        .where(or_(ChatMessage.user_id == student.id, is_shared))
-    )
+def _build_message_views(
+    session: Session, rows: Sequence[MessageRow], viewer_id: UUID | None
+) -> list[ChatMessageView]:
+    if not rows:
+        return []
+    views = {
+        message_id: ChatMessageView(
+            id=message_id,
+            room_id=room_id,
+            author=ChatPlayer.model_validate(author._asdict()),
+            text=text,
+            state=state,
+            created_at=created_at,
+            reactions=[],
+            own_reaction=None,
+        )
+        for message_id, room_id, text, state, created_at, author in rows
+    }
+    parameters = {"viewer_id": viewer_id, "message_ids": list(views)}
+    for message_id, kind, count, is_own in session.execute(COUNT_REACTIONS, parameters):
+        views[message_id].reactions.append(ChatReactionCount(kind=kind, count=count))
+        if is_own:
+            views[message_id].own_reaction = kind
+    return list(views.values())

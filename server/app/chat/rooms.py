@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete, exists, select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
@@ -12,7 +12,7 @@ from app.chat.models import ChatClosure, RoomId
 from app.chat.schemas import ChatRoomStatus, SchoolChatState
 from app.core.clock import to_uk_date
 from app.core.errors import ForbiddenError, NotFoundError
-from app.moderation.service import list_moderators
+from app.moderation.service import IS_ACTIVE_MODERATOR
 from app.users.models import User
 from app.users.rules import is_under_13
 
@@ -21,6 +21,13 @@ UNAVAILABLE_ROOM_MESSAGES = {
     ChatRoomStatus.NO_MODERATOR: "This room opens when your school has a moderator.",
     ChatRoomStatus.CLOSED_BY_STAFF: "Your school has closed this room for now.",
 }
+
+SELECT_CHAT_STATE = select(
+    (~exists().where(ChatClosure.school_id == bindparam("school_id"))).label("is_open"),
+    exists()
+    .where(User.school_id == bindparam("school_id"), IS_ACTIVE_MODERATOR)
+    .label("has_moderator"),
+)
 
 
 @dataclass(frozen=True)
@@ -63,9 +70,8 @@ def get_open_room(session: Session, student: User, room_id: RoomId, now: datetim
 
 
 def get_school_chat_state(session: Session, school_id: UUID) -> SchoolChatState:
-    return SchoolChatState(
-        is_open=session.get(ChatClosure, school_id) is None,
-        has_moderator=bool(list_moderators(session, school_id)),
+    return SchoolChatState.model_validate(
+        session.execute(SELECT_CHAT_STATE, {"school_id": school_id}).one()
     )
 
 

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from app.chat import events
 from app.chat.models import ChatBlock, ChatMessage, ChatReaction, MessageState, ReactionKind, RoomId
 from app.chat.phrases import PHRASES
-from app.chat.queries import build_message_views, get_mute_end, lock_readable_message
+from app.chat.queries import get_mute_end, load_message_view, lock_readable_message
 from app.chat.rooms import Room, get_open_room, get_school_chat_state, list_rooms, store_closure
 from app.chat.schemas import ChatMessageView, NewChatMessage, SchoolChatState, SentChatMessage
 from app.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
@@ -36,7 +36,7 @@ def send_message(
     ) or _create_message(session, student, room, request, now)
     is_held = message.state == MessageState.PENDING
     return SentChatMessage(
-        message=build_message_views(session, [message], student.id)[0],
+        message=load_message_view(session, message.id, student.id),
         shows_help_lines=is_held and moderate_text(message.text).is_distress,
     )
 
@@ -57,7 +57,7 @@ def set_reaction(
     )
     if kind is not None:
         session.add(ChatReaction(message_id=message.id, user_id=student.id, kind=kind))
-    view = build_message_views(session, [message], student.id)[0]
+    view = load_message_view(session, message.id, student.id)
     events.publish_reactions(session, message, view.reactions)
     return view
 

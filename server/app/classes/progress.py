@@ -14,7 +14,7 @@ from app.classes.passwords import has_unused_card
 from app.core.clock import get_uk_week_start, to_uk_date
 from app.matching.service import count_top_interests, get_top_interests
 from app.membership.service import CONFIRMATION_PERIOD
-from app.progression.models import LedgerEntry
+from app.progression.models import WeeklyScore
 from app.progression.queries import get_skill_xp
 from app.progression.rules import compute_level, compute_skill_level
 from app.schools.models import SchoolClass, SchoolMember
@@ -91,7 +91,7 @@ def build_student_record(
         can_reset_password=student.user.email is None,
         skills=[
             schemas.StudentSkill(skill=skill, level=compute_skill_level(xp), xp=xp)
-            for skill, xp in get_skill_xp(session, student_id).items()
+            for skill, xp in get_skill_xp(student.user).items()
         ],
         interests=get_top_interests(session, [student_id]).get(student_id, []),
         recent_activities=list_recent_activities(session, student_id),
@@ -101,31 +101,29 @@ def build_student_record(
 def _measure_progress(
     session: Session, students: Sequence[Student], now: datetime
 ) -> list[schemas.StudentProgress]:
-    is_this_week = LedgerEntry.occurred_on >= get_uk_week_start(now)
     rows = session.execute(
-        select(
-            LedgerEntry.user_id,
-            func.count(case((LedgerEntry.kind.in_(RECORDED_KINDS), 1))),
-            func.sum(case((is_this_week, LedgerEntry.xp), else_=0)),
+        select(WeeklyScore.user_id, WeeklyScore.xp).where(
+            WeeklyScore.user_id.in_([student.user.id for student in students]),
+            WeeklyScore.week_start == get_uk_week_start(now),
         )
-        .where(LedgerEntry.user_id.in_([student.user.id for student in students]))
-        .group_by(LedgerEntry.user_id)
     )
-    totals = {user_id: (activity_count, week_xp) for user_id, activity_count, week_xp in rows}
-    progress = []
-    for student in students:
-        activity_count, week_xp = totals.get(student.user.id, (0, 0))
-        progress.append(
-            schemas.StudentProgress(
-                **dict(student.build_identity()),
-                level=compute_level(student.user.xp),
-                xp=student.user.xp,
-                week_xp=week_xp,
-                activity_count=activity_count,
-                last_active_on=student.user.last_active_date,
-            )
+    week_xp = dict(rows.all())
+    return [
+        schemas.StudentProgress(
+            **vars(student.build_identity()),
+            level=compute_level(student.user.xp),
+            xp=student.user.xp,
+            week_xp=week_xp.get(student.user.id, 0),
+            activity_count=_count_recorded_activities(student.user),
+            last_active_on=student.user.last_active_date,
         )
-    return progress
+        for student in students
+    ]
+
+
+def _count_recorded_activities(user: User) -> int:
+    entry_counts = user.ledger_totals.entry_counts
+    return sum(entry_counts.get(kind, 0) for kind in RECORDED_KINDS)
 
 
 def _describe_waiting_student(student: Student, now: datetime) -> schemas.WaitingStudent:

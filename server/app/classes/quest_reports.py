@@ -7,12 +7,12 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from app.classes.access import list_confirmed_students
+from app.classes.access import Student, list_confirmed_students
 from app.classes.schemas import ClassQuestReport, StudentQuestProgress
 from app.core.clock import to_uk_date
 from app.core.errors import NotFoundError
 from app.quests.content import QUESTS
-from app.quests.history import load_histories
+from app.quests.history import load_class_histories
 from app.quests.models import ClassQuest
 from app.quests.rules import measure_class_goal
 from app.quests.schemas import ClassQuestList, ClassQuestSummary
@@ -35,57 +35,65 @@ def list_class_quests(session: Session, school_class: SchoolClass, now: datetime
         .order_by(ClassQuest.due_on.desc(), ClassQuest.created_at.desc())
         .limit(MAX_LISTED_QUEST_COUNT)
     ).all()
-    reports = build_reports(session, school_class, quests, now)
-    items = [ClassQuestSummary.model_validate(dict(report)) for report in reports]
+    if not quests:
+        return ClassQuestList(items=[], total_count=0)
+    students = list_confirmed_students(session, school_class)
+    progress = _measure_quests(session, students, quests)
+    items = [_summarize_quest(quest, progress[quest.id], now) for quest in quests]
     return ClassQuestList(items=items, total_count=len(items))
 
 
-def build_reports(
-    session: Session, school_class: SchoolClass, quests: Sequence[ClassQuest], now: datetime
-) -> list[ClassQuestReport]:
-    if not quests:
-        return []
-    catalogue = QUESTS.get(session)
-    students = [
-        student.build_identity() for student in list_confirmed_students(session, school_class)
-    ]
-    histories = load_histories(
-        session,
-        [student.id for student in students],
-        since=min(quest.created_at for quest in quests),
-        kinds={goal.kind for quest in quests for goal in quest.goals},
+def build_report(
+    session: Session, school_class: SchoolClass, quest: ClassQuest, now: datetime
+) -> ClassQuestReport:
+    students = list_confirmed_students(session, school_class)
+    progress = _measure_quests(session, students, [quest])[quest.id]
+    lesson = QUESTS.get(session).find_lesson(quest.lesson_id)
+    return ClassQuestReport(
+        **vars(_summarize_quest(quest, progress, now)),
+        note=quest.note,
+        xp=quest.xp,
+        coins=quest.coins,
+        goal_descriptions=[goal.description for goal in quest.goals],
+        lesson_steps=lesson.steps if lesson else [],
+        target_count=quest.target_count,
+        students=[
+            StudentQuestProgress(**vars(student.build_identity()), progress=value)
+            for student, value in zip(students, progress, strict=True)
+        ],
     )
-    reports = []
+
+
+def _measure_quests(
+    session: Session, students: Sequence[Student], quests: Sequence[ClassQuest]
+) -> dict[UUID, list[int]]:
+    """Return the progress of each of `students`, by quest id."""
+    supply = QUESTS.get(session).supply
+    histories = load_class_histories(
+        session,
+        [student.user for student in students],
+        since=min(quest.created_at for quest in quests),
+        goals=[goal for quest in quests for goal in quest.goals],
+    )
+    progress = {}
     for quest in quests:
-        rows = [
-            StudentQuestProgress(
-                **dict(student),
-                progress=sum(
-                    measure_class_goal(goal, histories[student.id], quest.period, catalogue.supply)
-                    for goal in quest.goals
-                ),
-            )
-            for student in students
+        goals, period = quest.goals, quest.period
+        progress[quest.id] = [
+            sum(measure_class_goal(goal, history, period, supply) for goal in goals)
+            for history in histories.values()
         ]
-        target_count = sum(goal.count for goal in quest.goals)
-        lesson = catalogue.find_lesson(quest.lesson_id)
-        reports.append(
-            ClassQuestReport(
-                id=quest.id,
-                title=quest.title,
-                art=quest.art,
-                due_on=quest.due_on,
-                is_open=quest.due_on >= to_uk_date(now),
-                student_count=len(rows),
-                started_count=sum(0 < row.progress < target_count for row in rows),
-                finished_count=sum(row.progress == target_count for row in rows),
-                note=quest.note,
-                xp=quest.xp,
-                coins=quest.coins,
-                goal_descriptions=[goal.description for goal in quest.goals],
-                lesson_steps=lesson.steps if lesson else [],
-                target_count=target_count,
-                students=rows,
-            )
-        )
-    return reports
+    return progress
+
+
+def _summarize_quest(quest: ClassQuest, progress: list[int], now: datetime) -> ClassQuestSummary:
+    target_count = quest.target_count
+    return ClassQuestSummary(
+        id=quest.id,
+        title=quest.title,
+        art=quest.art,
+        due_on=quest.due_on,
+        is_open=quest.due_on >= to_uk_date(now),
+        student_count=len(progress),
+        started_count=sum(0 < value < target_count for value in progress),
+        finished_count=progress.count(target_count),
+    )

@@ -29,7 +29,7 @@ def create_class_quest(
     body: ClassQuestRequest, school_class: OwnClass, session: DatabaseSession, now: Now
 ) -> ClassQuestReport:
     quest = assignments.create_class_quest(session, school_class, body, now)
-    return quest_reports.build_reports(session, school_class, [quest], now)[0]
+    return quest_reports.build_report(session, school_class, quest, now)
 
 
 @router.get("/classes/{class_id}/quests/{quest_id}")
@@ -37,7 +37,7 @@ def get_class_quest(
     quest_id: UUID, school_class: OwnClass, session: DatabaseSession, now: Now
 ) -> ClassQuestReport:
     quest = quest_reports.get_class_quest(session, school_class, quest_id)
-    return quest_reports.build_reports(session, school_class, [quest], now)[0]
+    return quest_reports.build_report(session, school_class, quest, now)
 
 
 @router.delete("/classes/{class_id}/quests/{quest_id}", status_code=204)

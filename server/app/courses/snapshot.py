@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session, defer
 
 from app.core.database import open_transaction
 from app.core.errors import NotFoundError, UnavailableError
+from app.core.import_versions import clear_import_versions
 from app.courses.content import COURSE_REFERENCE, CourseReference, get_subject_codes
 from app.courses.listing import CourseListing
 from app.courses.models import Course, Requirement
@@ -59,11 +60,13 @@ _build_lock = threading.Lock()
 def get_snapshot(session: Session) -> CatalogueSnapshot:
     """Return the current snapshot. While one request rebuilds it, others get the previous one."""
     global _snapshot
-    version = get_catalogue_version(session)
     previous = _snapshot
-    if previous is not None and (previous.version == version or _build_lock.locked()):
+    if previous and (previous.version == get_catalogue_version(session) or _build_lock.locked()):
         return previous
     with _build_lock:
+        # The snapshot must not pair a new version with the course reference of an old one.
+        clear_import_versions()
+        version = get_catalogue_version(session)
         if _snapshot is None or _snapshot.version != version:
             _snapshot = build_snapshot(session, version)
         return _snapshot

@@ -4,11 +4,13 @@ from sqlalchemy import select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
+from app.core.import_versions import cache_import_version, expire_import_versions
 from app.courses.models import CatalogueState
 
 STATE_ID = 1
 
 
+@cache_import_version
 def get_catalogue_version(session: Session) -> UUID | None:
     return session.scalar(select(CatalogueState.version))
 
@@ -25,3 +27,4 @@ def mark_catalogue_changed(session: Session, archive_digest: str | None = None) 
     session.execute(
         insert(CatalogueState).values(id=STATE_ID, **values).on_duplicate_key_update(**values)
     )
+    expire_import_versions(session)

@@ -1,6 +1,6 @@
 from collections.abc import Mapping, Sequence
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from app.core.errors import InvalidFieldError
@@ -10,9 +10,11 @@ from app.grades.models import Grade
 from app.grades.schemas import GradeEntry, GradeSheet, Qualification
 from app.users.models import User
 
+SELECT_GRADES = select(Grade).filter_by(user_id=bindparam("user_id")).order_by(Grade.position)
+
 
 def get_grades(session: Session, user: User) -> GradeSheet:
-    rows = session.scalars(select(Grade).where(Grade.user_id == user.id).order_by(Grade.position))
+    rows = session.scalars(SELECT_GRADES, {"user_id": user.id})
     entries = [GradeEntry.model_validate(row) for row in rows]
     return _build_sheet(entries, _index_qualifications(session) if entries else {})
 

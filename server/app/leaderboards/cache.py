@@ -4,8 +4,10 @@ import logging
 from collections.abc import Callable
 from contextlib import suppress
 from datetime import timedelta
+from threading import Lock
 from typing import TypeVar
 
+from cachetools import LRUCache, cached
 from pydantic import BaseModel, ValidationError
 from redis import RedisError
 
@@ -24,6 +26,11 @@ class Aggregate(BaseModel):
 AggregateT = TypeVar("AggregateT", bound=Aggregate)
 
 
+@cached(LRUCache(maxsize=64), lock=Lock())
+def _parse_aggregate(model: type[AggregateT], json_text: str) -> AggregateT:
+    return model.model_validate_json(json_text)
+
+
 def get_or_compute(
     name: str, model: type[AggregateT], max_age: timedelta, compute: Callable[[], AggregateT]
 ) -> AggregateT:
@@ -40,7 +47,7 @@ def get_or_compute(
     if stored_json is not None and not is_refresh_due:
         # An earlier release may have stored another shape.
         with suppress(ValidationError):
-            return model.model_validate_json(stored_json)
+            return _parse_aggregate(model, stored_json)
 
     aggregate = compute()
     with suppress(RedisError):

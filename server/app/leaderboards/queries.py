@@ -2,7 +2,7 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from pydantic import BaseModel, ConfigDict
-from sqlalchemy import ColumnElement, false, func, select
+from sqlalchemy import ColumnElement, bindparam, false, func, select
 from sqlalchemy.orm import Session
 
 from app.core.vocabulary import HOUSE_NAMES
@@ -15,6 +15,10 @@ from app.users.models import User
 
 TOP_PLAYER_COUNT = 50
 ONE_WEEK = timedelta(weeks=1)
+
+SELECT_SCORES = select(WeeklyScore.xp, WeeklyScore.statement_item_count).filter_by(
+    user_id=bindparam("user_id"), week_start=bindparam("week_start")
+)
 
 
 class TopPlayer(BaseModel):
@@ -66,8 +70,8 @@ def load_house_scores(session: Session, week_start: date) -> HouseScores:
 
 
 def get_player_score(session: Session, group: PlayerGroup, user_id: UUID, week_start: date) -> int:
-    statement = select(group.score_column).filter_by(user_id=user_id, week_start=week_start)
-    return session.scalar(statement) or 0
+    row = session.execute(SELECT_SCORES, {"user_id": user_id, "week_start": week_start}).first()
+    return 0 if row is None else int(getattr(row, group.score_column.key))
 
 
 def _build_conditions(group: PlayerGroup, week_start: date) -> list[ColumnElement[bool]]:

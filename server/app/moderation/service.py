@@ -15,6 +15,7 @@ from app.users.models import Role, User, UserStatus
 # A student who writes several worrying messages in a row causes one mail, not one for each.
 ALERT_INTERVAL = timedelta(minutes=15)
 RECORD_RETENTION = timedelta(days=365)
+IS_ACTIVE_MODERATOR = (User.role == Role.MODERATOR) & (User.status == UserStatus.ACTIVE)
 
 
 def open_flagged_item(
@@ -67,10 +68,9 @@ def escalate_item(session: Session, item: ModerationItem, now: datetime) -> None
 
 def list_moderators(session: Session, school_id: UUID | None) -> list[User]:
     """Return the active moderators of a school, or of the platform when `school_id` is None."""
-    statement = select(User).where(
-        User.school_id == school_id, User.role == Role.MODERATOR, User.status == UserStatus.ACTIVE
+    return list(
+        session.scalars(select(User).where(User.school_id == school_id, IS_ACTIVE_MODERATOR))
     )
-    return list(session.scalars(statement))
 
 
 def log_action(

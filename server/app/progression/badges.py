@@ -1,7 +1,7 @@
 from collections import defaultdict
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from app.core.signals import Signal
@@ -12,6 +12,8 @@ from app.progression.schemas import BadgeSummary, Unlock
 from app.users.models import User
 
 UnlocksByBadgeId = defaultdict[str, list[Unlock]]
+
+SELECT_BADGE_IDS = select(UserBadge.badge_id).filter_by(user_id=bindparam("user_id"))
 
 # A receiver appends the items of its domain that badges unlock.
 unlocks_requested = Signal[UnlocksByBadgeId]()
@@ -24,7 +26,7 @@ def collect_unlocks(session: Session) -> UnlocksByBadgeId:
 
 
 def get_earned_badge_ids(session: Session, user: User) -> set[str]:
-    return set(session.scalars(select(UserBadge.badge_id).filter_by(user_id=user.id)))
+    return set(session.scalars(SELECT_BADGE_IDS, {"user_id": user.id}).all())
 
 
 def list_unearned_badges(session: Session, user: User) -> list[BadgeContent]:
@@ -47,14 +49,9 @@ def award_reached_badges(session: Session, user: User, entry: LedgerEntry) -> li
     candidates = [
         badge
         for badge in list_unearned_badges(session, user)
-        if badge.rule.activity in (entry.kind, None)
+        if badge.rule.activity in (entry.kind, None) and badge.rule.ref_id in (entry.ref_id, None)
     ]
-    progress = load_player_progress(
-        session,
-        user,
-        {badge.rule.activity for badge in candidates if badge.rule.activity},
-        include_skills=bool(entry.skill_xp) and any(badge.rule.skill_level for badge in candidates),
-    )
+    progress = load_player_progress(session, user, (badge.rule for badge in candidates))
     reached_badges = [
         BadgeSummary.model_validate(badge)
         for badge in candidates

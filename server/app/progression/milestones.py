@@ -9,15 +9,16 @@ from pydantic import PositiveInt, model_validator
 from app.catalogue.reader import ContentModel
 from app.core.vocabulary import Skill
 from app.progression.rules import ActivityKind, compute_skill_level
+from app.users.ledger_totals import LedgerTotals
 
 
 @dataclass(frozen=True)
 class PlayerProgress:
     level: int
     streak_days: int
-    skill_xp: Mapping[Skill, int]
-    # The number of ledger entries, by kind and then by ref_id.
-    activity_counts: Mapping[ActivityKind, Mapping[str, int]]
+    totals: LedgerTotals
+    # The number of ledger entries of each kind and ref_id that a milestone names.
+    item_counts: Mapping[tuple[ActivityKind, str], int]
 
 
 class Milestone(ContentModel):
@@ -50,16 +51,18 @@ class Milestone(ContentModel):
     def measure_progress(self, progress: PlayerProgress) -> int:
         """Return the player's value on the scale of `target`."""
         if self.activity is not None:
-            counts = progress.activity_counts.get(self.activity, {})
             if self.ref_id is not None:
-                return counts.get(self.ref_id, 0)
-            return len(counts) if self.distinct else sum(counts.values())
+                return progress.item_counts.get((self.activity, self.ref_id), 0)
+            totals = progress.totals
+            counts = totals.distinct_counts if self.distinct else totals.entry_counts
+            return counts.get(self.activity, 0)
         if self.level is not None:
             return progress.level
         if self.streak is not None:
             return progress.streak_days
-        skills = [self.skill] if self.skill else list(Skill)
-        return max(compute_skill_level(progress.skill_xp.get(skill, 0)) for skill in skills)
+        skill_xp = progress.totals.skill_xp
+        xp = skill_xp.get(self.skill, 0) if self.skill else max(skill_xp.values(), default=0)
+        return compute_skill_level(xp)
 
     def is_reached(self, progress: PlayerProgress) -> bool:
         return self.measure_progress(progress) >= self.target

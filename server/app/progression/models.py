@@ -40,14 +40,6 @@ class LedgerEntry(Base):
     occurred_on: Mapped[date]
 
 
-class UserSkill(Base):
-    __tablename__ = "user_skills"
-
-    user_id: Mapped[UUID] = user_id_column(primary_key=True)
-    skill: Mapped[Skill] = mapped_column(primary_key=True)
-    xp: Mapped[int]
-
-
 class PassportEntry(Base):
     __tablename__ = "passport_entries"
 

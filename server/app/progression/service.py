@@ -6,9 +6,9 @@ Callers hold the user's row lock, which QueuedWrite, LockedStudent and lock_user
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
+from typing import TypeVar
 
-from sqlalchemy import func, select
-from sqlalchemy.dialects.mysql import insert
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from app.core.clock import to_uk_date
@@ -17,12 +17,15 @@ from app.core.signals import Signal
 from app.core.vocabulary import Skill
 from app.progression import rules
 from app.progression.badges import award_certificate, award_reached_badges
-from app.progression.models import TITLE_LENGTH, LedgerEntry, PassportEntry, UserSkill
-from app.progression.queries import build_player_stats, has_activity
+from app.progression.models import TITLE_LENGTH, LedgerEntry, PassportEntry
+from app.progression.queries import build_player_stats, has_activity, sum_daily_xp
 from app.progression.rules import ACTIVITY_RULES, ActivityKind, Streak
 from app.progression.schemas import BadgeSummary, Reward, SkillGain
 from app.progression.weekly_scores import add_weekly_score
+from app.users.ledger_totals import LedgerTotals
 from app.users.models import User
+
+KeyT = TypeVar("KeyT")
 
 STREAK_KINDS = [kind for kind, rule in ACTIVITY_RULES.items() if rule.counts_for_streak]
 
@@ -56,14 +59,15 @@ def record_activity(
     see `title`, so it must not contain the student's private writing.
     """
     rule = ACTIVITY_RULES[kind]
-    if rule.pays_once and has_activity(session, user.id, kind, ref_id):
+    is_repeat = has_activity(session, user.id, kind, ref_id)
+    if rule.pays_once and is_repeat:
         return None
 
     day = to_uk_date(occurred_at)
     xp = rule.xp if xp is None else xp
     coins = rule.coins if coins is None else coins
     if rule.daily_xp_cap is not None:
-        remaining_xp = rule.daily_xp_cap - _sum_daily_xp(session, user, kind, day)
+        remaining_xp = rule.daily_xp_cap - sum_daily_xp(session, user.id, kind, day)
         xp, coins = rules.apply_daily_cap(xp, coins, remaining_xp)
     if skills is None:
         skills = [rule.skill] if rule.skill else []
@@ -84,6 +88,7 @@ def record_activity(
     previous_level = rules.compute_level(user.xp)
     if rule.counts_for_streak:
         _update_streak(session, user, day)
+    user.ledger_totals = _add_to_totals(user.ledger_totals, entry, is_repeat)
     _post_entry(session, user, entry)
     if rule.stamps_passport:
         _stamp_passport(session, entry)
@@ -149,21 +154,20 @@ def _post_entry(session: Session, user: User, entry: LedgerEntry) -> None:
     session.add(entry)
     user.xp += entry.xp
     user.coins += entry.coins
-    for skill, xp in entry.skill_xp.items():
-        session.execute(
-            insert(UserSkill)
-            .values(user_id=user.id, skill=skill, xp=xp)
-            .on_duplicate_key_update(xp=UserSkill.xp + xp)
-        )
     if entry.xp > 0:
         add_weekly_score(session, user, entry)
 
 
-def _sum_daily_xp(session: Session, user: User, kind: ActivityKind, day: date) -> int:
-    statement = select(func.sum(LedgerEntry.xp)).where(
-        LedgerEntry.user_id == user.id, LedgerEntry.occurred_on == day, LedgerEntry.kind == kind
+def _add_to_totals(totals: LedgerTotals, entry: LedgerEntry, is_repeat: bool) -> LedgerTotals:
+    return LedgerTotals(
+        skill_xp=_add_counts(totals.skill_xp, entry.skill_xp),
+        entry_counts=_add_counts(totals.entry_counts, {entry.kind: 1}),
+        distinct_counts=_add_counts(totals.distinct_counts, {entry.kind: 0 if is_repeat else 1}),
     )
-    return int(session.scalar(statement) or 0)
+
+
+def _add_counts(counts: dict[KeyT, int], increments: dict[KeyT, int]) -> dict[KeyT, int]:
+    return counts | {key: counts.get(key, 0) + value for key, value in increments.items()}
 
 
 def _update_streak(session: Session, user: User, day: date) -> None:

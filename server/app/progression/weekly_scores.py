@@ -10,24 +10,28 @@ from app.progression.models import LedgerEntry, WeeklyScore
 from app.progression.rules import ActivityKind
 from app.users.models import User, UserStatus
 
+GROUP_COLUMN_NAMES = ("house_id", "school_id", "region_code", "is_hidden")
+
+_insert_score = insert(WeeklyScore)
+UPSERT_SCORE = _insert_score.on_duplicate_key_update(
+    xp=WeeklyScore.xp + _insert_score.inserted.xp,
+    statement_item_count=(
+        WeeklyScore.statement_item_count + _insert_score.inserted.statement_item_count
+    ),
+    **{name: _insert_score.inserted[name] for name in GROUP_COLUMN_NAMES},
+).execution_options(dml_strategy="raw")
+
 
 def add_weekly_score(session: Session, user: User, entry: LedgerEntry) -> None:
-    groups = _get_groups(user)
-    item_count = 1 if entry.kind == ActivityKind.STATEMENT_CHALLENGE_ITEM else 0
     session.execute(
-        insert(WeeklyScore)
-        .values(
-            user_id=user.id,
-            week_start=get_uk_week_start(entry.occurred_at),
-            xp=entry.xp,
-            statement_item_count=item_count,
-            **groups,
-        )
-        .on_duplicate_key_update(
-            xp=WeeklyScore.xp + entry.xp,
-            statement_item_count=WeeklyScore.statement_item_count + item_count,
-            **groups,
-        )
+        UPSERT_SCORE,
+        {
+            "user_id": user.id,
+            "week_start": get_uk_week_start(entry.occurred_at),
+            "xp": entry.xp,
+            "statement_item_count": int(entry.kind == ActivityKind.STATEMENT_CHALLENGE_ITEM),
+            **_get_groups(user),
+        },
     )
 
 

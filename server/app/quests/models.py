@@ -33,3 +33,7 @@ class ClassQuest(Base):
     @property
     def period(self) -> Period:
         return Period(self.created_at, get_day_period(self.due_on).end)
+
+    @property
+    def target_count(self) -> int:
+        return sum(goal.count for goal in self.goals)

@@ -15,7 +15,7 @@ EVIDENCE_COUNT = 8
 
 def build_garden(session: Session, user: User) -> SkillsGarden:
     garden = session.get(Garden, user.id)
-    skill_xp = get_skill_xp(session, user.id)
+    skill_xp = get_skill_xp(user)
     return SkillsGarden(
         theme=garden.theme if garden else GardenTheme.GARDEN,
         max_level=MAX_SKILL_LEVEL,

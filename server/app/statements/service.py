@@ -48,7 +48,9 @@ def save_statement(
             "statement_too_long",
             f"Your statement is {excess_count:,} characters over the limit.",
         )
-    revision = advance_revision(get_statement(session, user.id).revision, save.base_revision)
+    # The session holds objects weakly, so this reference saves `merge` a second read.
+    stored = session.get(Statement, user.id)
+    revision = advance_revision(stored.revision if stored else INITIAL_REVISION, save.base_revision)
     session.merge(Statement(user_id=user.id, revision=revision, updated_at=occurred_at, **answers))
     return revision
 

@@ -20,10 +20,10 @@ def list_unmet_requirements(
 ) -> dict[str, BadgeRequirement]:
     """Return the requirement of each badge that `user` has not earned, by badge id."""
     badges = list_unearned_badges(session, user)
-    kinds = {badge.rule.activity for badge in badges if badge.rule.activity}
+    progress = load_player_progress(session, user, (badge.rule for badge in badges))
     # The stored streak outlives a gap until the next activity resets it.
     streak_days = build_player_stats(user, to_uk_date(now)).streak_days
-    progress = replace(load_player_progress(session, user, kinds), streak_days=streak_days)
+    progress = replace(progress, streak_days=streak_days)
     return {
         badge.id: BadgeRequirement(
             description=badge.description,

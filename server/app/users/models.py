@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, MappedColumn, mapped_column
 from app.core.tables import Base, PydanticJson
 from app.core.vocabulary import Region
 from app.users.avatar import DEFAULT_AVATAR, Avatar
+from app.users.ledger_totals import LedgerTotals
 
 EMAIL_LENGTH = 254
 USERNAME_LENGTH = 30
@@ -63,6 +64,9 @@ class User(Base):
     # Totals of the ledger. Only app.progression writes them.
     xp: Mapped[int] = mapped_column(default=0)
     coins: Mapped[int] = mapped_column(default=0)
+    ledger_totals: Mapped[LedgerTotals] = mapped_column(
+        PydanticJson(LedgerTotals), default=LedgerTotals
+    )
     streak_days: Mapped[int] = mapped_column(default=0)
     last_active_date: Mapped[date | None]
 

@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from app.core.errors import ForbiddenError
@@ -9,6 +9,9 @@ from app.core.security import AccessClaims, InvalidTokenError
 from app.core.signals import Signal
 from app.users.display_names import generate_display_name
 from app.users.models import Role, User, UserStatus
+
+SELECT_USER = select(User).where(User.id == bindparam("user_id"))
+LOCK_USER = SELECT_USER.with_for_update().execution_options(populate_existing=True)
 
 # Sent when a user must be signed out on every device.
 access_revoked = Signal[User]()
@@ -53,12 +56,12 @@ def find_user_by_email(session: Session, email: str) -> User | None:
 
 def lock_user(session: Session, user_id: UUID) -> User | None:
     """Load a user with a row lock, which serialises all writes to that user's data."""
-    return session.get(User, user_id, with_for_update=True, populate_existing=True)
+    return session.scalar(LOCK_USER, {"user_id": user_id})
 
 
 def authenticate_user(session: Session, claims: AccessClaims, *, lock: bool = False) -> User:
     """Return the user of an access token, who may still be waiting for consent."""
-    user = lock_user(session, claims.user_id) if lock else session.get(User, claims.user_id)
+    user = session.scalar(LOCK_USER if lock else SELECT_USER, {"user_id": claims.user_id})
     if (
         user is None
         or user.status == UserStatus.DISABLED

@@ -7,18 +7,23 @@ from typing import Annotated, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, FastAPI, Header, Request, Response
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from app.core.clock import Now
 from app.core.database import DatabaseSession
 from app.core.errors import InvalidInputError
 from app.progression.schemas import WriteResponse
-from app.users.dependencies import LockedStudent
+from app.users.dependencies import Claims, lock_student
 from app.users.models import User
 from app.writes.models import IdempotencyRecord
 from app.writes.rules import resolve_occurred_at
 
 ResponseT = TypeVar("ResponseT", bound=WriteResponse)
+
+SELECT_RECORD = select(IdempotencyRecord.operation, IdempotencyRecord.response_json).filter_by(
+    user_id=bindparam("user_id"), key=bindparam("key")
+)
 
 
 class AlreadyAppliedError(Exception):
@@ -58,16 +63,17 @@ class Write:
 
 def begin_write(
     request: Request,
-    user: LockedStudent,
+    claims: Claims,
     session: DatabaseSession,
     now: Now,
     key: Annotated[UUID, Header(alias="Idempotency-Key")],
     device_time: Annotated[str, Header(alias="Occurred-At")],
     device_send_time: Annotated[str | None, Header(alias="Sent-At")] = None,
 ) -> Write:
+    user = lock_student(claims, session)
     operation = request.scope["endpoint"].__name__
     # The record is read under the user's lock and inserted last: inserting it first deadlocks.
-    record = session.get(IdempotencyRecord, (user.id, key))
+    record = session.execute(SELECT_RECORD, {"user_id": user.id, "key": key}).first()
     if record is None:
         occurred_at = resolve_occurred_at(device_time, device_send_time, now)
         return Write(session, user, occurred_at, now, key, operation)

@@ -65,7 +65,7 @@ def test_skills_share_the_xp(session: Session, user: User) -> None:
     skills = [Skill.EMPATHY, Skill.TEAMWORK]
     record_activity(session, user, PROGRAMME, "nhs", "NHS", START_TIME, xp=101, skills=skills)
 
-    skill_xp = get_skill_xp(session, user.id)
+    skill_xp = get_skill_xp(user)
 
     assert (skill_xp[Skill.EMPATHY], skill_xp[Skill.TEAMWORK]) == (51, 50)
 

@@ -58,7 +58,18 @@ def test_every_total_equals_the_sum_of_the_entries(session, actions):
     skill_xp = sum((Counter(entry.skill_xp) for entry in entries), Counter())
     assert user.xp == sum(weekly_xp) == sum(entry.xp for entry in entries)
     assert user.coins == sum(entry.coins for entry in entries) >= 0
-    assert Counter(get_skill_xp(session, user.id)) == skill_xp
+    assert Counter(get_skill_xp(user)) == skill_xp
+
+
+@few_examples
+@given(ACTIONS)
+def test_the_stored_counts_equal_the_counts_of_the_entries(session, actions):
+    user, entries = apply_actions(session, actions)
+    session.refresh(user)
+
+    activities = [(item.kind, item.ref_id) for item in entries if item.kind != "coins_spent"]
+    assert user.ledger_totals.entry_counts == Counter(kind for kind, _ in activities)
+    assert user.ledger_totals.distinct_counts == Counter(kind for kind, _ in set(activities))
 
 
 @few_examples

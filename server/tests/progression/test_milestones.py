@@ -6,12 +6,17 @@ from pydantic import ValidationError
 from app.core.vocabulary import Skill
 from app.progression.milestones import Milestone, PlayerProgress
 from app.progression.rules import ActivityKind, compute_level, compute_skill_level
+from app.users.ledger_totals import LedgerTotals
 
 PROGRESS = PlayerProgress(
     level=4,
     streak_days=6,
-    skill_xp={Skill.EMPATHY: 450},
-    activity_counts={ActivityKind.ARCADE_GAME_PLAYED: {"who-am-i": 4, "cv-doctor": 1}},
+    totals=LedgerTotals(
+        skill_xp={Skill.EMPATHY: 450},
+        entry_counts={ActivityKind.ARCADE_GAME_PLAYED: 5},
+        distinct_counts={ActivityKind.ARCADE_GAME_PLAYED: 2},
+    ),
+    item_counts={(ActivityKind.ARCADE_GAME_PLAYED, "who-am-i"): 4},
 )
 
 

@@ -1,4 +1,3 @@
-from collections import Counter
 from datetime import date, timedelta
 from typing import Any
 from uuid import uuid4
@@ -7,7 +6,8 @@ from sqlalchemy.orm import Session
 
 from app.progression.rules import ActivityKind
 from app.quests.content import QUESTS
-from app.quests.rules import Activity, History, select_daily_quests
+from app.quests.rules import History, select_daily_quests
+from app.users.ledger_totals import LedgerTotals
 from tests.progression.factories import create_activity
 from tests.quests.factories import get_quest, list_quests
 from tests.support.client import UserClient
@@ -98,7 +98,7 @@ def test_a_claim_just_after_midnight_is_paid(
 
 
 def test_only_a_pet_owner_is_asked_to_feed_a_pet(session: Session) -> None:
-    owner_history = History(Counter([Activity(ActivityKind.PET_ADOPTED, "")]))
+    owner_history = History(LedgerTotals(entry_counts={ActivityKind.PET_ADOPTED: 1}))
 
     assert ActivityKind.PET_FED not in collect_goal_kinds(session, History())
     assert ActivityKind.PET_FED in collect_goal_kinds(session, owner_history)
@@ -107,6 +107,6 @@ def test_only_a_pet_owner_is_asked_to_feed_a_pet(session: Session) -> None:
 def test_no_lesson_is_asked_for_once_all_are_finished(session: Session) -> None:
     kind = ActivityKind.LESSON_COMPLETED
     lesson_count = QUESTS.get(session).supply[kind]
-    history = History(Counter(Activity(kind, str(index)) for index in range(lesson_count)))
+    history = History(LedgerTotals(entry_counts={kind: lesson_count}))
 
     assert kind not in collect_goal_kinds(session, history)
