@@ -11,11 +11,12 @@ from app.account.schemas import (
 from app.auth.schemas import SignInResponse
 from app.core.clock import Now
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.progression.schemas import WriteResponse
 from app.users.dependencies import Claims, CurrentStudent, SignedInUser
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(prefix="/account")
+router = APIRouter(prefix="/account", route_class=TransactionRoute)
 
 
 @router.get("/settings", tags=["settings"])

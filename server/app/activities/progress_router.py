@@ -8,12 +8,13 @@ from app.activities.schemas import (
 )
 from app.core.database import DatabaseSession
 from app.core.pagination import Page
+from app.core.routing import TransactionRoute
 from app.progression.schemas import WriteResponse
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
 # With a tag of its own, a saved step does not make the app fetch the catalogue again.
-router = APIRouter(tags=["activity-progress"])
+router = APIRouter(tags=["activity-progress"], route_class=TransactionRoute)
 
 
 @router.get("/activity-states")

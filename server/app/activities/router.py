@@ -14,9 +14,10 @@ from app.careers.service import get_career
 from app.core.clock import Now
 from app.core.database import DatabaseSession
 from app.core.pagination import Page
+from app.core.routing import TransactionRoute
 from app.users.dependencies import CurrentStudent
 
-router = APIRouter(tags=["activities"])
+router = APIRouter(tags=["activities"], route_class=TransactionRoute)
 
 
 @router.get("/programmes")

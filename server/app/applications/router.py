@@ -4,11 +4,12 @@ from app.applications import service
 from app.applications.schemas import ChoiceCreate, ChoiceUpdate, CourseApplication
 from app.core.clock import Now
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.progression.schemas import WriteResponse
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(prefix="/choices", tags=["choices"])
+router = APIRouter(prefix="/choices", tags=["choices"], route_class=TransactionRoute)
 
 
 @router.get("")

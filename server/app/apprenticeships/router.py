@@ -6,6 +6,7 @@ from app.apprenticeships import service
 from app.apprenticeships.schemas import ApprenticeshipDetails, ApprenticeshipSummary
 from app.core.database import DatabaseSession
 from app.core.pagination import MAX_OFFSET, Page, PageRange
+from app.core.routing import TransactionRoute
 from app.progression.schemas import WriteResponse
 from app.users.dependencies import CurrentUser
 from app.writes.dependencies import QueuedWrite
@@ -13,7 +14,7 @@ from app.writes.dependencies import QueuedWrite
 # Above the number of standards in England, so that the app can store the list from one response.
 MAX_PAGE_SIZE = 1000
 
-router = APIRouter(tags=["apprenticeships"])
+router = APIRouter(tags=["apprenticeships"], route_class=TransactionRoute)
 
 
 @router.get("/apprenticeships")

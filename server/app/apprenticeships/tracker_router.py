@@ -5,11 +5,16 @@ from fastapi import APIRouter
 from app.apprenticeships import tracker
 from app.apprenticeships.schemas import ApprenticeshipApplicationRequest, TrackedApplicationList
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.progression.schemas import WriteResponse
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(prefix="/apprenticeship-applications", tags=["apprenticeship-tracker"])
+router = APIRouter(
+    prefix="/apprenticeship-applications",
+    tags=["apprenticeship-tracker"],
+    route_class=TransactionRoute,
+)
 
 
 @router.get("")

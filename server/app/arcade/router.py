@@ -6,10 +6,11 @@ from app.arcade.game_content import ArcadeContent
 from app.arcade.schemas import ArcadePlay, ArcadePlayResponse, ArcadeProgress
 from app.core.clock import Now
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(prefix="/arcade", tags=["arcade"])
+router = APIRouter(prefix="/arcade", tags=["arcade"], route_class=TransactionRoute)
 
 
 @router.get("/content")

@@ -9,10 +9,11 @@ from app.assessments.schemas import (
 )
 from app.core.database import DatabaseSession
 from app.core.pagination import Page, Pagination
+from app.core.routing import TransactionRoute
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(tags=["assessments"])
+router = APIRouter(tags=["assessments"], route_class=TransactionRoute)
 
 
 @router.get("/assessment-scenarios")

@@ -8,6 +8,7 @@ from fastapi.responses import HTMLResponse
 from app.auth.password_reset import complete_reset, find_reset
 from app.core.clock import Now
 from app.core.database import DatabaseSession, run_in_transaction
+from app.core.routing import TransactionRoute
 from app.core.security import hash_password
 from app.pages.password_form import check_password_form, render_password_form
 from app.pages.rendering import render_expired_link, render_message
@@ -15,7 +16,7 @@ from app.pages.rendering import render_expired_link, render_message
 FORM_TITLE = "Choose a new password"
 EXPIRED_ADVICE = "Open Someday Isles and ask for a new one from the sign-in screen."
 
-router = APIRouter(prefix="/password-reset", include_in_schema=False)
+router = APIRouter(prefix="/password-reset", include_in_schema=False, route_class=TransactionRoute)
 
 
 @router.get("/{token}")

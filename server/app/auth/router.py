@@ -15,10 +15,11 @@ from app.auth.schemas import (
 from app.core.clock import Now
 from app.core.database import DatabaseSession, run_in_transaction
 from app.core.rate_limits import ClientAddress
+from app.core.routing import TransactionRoute
 from app.core.security import InvalidTokenError
 from app.profiles.schemas import SchoolIdentity
 
-router = APIRouter(prefix="/auth", tags=["auth"])
+router = APIRouter(prefix="/auth", tags=["auth"], route_class=TransactionRoute)
 
 
 @router.post("/age-check")

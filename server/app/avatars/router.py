@@ -4,12 +4,13 @@ from app.avatars import service
 from app.avatars.schemas import AvatarStudio
 from app.core.clock import Now
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.progression.schemas import WriteResponse
 from app.users.avatar import Avatar
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(prefix="/avatar-studio", tags=["avatars"])
+router = APIRouter(prefix="/avatar-studio", tags=["avatars"], route_class=TransactionRoute)
 
 
 @router.get("")

@@ -4,10 +4,11 @@ from app.business import service
 from app.business.schemas import BusinessPortfolio, SavedPortfolio
 from app.core.database import DatabaseSession
 from app.core.documents import Document, DocumentSave
+from app.core.routing import TransactionRoute
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(tags=["business"])
+router = APIRouter(tags=["business"], route_class=TransactionRoute)
 
 
 @router.get("/business")

@@ -6,11 +6,12 @@ from app.careers import service
 from app.careers.schemas import CareerProfile, CareerSummary, SectorSummary
 from app.core.database import DatabaseSession
 from app.core.pagination import Page, Pagination
+from app.core.routing import TransactionRoute
 from app.progression.schemas import WriteResponse
 from app.users.dependencies import CurrentUser
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(tags=["careers"])
+router = APIRouter(tags=["careers"], route_class=TransactionRoute)
 
 
 @router.get("/sectors")

@@ -38,9 +38,13 @@ class ContentDocument(Generic[ContentT]):
         self._adapter = TypeAdapter(content_type)
         self._cache: tuple[str, ContentT] | None = None
 
+    def get_checksum(self, session: Session) -> str | None:
+        """Return the key for a cache of values that derive from the content."""
+        return _get_checksums(session).get(self.name)
+
     def get(self, session: Session) -> ContentT:
         """Return the imported content. It is shared between requests: do not mutate it."""
-        checksum = _get_checksums(session).get(self.name)
+        checksum = self.get_checksum(session)
         if checksum is None:
             raise UnavailableError("content_missing", "This isn't ready yet. Try again later.")
         if self._cache is None or self._cache[0] != checksum:

@@ -7,9 +7,10 @@ from app.chat.models import RoomId
 from app.chat.schemas import ChatMessageView, ChatReactionChoice, NewChatMessage, SentChatMessage
 from app.core.clock import Now
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.users.dependencies import CurrentStudent, LockedStudent
 
-router = APIRouter(prefix="/chat", tags=["chat-posting"])
+router = APIRouter(prefix="/chat", tags=["chat-posting"], route_class=TransactionRoute)
 
 
 @router.post("/rooms/{room_id}/messages", status_code=201)

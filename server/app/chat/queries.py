@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, and_, bindparam, exists, func, or_, select
+from sqlalchemy import Row, Select, and_, bindparam, exists, func, or_, select
 from sqlalchemy.orm import Bundle, Session
 
 from app.chat.models import (
@@ -50,7 +50,7 @@ IS_READABLE = or_(
         ~exists().where(ChatReport.user_id == VIEWER_ID, ChatReport.message_id == ChatMessage.id),
     ),
 )
-SELECT_MESSAGES = select(
+SELECT_MESSAGES: Select[int, RoomId, str, MessageState, datetime, Any] = select(
     ChatMessage.id,
     ChatMessage.room_id,
     ChatMessage.text,

@@ -19,12 +19,13 @@ from app.chat.schemas import (
 from app.core.clock import Now
 from app.core.database import DatabaseSession
 from app.core.pagination import Page, Pagination
+from app.core.routing import TransactionRoute
 from app.realtime.sockets import serve_socket
 from app.users.dependencies import CurrentStudent, SignedInUser
 from app.users.models import Role, User
 from app.users.service import authorize_user
 
-router = APIRouter(prefix="/chat", tags=["chat"])
+router = APIRouter(prefix="/chat", tags=["chat"], route_class=TransactionRoute)
 
 
 async def get_staff_member(user: SignedInUser) -> User:

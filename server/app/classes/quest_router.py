@@ -7,11 +7,12 @@ from app.classes.access import OwnClass
 from app.classes.schemas import ClassQuestReport
 from app.core.clock import Now
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.quests import assignments
 from app.quests.schemas import ClassQuestList, ClassQuestRequest, QuestOptions
 from app.users.dependencies import CurrentTeacher
 
-router = APIRouter(tags=["class-quests"])
+router = APIRouter(tags=["class-quests"], route_class=TransactionRoute)
 
 
 @router.get("/quest-options")

@@ -7,9 +7,10 @@ from app.classes.access import OwnClass
 from app.classes.schemas import RosterPreview, RosterRequest, SignInCards
 from app.core.clock import Now
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.users.dependencies import Claims
 
-router = APIRouter(prefix="/classes/{class_id}", tags=["classes"])
+router = APIRouter(prefix="/classes/{class_id}", tags=["classes"], route_class=TransactionRoute)
 
 
 @router.post("/roster-preview")

@@ -12,9 +12,10 @@ from app.classes.schemas import (
 )
 from app.core.clock import Now
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.users.dependencies import CurrentTeacher
 
-router = APIRouter(prefix="/classes", tags=["classes"])
+router = APIRouter(prefix="/classes", tags=["classes"], route_class=TransactionRoute)
 
 
 @router.get("")

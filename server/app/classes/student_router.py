@@ -8,10 +8,11 @@ from app.classes.activity_record import export_activity_record
 from app.classes.schemas import ActivityRecordFile, ClassAssignment, SignInCards, StudentRecord
 from app.core.clock import Now
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.membership.schemas import StudentName
 from app.users.dependencies import Claims, CurrentTeacher
 
-router = APIRouter(prefix="/students/{student_id}", tags=["classes"])
+router = APIRouter(prefix="/students/{student_id}", tags=["classes"], route_class=TransactionRoute)
 
 
 @router.get("")

@@ -8,12 +8,13 @@ from fastapi.responses import HTMLResponse
 from app.consent import service
 from app.core.clock import Now
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.pages.rendering import render_expired_link, render_message, render_page
 
 EXPIRED_ADVICE = "If your child is still waiting, they can send you a new link from the app."
 CLOSED_ADVICE = "The account that it belonged to is already closed."
 
-router = APIRouter(include_in_schema=False)
+router = APIRouter(include_in_schema=False, route_class=TransactionRoute)
 
 
 @router.get("/consent/{token}")

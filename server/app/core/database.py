@@ -2,6 +2,7 @@ import asyncio
 import logging
 from collections.abc import AsyncIterator, Callable, Iterator
 from contextlib import contextmanager
+from contextvars import ContextVar
 from functools import cache
 from typing import Annotated, Concatenate, ParamSpec, TypeVar
 
@@ -20,6 +21,8 @@ CONNECT_TIMEOUT_SECONDS = 5
 
 Parameters = ParamSpec("Parameters")
 ResultT = TypeVar("ResultT")
+
+request_session: ContextVar[Session | None] = ContextVar("request_session", default=None)
 
 
 @cache
@@ -70,12 +73,17 @@ def _commit_and_close(session: Session) -> None:
 async def get_session() -> AsyncIterator[Session]:
     async with get_connection_semaphore():
         session = create_session()
+        request_session.set(session)
         try:
             yield session
         except BaseException:
             await run_in_threadpool(session.close)
             raise
-        await run_in_threadpool(_commit_and_close, session)
+        finally:
+            request_session.set(None)
+        # TransactionRoute has already committed the work of a synchronous endpoint.
+        if session.in_transaction():
+            await run_in_threadpool(_commit_and_close, session)
 
 
 # With the default scope the response is sent before the commit, so a failed commit returns 200.

@@ -7,7 +7,7 @@ import secrets
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -93,10 +93,17 @@ def create_access_token(claims: AccessClaims, now: datetime) -> str:
 
 
 def decode_access_token(token: str, now: datetime) -> AccessClaims:
-    payload = verify_claims(token, ["sub", "ver", "exp"])
-    if payload["exp"] <= now.timestamp():
+    claims, expiry_timestamp = _verify_access_token(token)
+    if expiry_timestamp <= now.timestamp():
         raise InvalidTokenError
-    return AccessClaims(UUID(payload["sub"]), payload["ver"])
+    return claims
+
+
+# Only valid signatures are cached. Expiry and revocation are checked on every request.
+@lru_cache(maxsize=4096)
+def _verify_access_token(token: str) -> tuple[AccessClaims, int]:
+    payload = verify_claims(token, ["sub", "ver", "exp"])
+    return AccessClaims(UUID(payload["sub"]), payload["ver"]), payload["exp"]
 
 
 def generate_token() -> str:

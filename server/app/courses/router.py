@@ -7,6 +7,7 @@ from fastapi import APIRouter, FastAPI, Query
 
 from app.core.database import DatabaseSession
 from app.core.pagination import Page
+from app.core.routing import TransactionRoute
 from app.courses import details, service
 from app.courses.schemas import (
     ComparisonRequest,
@@ -30,7 +31,7 @@ async def preload_courses(app: FastAPI) -> AsyncIterator[None]:
     thread.join()
 
 
-router = APIRouter(tags=["courses"], lifespan=preload_courses)
+router = APIRouter(tags=["courses"], lifespan=preload_courses, route_class=TransactionRoute)
 
 
 @router.get("/courses")

@@ -3,13 +3,14 @@ from fastapi import APIRouter
 from app.core.clock import Now
 from app.core.database import DatabaseSession
 from app.core.documents import DocumentSave
+from app.core.routing import TransactionRoute
 from app.cv import service, suggestions
 from app.cv.schemas import CvContent, CvDocument, CvSuggestion, CvSuggestionRequest, SavedCv
 from app.integrations.language_model import Provider
 from app.users.dependencies import Claims, CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(prefix="/cv", tags=["cv"])
+router = APIRouter(prefix="/cv", tags=["cv"], route_class=TransactionRoute)
 
 
 @router.get("")

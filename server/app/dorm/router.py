@@ -4,6 +4,7 @@ from fastapi import APIRouter, Path
 
 from app.core.clock import Now
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.dorm import service
 from app.dorm.rules import SLOT_COUNT
 from app.dorm.schemas import DecorationPurchase, Dorm, SlotAssignment
@@ -11,7 +12,7 @@ from app.progression.schemas import WriteResponse
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(prefix="/dorm", tags=["dorm"])
+router = APIRouter(prefix="/dorm", tags=["dorm"], route_class=TransactionRoute)
 
 
 @router.get("")

@@ -2,13 +2,14 @@ from fastapi import APIRouter
 
 from app.core.database import DatabaseSession
 from app.core.pagination import Page
+from app.core.routing import TransactionRoute
 from app.employers import questions, service
 from app.employers.schemas import Booth, BoothQuestionInput, BoothQuestionList
 from app.progression.schemas import WriteResponse
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(tags=["employers"])
+router = APIRouter(tags=["employers"], route_class=TransactionRoute)
 
 
 @router.get("/employers")

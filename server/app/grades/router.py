@@ -1,13 +1,14 @@
 from fastapi import APIRouter
 
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.grades import service
 from app.grades.content import QUALIFICATIONS
 from app.grades.schemas import GradeSheet, GradesRequest, QualificationCatalogue, SavedGradeSheet
 from app.users.dependencies import CurrentStudent, CurrentUser
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(tags=["grades"])
+router = APIRouter(tags=["grades"], route_class=TransactionRoute)
 
 
 @router.get("/qualifications")

@@ -2,12 +2,13 @@ from fastapi import APIRouter
 
 from app.core.clock import Now
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.guide import service
 from app.guide.schemas import GuideConversation, GuideExchange, GuideMessageRequest
 from app.integrations.language_model import Provider
 from app.users.dependencies import Claims, CurrentStudent, LockedStudent
 
-router = APIRouter(prefix="/guide/messages", tags=["guide"])
+router = APIRouter(prefix="/guide/messages", tags=["guide"], route_class=TransactionRoute)
 
 
 @router.get("")

@@ -4,9 +4,10 @@ from sqlalchemy import select
 
 from app.core.database import DatabaseSession
 from app.core.redis import get_redis
+from app.core.routing import TransactionRoute
 from app.core.schemas import ApiModel
 
-router = APIRouter(tags=["health"])
+router = APIRouter(tags=["health"], route_class=TransactionRoute)
 
 
 class Health(ApiModel):

@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from app.core.database import DatabaseSession
 from app.core.pagination import Pagination
+from app.core.routing import TransactionRoute
 from app.interviews import service
 from app.interviews.schemas import (
     InterviewAnswer,
@@ -12,7 +13,7 @@ from app.interviews.schemas import (
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(tags=["interviews"])
+router = APIRouter(tags=["interviews"], route_class=TransactionRoute)
 
 
 @router.get("/interview-formats")

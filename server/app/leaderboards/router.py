@@ -5,6 +5,7 @@ from sqlalchemy.orm import Session
 
 from app.core.clock import Now
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.leaderboards.live import list_topics
 from app.leaderboards.schemas import Board, Leaderboard
 from app.leaderboards.service import build_leaderboard
@@ -13,7 +14,7 @@ from app.users.dependencies import CurrentStudent
 from app.users.models import Role, User
 from app.users.service import authorize_user
 
-router = APIRouter(prefix="/leaderboards", tags=["leaderboards"])
+router = APIRouter(prefix="/leaderboards", tags=["leaderboards"], route_class=TransactionRoute)
 
 
 @router.get("/{board}")

@@ -1,11 +1,12 @@
 from fastapi import APIRouter
 
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.league_tables import service
 from app.league_tables.schemas import LeagueTable
 from app.users.dependencies import CurrentUser
 
-router = APIRouter(tags=["league-tables"])
+router = APIRouter(tags=["league-tables"], route_class=TransactionRoute)
 
 
 @router.get("/league-tables/{subject_code}")

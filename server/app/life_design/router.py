@@ -3,13 +3,14 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.life_design import service
 from app.life_design.schemas import LetterList, LetterRequest, LetterResponse, LifeDesignQuestions
 from app.progression.schemas import WriteResponse
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(tags=["life-design"])
+router = APIRouter(tags=["life-design"], route_class=TransactionRoute)
 
 
 @router.get("/life-design/questions")

@@ -1,13 +1,14 @@
 from fastapi import APIRouter
 
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.matching import service
 from app.matching.content import INTEREST_CARDS
 from app.matching.schemas import CareerMatches, InterestQuiz, InterestQuizRequest, SavedInterestQuiz
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(tags=["matching"])
+router = APIRouter(tags=["matching"], route_class=TransactionRoute)
 
 
 @router.get("/interest-quiz")

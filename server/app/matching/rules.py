@@ -4,6 +4,7 @@ from collections import Counter
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import cached_property
 from statistics import correlation, fmean
 
 MATCH_COUNT = 8
@@ -50,6 +51,15 @@ class Candidate:
     sector_id: str
     scores: InterestScores
 
+    @cached_property
+    def ordered_scores(self) -> list[float]:
+        return [self.scores[interest] for interest in Interest]
+
+    @cached_property
+    def main_interests(self) -> list[Interest]:
+        top_interests = find_top_interests(self.scores)
+        return [key for key in top_interests if self.scores[key] >= MIN_CAREER_INTEREST_SCORE]
+
 
 @dataclass(frozen=True)
 class Match:
@@ -90,14 +100,12 @@ def rank_careers(scores: InterestScores, candidates: Iterable[Candidate]) -> lis
     says yes.
     """
     top_interests = find_top_interests(scores)
+    ordered_scores = [scores[interest] for interest in Interest]
     matches = []
     for candidate in candidates:
-        shared_interests = _find_shared_interests(top_interests, candidate.scores)
+        shared_interests = [key for key in candidate.main_interests if key in top_interests]
         if shared_interests:
-            fit = correlation(
-                [scores[interest] for interest in Interest],
-                [candidate.scores[interest] for interest in Interest],
-            )
+            fit = correlation(ordered_scores, candidate.ordered_scores)
             matches.append(Match(candidate.career_id, candidate.sector_id, fit, shared_interests))
     return sorted(matches, key=lambda match: (-match.correlation, match.career_id))
 
@@ -111,16 +119,6 @@ def select_surprises(ranking: Sequence[Match], best_matches: Sequence[Match]) ->
     listed_sector_ids = {match.sector_id for match in best_matches}
     remaining_matches = [match for match in ranking if match.sector_id not in listed_sector_ids]
     return _select_across_sectors(remaining_matches, SURPRISE_COUNT, max_per_sector=1)
-
-
-def _find_shared_interests(
-    top_interests: Sequence[Interest], career_scores: InterestScores
-) -> list[Interest]:
-    return [
-        interest
-        for interest in find_top_interests(career_scores)
-        if interest in top_interests and career_scores[interest] >= MIN_CAREER_INTEREST_SCORE
-    ]
 
 
 def _select_across_sectors(

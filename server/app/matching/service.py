@@ -2,11 +2,14 @@ from collections import Counter
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from threading import Lock
 from uuid import UUID
 
+from cachetools import LRUCache, cached
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from app.careers.content import CAREER_LIST
 from app.careers.service import get_career, list_careers, summarize_careers
 from app.core.errors import InvalidInputError
 from app.matching import rules
@@ -86,6 +89,7 @@ def count_top_interests(session: Session, user_ids: Collection[UUID]) -> list[In
     return [InterestCount(key, counts[key]) for key in ranked_interests if counts[key]]
 
 
+@cached(LRUCache(maxsize=1), key=CAREER_LIST.get_checksum, lock=Lock())
 def _list_candidates(session: Session) -> list[Candidate]:
     return [
         Candidate(item.id, item.sector, {key: getattr(item.interests, key) for key in Interest})

@@ -4,13 +4,14 @@ from app.auth.sign_up import look_up_school
 from app.core.clock import Now
 from app.core.database import DatabaseSession
 from app.core.rate_limits import ClientAddress
+from app.core.routing import TransactionRoute
 from app.membership import service
 from app.membership.schemas import JoinSchoolRequest, Membership
 from app.profiles.schemas import Profile
 from app.profiles.service import build_profile
 from app.users.dependencies import LockedStudent, SignedInUser
 
-router = APIRouter(prefix="/membership", tags=["membership"])
+router = APIRouter(prefix="/membership", tags=["membership"], route_class=TransactionRoute)
 
 
 @router.get("")

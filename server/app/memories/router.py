@@ -4,11 +4,12 @@ from fastapi import APIRouter
 
 from app.core.clock import Now
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.memories import service
 from app.memories.schemas import GoalRequest, MemoryItem, MemoryPanel, MemorySettings
 from app.users.dependencies import CurrentStudent, LockedStudent
 
-router = APIRouter(prefix="/guide", tags=["memories"])
+router = APIRouter(prefix="/guide", tags=["memories"], route_class=TransactionRoute)
 
 
 @router.get("/memories")

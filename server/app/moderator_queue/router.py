@@ -5,6 +5,7 @@ from fastapi import APIRouter
 from app.core.clock import Now
 from app.core.database import DatabaseSession
 from app.core.pagination import Page, Pagination
+from app.core.routing import TransactionRoute
 from app.moderator_queue import queries, questions, service
 from app.moderator_queue.schemas import (
     MuteRequest,
@@ -18,7 +19,7 @@ from app.moderator_queue.schemas import (
 )
 from app.users.dependencies import CurrentModerator
 
-router = APIRouter(prefix="/moderation", tags=["moderation"])
+router = APIRouter(prefix="/moderation", tags=["moderation"], route_class=TransactionRoute)
 
 
 @router.get("/items")

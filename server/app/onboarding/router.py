@@ -2,13 +2,14 @@ from fastapi import APIRouter
 
 from app.core.clock import Now
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.onboarding import service
 from app.onboarding.schemas import HouseAnswers, HouseResult, OnboardingChoices, OnboardingRequest
 from app.profiles.schemas import Profile
 from app.profiles.service import build_profile
 from app.users.dependencies import CurrentStudent, LockedStudent
 
-router = APIRouter(prefix="/onboarding", tags=["onboarding"])
+router = APIRouter(prefix="/onboarding", tags=["onboarding"], route_class=TransactionRoute)
 
 
 @router.get("")

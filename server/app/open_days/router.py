@@ -5,13 +5,14 @@ from fastapi import APIRouter
 from app.core.clock import Now
 from app.core.database import DatabaseSession
 from app.core.pagination import Page
+from app.core.routing import TransactionRoute
 from app.open_days import service
 from app.open_days.schemas import BookingCreate, BookingSaved, OpenDayBooking, OpenDayEvent
 from app.progression.schemas import WriteResponse
 from app.users.dependencies import CurrentStudent, CurrentUser
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(tags=["open-days"])
+router = APIRouter(tags=["open-days"], route_class=TransactionRoute)
 
 
 @router.get("/courses/{course_id}/open-days")

@@ -3,13 +3,14 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.passport import service
 from app.passport.schemas import ExperienceInput, Passport
 from app.progression.schemas import WriteResponse
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(prefix="/passport", tags=["passport"])
+router = APIRouter(prefix="/passport", tags=["passport"], route_class=TransactionRoute)
 
 
 @router.get("")

@@ -2,13 +2,14 @@ from fastapi import APIRouter
 
 from app.core.clock import Now
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.pets import service
 from app.pets.schemas import PetAdoptionRequest, PetCare, PetNameRequest, SavedPet
 from app.progression.schemas import Reward
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite, Write
 
-router = APIRouter(prefix="/pet", tags=["pets"])
+router = APIRouter(prefix="/pet", tags=["pets"], route_class=TransactionRoute)
 
 
 def _respond_with_pet(write: Write, reward: Reward | None = None) -> SavedPet:

@@ -3,13 +3,14 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.pins import service
 from app.pins.schemas import MAX_NOTE_LENGTH, PinBoard, PinRequest, PinSummary, SavedPin
 from app.progression.schemas import WriteResponse
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(tags=["pins"])
+router = APIRouter(tags=["pins"], route_class=TransactionRoute)
 
 
 @router.get("/pins")

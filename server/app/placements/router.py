@@ -3,13 +3,14 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.placements import service
 from app.placements.schemas import PlacementDetail, PlacementInput, PlacementList
 from app.progression.schemas import WriteResponse
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(tags=["placements"])
+router = APIRouter(tags=["placements"], route_class=TransactionRoute)
 
 
 @router.get("/placements")

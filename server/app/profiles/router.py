@@ -4,12 +4,13 @@ from app.consent import service as consent_service
 from app.consent.schemas import ConsentRequest
 from app.core.clock import Now
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.profiles.schemas import Profile
 from app.profiles.service import build_profile
 from app.users import service as user_service
 from app.users.dependencies import Claims, LockedStudent, SignedInUser
 
-router = APIRouter(prefix="/me", tags=["profile"])
+router = APIRouter(prefix="/me", tags=["profile"], route_class=TransactionRoute)
 
 
 @router.get("")

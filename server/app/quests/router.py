@@ -4,6 +4,7 @@ from fastapi import APIRouter, Path
 
 from app.core.clock import Now
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.progression.models import REF_ID_LENGTH
 from app.progression.schemas import WriteResponse
 from app.quests import service
@@ -11,7 +12,7 @@ from app.quests.schemas import QuestBoard
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(prefix="/quests", tags=["quests"])
+router = APIRouter(prefix="/quests", tags=["quests"], route_class=TransactionRoute)
 
 
 @router.get("")

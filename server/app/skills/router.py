@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from app.core.database import DatabaseSession
 from app.core.pagination import Page
+from app.core.routing import TransactionRoute
 from app.core.vocabulary import Skill
 from app.progression.schemas import WriteResponse
 from app.skills import service
@@ -9,7 +10,7 @@ from app.skills.schemas import GardenThemeRequest, SkillEvidence, SkillsGarden
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(prefix="/skills", tags=["skills"])
+router = APIRouter(prefix="/skills", tags=["skills"], route_class=TransactionRoute)
 
 
 @router.get("")

@@ -7,6 +7,7 @@ from fastapi.responses import HTMLResponse
 
 from app.core.clock import Now
 from app.core.database import DatabaseSession, run_in_transaction
+from app.core.routing import TransactionRoute
 from app.core.security import hash_password
 from app.pages.password_form import check_password_form
 from app.pages.rendering import render_expired_link, render_message, render_page
@@ -17,7 +18,9 @@ from app.users.credentials import MIN_PASSWORD_LENGTH
 MAX_NAME_LENGTH = 60
 EXPIRED_ADVICE = "Ask the person who invited you to send a new invitation."
 
-router = APIRouter(prefix="/staff-invitations", include_in_schema=False)
+router = APIRouter(
+    prefix="/staff-invitations", include_in_schema=False, route_class=TransactionRoute
+)
 
 
 @router.get("/{token}")

@@ -3,13 +3,14 @@ from fastapi import APIRouter
 from app.core.clock import Now
 from app.core.database import DatabaseSession
 from app.core.documents import Document, DocumentSave
+from app.core.routing import TransactionRoute
 from app.progression.schemas import WriteResponse
 from app.statements import service
 from app.statements.schemas import StatementAnswers, StatementSaved, StatementStudio
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
-router = APIRouter(prefix="/statement", tags=["statement"])
+router = APIRouter(prefix="/statement", tags=["statement"], route_class=TransactionRoute)
 
 
 @router.get("")

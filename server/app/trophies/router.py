@@ -2,11 +2,12 @@ from fastapi import APIRouter
 
 from app.core.clock import Now
 from app.core.database import DatabaseSession
+from app.core.routing import TransactionRoute
 from app.trophies import service
 from app.trophies.schemas import TrophyCabinet
 from app.users.dependencies import CurrentStudent
 
-router = APIRouter(tags=["trophies"])
+router = APIRouter(tags=["trophies"], route_class=TransactionRoute)
 
 
 @router.get("/trophies")

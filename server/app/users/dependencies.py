@@ -1,9 +1,9 @@
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from app.core.clock import Now
+from app.core.clock import get_now
 from app.core.database import DatabaseSession
 from app.core.security import AccessClaims, InvalidTokenError, decode_access_token
 from app.users.models import Role, User
@@ -13,11 +13,12 @@ bearer_scheme = HTTPBearer(auto_error=False)
 
 
 async def get_access_claims(
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)], now: Now
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+    request: Request,
 ) -> AccessClaims:
     if credentials is None:
         raise InvalidTokenError
-    return decode_access_token(credentials.credentials, now)
+    return decode_access_token(credentials.credentials, await get_now(request))
 
 
 # Takes no database connection. The route must call authenticate_user and authorize_user itself.
@@ -32,20 +33,20 @@ def get_signed_in_user(claims: Claims, session: DatabaseSession) -> User:
 SignedInUser = Annotated[User, Depends(get_signed_in_user)]
 
 
-async def get_active_user(user: SignedInUser) -> User:
-    return authorize_user(user)
+def get_active_user(claims: Claims, session: DatabaseSession) -> User:
+    return authorize_user(authenticate_user(session, claims))
 
 
-async def get_student(user: SignedInUser) -> User:
-    return authorize_user(user, Role.STUDENT)
+def get_student(claims: Claims, session: DatabaseSession) -> User:
+    return authorize_user(authenticate_user(session, claims), Role.STUDENT)
 
 
-async def get_teacher(user: SignedInUser) -> User:
-    return authorize_user(user, Role.TEACHER)
+def get_teacher(claims: Claims, session: DatabaseSession) -> User:
+    return authorize_user(authenticate_user(session, claims), Role.TEACHER)
 
 
-async def get_moderator(user: SignedInUser) -> User:
-    return authorize_user(user, Role.MODERATOR)
+def get_moderator(claims: Claims, session: DatabaseSession) -> User:
+    return authorize_user(authenticate_user(session, claims), Role.MODERATOR)
 
 
 def lock_student(claims: Claims, session: DatabaseSession) -> User:

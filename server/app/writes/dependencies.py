@@ -1,13 +1,12 @@
 """Idempotent handling of the writes that the app queues and may send more than once."""
 
-from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, FastAPI, Header, Request, Response
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, event, select
 from sqlalchemy.orm import Session
 
 from app.core.clock import Now
@@ -21,6 +20,7 @@ from app.writes.rules import resolve_occurred_at
 
 ResponseT = TypeVar("ResponseT", bound=WriteResponse)
 
+UNRECORDED_OPERATION_KEY = "unrecorded_operation"
 SELECT_RECORD = select(IdempotencyRecord.operation, IdempotencyRecord.response_json).filter_by(
     user_id=bindparam("user_id"), key=bindparam("key")
 )
@@ -34,7 +34,7 @@ class AlreadyAppliedError(Exception):
         self.response_json = response_json
 
 
-@dataclass
+@dataclass(frozen=True)
 class Write:
     """A write that has not been applied before. The row of `user` is locked."""
 
@@ -44,7 +44,6 @@ class Write:
     now: datetime
     key: UUID
     operation: str
-    is_recorded: bool = False
 
     def respond(self, response: ResponseT) -> ResponseT:
         """Store `response` for replays, in the write's transaction, and return it."""
@@ -57,7 +56,7 @@ class Write:
                 created_at=self.now,
             )
         )
-        self.is_recorded = True
+        del self.session.info[UNRECORDED_OPERATION_KEY]
         return response
 
 
@@ -76,19 +75,21 @@ def begin_write(
     record = session.execute(SELECT_RECORD, {"user_id": user.id, "key": key}).first()
     if record is None:
         occurred_at = resolve_occurred_at(device_time, device_send_time, now)
+        session.info[UNRECORDED_OPERATION_KEY] = operation
         return Write(session, user, occurred_at, now, key, operation)
     if record.operation != operation:
         raise InvalidInputError("idempotency_key_reused", "That didn't save. Please try again.")
     raise AlreadyAppliedError(record.response_json)
 
 
-async def require_response(write: Annotated[Write, Depends(begin_write)]) -> AsyncIterator[Write]:
-    yield write
-    if not write.is_recorded:
-        raise RuntimeError(f"Route {write.operation} returned without calling write.respond()")
+QueuedWrite = Annotated[Write, Depends(begin_write)]
 
 
-QueuedWrite = Annotated[Write, Depends(require_response, scope="function")]
+@event.listens_for(Session, "before_commit")
+def _require_response(session: Session) -> None:
+    operation = session.info.get(UNRECORDED_OPERATION_KEY)
+    if operation is not None and not session.in_nested_transaction():
+        raise RuntimeError(f"Route {operation} returned without calling write.respond()")
 
 
 def add_replay_handler(app: FastAPI) -> None:

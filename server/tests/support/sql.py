@@ -5,6 +5,9 @@ from sqlalchemy import event
 
 from app.core.database import get_engine
 
+# These run once in each cache period, whichever request that falls in.
+IMPORT_VERSION_READS = ("SELECT content_documents.", "SELECT course_catalogue_state.")
+
 
 @contextmanager
 def record_statements() -> Iterator[list[str]]:
@@ -12,7 +15,8 @@ def record_statements() -> Iterator[list[str]]:
     statements: list[str] = []
 
     def record_statement(statement: str, **arguments: object) -> None:
-        statements.append(statement)
+        if not statement.startswith(IMPORT_VERSION_READS):
+            statements.append(statement)
 
     event.listen(get_engine(), "before_cursor_execute", record_statement, named=True)
     try:
