@@ -8,8 +8,10 @@ import { type ReactElement, type ReactNode, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CelebrationHost } from '../components/feedback/CelebrationHost';
+import { OfflineAnnouncer } from '../components/feedback/OfflineAnnouncer';
 import { Skeleton } from '../components/feedback/Skeleton';
 import { ToastHost } from '../components/feedback/ToastHost';
+import { ModalQueue } from '../components/layout/ModalQueue';
 import { Screen } from '../components/layout/Screen';
 import { LaunchScreen } from '../screens/account/LaunchScreen';
 import { useAppSelector } from '../store/hooks';
@@ -56,26 +58,30 @@ export function RootNavigator({
 
   return (
     <View style={styles.root}>
-      <NavigationContainer
-        theme={navigationTheme}
-        initialState={initialState}
-        documentTitle={{ enabled: false }}
-      >
-        <Stack.Navigator
-          screenLayout={renderScreenLayout}
-          screenOptions={{
-            headerShown: false,
-            // iOS 26 otherwise goes back on a swipe from anywhere, which competes with the swipe cards.
-            fullScreenGestureEnabled: false,
-            animation: isMotionReduced ? 'none' : 'default',
-          }}
-        >
-          {Object.entries(screens).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
-        </Stack.Navigator>
-      </NavigationContainer>
-      <CelebrationHost />
+      <CelebrationHost>
+        <ModalQueue>
+          <NavigationContainer
+            theme={navigationTheme}
+            initialState={initialState}
+            documentTitle={{ enabled: false }}
+          >
+            <Stack.Navigator
+              screenLayout={renderScreenLayout}
+              screenOptions={{
+                headerShown: false,
+                // iOS 26 otherwise goes back on a swipe from anywhere, which competes with the swipe cards.
+                fullScreenGestureEnabled: false,
+                animation: isMotionReduced ? 'none' : 'default',
+              }}
+            >
+              {Object.entries(screens).map(([name, component]) => (
+                <Stack.Screen key={name} name={name} component={component} />
+              ))}
+            </Stack.Navigator>
+          </NavigationContainer>
+        </ModalQueue>
+      </CelebrationHost>
+      <OfflineAnnouncer />
       <ToastHost />
     </View>
   );

@@ -2,9 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function openBoard(noteCount) {
   const device = createTestDevice();
   device.records.pins = Array.from({ length: noteCount }, (_, index) => ({
@@ -41,7 +38,7 @@ test('closing the note sheet keeps the typed text', async () => {
   fireEvent.press(screen.getAllByLabelText('Close').at(-1));
   fireEvent.press(screen.getByLabelText('Add a note'));
 
-  expect(screen.getByDisplayValue('Learn to weld')).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('Learn to weld')).toBeOnTheScreen();
 });
 
 test('a note is deleted after a confirmation', async () => {

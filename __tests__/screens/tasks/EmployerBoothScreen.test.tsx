@@ -80,7 +80,7 @@ test('a refused question is kept as a draft', async () => {
   await screen.findByText('You are muted.');
   openQuestionSheet();
 
-  expect(screen.getByDisplayValue(QUESTION_TEXT)).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue(QUESTION_TEXT)).toBeOnTheScreen();
 });
 
 test('the limit on waiting questions is explained', async () => {

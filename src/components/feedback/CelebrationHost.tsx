@@ -1,4 +1,9 @@
-import { type ReactElement, useCallback, useEffect } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -37,7 +42,7 @@ function CelebrationDialog({
   useAnnouncement(celebration.title);
   useHardwareBack(dismissCelebration);
 
-  // A native Modal cannot be presented over an open sheet on iOS, so this is a plain overlay.
+  // A plain overlay, so that toasts stay above it.
   return (
     <View
       role="dialog"
@@ -62,15 +67,34 @@ function CelebrationDialog({
   );
 }
 
-/** Shows queued celebrations one at a time. */
-export function CelebrationHost(): ReactElement | null {
+/** Shows queued celebrations one at a time over `children`, which screen readers skip meanwhile. */
+export function CelebrationHost({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
   const celebration = useAppSelector(selectVisibleCelebration);
-  return celebration ? (
-    <CelebrationDialog key={celebration.id} celebration={celebration} />
-  ) : null;
+  const isCovered = celebration !== undefined;
+  // `View` ignores `aria-modal`. Without `collapsable`, each change would reparent the native screens.
+  return (
+    <>
+      <View
+        collapsable={false}
+        accessibilityElementsHidden={isCovered}
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+        style={styles.content}
+      >
+        {children}
+      </View>
+      {celebration && (
+        <CelebrationDialog key={celebration.id} celebration={celebration} />
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1 },
   overlay: {
     position: 'absolute',
     inset: 0,

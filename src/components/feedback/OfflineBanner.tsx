@@ -3,23 +3,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { selectIsOffline } from '../../store/connectionSlice';
+import type { RootState } from '../../store/createStore';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnsyncedWriteCount } from '../../store/writeQueue/writeQueueSlice';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { ThemedText } from '../common/ThemedText';
 
+export function selectIsBannerVisible(state: RootState): boolean {
+  return selectIsOffline(state) && state.session.profile !== null;
+}
+
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const isVisible = useAppSelector(
-    state => selectIsOffline(state) && state.session.profile !== null,
-  );
+  const isVisible = useAppSelector(selectIsBannerVisible);
   const writeCount = useAppSelector(selectUnsyncedWriteCount);
   if (!isVisible) {
     return null;
   }
 
   return (
-    <View accessible role="status" aria-live="polite" style={styles.banner}>
+    <View accessible role="status" style={styles.banner}>
       <CloudOff
         color={colors.textOnAccent}
         size={sizes.iconSmall}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -7,6 +8,7 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../../theme/tokens';
+import { ModalQueue, useModalQueue } from './ModalQueue';
 
 interface ModalLayerProps {
   label: string;
@@ -16,7 +18,10 @@ interface ModalLayerProps {
   children: ReactNode;
 }
 
-/** The scrim under sheets and dialogs. A press on it, or Android's back button, calls `onClose`. */
+/**
+ * The scrim under sheets and dialogs. A press on it, or Android's back button, calls `onClose`.
+ * It waits for any other open modal to close, unless it is rendered inside that modal.
+ */
 export function ModalLayer({
   label,
   isOpen,
@@ -25,10 +30,12 @@ export function ModalLayer({
   children,
 }: ModalLayerProps): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const isFocused = useIsFocused();
+  const isVisible = useModalQueue(isOpen && isFocused);
   return (
     <Modal
       aria-label={label}
-      visible={isOpen}
+      visible={isVisible}
       onRequestClose={onClose}
       animationType={isMotionReduced ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
@@ -47,7 +54,7 @@ export function ModalLayer({
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        {children}
+        <ModalQueue>{children}</ModalQueue>
       </KeyboardAvoidingView>
     </Modal>
   );

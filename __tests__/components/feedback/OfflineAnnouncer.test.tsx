@@ -1,0 +1,14 @@
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { renderApp } from '../../support/renderApp';
+
+test('losing the connection is announced once', async () => {
+  const { setOnline } = await renderApp();
+  await screen.findByText('Career City');
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+  announce.mockClear();
+
+  act(() => setOnline(false));
+
+  expect(announce.mock.calls).toEqual([[expect.stringMatching(/offline/i)]]);
+});
