@@ -1,4 +1,4 @@
-import { jest } from '@jest/globals';
+import { beforeEach, jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -17,5 +17,9 @@ jest.mock('react-native-reanimated', () => ({
 
 setUpTests();
 
-// A lazily imported screen is transformed while a query waits for it.
+// The store keeps timers for retries and batched updates. A real one would fire outside act(), or
+// keep the worker alive after its last test.
+beforeEach(() => jest.useFakeTimers());
+
+// In fake time. It outlasts a toast and the delay before a document is saved.
 configure({ asyncUtilTimeout: 20_000 });

@@ -4,14 +4,10 @@ import { openSocket } from '../../src/api/openSocket';
 const URL = 'ws://api.test/socket';
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.spyOn(Math, 'random').mockReturnValue(1);
   FakeSocket.install();
 });
-afterEach(() => {
-  jest.useRealTimers();
-  jest.restoreAllMocks();
-});
+afterEach(() => jest.restoreAllMocks());
 
 function openTestSocket() {
   let accessToken = 'first-token';

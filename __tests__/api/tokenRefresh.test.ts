@@ -8,9 +8,6 @@ import {
   signIn,
 } from '../support/createTestDevice';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function setUpExpiredSession() {
   const device = createTestDevice();
   const store = await launchStore(device);

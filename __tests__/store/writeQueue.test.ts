@@ -14,9 +14,6 @@ import {
 const ROUTE = 'POST /careers/{id}/exploration';
 const HOUR_MS = 3_600_000;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function setUpSignedInStore() {
   const device = createTestDevice();
   const store = await launchStore(device);

@@ -32,12 +32,9 @@ function setAppState(state: AppStateStatus) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.mocked(AppState.addEventListener).mockClear();
   AppState.currentState = 'active';
 });
-
-afterEach(() => jest.useRealTimers());
 
 describe('TimerBar', () => {
   it('counts down each second', () => {

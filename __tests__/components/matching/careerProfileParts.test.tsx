@@ -21,9 +21,6 @@ const STANDARD = {
   durationMonths: 24,
 };
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 /** Renders `element` with `route` answered by `body`, and waits for the response. */
 async function renderPart(element, route, body) {
   const device = createTestDevice();

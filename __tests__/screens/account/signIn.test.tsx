@@ -2,9 +2,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/fakeApi/FakeApi';
 import { renderApp } from '../../support/renderApp';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function fillSignInForm() {
   const device = await renderApp({ screen: 'SignIn', isSignedIn: false });
   fireEvent.changeText(

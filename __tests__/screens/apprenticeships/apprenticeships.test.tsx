@@ -38,9 +38,6 @@ const APPLICATION = {
   notes: '',
 };
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function openScreen(name, params) {
   const device = createTestDevice();
   device.api.addRoute('GET /apprenticeships', {

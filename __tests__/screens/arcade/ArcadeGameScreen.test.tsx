@@ -48,9 +48,6 @@ function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('arcade game screen', () => {
   it('offers a retry when the content fails to load', async () => {
     const device = createArcadeDevice();

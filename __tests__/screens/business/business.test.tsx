@@ -30,9 +30,6 @@ async function pressButton(name: string) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('MonthPlanScreen', () => {
   it('updates the forecast when the price changes', async () => {
     await openScreen('MonthPlan', tradingBusiness);

@@ -11,9 +11,6 @@ const SOURCE = {
   occupationGroup: 'Test group',
 };
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function openProfile(overrides = {}) {
   const device = createTestDevice();
   device.records.careers = [createCareer(overrides)];

@@ -13,9 +13,6 @@ import { renderApp } from '../../support/renderApp';
 
 const MESSAGES_PATH = '/chat/rooms/school/messages';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function createHistory(...items) {
   return { body: { items, hasEarlier: false } };
 }

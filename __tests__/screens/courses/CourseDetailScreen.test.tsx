@@ -5,8 +5,7 @@ import { renderApp } from '../../support/renderApp';
 
 const EMPTY_PAGE = { body: { items: [], totalCount: 0 } };
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-13T10:00Z') }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2027-01-13T10:00Z')));
 
 async function openCourse(overrides = {}, choiceCount = 0) {
   const device = createTestDevice();

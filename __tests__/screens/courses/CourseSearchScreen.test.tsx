@@ -4,9 +4,6 @@ import { createCourse } from '../../support/courseRecords';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function createSearchDevice(items, studentPoints = null) {
   const device = createTestDevice();
   device.api.addRoute('GET /courses', {

@@ -3,9 +3,6 @@ import { createTestDevice } from '../../support/createTestDevice';
 import { REQUIREMENT } from '../../support/dormRecords';
 import { renderApp } from '../../support/renderApp';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function createOption(value, name, overrides = {}) {
   return {
     category: 'top',

@@ -1,9 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPet, openDorm } from '../../support/dormRecords';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function submitAdoption(name) {
   fireEvent.press(screen.getByText('Adopt a pet'));
   fireEvent.changeText(await screen.findByLabelText("Pet's name"), name);

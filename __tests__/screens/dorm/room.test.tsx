@@ -2,9 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/fakeApi/FakeApi';
 import { openDorm } from '../../support/dormRecords';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function pressInOrder(...labels) {
   labels.forEach(label => fireEvent.press(screen.getByLabelText(label)));
 }

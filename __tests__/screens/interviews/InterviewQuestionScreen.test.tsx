@@ -29,9 +29,6 @@ function submitStory(text: string) {
   pressButton('Get my feedback');
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('InterviewQuestionScreen', () => {
   it('cannot finish an answer of spaces', async () => {
     await openQuestion('competency');

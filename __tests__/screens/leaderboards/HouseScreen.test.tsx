@@ -41,9 +41,6 @@ function emitChange() {
   );
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('a player outside the top 50 sees their own rank', async () => {
   await renderBoard({ viewer: { rank: 1204, score: 15, isHidden: false } });
 

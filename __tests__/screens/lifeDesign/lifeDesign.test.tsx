@@ -31,9 +31,6 @@ const LETTER = {
   createdAt: '2027-01-13T10:00:00Z',
 };
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function openLifeDesign(initialLetters = []) {
   const device = createTestDevice();
   let items = initialLetters;

@@ -26,9 +26,6 @@ const RESULT = {
   interestByCareerId: { paramedic: 'social' },
 };
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function openMatching(initialResult = null) {
   const device = createTestDevice();
   let result = initialResult;

@@ -7,9 +7,6 @@ import { renderApp } from '../../support/renderApp';
 
 const DECISIONS_PATH = '/moderation/items/item-1/decisions';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function openItem(overrides = {}) {
   const item = createQueueItem(overrides);
   const device = createTestDevice();

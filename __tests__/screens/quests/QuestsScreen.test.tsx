@@ -47,9 +47,6 @@ function renderQuests(quests: Quest[], scope = 'daily') {
   });
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('Go opens the screen of the unfinished goal', async () => {
   await renderQuests([createQuest()]);
 

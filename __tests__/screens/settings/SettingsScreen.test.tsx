@@ -4,9 +4,6 @@ import { createProfile } from '../../../dev/fakeApi/records';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function openSettings(device = createTestDevice()) {
   await renderApp({ device, screen: 'Settings' });
   await screen.findByText('Your data');

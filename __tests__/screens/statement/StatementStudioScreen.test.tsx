@@ -6,9 +6,6 @@ import { createStudio } from '../../support/courseRecords';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function openStudio(motivation, studies = '') {
   const device = createTestDevice();
   device.api.addRoute('GET /statement/studio', { body: createStudio() });

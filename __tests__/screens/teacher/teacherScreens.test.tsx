@@ -42,9 +42,6 @@ function renderTeacherScreen(screenName: string) {
   });
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('the table can show only the students who have not started', async () => {
   await renderTeacherScreen('SchoolClass');
 

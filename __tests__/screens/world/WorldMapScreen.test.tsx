@@ -4,9 +4,6 @@ import { renderApp } from '../../support/renderApp';
 
 const STORAGE_WRITE_TIME_MS = 5000;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('the map draws from storage before the server answers', async () => {
   const device = createTestDevice();
   device.records.world.nextUp = {

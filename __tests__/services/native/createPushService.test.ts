@@ -11,7 +11,7 @@ const earlierToday = new Date(2027, 0, 10, 16).getTime();
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.useFakeTimers({ now });
+  jest.setSystemTime(now);
 });
 
 it('schedules a future reminder at its timestamp', async () => {
