@@ -1,18 +1,7 @@
-import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useAppState } from './useAppState';
 
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
-function getIsAppActive(): boolean {
-  return (
-    AppState.currentState !== 'background' &&
-    AppState.currentState !== 'inactive'
-  );
-}
-
+/** Returns false in the background, and under iOS's app switcher or a system alert. */
 export function useIsAppActive(): boolean {
-  return useSyncExternalStore(subscribeToAppState, getIsAppActive);
+  const appState = useAppState();
+  return appState !== 'background' && appState !== 'inactive';
 }

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
 import { openSocket, type SocketStatus } from '../api/openSocket';
 import { useServices } from '../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { refreshProfile } from '../store/sessionThunks';
+import { useAppState } from './useAppState';
 
 interface SocketHandlers<Event> {
   /** Called after each connection. Fetch here to catch up, because missed events are not replayed. */
@@ -12,15 +12,6 @@ interface SocketHandlers<Event> {
   onEvent: (event: Event) => void;
   /** Called when the user may not use this socket. It does not reconnect. */
   onRefused?: () => void;
-}
-
-function useIsInForeground(): boolean {
-  const [appState, setAppState] = useState(AppState.currentState);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', setAppState);
-    return () => subscription.remove();
-  }, []);
-  return appState !== 'background';
 }
 
 /**
@@ -40,7 +31,7 @@ export function useSocket<Event>(
     state => state.connection.isNetworkAvailable,
   );
   const isFocused = useIsFocused();
-  const isInForeground = useIsInForeground();
+  const isInForeground = useAppState() !== 'background';
   const [status, setStatus] = useState<SocketStatus>('connecting');
   const latest = useRef({ accessToken, handlers });
   latest.current = { accessToken, handlers };
