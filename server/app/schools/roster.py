@@ -63,7 +63,7 @@ def parse_roster(text: str) -> list[RosterRow]:
     Raises `RosterError` that lists every faulty line, so that no student is skipped silently.
     """
     try:
-        rows = read_spreadsheet(unicodedata.normalize("NFC", text), COLUMNS, ["birth_date"])
+        rows = read_spreadsheet(unicodedata.normalize("NFKC", text), COLUMNS, ["birth_date"])
     except SpreadsheetError as error:
         has_line_number = str(error).startswith("Line")
         raise RosterError([str(error) if has_line_number else MISSING_HEADINGS_PROBLEM]) from error

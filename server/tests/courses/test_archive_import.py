@@ -102,6 +102,40 @@ def test_a_missing_column_is_named(
         import_file(session, write_archive(archive_path, tables))
 
 
+@pytest.mark.parametrize(
+    ("table", "column", "value"),
+    [
+        ("GOSALARY", "GOINSTMED", "29,000"),
+        ("KISCOURSE", "KISMODE", "2.0"),
+        ("SBJ", "PUBUKPRN", "1.0007795E+07"),
+    ],
+)
+def test_a_number_that_a_spreadsheet_reformatted_is_refused(
+    session: Session,
+    archive_path: Path,
+    tables: dict[str, Table],
+    table: str,
+    column: str,
+    value: str,
+) -> None:
+    tables[table][0][column] = value
+
+    with pytest.raises(ArchiveError, match=rf"{table}\.csv line 2: {column} is"):
+        import_file(session, write_archive(archive_path, tables))
+
+
+def test_spaces_around_a_course_code_do_not_change_its_id(
+    session: Session, archive_path: Path
+) -> None:
+    course = SampleCourse("law", LEEDS, "Law")
+    tables = build_tables([course])
+    tables["KISCOURSE"][0]["KISCOURSEID"] = " law "
+
+    import_file(session, write_archive(archive_path, tables))
+
+    assert session.get_one(Course, course.id).title == "Law"
+
+
 def test_a_corrupt_table_is_named(
     session: Session, archive_path: Path, tables: dict[str, Table]
 ) -> None:

@@ -78,3 +78,9 @@ def test_a_list_without_the_required_headings_is_rejected(text: str) -> None:
 
 def test_a_list_without_students_is_rejected() -> None:
     assert get_problems(HEADINGS) == ["The list has headings but no students."]
+
+
+def test_a_ligature_copied_from_a_pdf_becomes_its_letters() -> None:
+    (row,) = parse_roster("First name,Last name,DOB\nSo\ufb01a,Khan,09/01/2014")
+
+    assert row.first_name == "Sofia"

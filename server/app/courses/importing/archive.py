@@ -1,5 +1,6 @@
 """Joins the tables of HESA's Discover Uni dataset into course records."""
 
+import re
 from collections import defaultdict
 from collections.abc import Iterator
 from functools import lru_cache
@@ -7,7 +8,12 @@ from pathlib import Path
 
 from rich.progress import Progress
 
-from app.courses.importing.archive_tables import ArchiveError, ArchiveTables, open_archive
+from app.courses.importing.archive_tables import (
+    ArchiveError,
+    ArchiveTables,
+    CellFormat,
+    open_archive,
+)
 from app.courses.importing.records import (
     CourseRecord,
     ProviderRecord,
@@ -28,7 +34,6 @@ from app.courses.statistics import (
 Row = dict[str, str]
 CourseKey = tuple[str, str, StudyMode]
 
-MAX_DIGIT_COUNT = 9
 KEY_COLUMNS = ("PUBUKPRN", "KISCOURSEID", "KISMODE")
 BAND_COLUMNS = ("T001", *(f"T{edge:03}" for edge in BAND_EDGES[1:-1]))
 REQUIRED_TABLES = ("KISCOURSE", "INSTITUTION")
@@ -47,9 +52,20 @@ MIN_CLINICAL_YEARS = 4
 NATIONS = {"XF": "England", "XG": "Northern Ireland", "XH": "Scotland", "XI": "Wales"}
 AVAILABILITIES = {"1": Availability.OPTIONAL, "2": Availability.COMPULSORY}
 
+INTEGER_COLUMNS = (
+    *("KISMODE", "KISLEVEL", "KISAIMCODE", "NUMSTAGE", "SANDWICH", "YEARABROAD", "FOUNDATION"),
+    *("DISTANCE", "TARPOP", *BAND_COLUMNS),
+    *(column for _, _, column in FIGURE_SOURCES.values()),
+    *(f"{prefix}POP" for _, prefix, _ in FIGURE_SOURCES.values()),
+)
+# A cell without a digit is a suppressed value, such as "NA".
+INTEGER_FORMAT = CellFormat(re.compile(r"[0-9]{1,9}|\D*"), "a whole number")
+UKPRN_FORMAT = CellFormat(re.compile(f"[0-9]{{{UKPRN_LENGTH}}}"), f"{UKPRN_LENGTH} digits")
+CELL_FORMATS = {"PUBUKPRN": UKPRN_FORMAT, **dict.fromkeys(INTEGER_COLUMNS, INTEGER_FORMAT)}
+
 
 def read_archive(path: Path, progress: Progress) -> Release:
-    with open_archive(path, progress) as tables:
+    with open_archive(path, CELL_FORMATS, progress) as tables:
         for table in REQUIRED_TABLES:
             if not tables.has_table(table):
                 raise ArchiveError(
@@ -72,8 +88,7 @@ def read_archive(path: Path, progress: Progress) -> Release:
 @lru_cache(maxsize=4096)
 def parse_integer(text: str) -> int | None:
     """Return None for a blank or suppressed value, such as "NA"."""
-    digits = text.strip()
-    return int(digits) if digits.isdecimal() and len(digits) <= MAX_DIGIT_COUNT else None
+    return int(text) if text.isdecimal() else None
 
 
 def collapse_spaces(text: str) -> str:
@@ -102,6 +117,7 @@ def read_providers(tables: ArchiveTables) -> dict[str, ProviderRecord]:
             website=normalize_url(row.get("PROVURL", "")),
         )
         for row in tables.read_rows("INSTITUTION", ("PUBUKPRN", "LEGAL_NAME"))
+        if row["LEGAL_NAME"]
     }
 
 
@@ -114,7 +130,7 @@ def read_courses(tables: ArchiveTables) -> dict[CourseKey, CourseRecord]:
     for row in tables.read_rows("KISCOURSE", (*KEY_COLUMNS, "TITLE")):
         ukprn, code, study_mode = key = get_course_key(row)
         title = collapse_spaces(row["TITLE"]) or collapse_spaces(row.get("TITLEW", ""))
-        if len(ukprn) != UKPRN_LENGTH or not 0 < len(code) <= CODE_LENGTH or not title:
+        if not 0 < len(code) <= CODE_LENGTH or not title:
             raise ArchiveError(
                 f"KISCOURSE.csv has an invalid course: PUBUKPRN={ukprn!r}, "
                 f"KISCOURSEID={code!r}, TITLE={title!r}."
@@ -149,7 +165,8 @@ def join_rows(
 
 def add_subjects(tables: ArchiveTables, courses: dict[CourseKey, CourseRecord]) -> None:
     for key, row in join_rows(tables, courses, "SBJ", "SBJ"):
-        courses[key].specialism_codes.append(row["SBJ"])
+        if row["SBJ"]:
+            courses[key].specialism_codes.append(row["SBJ"])
 
 
 def add_locations(tables: ArchiveTables, courses: dict[CourseKey, CourseRecord]) -> None:

@@ -2,9 +2,11 @@
 
 import csv
 import io
+import re
 import zlib
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from contextlib import contextmanager
+from dataclasses import dataclass
 from pathlib import Path, PurePosixPath
 from zipfile import BadZipFile, ZipFile
 
@@ -18,11 +20,20 @@ class ArchiveError(ValueError):
     pass
 
 
+@dataclass(frozen=True)
+class CellFormat:
+    pattern: re.Pattern[str]
+    description: str
+
+
 class ArchiveTables:
     """Finds a table by name in any directory of the zip, ignoring case."""
 
-    def __init__(self, archive: ZipFile, progress: Progress) -> None:
+    def __init__(
+        self, archive: ZipFile, formats: Mapping[str, CellFormat], progress: Progress
+    ) -> None:
         self._archive = archive
+        self._formats = formats
         self._progress = progress
         self._members = {
             PurePosixPath(member.filename).stem.upper(): member
@@ -34,7 +45,7 @@ class ArchiveTables:
         return table in self._members
 
     def read_rows(self, table: str, required_columns: Sequence[str]) -> Iterator[dict[str, str]]:
-        """Yield the rows of `table`, or nothing when the archive lacks it."""
+        """Yield the stripped rows of `table`, or nothing when the archive lacks it."""
         if not self.has_table(table):
             return
         member = self._members[table]
@@ -44,15 +55,21 @@ class ArchiveTables:
                 reader = csv.reader(io.TextIOWrapper(stream, encoding="utf-8-sig", newline=""))
                 header = [column.strip().upper() for column in next(reader, [])]
                 check_columns(table, header, required_columns)
-                for cells in filter(any, reader):
+                formats = {name: self._formats[name] for name in header if name in self._formats}
+                for raw_cells in reader:
+                    cells = [cell.strip() for cell in raw_cells]
+                    if not any(cells):
+                        continue
+                    location = f"{table}.csv line {reader.line_num}"
                     if len(cells) != len(header):
                         raise ArchiveError(
-                            f"{table}.csv line {reader.line_num} has {len(cells)} cells; "
-                            f"its header has {len(header)}."
+                            f"{location} has {len(cells)} cells; its header has {len(header)}."
                         )
                     if reader.line_num % PROGRESS_ROW_INTERVAL == 0:
                         self._progress.update(task, completed=stream.tell())
-                    yield dict(zip(header, cells, strict=True))
+                    row = dict(zip(header, cells, strict=True))
+                    check_cells(location, row, formats)
+                    yield row
         except UnicodeDecodeError as error:
             raise ArchiveError(f"{table}.csv is not UTF-8 text: {error.reason}.") from error
         except (BadZipFile, zlib.error, EOFError, csv.Error, NotImplementedError) as error:
@@ -63,11 +80,25 @@ class ArchiveTables:
 def check_columns(table: str, header: Sequence[str], required_columns: Sequence[str]) -> None:
     missing_columns = [column for column in required_columns if column not in header]
     if missing_columns:
-        raise ArchiveError(f"{table}.csv lacks the columns {', '.join(missing_columns)}.")
+        raise ArchiveError(
+            f"{table}.csv lacks the columns {', '.join(missing_columns)}. "
+            "Its first line must be the header, with commas between the columns."
+        )
+
+
+def check_cells(location: str, row: Mapping[str, str], formats: Mapping[str, CellFormat]) -> None:
+    for column, cell_format in formats.items():
+        if not cell_format.pattern.fullmatch(row[column]):
+            raise ArchiveError(
+                f"{location}: {column} is {row[column]!r}; expected {cell_format.description}. "
+                "Import the archive as published: saving it in a spreadsheet changes numbers."
+            )
 
 
 @contextmanager
-def open_archive(path: Path, progress: Progress) -> Iterator[ArchiveTables]:
+def open_archive(
+    path: Path, formats: Mapping[str, CellFormat], progress: Progress
+) -> Iterator[ArchiveTables]:
     try:
         archive = ZipFile(path)
     except BadZipFile as error:
@@ -84,4 +115,4 @@ def open_archive(path: Path, progress: Progress) -> Iterator[ArchiveTables]:
             )
         if any(member.flag_bits & 0x1 for member in archive.infolist()):
             raise ArchiveError(f"{path.name} is password-protected.")
-        yield ArchiveTables(archive, progress)
+        yield ArchiveTables(archive, formats, progress)
