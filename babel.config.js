@@ -4,6 +4,6 @@ module.exports = {
     ['transform-inline-environment-variables', { include: ['API_URL'] }],
     'react-native-worklets/plugin',
   ],
-  // Jest runs CommonJS, so the lazy screens' import() must become require().
+  // Jest runs CommonJS, so the lazy games' import() must become require().
   env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

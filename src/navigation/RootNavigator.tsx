@@ -4,15 +4,13 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, type ReactNode, Suspense } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CelebrationHost } from '../components/feedback/CelebrationHost';
 import { OfflineAnnouncer } from '../components/feedback/OfflineAnnouncer';
-import { Skeleton } from '../components/feedback/Skeleton';
 import { ToastHost } from '../components/feedback/ToastHost';
 import { ModalQueue } from '../components/layout/ModalQueue';
-import { Screen } from '../components/layout/Screen';
 import { LaunchScreen } from '../screens/account/LaunchScreen';
 import { useAppSelector } from '../store/hooks';
 import { colors } from '../theme/tokens';
@@ -29,20 +27,6 @@ const navigationTheme = {
     primary: colors.primary,
   },
 };
-
-/** Shows a skeleton while a lazily imported screen loads. */
-function renderScreenLayout({
-  children,
-}: {
-  children: ReactNode;
-}): ReactElement {
-  const fallback = (
-    <Screen leading="none">
-      <Skeleton />
-    </Screen>
-  );
-  return <Suspense fallback={fallback}>{children}</Suspense>;
-}
 
 export function RootNavigator({
   initialState,
@@ -66,7 +50,6 @@ export function RootNavigator({
             documentTitle={{ enabled: false }}
           >
             <Stack.Navigator
-              screenLayout={renderScreenLayout}
               screenOptions={{
                 headerShown: false,
                 // iOS 26 otherwise goes back on a swipe from anywhere, which competes with the swipe cards.
@@ -74,8 +57,12 @@ export function RootNavigator({
                 animation: isMotionReduced ? 'none' : 'default',
               }}
             >
-              {Object.entries(screens).map(([name, component]) => (
-                <Stack.Screen key={name} name={name} component={component} />
+              {Object.entries(screens).map(([name, getComponent]) => (
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  getComponent={getComponent}
+                />
               ))}
             </Stack.Navigator>
           </NavigationContainer>

@@ -1,4 +1,9 @@
 import type { ComponentType } from 'react';
 
-/** The component of each route in `Routes`. Each component declares its own `ScreenProps`. */
-export type ScreenMap<Routes> = { [Name in keyof Routes]?: ComponentType<any> };
+/**
+ * The `getComponent` function of each route in `Routes`. Metro inlines each `require`, so a screen's
+ * module is evaluated when the screen first opens. Each component declares its own `ScreenProps`.
+ */
+export type ScreenMap<Routes> = {
+  [Name in keyof Routes]?: () => ComponentType<any>;
+};

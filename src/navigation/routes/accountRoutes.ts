@@ -29,20 +29,20 @@ export type AccountRoutes = {
 };
 
 export const signedOutScreens: ScreenMap<AccountRoutes> = {
-  Welcome: WelcomeScreen,
-  SignIn: SignInScreen,
-  PasswordReset: PasswordResetScreen,
-  BirthDate: BirthDateScreen,
-  SignUpMethod: SignUpMethodScreen,
-  SchoolSignUp: SchoolSignUpScreen,
-  EmailSignUp: EmailSignUpScreen,
-  SignUpPrivacyNotice: PrivacyNoticeScreen,
+  Welcome: () => WelcomeScreen,
+  SignIn: () => SignInScreen,
+  PasswordReset: () => PasswordResetScreen,
+  BirthDate: () => BirthDateScreen,
+  SignUpMethod: () => SignUpMethodScreen,
+  SchoolSignUp: () => SchoolSignUpScreen,
+  EmailSignUp: () => EmailSignUpScreen,
+  SignUpPrivacyNotice: () => PrivacyNoticeScreen,
 };
 
 export const consentScreens: ScreenMap<AccountRoutes> = {
-  ConsentWait: ConsentWaitScreen,
+  ConsentWait: () => ConsentWaitScreen,
 };
 
 export const passwordChangeScreens: ScreenMap<AccountRoutes> = {
-  RequiredPasswordChange: ChangePasswordScreen,
+  RequiredPasswordChange: () => ChangePasswordScreen,
 };

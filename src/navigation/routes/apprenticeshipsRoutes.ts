@@ -18,9 +18,9 @@ export type ApprenticeshipsRoutes = {
 };
 
 export const apprenticeshipsScreens: ScreenMap<ApprenticeshipsRoutes> = {
-  ApprenticeshipBrowser: ApprenticeshipBrowserScreen,
-  ApprenticeshipDetail: ApprenticeshipDetailScreen,
-  ApprenticeshipGuide: ApprenticeshipGuideScreen,
-  ApprenticeshipTracker: ApprenticeshipTrackerScreen,
-  ApprenticeshipApplication: ApprenticeshipApplicationScreen,
+  ApprenticeshipBrowser: () => ApprenticeshipBrowserScreen,
+  ApprenticeshipDetail: () => ApprenticeshipDetailScreen,
+  ApprenticeshipGuide: () => ApprenticeshipGuideScreen,
+  ApprenticeshipTracker: () => ApprenticeshipTrackerScreen,
+  ApprenticeshipApplication: () => ApprenticeshipApplicationScreen,
 };

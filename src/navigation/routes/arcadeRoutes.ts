@@ -1,4 +1,5 @@
-import { lazy } from 'react';
+import { ArcadeGameScreen } from '../../screens/arcade/ArcadeGameScreen';
+import { ArcadeScreen } from '../../screens/arcade/ArcadeScreen';
 import type { ScreenMap } from '../screenMap';
 
 export type ArcadeRoutes = {
@@ -7,11 +8,6 @@ export type ArcadeRoutes = {
 };
 
 export const arcadeScreens: ScreenMap<ArcadeRoutes> = {
-  Arcade: lazy(async () => ({
-    default: (await import('../../screens/arcade/ArcadeScreen')).ArcadeScreen,
-  })),
-  ArcadeGame: lazy(async () => ({
-    default: (await import('../../screens/arcade/ArcadeGameScreen'))
-      .ArcadeGameScreen,
-  })),
+  Arcade: () => ArcadeScreen,
+  ArcadeGame: () => ArcadeGameScreen,
 };

@@ -1,4 +1,10 @@
-import { lazy } from 'react';
+import { BrandStudioScreen } from '../../screens/business/BrandStudioScreen';
+import { BusinessScreen } from '../../screens/business/BusinessScreen';
+import { InvestorOffersScreen } from '../../screens/business/InvestorOffersScreen';
+import { MonthPlanScreen } from '../../screens/business/MonthPlanScreen';
+import { MonthReportScreen } from '../../screens/business/MonthReportScreen';
+import { NewBusinessScreen } from '../../screens/business/NewBusinessScreen';
+import { PitchScreen } from '../../screens/business/PitchScreen';
 import type { ScreenMap } from '../screenMap';
 
 export type BusinessRoutes = {
@@ -12,31 +18,11 @@ export type BusinessRoutes = {
 };
 
 export const businessScreens: ScreenMap<BusinessRoutes> = {
-  Business: lazy(async () => ({
-    default: (await import('../../screens/business/BusinessScreen'))
-      .BusinessScreen,
-  })),
-  NewBusiness: lazy(async () => ({
-    default: (await import('../../screens/business/NewBusinessScreen'))
-      .NewBusinessScreen,
-  })),
-  BrandStudio: lazy(async () => ({
-    default: (await import('../../screens/business/BrandStudioScreen'))
-      .BrandStudioScreen,
-  })),
-  Pitch: lazy(async () => ({
-    default: (await import('../../screens/business/PitchScreen')).PitchScreen,
-  })),
-  InvestorOffers: lazy(async () => ({
-    default: (await import('../../screens/business/InvestorOffersScreen'))
-      .InvestorOffersScreen,
-  })),
-  MonthPlan: lazy(async () => ({
-    default: (await import('../../screens/business/MonthPlanScreen'))
-      .MonthPlanScreen,
-  })),
-  MonthReport: lazy(async () => ({
-    default: (await import('../../screens/business/MonthReportScreen'))
-      .MonthReportScreen,
-  })),
+  Business: () => BusinessScreen,
+  NewBusiness: () => NewBusinessScreen,
+  BrandStudio: () => BrandStudioScreen,
+  Pitch: () => PitchScreen,
+  InvestorOffers: () => InvestorOffersScreen,
+  MonthPlan: () => MonthPlanScreen,
+  MonthReport: () => MonthReportScreen,
 };

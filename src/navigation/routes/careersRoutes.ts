@@ -10,7 +10,7 @@ export type CareersRoutes = {
 };
 
 export const careersScreens: ScreenMap<CareersRoutes> = {
-  CareerBrowser: CareerBrowserScreen,
-  CareerProfile: CareerProfileScreen,
-  Grades: GradesScreen,
+  CareerBrowser: () => CareerBrowserScreen,
+  CareerProfile: () => CareerProfileScreen,
+  Grades: () => GradesScreen,
 };

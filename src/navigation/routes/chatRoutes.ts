@@ -11,7 +11,7 @@ export type ChatRoutes = {
 };
 
 export const chatScreens: ScreenMap<ChatRoutes> = {
-  ChatRooms: ChatRoomsScreen,
-  ChatRoom: ChatRoomScreen,
-  BlockedPlayers: BlockedPlayersScreen,
+  ChatRooms: () => ChatRoomsScreen,
+  ChatRoom: () => ChatRoomScreen,
+  BlockedPlayers: () => BlockedPlayersScreen,
 };

@@ -19,11 +19,11 @@ export type CoursesRoutes = {
 };
 
 export const coursesScreens: ScreenMap<CoursesRoutes> = {
-  CourseSearch: CourseSearchScreen,
-  CourseDetail: CourseDetailScreen,
-  CourseCompare: CourseCompareScreen,
-  StrongestFits: StrongestFitsScreen,
-  LeagueTables: LeagueTablesScreen,
-  OpenDays: OpenDaysScreen,
-  ApplicationHub: ApplicationHubScreen,
+  CourseSearch: () => CourseSearchScreen,
+  CourseDetail: () => CourseDetailScreen,
+  CourseCompare: () => CourseCompareScreen,
+  StrongestFits: () => StrongestFitsScreen,
+  LeagueTables: () => LeagueTablesScreen,
+  OpenDays: () => OpenDaysScreen,
+  ApplicationHub: () => ApplicationHubScreen,
 };

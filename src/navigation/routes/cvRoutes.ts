@@ -9,6 +9,6 @@ export type CvRoutes = {
 };
 
 export const cvScreens: ScreenMap<CvRoutes> = {
-  CvWorkshop: CvWorkshopScreen,
-  CvSection: CvSectionScreen,
+  CvWorkshop: () => CvWorkshopScreen,
+  CvSection: () => CvSectionScreen,
 };

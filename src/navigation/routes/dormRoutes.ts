@@ -12,8 +12,8 @@ export type DormRoutes = {
 };
 
 export const dormScreens: ScreenMap<DormRoutes> = {
-  AvatarStudio: AvatarStudioScreen,
-  TrophyCabinet: TrophyCabinetScreen,
-  MoodBoard: MoodBoardScreen,
-  PetAdoption: PetAdoptionScreen,
+  AvatarStudio: () => AvatarStudioScreen,
+  TrophyCabinet: () => TrophyCabinetScreen,
+  MoodBoard: () => MoodBoardScreen,
+  PetAdoption: () => PetAdoptionScreen,
 };

@@ -4,5 +4,5 @@ import type { ScreenMap } from '../screenMap';
 export type GuideRoutes = { GuideMemory: undefined };
 
 export const guideScreens: ScreenMap<GuideRoutes> = {
-  GuideMemory: GuideMemoryScreen,
+  GuideMemory: () => GuideMemoryScreen,
 };

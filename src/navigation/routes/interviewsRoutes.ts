@@ -21,12 +21,12 @@ export type InterviewsRoutes = {
 };
 
 export const interviewsScreens: ScreenMap<InterviewsRoutes> = {
-  InterviewRooms: InterviewRoomsScreen,
-  InterviewLobby: InterviewLobbyScreen,
-  InterviewQuestion: InterviewQuestionScreen,
-  InterviewFeedback: InterviewFeedbackScreen,
-  InterviewHistory: InterviewHistoryScreen,
-  AssessmentCentre: AssessmentCentreScreen,
-  AssessmentRun: AssessmentRunScreen,
-  AssessmentReport: AssessmentReportScreen,
+  InterviewRooms: () => InterviewRoomsScreen,
+  InterviewLobby: () => InterviewLobbyScreen,
+  InterviewQuestion: () => InterviewQuestionScreen,
+  InterviewFeedback: () => InterviewFeedbackScreen,
+  InterviewHistory: () => InterviewHistoryScreen,
+  AssessmentCentre: () => AssessmentCentreScreen,
+  AssessmentRun: () => AssessmentRunScreen,
+  AssessmentReport: () => AssessmentReportScreen,
 };

@@ -11,7 +11,7 @@ export type LifeDesignRoutes = {
 };
 
 export const lifeDesignScreens: ScreenMap<LifeDesignRoutes> = {
-  LifeDesign: LifeDesignScreen,
-  LifeDesignQuestions: LifeDesignQuestionsScreen,
-  Letter: LetterScreen,
+  LifeDesign: () => LifeDesignScreen,
+  LifeDesignQuestions: () => LifeDesignQuestionsScreen,
+  Letter: () => LetterScreen,
 };

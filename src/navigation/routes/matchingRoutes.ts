@@ -8,6 +8,6 @@ export type MatchingRoutes = {
 };
 
 export const matchingScreens: ScreenMap<MatchingRoutes> = {
-  CareerMatching: CareerMatchingScreen,
-  InterestQuiz: InterestQuizScreen,
+  CareerMatching: () => CareerMatchingScreen,
+  InterestQuiz: () => InterestQuizScreen,
 };

@@ -6,5 +6,5 @@ export type MembershipRoutes = {
 };
 
 export const membershipScreens: ScreenMap<MembershipRoutes> = {
-  JoinSchool: JoinSchoolScreen,
+  JoinSchool: () => JoinSchoolScreen,
 };

@@ -1,4 +1,5 @@
-import { lazy } from 'react';
+import { ModerationItemScreen } from '../../screens/moderation/ModerationItemScreen';
+import { ModeratorQueueScreen } from '../../screens/moderation/ModeratorQueueScreen';
 import type { ScreenMap } from '../screenMap';
 
 export type ModerationRoutes = {
@@ -7,12 +8,6 @@ export type ModerationRoutes = {
 };
 
 export const moderationScreens: ScreenMap<ModerationRoutes> = {
-  ModeratorQueue: lazy(async () => ({
-    default: (await import('../../screens/moderation/ModeratorQueueScreen'))
-      .ModeratorQueueScreen,
-  })),
-  ModerationItem: lazy(async () => ({
-    default: (await import('../../screens/moderation/ModerationItemScreen'))
-      .ModerationItemScreen,
-  })),
+  ModeratorQueue: () => ModeratorQueueScreen,
+  ModerationItem: () => ModerationItemScreen,
 };

@@ -4,5 +4,5 @@ import type { ScreenMap } from '../screenMap';
 export type OnboardingRoutes = { Onboarding: undefined };
 
 export const onboardingScreens: ScreenMap<OnboardingRoutes> = {
-  Onboarding: OnboardingScreen,
+  Onboarding: () => OnboardingScreen,
 };

@@ -16,10 +16,10 @@ export type SettingsRoutes = {
 };
 
 export const settingsScreens: ScreenMap<SettingsRoutes> = {
-  Settings: SettingsScreen,
-  ChangePassword: ChangePasswordScreen,
-  HelpLines: HelpLinesScreen,
-  PrivacyNotice: PrivacyNoticeScreen,
-  Credits: CreditsScreen,
-  DeleteAccount: DeleteAccountScreen,
+  Settings: () => SettingsScreen,
+  ChangePassword: () => ChangePasswordScreen,
+  HelpLines: () => HelpLinesScreen,
+  PrivacyNotice: () => PrivacyNoticeScreen,
+  Credits: () => CreditsScreen,
+  DeleteAccount: () => DeleteAccountScreen,
 };

@@ -13,8 +13,8 @@ export type SkillsRoutes = {
 };
 
 export const skillsScreens: ScreenMap<SkillsRoutes> = {
-  SkillsGarden: SkillsGardenScreen,
-  Skill: SkillScreen,
-  CareerPassport: CareerPassportScreen,
-  PassportEntry: PassportEntryScreen,
+  SkillsGarden: () => SkillsGardenScreen,
+  Skill: () => SkillScreen,
+  CareerPassport: () => CareerPassportScreen,
+  PassportEntry: () => PassportEntryScreen,
 };

@@ -8,6 +8,6 @@ export type StatementRoutes = {
 };
 
 export const statementScreens: ScreenMap<StatementRoutes> = {
-  StatementStudio: StatementStudioScreen,
-  StatementExample: StatementExampleScreen,
+  StatementStudio: () => StatementStudioScreen,
+  StatementExample: () => StatementExampleScreen,
 };

@@ -27,15 +27,15 @@ export type TasksRoutes = {
 };
 
 export const tasksScreens: ScreenMap<TasksRoutes> = {
-  WorkExperience: WorkExperienceScreen,
-  Programme: ProgrammeScreen,
-  Certificate: CertificateScreen,
-  Placements: PlacementsScreen,
-  PlacementForm: PlacementFormScreen,
-  Tasters: TastersScreen,
-  Taster: TasterScreen,
-  EmployerFair: EmployerFairScreen,
-  EmployerBooth: EmployerBoothScreen,
-  StartupLessons: StartupLessonsScreen,
-  TaskPlayer: TaskPlayerScreen,
+  WorkExperience: () => WorkExperienceScreen,
+  Programme: () => ProgrammeScreen,
+  Certificate: () => CertificateScreen,
+  Placements: () => PlacementsScreen,
+  PlacementForm: () => PlacementFormScreen,
+  Tasters: () => TastersScreen,
+  Taster: () => TasterScreen,
+  EmployerFair: () => EmployerFairScreen,
+  EmployerBooth: () => EmployerBoothScreen,
+  StartupLessons: () => StartupLessonsScreen,
+  TaskPlayer: () => TaskPlayerScreen,
 };

@@ -1,9 +1,17 @@
-import { lazy } from 'react';
 import type { SignInCards } from '../../api/generated/classesApi';
 import type {
   ActivityOption,
   LessonOption,
 } from '../../api/generated/classQuestsApi';
+import { ClassCodeScreen } from '../../screens/teacher/ClassCodeScreen';
+import { ClassQuestScreen } from '../../screens/teacher/ClassQuestScreen';
+import { QuestFormScreen } from '../../screens/teacher/QuestFormScreen';
+import { QuestPickerScreen } from '../../screens/teacher/QuestPickerScreen';
+import { RosterImportScreen } from '../../screens/teacher/RosterImportScreen';
+import { SchoolClassScreen } from '../../screens/teacher/SchoolClassScreen';
+import { SignInCardsScreen } from '../../screens/teacher/SignInCardsScreen';
+import { StudentRecordScreen } from '../../screens/teacher/StudentRecordScreen';
+import { TeacherDashboardScreen } from '../../screens/teacher/TeacherDashboardScreen';
 import type { ScreenMap } from '../screenMap';
 
 export type QuestChoice =
@@ -25,40 +33,13 @@ export type TeacherRoutes = {
 };
 
 export const teacherScreens: ScreenMap<TeacherRoutes> = {
-  TeacherDashboard: lazy(async () => ({
-    default: (await import('../../screens/teacher/TeacherDashboardScreen'))
-      .TeacherDashboardScreen,
-  })),
-  SchoolClass: lazy(async () => ({
-    default: (await import('../../screens/teacher/SchoolClassScreen'))
-      .SchoolClassScreen,
-  })),
-  ClassCode: lazy(async () => ({
-    default: (await import('../../screens/teacher/ClassCodeScreen'))
-      .ClassCodeScreen,
-  })),
-  RosterImport: lazy(async () => ({
-    default: (await import('../../screens/teacher/RosterImportScreen'))
-      .RosterImportScreen,
-  })),
-  SignInCards: lazy(async () => ({
-    default: (await import('../../screens/teacher/SignInCardsScreen'))
-      .SignInCardsScreen,
-  })),
-  StudentRecord: lazy(async () => ({
-    default: (await import('../../screens/teacher/StudentRecordScreen'))
-      .StudentRecordScreen,
-  })),
-  QuestPicker: lazy(async () => ({
-    default: (await import('../../screens/teacher/QuestPickerScreen'))
-      .QuestPickerScreen,
-  })),
-  QuestForm: lazy(async () => ({
-    default: (await import('../../screens/teacher/QuestFormScreen'))
-      .QuestFormScreen,
-  })),
-  ClassQuest: lazy(async () => ({
-    default: (await import('../../screens/teacher/ClassQuestScreen'))
-      .ClassQuestScreen,
-  })),
+  TeacherDashboard: () => TeacherDashboardScreen,
+  SchoolClass: () => SchoolClassScreen,
+  ClassCode: () => ClassCodeScreen,
+  RosterImport: () => RosterImportScreen,
+  SignInCards: () => SignInCardsScreen,
+  StudentRecord: () => StudentRecordScreen,
+  QuestPicker: () => QuestPickerScreen,
+  QuestForm: () => QuestFormScreen,
+  ClassQuest: () => ClassQuestScreen,
 };

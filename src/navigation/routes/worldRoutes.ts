@@ -10,6 +10,6 @@ export type WorldRoutes = {
 };
 
 export const worldScreens: ScreenMap<WorldRoutes> = {
-  Tabs: StudentTabs,
-  District: DistrictScreen,
+  Tabs: () => StudentTabs,
+  District: () => DistrictScreen,
 };
