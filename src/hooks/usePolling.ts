@@ -1,18 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useIsAppActive } from './useIsAppActive';
 
-const POLLING_INTERVAL_MS = 15_000;
+const DEFAULT_INTERVAL_MS = 15_000;
 
-/** Calls `refetch` periodically while the screen is focused and the app is active. */
-export function usePolling(refetch: () => void): void {
+/** Calls `refetch` every `intervalMs` while the screen is focused and the app is active. */
+export function usePolling(
+  refetch: () => void,
+  { intervalMs = DEFAULT_INTERVAL_MS, isSkipped = false } = {},
+): void {
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
+  const isPolling = isFocused && isAppActive && !isSkipped;
+  const handleInterval = useEffectEvent(refetch);
+
   useEffect(() => {
-    if (!isFocused || !isAppActive) {
-      return;
+    if (isPolling) {
+      const timer = setInterval(() => handleInterval(), intervalMs);
+      return () => clearInterval(timer);
     }
-    const timer = setInterval(refetch, POLLING_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isAppActive, isFocused, refetch]);
+  }, [intervalMs, isPolling]);
 }

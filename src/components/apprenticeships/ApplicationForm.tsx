@@ -45,7 +45,7 @@ export function ApplicationForm({
     }
   }, [isFinished, navigation]);
 
-  const submit = handleSubmit(values => {
+  const submitForm = handleSubmit(values => {
     onSave(values);
     setIsFinished(true);
   });
@@ -73,7 +73,7 @@ export function ApplicationForm({
         <Button
           label={t('common:actions.save')}
           isDisabled={isFinished}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

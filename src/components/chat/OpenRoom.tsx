@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type {
@@ -8,6 +8,7 @@ import type {
 } from '../../api/generated/chatApi';
 import { useChatRoom } from '../../hooks/chat/useChatRoom';
 import { useSendMessage } from '../../hooks/chat/useSendMessage';
+import { usePolling } from '../../hooks/usePolling';
 import { colors, spacing } from '../../theme/tokens';
 import { ThemedText } from '../common/ThemedText';
 import { Notice } from '../feedback/Notice';
@@ -45,13 +46,10 @@ export function OpenRoom({
     setIsHelpOpen(sent.showsHelpLines);
   });
   const { mutedUntil } = overview;
-
-  useEffect(() => {
-    if (mutedUntil) {
-      const timer = setInterval(refetchOverview, MUTE_CHECK_INTERVAL_MS);
-      return () => clearInterval(timer);
-    }
-  }, [mutedUntil, refetchOverview]);
+  usePolling(refetchOverview, {
+    intervalMs: MUTE_CHECK_INTERVAL_MS,
+    isSkipped: !mutedUntil,
+  });
 
   const input = room.allowsFreeText ? (
     <MessageComposer

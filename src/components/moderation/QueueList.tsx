@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { QueryState } from '../../hooks/queryState';
 import { useContentLayout } from '../../hooks/useContentLayout';
+import { usePolling } from '../../hooks/usePolling';
 import { colors, spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { ThemedText } from '../common/ThemedText';
@@ -32,15 +32,7 @@ export function QueueList<Item extends { id: string | number }>({
 }: QueueListProps<Item>): ReactElement {
   const { t } = useTranslation('moderation');
   const { isTablet } = useContentLayout();
-  const isFocused = useIsFocused();
-  const { refetch } = query;
-
-  useEffect(() => {
-    if (isFocused) {
-      const timer = setInterval(refetch, REFRESH_INTERVAL_MS);
-      return () => clearInterval(timer);
-    }
-  }, [isFocused, refetch]);
+  usePolling(query.refetch, { intervalMs: REFRESH_INTERVAL_MS });
 
   function renderPager(totalCount: number): ReactElement | null {
     if (!onOffsetChange || (offset === 0 && totalCount <= QUEUE_PAGE_SIZE)) {

@@ -1,6 +1,5 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { type ApiError, toApiError } from '../../api/apiError';
 import { useRequestConsentMutation } from '../../api/generated/profileApi';
 import { ParentEmailSheet } from '../../components/account/ParentEmailSheet';
@@ -10,6 +9,7 @@ import { Card } from '../../components/common/Card';
 import { ThemedText } from '../../components/common/ThemedText';
 import { StateMessage } from '../../components/feedback/StateMessage';
 import { Screen } from '../../components/layout/Screen';
+import { usePolling } from '../../hooks/usePolling';
 import { useProfile } from '../../hooks/useProfile';
 import { useToast } from '../../hooks/useToast';
 import { useAppDispatch } from '../../store/hooks';
@@ -25,14 +25,9 @@ export function ConsentWaitScreen(): ReactElement {
   const { parentEmail } = useProfile();
   const [requestConsent, { isLoading }] = useRequestConsentMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  useEffect(() => {
-    const timer = setInterval(
-      () => AppState.currentState === 'active' && dispatch(refreshProfile()),
-      POLL_INTERVAL_MS,
-    );
-    return () => clearInterval(timer);
-  }, [dispatch]);
+  usePolling(() => dispatch(refreshProfile()), {
+    intervalMs: POLL_INTERVAL_MS,
+  });
 
   async function sendRequest(recipient: string): Promise<ApiError | undefined> {
     const { error } = await requestConsent({
