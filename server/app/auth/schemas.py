@@ -17,7 +17,7 @@ class Device(RequestModel):
     system_version: str | None = None
     app_version: str | None = None
 
-    def describe(self) -> str:
+    def format_label(self) -> str:
         return " ".join(value for _, value in self if value)
 
 

@@ -24,7 +24,7 @@ def start_session(
 ) -> SignInResponse:
     device_session = DeviceSession(
         user_id=user.id,
-        device_description=device.describe()[:DEVICE_DESCRIPTION_LENGTH] if device else "",
+        device_description=device.format_label()[:DEVICE_DESCRIPTION_LENGTH] if device else "",
         created_at=now,
         expires_at=now + SESSION_IDLE_LIFETIME,
     )

@@ -6,18 +6,15 @@ from pydantic import StringConstraints
 from app.catalogue.reader import ContentModel
 from app.core.pagination import Page
 from app.core.schemas import ApiModel, ArtName, RequestModel
+from app.world.schemas import NavigationTarget
 
 MAX_MESSAGE_LENGTH = 500
 
 
-class GuideCard(ContentModel):
-    """`screen` is a route name of the app, and `id` is that route's only parameter."""
-
+class GuideCard(NavigationTarget, ContentModel):
     title: str
     subtitle: str
     art: ArtName
-    screen: str
-    id: str | None = None
 
 
 class ReplyExtras(ApiModel):

@@ -6,15 +6,12 @@ from app.catalogue.reader import ContentModel
 from app.core.schemas import ApiModel, ArtName, RequestModel
 from app.core.vocabulary import Skill
 from app.skills.models import GardenTheme
+from app.world.schemas import NavigationTarget
 
 
-class SkillSuggestion(ContentModel):
-    """`screen` is a route name of the app, and `id` is that route's only parameter."""
-
+class SkillSuggestion(NavigationTarget, ContentModel):
     title: str
     art: ArtName
-    screen: str
-    id: str | None = None
 
 
 class SkillGuide(ContentModel):

@@ -46,11 +46,11 @@ export type SendGuideMessageApiArg = {
 export type ClearGuideConversationApiResponse = unknown;
 export type ClearGuideConversationApiArg = void;
 export type GuideCard = {
+  screen: string;
+  id: string | null;
   title: string;
   subtitle: string;
   art: string;
-  screen: string;
-  id: string | null;
 };
 export type ReplyExtras = {
   cards: GuideCard[];

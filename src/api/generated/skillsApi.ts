@@ -68,10 +68,10 @@ export type Skill =
   | 'teamwork'
   | 'problem_solving';
 export type SkillSuggestion = {
-  title: string;
-  art: string;
   screen: string;
   id: string | null;
+  title: string;
+  art: string;
 };
 export type SkillProgress = {
   id: Skill;
