@@ -1,8 +1,8 @@
 import '../../../src/i18n';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
 import { TimerBar } from '../../../src/components/interviews/TimerBar';
+import { setAppState } from '../../support/appState';
 
 function renderTimer() {
   const onParentRender = jest.fn();
@@ -21,20 +21,6 @@ function renderTimer() {
 function advanceSeconds(seconds: number) {
   act(() => jest.advanceTimersByTime(seconds * 1000));
 }
-
-function setAppState(state: AppStateStatus) {
-  AppState.currentState = state;
-  act(() =>
-    jest
-      .mocked(AppState.addEventListener)
-      .mock.calls.forEach(([, listener]) => listener(state)),
-  );
-}
-
-beforeEach(() => {
-  jest.mocked(AppState.addEventListener).mockClear();
-  AppState.currentState = 'active';
-});
 
 describe('TimerBar', () => {
   it('counts down each second', () => {

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { createErrorResponse } from '../../../dev/fakeApi/FakeApi';
 import * as meterBoardModule from '../../../src/components/arcade/sixty-second-ceo/MeterBoard';
 import { TIME_LIMIT_MS } from '../../../src/games/sixty-second-ceo/rules';
+import { setAppState } from '../../support/appState';
 import { content } from '../../games/support/arcadeContent';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
@@ -101,14 +101,9 @@ describe('arcade game screen', () => {
 
   it('pauses when the app goes to the background', async () => {
     await openCeoGame();
-    jest.mocked(AppState.addEventListener).mockClear();
     await pressPlay();
 
-    act(() =>
-      jest
-        .mocked(AppState.addEventListener)
-        .mock.calls.forEach(([, listener]) => listener('background')),
-    );
+    setAppState('background');
 
     expect(screen.getByText('Paused')).toBeOnTheScreen();
   });

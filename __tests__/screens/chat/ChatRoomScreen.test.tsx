@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import {
   createChatMessage,
   createChatOverview,
@@ -8,6 +7,7 @@ import { createErrorResponse } from '../../../dev/fakeApi/FakeApi';
 import { FakeSocket } from '../../../dev/fakeApi/FakeSocket';
 import { createProfile } from '../../../dev/fakeApi/records';
 import * as messageListModule from '../../../src/components/chat/MessageList';
+import { setAppState } from '../../support/appState';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
 
@@ -160,14 +160,9 @@ test('a room that staff close says so', async () => {
 });
 
 test('the socket closes while the app is in the background', async () => {
-  AppState.addEventListener.mockClear();
   await openRoom();
 
-  await act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener('background'),
-    ),
-  );
+  setAppState('background');
 
   expect(FakeSocket.getLatest().isClosed).toBe(true);
 });
