@@ -1,7 +1,9 @@
 import hashlib
 from collections.abc import Callable
+from threading import Lock
 from typing import Any, Generic, TypeVar
 
+from cachetools import LRUCache, cached
 from pydantic import TypeAdapter
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -18,6 +20,15 @@ ContentT = TypeVar("ContentT")
 def _get_checksums(session: Session) -> dict[str, str]:
     """Return every document's checksum by name."""
     return dict(session.execute(select(StoredDocument.name, StoredDocument.checksum)).all())
+
+
+def cache_until_import(derive: Callable[[Session], ContentT]) -> Callable[[Session], ContentT]:
+    """Cache a value that derives from content documents alone. Callers must not mutate it."""
+
+    def get_key(session: Session) -> tuple[str, ...]:
+        return tuple(_get_checksums(session).values())
+
+    return cached(LRUCache(maxsize=1), key=get_key, lock=Lock())(derive)
 
 
 class ContentDocument(Generic[ContentT]):
@@ -38,13 +49,9 @@ class ContentDocument(Generic[ContentT]):
         self._adapter = TypeAdapter(content_type)
         self._cache: tuple[str, ContentT] | None = None
 
-    def get_checksum(self, session: Session) -> str | None:
-        """Return the key for a cache of values that derive from the content."""
-        return _get_checksums(session).get(self.name)
-
     def get(self, session: Session) -> ContentT:
         """Return the imported content. It is shared between requests: do not mutate it."""
-        checksum = self.get_checksum(session)
+        checksum = _get_checksums(session).get(self.name)
         if checksum is None:
             raise UnavailableError("content_missing", "This isn't ready yet. Try again later.")
         if self._cache is None or self._cache[0] != checksum:

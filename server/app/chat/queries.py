@@ -101,14 +101,14 @@ def build_overview(session: Session, student: User, now: datetime) -> ChatOvervi
             for room in rooms
         ],
         school_name=school.name if school else None,
-        muted_until=get_mute_end(student, now),
+        muted_until=get_mute_end(student.muted_until, now),
         max_message_length=MAX_MESSAGE_LENGTH,
         phrases=[ChatPhrase(id=phrase_id, text=text) for phrase_id, text in PHRASES.items()],
     )
 
 
-def get_mute_end(student: User, now: datetime) -> datetime | None:
-    return student.muted_until if student.muted_until and student.muted_until > now else None
+def get_mute_end(muted_until: datetime | None, now: datetime) -> datetime | None:
+    return muted_until if muted_until and muted_until > now else None
 
 
 def load_history(session: Session, student: User, room: Room, before_id: int | None) -> ChatHistory:

@@ -144,7 +144,7 @@ def _resolve_text(room: Room, request: NewChatMessage) -> str:
 
 
 def _require_unmuted(student: User, now: datetime) -> None:
-    if get_mute_end(student, now) is not None:
+    if get_mute_end(student.muted_until, now) is not None:
         raise ForbiddenError("muted", "A moderator has paused your messages for now.")
 
 

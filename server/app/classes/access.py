@@ -4,16 +4,32 @@ from typing import Annotated, NamedTuple
 from uuid import UUID
 
 from fastapi import Depends
-from sqlalchemy import ColumnElement, select
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy.orm import Session, load_only
 
 from app.classes.schemas import StudentIdentity
 from app.core.database import DatabaseSession
 from app.core.errors import NotFoundError
 from app.schools.models import SchoolClass, SchoolMember
-from app.users.dependencies import CurrentTeacher
+from app.users.dependencies import Claims, get_teacher
 from app.users.models import User, UserStatus
 from app.users.service import lock_user
+
+SELECT_STUDENTS = (
+    select(User, SchoolMember)
+    .join(SchoolMember)
+    .where(User.status != UserStatus.DISABLED)
+    .order_by(SchoolMember.last_name, SchoolMember.first_name, User.username, User.id)
+)
+SELECT_CLASS_STUDENTS = SELECT_STUDENTS.where(
+    SchoolMember.class_id == bindparam("class_id")
+).options(
+    load_only(
+        *(User.status, User.email, User.username, User.display_name, User.avatar, User.birth_date),
+        *(User.school_confirmed_at, User.is_onboarded, User.must_change_password),
+        *(User.xp, User.ledger_totals, User.last_active_date),
+    )
+)
 
 
 class Student(NamedTuple):
@@ -39,31 +55,32 @@ class StudentNotFoundError(NotFoundError):
         super().__init__("student_not_found", "That student isn't in one of your classes.")
 
 
-def get_own_class(class_id: UUID, teacher: CurrentTeacher, session: DatabaseSession) -> SchoolClass:
+def get_own_class(class_id: UUID, teacher: User, session: Session) -> SchoolClass:
     school_class = session.get(SchoolClass, class_id)
     if school_class is None or school_class.teacher_id != teacher.id:
         raise NotFoundError("class_not_found", "That isn't one of your classes.")
     return school_class
 
 
-OwnClass = Annotated[SchoolClass, Depends(get_own_class)]
+def authorize_class(class_id: UUID, claims: Claims, session: DatabaseSession) -> SchoolClass:
+    return get_own_class(class_id, get_teacher(claims, session), session)
+
+
+OwnClass = Annotated[SchoolClass, Depends(authorize_class)]
 
 
 def list_students(session: Session, *conditions: ColumnElement[bool]) -> list[Student]:
     """Return the matching members in name order, without accounts that await deletion."""
-    rows = session.execute(
-        select(User, SchoolMember)
-        .join(SchoolMember)
-        .where(User.status != UserStatus.DISABLED, *conditions)
-        .order_by(SchoolMember.last_name, SchoolMember.first_name, User.username, User.id)
-    )
+    return [Student(*row) for row in session.execute(SELECT_STUDENTS.where(*conditions))]
+
+
+def list_class_students(session: Session, school_class: SchoolClass) -> list[Student]:
+    rows = session.execute(SELECT_CLASS_STUDENTS, {"class_id": school_class.id})
     return [Student(*row) for row in rows]
 
 
 def list_confirmed_students(session: Session, school_class: SchoolClass) -> list[Student]:
-    return list_students(
-        session, SchoolMember.class_id == school_class.id, User.school_confirmed_at.is_not(None)
-    )
+    return [item for item in list_class_students(session, school_class) if item.is_confirmed]
 
 
 def get_confirmed_student(session: Session, teacher: User, student_id: UUID) -> Student:

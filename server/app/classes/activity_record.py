@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from app.classes.access import Student
@@ -16,8 +16,18 @@ from app.progression.models import LedgerEntry
 from app.progression.rules import ACTIVITY_RULES
 from app.quests.content import QUESTS
 
-RECORDED_KINDS = [kind for kind, rule in ACTIVITY_RULES.items() if rule.gatsby_benchmarks]
+RECORDED_KINDS = {kind for kind, rule in ACTIVITY_RULES.items() if rule.gatsby_benchmarks}
 RECENT_ACTIVITY_COUNT = 30
+SELECT_RECENT_ENTRIES = (
+    select(
+        LedgerEntry.id, LedgerEntry.kind, LedgerEntry.title, LedgerEntry.occurred_on, LedgerEntry.xp
+    )
+    # With the index on kind, MySQL reads and sorts the student's whole ledger.
+    .with_hint(LedgerEntry, "FORCE INDEX (ix_ledger_entries_user_id_occurred_on)")
+    .where(LedgerEntry.user_id == bindparam("user_id"), LedgerEntry.kind.in_(RECORDED_KINDS))
+    .order_by(LedgerEntry.occurred_on.desc(), LedgerEntry.id.desc())
+    .limit(RECENT_ACTIVITY_COUNT)
+)
 HEADER = (
     "Student",
     "Sign-in name",
@@ -33,12 +43,7 @@ HEADER = (
 
 def list_recent_activities(session: Session, student_id: UUID) -> list[StudentActivity]:
     activity_types = QUESTS.get(session).activity_types
-    entries = session.scalars(
-        select(LedgerEntry)
-        .where(LedgerEntry.user_id == student_id, LedgerEntry.kind.in_(RECORDED_KINDS))
-        .order_by(LedgerEntry.occurred_on.desc(), LedgerEntry.id.desc())
-        .limit(RECENT_ACTIVITY_COUNT)
-    )
+    entries = session.execute(SELECT_RECENT_ENTRIES, {"user_id": student_id})
     return [
         StudentActivity(
             id=entry.id,

@@ -4,11 +4,11 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import case, func, select
+from sqlalchemy import bindparam, case, func, select
 from sqlalchemy.orm import Session
 
 from app.classes import schemas
-from app.classes.access import Student, get_confirmed_student, list_students
+from app.classes.access import Student, get_confirmed_student, list_class_students, list_students
 from app.classes.activity_record import RECORDED_KINDS, list_recent_activities
 from app.classes.passwords import has_unused_card
 from app.core.clock import get_uk_week_start, to_uk_date
@@ -22,6 +22,10 @@ from app.users.models import User, UserStatus
 from app.users.rules import is_under_13
 
 MAX_UNASSIGNED_COUNT = 200
+SELECT_WEEK_XP = select(WeeklyScore.user_id, WeeklyScore.xp).where(
+    WeeklyScore.user_id.in_(bindparam("user_ids")),
+    WeeklyScore.week_start == bindparam("week_start"),
+)
 
 
 def build_overview(session: Session, teacher: User, now: datetime) -> schemas.TeacherOverview:
@@ -59,7 +63,7 @@ def build_overview(session: Session, teacher: User, now: datetime) -> schemas.Te
 def build_class_detail(
     session: Session, school_class: SchoolClass, now: datetime
 ) -> schemas.ClassDetail:
-    students = list_students(session, SchoolMember.class_id == school_class.id)
+    students = list_class_students(session, school_class)
     confirmed_students = [student for student in students if student.is_confirmed]
     interests = count_top_interests(session, [student.user.id for student in confirmed_students])
     return schemas.ClassDetail(
@@ -83,7 +87,7 @@ def build_student_record(
     student = get_confirmed_student(session, teacher, student_id)
     (progress,) = _measure_progress(session, [student], now)
     return schemas.StudentRecord(
-        **dict(progress),
+        **vars(progress),
         class_id=student.member.class_id,
         first_name=student.member.first_name,
         last_name=student.member.last_name,
@@ -101,13 +105,9 @@ def build_student_record(
 def _measure_progress(
     session: Session, students: Sequence[Student], now: datetime
 ) -> list[schemas.StudentProgress]:
-    rows = session.execute(
-        select(WeeklyScore.user_id, WeeklyScore.xp).where(
-            WeeklyScore.user_id.in_([student.user.id for student in students]),
-            WeeklyScore.week_start == get_uk_week_start(now),
-        )
-    )
-    week_xp = dict(rows.all())
+    user_ids = [student.user.id for student in students]
+    parameters = {"user_ids": user_ids, "week_start": get_uk_week_start(now)}
+    week_xp = dict(session.execute(SELECT_WEEK_XP, parameters).all())
     return [
         schemas.StudentProgress(
             **vars(student.build_identity()),
@@ -123,7 +123,7 @@ def _measure_progress(
 
 def _count_recorded_activities(user: User) -> int:
     entry_counts = user.ledger_totals.entry_counts
-    return sum(entry_counts.get(kind, 0) for kind in RECORDED_KINDS)
+    return sum(count for kind, count in entry_counts.items() if kind in RECORDED_KINDS)
 
 
 def _describe_waiting_student(student: Student, now: datetime) -> schemas.WaitingStudent:

@@ -1,13 +1,13 @@
 """How a class is getting on with its quests."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
-from app.classes.access import Student, list_confirmed_students
+from app.classes.access import list_confirmed_students
 from app.classes.schemas import ClassQuestReport, StudentQuestProgress
 from app.core.clock import to_uk_date
 from app.core.errors import NotFoundError
@@ -16,9 +16,20 @@ from app.quests.history import load_class_histories
 from app.quests.models import ClassQuest
 from app.quests.rules import measure_class_goal
 from app.quests.schemas import ClassQuestList, ClassQuestSummary
-from app.schools.models import SchoolClass
+from app.schools.models import SchoolClass, SchoolMember
+from app.users.ledger_totals import LedgerTotals
+from app.users.models import User, UserStatus
 
 MAX_LISTED_QUEST_COUNT = 30
+SELECT_LEDGER_TOTALS = (
+    select(User.id, User.ledger_totals)
+    .join(SchoolMember)
+    .where(
+        SchoolMember.class_id == bindparam("class_id"),
+        User.status != UserStatus.DISABLED,
+        User.school_confirmed_at.is_not(None),
+    )
+)
 
 
 def get_class_quest(session: Session, school_class: SchoolClass, quest_id: UUID) -> ClassQuest:
@@ -37,8 +48,8 @@ def list_class_quests(session: Session, school_class: SchoolClass, now: datetime
     ).all()
     if not quests:
         return ClassQuestList(items=[], total_count=0)
-    students = list_confirmed_students(session, school_class)
-    progress = _measure_quests(session, students, quests)
+    totals = dict(session.execute(SELECT_LEDGER_TOTALS, {"class_id": school_class.id}).all())
+    progress = _measure_quests(session, totals, quests)
     items = [_summarize_quest(quest, progress[quest.id], now) for quest in quests]
     return ClassQuestList(items=items, total_count=len(items))
 
@@ -47,7 +58,8 @@ def build_report(
     session: Session, school_class: SchoolClass, quest: ClassQuest, now: datetime
 ) -> ClassQuestReport:
     students = list_confirmed_students(session, school_class)
-    progress = _measure_quests(session, students, [quest])[quest.id]
+    totals = {student.user.id: student.user.ledger_totals for student in students}
+    progress = _measure_quests(session, totals, [quest])[quest.id]
     lesson = QUESTS.get(session).find_lesson(quest.lesson_id)
     return ClassQuestReport(
         **vars(_summarize_quest(quest, progress, now)),
@@ -65,13 +77,13 @@ def build_report(
 
 
 def _measure_quests(
-    session: Session, students: Sequence[Student], quests: Sequence[ClassQuest]
+    session: Session, totals: Mapping[UUID, LedgerTotals], quests: Sequence[ClassQuest]
 ) -> dict[UUID, list[int]]:
-    """Return the progress of each of `students`, by quest id."""
+    """Return the progress of each student in `totals`, by quest id."""
     supply = QUESTS.get(session).supply
     histories = load_class_histories(
         session,
-        [student.user for student in students],
+        totals,
         since=min(quest.created_at for quest in quests),
         goals=[goal for quest in quests for goal in quest.goals],
     )

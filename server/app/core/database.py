@@ -8,6 +8,7 @@ from typing import Annotated, Concatenate, ParamSpec, TypeVar
 
 from fastapi import Depends
 from fastapi.concurrency import run_in_threadpool
+from pydantic_core import from_json
 from sqlalchemy import Engine, create_engine, event
 from sqlalchemy.orm import Session, SessionTransaction
 
@@ -39,6 +40,7 @@ def get_engine() -> Engine:
         # A session always ends its own transaction, so the pool's ROLLBACK is a wasted round trip.
         pool_reset_on_return=None,
         hide_parameters=True,
+        json_deserializer=from_json,
         connect_args={"charset": "utf8mb4", "connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
 

@@ -2,15 +2,13 @@ from collections import Counter
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from threading import Lock
 from uuid import UUID
 
-from cachetools import LRUCache, cached
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
-from app.careers.content import CAREER_LIST
 from app.careers.service import get_career, list_careers, summarize_careers
+from app.catalogue.documents import cache_until_import
 from app.core.errors import InvalidInputError
 from app.matching import rules
 from app.matching.content import INTEREST_CARDS
@@ -21,6 +19,10 @@ from app.progression.rules import ActivityKind
 from app.progression.schemas import Reward
 from app.progression.service import record_activity
 from app.users.models import User
+
+SELECT_SCORES = select(QuizResult.user_id, QuizResult.scores).where(
+    QuizResult.user_id.in_(bindparam("user_ids"))
+)
 
 
 @dataclass(frozen=True)
@@ -37,16 +39,15 @@ def save_answers(
     if any(card.id not in answers for card in cards):
         raise InvalidInputError("quiz_incomplete", "Some cards have no answer. Try the quiz again.")
 
+    scores = rules.score_answers([(card.interest, answers[card.id]) for card in cards])
     result = session.get(QuizResult, user.id)
-    if result is None or result.completed_at <= occurred_at:
-        session.merge(
-            QuizResult(
-                user_id=user.id,
-                scores=rules.score_answers([(card.interest, answers[card.id]) for card in cards]),
-                liked_card_ids=[card.id for card in cards if answers[card.id] is CardAnswer.YES],
-                completed_at=occurred_at,
-            )
-        )
+    if result is None:
+        result = QuizResult(user_id=user.id, completed_at=occurred_at)
+        session.add(result)
+    if result.completed_at <= occurred_at:
+        result.scores = scores
+        result.liked_card_ids = [card.id for card in cards if answers[card.id] is CardAnswer.YES]
+        result.completed_at = occurred_at
     return record_activity(
         session, user, ActivityKind.INTEREST_QUIZ_COMPLETED, "", "Interest quiz", occurred_at
     )
@@ -76,7 +77,7 @@ def get_match_result(session: Session, user: User) -> MatchResult | None:
 
 def get_top_interests(session: Session, user_ids: Collection[UUID]) -> dict[UUID, list[Interest]]:
     """Return up to three interests, strongest first, for each user who has taken the quiz."""
-    results = session.scalars(select(QuizResult).where(QuizResult.user_id.in_(user_ids)))
+    results = session.execute(SELECT_SCORES, {"user_ids": list(user_ids)})
     return {result.user_id: rules.find_top_interests(result.scores) for result in results}
 
 
@@ -89,7 +90,7 @@ def count_top_interests(session: Session, user_ids: Collection[UUID]) -> list[In
     return [InterestCount(key, counts[key]) for key in ranked_interests if counts[key]]
 
 
-@cached(LRUCache(maxsize=1), key=CAREER_LIST.get_checksum, lock=Lock())
+@cache_until_import
 def _list_candidates(session: Session) -> list[Candidate]:
     return [
         Candidate(item.id, item.sector, {key: getattr(item.interests, key) for key in Interest})

@@ -5,36 +5,64 @@ from collections.abc import Iterable, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, true
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy import bindparam, func, select
+from sqlalchemy.orm import Session
 
 from app.chat.models import ChatMessage, ChatReport
 from app.chat.queries import get_mute_end
 from app.core.clock import to_uk_date
 from app.core.errors import NotFoundError
 from app.core.pagination import Page, PageRange, fetch_page
-from app.moderation.models import ModerationItem, ModerationLogEntry
+from app.moderation.models import ModerationItem
+from app.moderator_queue.context import load_context
+from app.moderator_queue.log import list_item_history
 from app.moderator_queue.rules import list_decisions
 from app.moderator_queue.schemas import (
     QueueAuthor,
-    QueueContextMessage,
     QueueItem,
     QueueItemDetail,
-    QueueLogEntry,
     QueueReportCount,
     QueueStatus,
 )
+from app.moderator_queue.scope import is_in_scope
 from app.schools.models import School, SchoolMember
 from app.users.models import User
 from app.users.rules import compute_age
 
-CONTEXT_MESSAGE_COUNT = 4
-
-
-def is_in_scope(
-    moderator: User, school_id: InstrumentedAttribute[UUID | None]
-) -> ColumnElement[bool]:
-    return true() if moderator.school_id is None else school_id == moderator.school_id
+# Without a school_id, the condition holds for every student.
+IS_CURRENT_SCHOOL = bindparam("school_id", type_=User.school_id.type).is_(None) | (
+    User.school_id == bindparam("school_id")
+)
+SELECT_AUTHORS = (
+    select(
+        User.id,
+        User.display_name,
+        func.concat(SchoolMember.first_name, " ", SchoolMember.last_name).label("real_name"),
+        func.coalesce(User.username, User.email).label("account_name"),
+        User.avatar,
+        User.birth_date,
+        School.name.label("school_name"),
+        User.muted_until,
+    )
+    .outerjoin(School, (School.id == User.school_id) & IS_CURRENT_SCHOOL)
+    .outerjoin(SchoolMember, (SchoolMember.user_id == User.id) & IS_CURRENT_SCHOOL)
+    .where(User.id.in_(bindparam("user_ids")))
+)
+# One row for each reason for which a message was reported, or one without a reason.
+SELECT_MESSAGE_REPORTS = (
+    select(
+        ChatMessage.moderation_item_id,
+        ChatMessage.room_id,
+        ChatMessage.state,
+        ChatReport.reason,
+        func.count(ChatReport.reason),
+    )
+    .outerjoin(ChatReport, ChatReport.message_id == ChatMessage.id)
+    .where(ChatMessage.moderation_item_id.in_(bindparam("item_ids")))
+    .group_by(ChatMessage.moderation_item_id, ChatMessage.room_id, ChatMessage.state)
+    .group_by(ChatReport.reason)
+    .order_by(ChatReport.reason)
+)
 
 
 def list_items(
@@ -67,79 +95,49 @@ def get_item(session: Session, moderator: User, item_id: UUID) -> ModerationItem
 def build_item_detail(
     session: Session, moderator: User, item: ModerationItem, now: datetime
 ) -> QueueItemDetail:
-    message = session.scalar(select(ChatMessage).where(ChatMessage.moderation_item_id == item.id))
-    history = session.scalars(
-        select(ModerationLogEntry)
-        .where(ModerationLogEntry.item_id == item.id)
-        .order_by(ModerationLogEntry.id.desc())
-    ).all()
+    earlier_messages, later_messages = load_context(session, item.id)
     return QueueItemDetail(
-        **dict(_build_items(session, moderator, [item], now)[0]),
-        earlier_messages=_load_context(session, message, is_earlier=True) if message else [],
-        later_messages=_load_context(session, message, is_earlier=False) if message else [],
-        history=_build_log_entries(session, history),
+        **vars(_build_items(session, moderator, [item], now)[0]),
+        earlier_messages=earlier_messages,
+        later_messages=later_messages,
+        history=list_item_history(session, item.id),
     )
-
-
-def list_log_entries(
-    session: Session, moderator: User, page_range: PageRange
-) -> Page[QueueLogEntry]:
-    statement = (
-        select(ModerationLogEntry)
-        .where(is_in_scope(moderator, ModerationLogEntry.school_id))
-        .order_by(ModerationLogEntry.id.desc())
-    )
-    entries, total_count = fetch_page(session, statement, page_range)
-    return Page(items=_build_log_entries(session, entries), total_count=total_count)
 
 
 def load_authors(
     session: Session, moderator: User, user_ids: Iterable[UUID], now: datetime
 ) -> dict[UUID, QueueAuthor]:
     """A student who has left the moderator's school is shown without their new school's records."""
-    is_current_school = is_in_scope(moderator, User.school_id)
-    rows = session.execute(
-        select(User, School.name, func.concat(SchoolMember.first_name, " ", SchoolMember.last_name))
-        .outerjoin(School, (School.id == User.school_id) & is_current_school)
-        .outerjoin(SchoolMember, (SchoolMember.user_id == User.id) & is_current_school)
-        .where(User.id.in_(set(user_ids)))
-    )
+    parameters = {"school_id": moderator.school_id, "user_ids": list(set(user_ids))}
+    today = to_uk_date(now)
     return {
-        user.id: QueueAuthor(
-            display_name=user.display_name,
-            real_name=(real_name or "").strip() or None,
-            account_name=user.username or user.email,
-            avatar=user.avatar,
-            age=compute_age(user.birth_date, to_uk_date(now)) if user.birth_date else None,
-            school_name=school_name,
-            muted_until=get_mute_end(user, now),
+        row.id: QueueAuthor(
+            display_name=row.display_name,
+            real_name=(row.real_name or "").strip() or None,
+            account_name=row.account_name,
+            avatar=row.avatar,
+            age=compute_age(row.birth_date, today) if row.birth_date else None,
+            school_name=row.school_name,
+            muted_until=get_mute_end(row.muted_until, now),
         )
-        for user, school_name, real_name in rows
+        for row in session.execute(SELECT_AUTHORS, parameters)
     }
 
 
 def _build_items(
     session: Session, moderator: User, items: Sequence[ModerationItem], now: datetime
 ) -> list[QueueItem]:
-    has_item = ChatMessage.moderation_item_id.in_([item.id for item in items])
     authors = load_authors(session, moderator, (item.author_id for item in items), now)
-    messages = {
-        message.moderation_item_id: message
-        for message in session.scalars(select(ChatMessage).where(has_item))
-    }
+    messages = {}
     reports: dict[UUID | None, list[QueueReportCount]] = defaultdict(list)
-    for item_id, reason, count in session.execute(
-        select(ChatMessage.moderation_item_id, ChatReport.reason, func.count())
-        .join(ChatReport, ChatReport.message_id == ChatMessage.id)
-        .where(has_item)
-        .group_by(ChatMessage.moderation_item_id, ChatReport.reason)
-        .order_by(ChatReport.reason)
-    ):
-        reports[item_id].append(QueueReportCount(reason=reason, count=count))
+    rows = session.execute(SELECT_MESSAGE_REPORTS, {"item_ids": [item.id for item in items]})
+    for item_id, room_id, state, reason, count in rows:
+        messages[item_id] = (room_id, state)
+        if count > 0:
+            reports[item_id].append(QueueReportCount(reason=reason, count=count))
 
     def build_item(item: ModerationItem) -> QueueItem:
-        message = messages.get(item.id)
-        message_state = message.state if message else None
+        room_id, message_state = messages.get(item.id, (None, None))
         return QueueItem(
             id=item.id,
             source=item.source,
@@ -148,7 +146,7 @@ def _build_items(
             reasons=item.reasons,
             reports=reports[item.id],
             is_urgent=item.is_urgent,
-            room_id=message.room_id if message else None,
+            room_id=room_id,
             message_state=message_state,
             decisions=list_decisions(message_state, is_open=item.resolved_at is None),
             created_at=item.created_at,
@@ -156,45 +154,3 @@ def _build_items(
         )
 
     return [build_item(item) for item in items]
-
-
-def _load_context(
-    session: Session, message: ChatMessage, *, is_earlier: bool
-) -> list[QueueContextMessage]:
-    rows = session.execute(
-        select(ChatMessage, User.display_name)
-        .join(User, User.id == ChatMessage.user_id)
-        .where(
-            ChatMessage.room_key == message.room_key,
-            ChatMessage.id < message.id if is_earlier else ChatMessage.id > message.id,
-        )
-        .order_by(ChatMessage.id.desc() if is_earlier else ChatMessage.id)
-        .limit(CONTEXT_MESSAGE_COUNT)
-    )
-    context = [
-        QueueContextMessage(
-            id=row.id, author_name=name, text=row.text, state=row.state, created_at=row.created_at
-        )
-        for row, name in rows
-    ]
-    return sorted(context, key=lambda context_message: context_message.id)
-
-
-def _build_log_entries(
-    session: Session, entries: Sequence[ModerationLogEntry]
-) -> list[QueueLogEntry]:
-    user_ids = {user_id for entry in entries for user_id in (entry.staff_id, entry.student_id)}
-    rows = session.execute(select(User.id, User.display_name).where(User.id.in_(user_ids)))
-    names: dict[UUID | None, str] = {row.id: row.display_name for row in rows}
-    return [
-        QueueLogEntry(
-            id=entry.id,
-            action=entry.action,
-            staff_name=names.get(entry.staff_id),
-            student_name=names.get(entry.student_id),
-            item_id=entry.item_id,
-            muted_until=entry.muted_until,
-            created_at=entry.created_at,
-        )
-        for entry in entries
-    ]

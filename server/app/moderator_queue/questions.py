@@ -27,7 +27,7 @@ def list_questions(session: Session, moderator: User, now: datetime) -> list[Que
             author=authors[question.user_id],
             employer_name=get_employer(session, question.employer_id).name,
             text=question.text,
-            reasons=list(moderate_text(question.text).reasons),
+            reasons=list(moderate_text(question.text).reasons) if question.is_flagged else [],
             created_at=question.created_at,
         )
         for question in pending_questions

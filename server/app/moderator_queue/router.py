@@ -6,7 +6,7 @@ from app.core.clock import Now
 from app.core.database import DatabaseSession
 from app.core.pagination import Page, Pagination
 from app.core.routing import TransactionRoute
-from app.moderator_queue import queries, questions, service
+from app.moderator_queue import log, queries, questions, service
 from app.moderator_queue.schemas import (
     MuteRequest,
     QuestionAnswerRequest,
@@ -75,7 +75,7 @@ def unmute_item_author(
 def list_moderation_log_entries(
     moderator: CurrentModerator, session: DatabaseSession, page_range: Pagination
 ) -> Page[QueueLogEntry]:
-    return queries.list_log_entries(session, moderator, page_range)
+    return log.list_log_entries(session, moderator, page_range)
 
 
 @router.get("/questions")

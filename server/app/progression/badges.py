@@ -4,6 +4,7 @@ from datetime import datetime
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
+from app.catalogue.documents import cache_until_import
 from app.core.signals import Signal
 from app.progression.content import BADGE_LIST, BadgeContent
 from app.progression.models import LedgerEntry, UserBadge
@@ -19,10 +20,11 @@ SELECT_BADGE_IDS = select(UserBadge.badge_id).filter_by(user_id=bindparam("user_
 unlocks_requested = Signal[UnlocksByBadgeId]()
 
 
-def collect_unlocks(session: Session) -> UnlocksByBadgeId:
+@cache_until_import
+def collect_unlocks(session: Session) -> dict[str, list[Unlock]]:
     unlocks: UnlocksByBadgeId = defaultdict(list)
     unlocks_requested.send(session, unlocks)
-    return unlocks
+    return dict(unlocks)
 
 
 def get_earned_badge_ids(session: Session, user: User) -> set[str]:
@@ -61,7 +63,7 @@ def award_reached_badges(session: Session, user: User, entry: LedgerEntry) -> li
         return []
     unlocks = collect_unlocks(session)
     for badge in reached_badges:
-        badge.unlocks = unlocks[badge.id]
+        badge.unlocks = unlocks.get(badge.id, [])
         _add_user_badge(session, user, badge, entry.occurred_at, is_certificate=False)
     return reached_badges
 

@@ -1,6 +1,6 @@
 """Loads the ledger entries that quests need beyond a player's totals."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -12,6 +12,7 @@ from app.progression.models import LedgerEntry
 from app.progression.rules import ActivityKind
 from app.quests.catalogue import Goal
 from app.quests.rules import CHALLENGE_ID_PREFIX, SCHOOL_ID_PREFIX, Entry, History, is_itemised
+from app.users.ledger_totals import LedgerTotals
 from app.users.models import User
 
 EntryRow = Row[int, UUID, ActivityKind, str, datetime]
@@ -33,6 +34,11 @@ SELECT_RECENT_ENTRIES_AND_CLAIMS = union(
         | LedgerEntry.ref_id.like(f"{SCHOOL_ID_PREFIX}%"),
     ),
 )
+SELECT_RECENT_CLASS_ENTRIES = SELECT_ENTRIES.where(
+    LedgerEntry.user_id.in_(bindparam("user_ids")),
+    LedgerEntry.kind.in_(bindparam("kinds")),
+    LedgerEntry.occurred_on >= bindparam("first_day"),
+)
 
 
 def load_own_history(
@@ -41,30 +47,31 @@ def load_own_history(
     """Load the student's entries from `since`, their claims and all entries of `itemised_goals`."""
     parameters = {"user_id": student.id, "first_day": to_uk_date(since)}
     rows = session.execute(SELECT_RECENT_ENTRIES_AND_CLAIMS, parameters).all()
-    return _build_histories(session, [student], rows, itemised_goals)[student.id]
+    return _build_histories(session, {student.id: student.ledger_totals}, rows, itemised_goals)[
+        student.id
+    ]
 
 
 def load_class_histories(
-    session: Session, students: Sequence[User], since: datetime, goals: Collection[Goal]
+    session: Session, totals: Mapping[UUID, LedgerTotals], since: datetime, goals: Collection[Goal]
 ) -> dict[UUID, History]:
     """Load what measures the class `goals` in any period that starts at or after `since`."""
-    rows = session.execute(
-        SELECT_ENTRIES.where(
-            LedgerEntry.user_id.in_([student.id for student in students]),
-            LedgerEntry.kind.in_({goal.kind for goal in goals}),
-            LedgerEntry.occurred_on >= to_uk_date(since),
-        )
-    ).all()
-    return _build_histories(session, students, rows, list(filter(is_itemised, goals)))
+    parameters = {
+        "user_ids": list(totals),
+        "kinds": list({goal.kind for goal in goals}),
+        "first_day": to_uk_date(since),
+    }
+    rows = session.execute(SELECT_RECENT_CLASS_ENTRIES, parameters).all()
+    return _build_histories(session, totals, rows, list(filter(is_itemised, goals)))
 
 
 def _build_histories(
     session: Session,
-    students: Sequence[User],
+    totals: Mapping[UUID, LedgerTotals],
     rows: Sequence[EntryRow],
     itemised_goals: Collection[Goal],
 ) -> dict[UUID, History]:
-    histories = {student.id: History(student.ledger_totals) for student in students}
+    histories = {user_id: History(own_totals) for user_id, own_totals in totals.items()}
     unique_rows = set(rows)
     if itemised_goals:
         statement = SELECT_ENTRIES.where(

@@ -47,7 +47,7 @@ def build_cabinet(session: Session, user: User, now: datetime) -> TrophyCabinet:
             name=badge.name,
             description=badge.description,
             art=badge.art,
-            unlocks=unlocks[badge.id],
+            unlocks=unlocks.get(badge.id, []),
             district=badge.district,
             earned_at=earned_times.get(badge.id),
             requirement=requirements.get(badge.id),
