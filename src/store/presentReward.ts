@@ -56,7 +56,9 @@ export function presentReward(reward: Reward, requestedAt: number): AppThunk {
           id: `badge-${badge.id}`,
           art: badge.art,
           title: i18next.t('rewards.badgeTitle', { name: badge.name }),
-          message: badge.description,
+          message: i18next.t('rewards.badgeMessage', {
+            description: badge.description,
+          }),
         }),
       );
     }

@@ -32,3 +32,14 @@ export const scenePalettes = {
     soil: '#C9694A',
   },
 } as const;
+
+/** Each skill's stamp ink, dark enough for text on paper. */
+export const inkPalette = {
+  leadership: '#5B34C4',
+  resilience: '#A3440A',
+  empathy: '#B01E66',
+  communication: '#0B5F96',
+  creativity: '#805A00',
+  teamwork: '#13683A',
+  problem_solving: '#4540A8',
+} as const;

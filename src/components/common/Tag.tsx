@@ -43,6 +43,7 @@ export function Tag({
       )}
       {art !== undefined && <Art name={art} size={sizes.icon} />}
       <ThemedText
+        maxFontSizeMultiplier={1.4}
         variant="captionStrong"
         color={textColor}
         style={styles.label}

@@ -39,14 +39,22 @@ export function DecorationTile({
       style={[styles.tile, isSelected && styles.selectedTile]}
     >
       <Art name={art} style={requirement && styles.lockedArt} />
-      <ThemedText variant="captionStrong" align="center">
+      <ThemedText
+        maxFontSizeMultiplier={1.3}
+        variant="captionStrong"
+        align="center"
+      >
         {name}
       </ThemedText>
       {price !== null && <Price amount={price} />}
       {requirement && (
         <Row gap={spacing.xs}>
           <Lock color={colors.lilac} size={sizes.iconSmall} />
-          <ThemedText variant="caption" color={colors.lilac}>
+          <ThemedText
+            maxFontSizeMultiplier={1.3}
+            variant="caption"
+            color={colors.lilac}
+          >
             {t('progress', requirement)}
           </ThemedText>
         </Row>

@@ -71,9 +71,15 @@ export function DormLinks(): ReactElement {
         >
           <Art name={art} size={isWide ? sizes.touchTarget : sizes.artSmall} />
           <View style={styles.text}>
-            <ThemedText variant="subheading">{t(`links.${screen}`)}</ThemedText>
+            <ThemedText maxFontSizeMultiplier={1.3} variant="subheading">
+              {t(`links.${screen}`)}
+            </ThemedText>
             {note !== undefined && (
-              <ThemedText variant="caption" color={colors.textMuted}>
+              <ThemedText
+                maxFontSizeMultiplier={1.3}
+                variant="caption"
+                color={colors.textMuted}
+              >
                 {note}
               </ThemedText>
             )}

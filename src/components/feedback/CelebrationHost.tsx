@@ -16,7 +16,7 @@ import {
 } from '../../store/celebrationsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { colors, sizes } from '../../theme/tokens';
-import { Art } from '../common/Art';
+import { ArtTile } from '../common/ArtTile';
 import { Button } from '../common/Button';
 import { Glim } from '../common/Glim';
 import { DialogPanel } from '../layout/DialogPanel';
@@ -56,7 +56,11 @@ function CelebrationDialog({
         picture={
           <Row gap={0} style={styles.picture}>
             <Glim pose="cheer" size={88} />
-            <Art name={celebration.art} size={sizes.artLarge} />
+            <ArtTile
+              name={celebration.art}
+              size={sizes.artLarge}
+              color={colors.lilac}
+            />
           </Row>
         }
       >

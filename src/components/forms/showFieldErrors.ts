@@ -9,8 +9,13 @@ export function showFieldErrors<Values extends FieldValues>(
   const fieldNames = Object.keys(error.fields).filter(
     name => name in form.getValues(),
   );
-  fieldNames.forEach(name =>
-    form.setError(name as Path<Values>, { message: error.fields[name] }),
+  // Focus scrolls the first invalid field into view.
+  fieldNames.forEach((name, index) =>
+    form.setError(
+      name as Path<Values>,
+      { message: error.fields[name] },
+      { shouldFocus: index === 0 },
+    ),
   );
   if (fieldNames.length === 0) {
     form.setError('root', { type: error.code, message: error.message });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toApiError } from '../../api/apiError';
 import { useAddGoalMutation } from '../../api/generated/memoriesApi';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { Card } from '../common/Card';
 import { FormTextField } from '../forms/FormTextField';
 import { showFieldErrors } from '../forms/showFieldErrors';
@@ -10,7 +10,7 @@ import { SubmitButton } from '../forms/SubmitButton';
 
 export function GoalForm({ maxLength }: { maxLength: number }): ReactElement {
   const { t } = useTranslation('guide');
-  const form = useForm({ defaultValues: { text: '' } });
+  const { form, clearDraft } = useDraftForm('guideGoal', { text: '' });
   const [addGoal] = useAddGoalMutation();
 
   const submitForm = form.handleSubmit(async body => {
@@ -18,7 +18,8 @@ export function GoalForm({ maxLength }: { maxLength: number }): ReactElement {
     if (error) {
       showFieldErrors(form, toApiError(error));
     } else {
-      form.reset();
+      form.reset({ text: '' });
+      clearDraft();
     }
   });
 

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, spacing } from '../../theme/tokens';
 import { Floating } from '../common/Floating';
 import { Glim } from '../common/Glim';
 import { ThemedText } from '../common/ThemedText';
 import { Notice } from '../feedback/Notice';
+
+const HEIGHT_FRACTION = 0.13;
 
 /** Opens every conversation: what Glim is, where answers come from and who can read them. */
 export function GuideIntroduction({
@@ -14,10 +16,11 @@ export function GuideIntroduction({
   usesModel: boolean;
 }): ReactElement {
   const { t } = useTranslation('guide');
+  const portraitSize = useWindowDimensions().height * HEIGHT_FRACTION;
   return (
     <View style={styles.introduction}>
       <Floating style={styles.portrait}>
-        <Glim size={140} />
+        <Glim size={portraitSize} />
       </Floating>
       <ThemedText role="heading" variant="heading" align="center">
         {t('chat.greeting')}
@@ -31,6 +34,6 @@ export function GuideIntroduction({
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.sm, marginBottom: spacing.lg },
+  introduction: { gap: spacing.sm, marginBottom: spacing.sm },
   portrait: { alignItems: 'center' },
 });

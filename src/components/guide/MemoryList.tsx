@@ -9,7 +9,7 @@ import { ArtTile } from '../common/ArtTile';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { ThemedText } from '../common/ThemedText';
-import { StateMessage } from '../feedback/StateMessage';
+import { MEMORY_ART } from './MemorySky';
 
 interface MemoryListProps {
   items: MemoryItem[];
@@ -20,21 +20,16 @@ export function MemoryList({ items, onDelete }: MemoryListProps): ReactElement {
   const { t } = useTranslation('guide');
   if (items.length === 0) {
     return (
-      <StateMessage
-        pose="rest"
-        title={t('memory.emptyTitle')}
-        message={t('memory.emptyMessage')}
-      />
+      <ThemedText color={colors.textMuted} align="center">
+        {t('memory.emptyMessage')}
+      </ThemedText>
     );
   }
   return (
     <>
       {items.map(({ id, kind, text, createdAt }) => (
         <Card key={id} style={styles.item}>
-          <ArtTile
-            name={kind === 'goal' ? 'bullseye' : 'sports_medal'}
-            size={44}
-          />
+          <ArtTile name={MEMORY_ART[kind]} size={44} />
           <View accessible style={styles.text}>
             <ThemedText variant="bodyStrong">{text}</ThemedText>
             <ThemedText variant="caption" color={colors.textMuted}>

@@ -26,6 +26,7 @@ export function PlayerRow({ player, scoreText }: PlayerRowProps): ReactElement {
       style={[styles.row, player.isViewer && styles.viewerRow]}
     >
       <ThemedText
+        maxFontSizeMultiplier={1.4}
         variant="subheading"
         color={colors.textMuted}
         align="center"
@@ -34,10 +35,16 @@ export function PlayerRow({ player, scoreText }: PlayerRowProps): ReactElement {
         {rank}
       </ThemedText>
       <PlayerAvatar avatar={player.avatar} size={40} />
-      <ThemedText variant="subheading" style={styles.name}>
+      <ThemedText
+        maxFontSizeMultiplier={1.4}
+        variant="subheading"
+        style={styles.name}
+      >
         {name}
       </ThemedText>
-      <ThemedText variant="bodyStrong">{scoreText}</ThemedText>
+      <ThemedText maxFontSizeMultiplier={1.4} variant="bodyStrong">
+        {scoreText}
+      </ThemedText>
     </Row>
   );
 }

@@ -34,6 +34,7 @@ export function Podium({ players }: { players: RankedPlayer[] }): ReactElement {
               <PlayerAvatar avatar={avatar} size={avatarSize} />
             </PopIn>
             <ThemedText
+              maxFontSizeMultiplier={1.3}
               variant="captionStrong"
               align="center"
               numberOfLines={2}

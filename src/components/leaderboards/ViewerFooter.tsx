@@ -35,7 +35,11 @@ export function ViewerFooter({
       {rank === null ? (
         <Row gap={spacing.md} style={styles.explanation}>
           <PlayerAvatar avatar={avatar} size={40} />
-          <ThemedText variant="caption" style={styles.text}>
+          <ThemedText
+            maxFontSizeMultiplier={1.3}
+            variant="caption"
+            style={styles.text}
+          >
             {isHidden ? t('viewer.hidden', { score: scoreText }) : unrankedText}
           </ThemedText>
         </Row>

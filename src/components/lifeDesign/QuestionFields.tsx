@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
+import { type Control, Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type {
-  LifeDesignAnswer,
-  LifeDesignQuestion,
-} from '../../api/generated/lifeDesignApi';
+import type { LifeDesignQuestion } from '../../api/generated/lifeDesignApi';
 import { useFeedback } from '../../hooks/useFeedback';
+import type { LetterDraft } from '../../store/writes/lifeDesignWrites';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import { Art } from '../common/Art';
 import { Glim } from '../common/Glim';
@@ -22,23 +21,24 @@ const MIN_THREE_COLUMN_WIDTH = 380;
 const PORTRAIT_SIZE = 72;
 
 interface QuestionFieldsProps {
+  control: Control<LetterDraft>;
   question: LifeDesignQuestion;
-  answer: LifeDesignAnswer;
   maxTextLength: number;
-  onChange: (answer: LifeDesignAnswer) => void;
 }
 
 export function QuestionFields({
+  control,
   question,
-  answer,
   maxTextLength,
-  onChange,
 }: QuestionFieldsProps): ReactElement {
   const { t } = useTranslation('lifeDesign');
   const playFeedback = useFeedback();
   const { width, fontScale } = useWindowDimensions();
   const { options, maxChoiceCount, textPlaceholder } = question;
-  const { optionIds = [], text = '' } = answer;
+  const { value: optionIds = [], onChange } = useController({
+    control,
+    name: `answers.${question.id}.optionIds`,
+  }).field;
   const isSingleChoice = maxChoiceCount === 1;
   const isFull = optionIds.length >= maxChoiceCount;
   const hasThreeColumns =
@@ -48,11 +48,11 @@ export function QuestionFields({
   function toggleOption(optionId: string): void {
     playFeedback('tap');
     if (optionIds.includes(optionId)) {
-      onChange({ text, optionIds: optionIds.filter(id => id !== optionId) });
+      onChange(optionIds.filter(id => id !== optionId));
     } else if (isSingleChoice) {
-      onChange({ text, optionIds: [optionId] });
+      onChange([optionId]);
     } else if (!isFull) {
-      onChange({ text, optionIds: [...optionIds, optionId] });
+      onChange([...optionIds, optionId]);
     }
   }
 
@@ -88,7 +88,11 @@ export function QuestionFields({
                 onPress={() => toggleOption(option.id)}
               >
                 <Art name={option.art} size={sizes.control} />
-                <ThemedText variant="captionStrong" align="center">
+                <ThemedText
+                  variant="captionStrong"
+                  align="center"
+                  maxFontSizeMultiplier={hasThreeColumns ? 1.2 : 1.6}
+                >
                   {option.label}
                 </ThemedText>
               </OptionTile>
@@ -97,14 +101,20 @@ export function QuestionFields({
         </>
       )}
       {textPlaceholder !== null && (
-        <TextField
-          multiline={options.length === 0}
-          label={t('questions.ownWords')}
-          hint={t('questions.ownWordsPrivacy')}
-          placeholder={textPlaceholder}
-          maxLength={maxTextLength}
-          value={text}
-          onChangeText={nextText => onChange({ optionIds, text: nextText })}
+        <Controller
+          control={control}
+          name={`answers.${question.id}.text`}
+          render={({ field }) => (
+            <TextField
+              multiline={options.length === 0}
+              label={t('questions.ownWords')}
+              hint={t('questions.ownWordsPrivacy')}
+              placeholder={textPlaceholder}
+              maxLength={maxTextLength}
+              value={field.value ?? ''}
+              onChangeText={field.onChange}
+            />
+          )}
         />
       )}
     </>

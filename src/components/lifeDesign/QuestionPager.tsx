@@ -1,19 +1,61 @@
 import type { ReactElement } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type {
   LetterRequest,
+  LifeDesignQuestion,
   LifeDesignQuestions,
 } from '../../api/generated/lifeDesignApi';
-import { useLetterDraft } from '../../hooks/lifeDesign/useLetterDraft';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import {
+  LETTER_DRAFT_KEY,
+  type LetterDraft,
+} from '../../store/writes/lifeDesignWrites';
 import { colors } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { ProgressBar } from '../common/ProgressBar';
 import { Row } from '../layout/Row';
 import { Screen } from '../layout/Screen';
+import { FutureIsland } from './FutureIsland';
 import { QuestionFields } from './QuestionFields';
+
+interface NextButtonProps {
+  control: Control<LetterDraft>;
+  question: LifeDesignQuestion;
+  isLast: boolean;
+  onPress: () => void;
+}
+
+function NextButton({
+  control,
+  question,
+  isLast,
+  onPress,
+}: NextButtonProps): ReactElement {
+  const { t } = useTranslation(['lifeDesign', 'common']);
+  const isAnswered = useWatch({
+    control,
+    name: `answers.${question.id}`,
+    compute: answer =>
+      Boolean(answer?.optionIds?.length || answer?.text?.trim()),
+  });
+  const isSkippable = question.options.length === 0;
+  const nextLabel = t(
+    isSkippable && !isAnswered ? 'questions.skip' : 'common:actions.next',
+  );
+
+  return (
+    <Button
+      label={isLast ? t('questions.send') : nextLabel}
+      isDisabled={!isAnswered && !isSkippable}
+      onPress={onPress}
+      style={styles.next}
+    />
+  );
+}
 
 interface QuestionPagerProps extends LifeDesignQuestions {
   onComplete: (answers: LetterRequest['answers']) => void;
@@ -25,34 +67,31 @@ export function QuestionPager({
   onComplete,
 }: QuestionPagerProps): ReactElement {
   const { t } = useTranslation(['lifeDesign', 'common']);
-  const [draft, setDraft, clearDraft] = useLetterDraft();
-  const { answers } = draft;
-  const index = Math.min(draft.questionIndex, questions.length - 1);
+  const { form, clearDraft } = useDraftForm<LetterDraft>(LETTER_DRAFT_KEY, {
+    questionIndex: 0,
+    answers: {},
+  });
+  const { control } = form;
+  const index = Math.min(
+    useWatch({ control, name: 'questionIndex' }),
+    questions.length - 1,
+  );
   const question = questions[index];
-  const answer = answers[question.id] ?? {};
-  const isAnswered = Boolean(answer.optionIds?.length || answer.text?.trim());
-  const isSkippable = question.options.length === 0;
   const isLast = index === questions.length - 1;
-
   const showPrevious =
-    index > 0
-      ? () => setDraft({ answers, questionIndex: index - 1 })
-      : undefined;
+    index > 0 ? () => form.setValue('questionIndex', index - 1) : undefined;
   useHardwareBack(showPrevious);
   useAnnouncement(question.prompt);
 
   function showNext(): void {
     if (isLast) {
       clearDraft();
-      onComplete(answers);
+      onComplete(form.getValues('answers'));
     } else {
-      setDraft({ answers, questionIndex: index + 1 });
+      form.setValue('questionIndex', index + 1);
     }
   }
 
-  const nextLabel = t(
-    isSkippable && !isAnswered ? 'questions.skip' : 'common:actions.next',
-  );
   return (
     <Screen
       key={question.id}
@@ -77,26 +116,21 @@ export function QuestionPager({
               onPress={showPrevious}
             />
           )}
-          <Button
-            label={isLast ? t('questions.send') : nextLabel}
-            isDisabled={!isAnswered && !isSkippable}
+          <NextButton
+            control={control}
+            question={question}
+            isLast={isLast}
             onPress={showNext}
-            style={styles.next}
           />
         </Row>
       }
     >
       <QuestionFields
+        control={control}
         question={question}
-        answer={answer}
         maxTextLength={maxAnswerLength}
-        onChange={nextAnswer =>
-          setDraft({
-            ...draft,
-            answers: { ...answers, [question.id]: nextAnswer },
-          })
-        }
       />
+      <FutureIsland control={control} questions={questions} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toApiError } from '../../api/apiError';
 import {
@@ -44,7 +44,6 @@ export function JoinSchoolSheet({
     },
   });
   const { control } = form;
-  const typedCode = useWatch({ control, name: 'schoolCode' });
 
   const submitForm = form.handleSubmit(async body => {
     const { data: profile, error } = await joinSchool({ body });
@@ -78,7 +77,7 @@ export function JoinSchoolSheet({
         rules={{ required: t('fields.codeRequired') }}
         {...SCHOOL_CODE_INPUT}
       />
-      <SchoolPreview typedCode={typedCode} hasUsername={username !== null} />
+      <SchoolPreview control={control} hasUsername={username !== null} />
       <NameFields control={control} />
       <ThemedText variant="caption" color={colors.textMuted}>
         {t('join.nameHint')}

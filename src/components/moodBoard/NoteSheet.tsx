@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PinSummary } from '../../api/generated/pinsApi';
-import { useDraft } from '../../hooks/useDraft';
+import { useDraftStorage } from '../../hooks/useDraftStorage';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useWrite } from '../../hooks/useWrite';
 import { useServices } from '../../services/ServicesContext';
+import { useAppSelector } from '../../store/hooks';
 import {
   deletePinWrite,
   PIN_NOTE_DRAFT_KEY,
@@ -13,8 +14,8 @@ import {
 import { colors } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { ThemedText } from '../common/ThemedText';
-import { TextField } from '../forms/TextField';
 import { Sheet } from '../layout/Sheet';
+import { NoteField } from './NoteField';
 
 interface NoteSheetProps {
   /** The note to edit. Without it, the sheet adds one. */
@@ -34,14 +35,18 @@ export function NoteSheet({
   const playFeedback = useFeedback();
   const savePin = useWrite(savePinWrite);
   const deletePin = useWrite(deletePinWrite);
-  const [text, setText, clearDraft] = useDraft(
-    note ? `${PIN_NOTE_DRAFT_KEY}:${note.id}` : PIN_NOTE_DRAFT_KEY,
-    note?.title ?? '',
+  const draftKey = note
+    ? `${PIN_NOTE_DRAFT_KEY}:${note.id}`
+    : PIN_NOTE_DRAFT_KEY;
+  const savedText = note?.title ?? '';
+  const { readDraft, clearDraft } = useDraftStorage<string>(draftKey);
+  const isEmpty = useAppSelector(
+    ({ drafts }) => String(drafts[draftKey] ?? savedText).trim() === '',
   );
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-  const title = text.trim();
 
   function saveNote(): void {
+    const title = (readDraft() ?? savedText).trim();
     const id = note?.id ?? ids.createUuid();
     const createdAt = note?.createdAt ?? new Date().toISOString();
     savePin({
@@ -97,7 +102,7 @@ export function NoteSheet({
         <>
           <Button
             label={t(note ? 'common:actions.save' : 'moodBoard.pinNote')}
-            isDisabled={title === ''}
+            isDisabled={isEmpty}
             onPress={saveNote}
           />
           {note && (
@@ -110,15 +115,10 @@ export function NoteSheet({
         </>
       }
     >
-      <TextField
-        multiline
-        autoFocus={!note}
-        label={t('moodBoard.noteLabel')}
-        hint={t('moodBoard.noteHint', { length: text.length, maxLength })}
-        placeholder={t('moodBoard.notePlaceholder')}
+      <NoteField
+        draftKey={draftKey}
+        savedText={savedText}
         maxLength={maxLength}
-        value={text}
-        onChangeText={setText}
       />
     </Sheet>
   );

@@ -46,13 +46,18 @@ export function PinCard({ pin, onPress }: PinCardProps): ReactElement {
         </View>
       )}
       <ThemedText
+        maxFontSizeMultiplier={1.3}
         variant={pin.kind === 'note' ? 'body' : 'captionStrong'}
         color={colors.textOnAccent}
       >
         {pin.title}
       </ThemedText>
       {pin.kind !== 'note' && (
-        <ThemedText variant="caption" color={colors.textMutedOnPaper}>
+        <ThemedText
+          maxFontSizeMultiplier={1.3}
+          variant="caption"
+          color={colors.textMutedOnPaper}
+        >
           {pin.subtitle}
         </ThemedText>
       )}

@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { OnboardingChoices } from '../../api/generated/onboardingApi';
 import type { Avatar } from '../../api/generated/profileApi';
+import { spacing } from '../../theme/tokens';
+import { PlayerIdentity } from '../account/PlayerIdentity';
 import { SignOutButton } from '../account/SignOutButton';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
-import { PlayerAvatar } from '../common/PlayerAvatar';
 import { ThemedText } from '../common/ThemedText';
 import { ScrollRow } from '../layout/ScrollRow';
 import { AvatarOptionRow } from './AvatarOptionRow';
-import { DisplayNameCard } from './DisplayNameCard';
 import { OnboardingFrame } from './OnboardingFrame';
 
 const CATEGORIES = [
@@ -43,15 +43,13 @@ export function AvatarStep({
   return (
     <OnboardingFrame
       progress={0.08}
+      isScrollable={false}
       footer={<Button label={t('common:actions.next')} onPress={onNext} />}
     >
       <ThemedText role="heading" variant="title" align="center">
         {t('avatar.title')}
       </ThemedText>
-      <View style={styles.preview}>
-        <PlayerAvatar avatar={avatar} size={140} />
-      </View>
-      <DisplayNameCard />
+      <PlayerIdentity avatar={avatar} />
       <ScrollRow>
         {CATEGORIES.map(name => (
           <Chip
@@ -63,20 +61,22 @@ export function AvatarStep({
           />
         ))}
       </ScrollRow>
-      <AvatarOptionRow
-        avatar={avatar}
-        category={category}
-        options={[
-          ...emptyOptions,
-          ...options.filter(option => option.category === category),
-        ]}
-        onChange={onChange}
-      />
-      <SignOutButton variant="link" />
+      <ScrollView key={category} contentContainerStyle={styles.options}>
+        <AvatarOptionRow
+          avatar={avatar}
+          category={category}
+          options={[
+            ...emptyOptions,
+            ...options.filter(option => option.category === category),
+          ]}
+          onChange={onChange}
+        />
+        <SignOutButton variant="link" />
+      </ScrollView>
     </OnboardingFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { alignItems: 'center' },
+  options: { gap: spacing.md },
 });

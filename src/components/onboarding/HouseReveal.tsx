@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { getHouse } from '../../config/houses';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -14,7 +14,7 @@ import { ThemedText } from '../common/ThemedText';
 import { Confetti } from '../feedback/Confetti';
 import { Screen } from '../layout/Screen';
 
-const CREST_SIZE = 280;
+const HEIGHT_FRACTION = 0.33;
 const RAY_ANGLES = Array.from({ length: 12 }, (_, index) => index * 30);
 
 interface HouseRevealProps {
@@ -28,6 +28,7 @@ export function HouseReveal({
 }: HouseRevealProps): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
   const playFeedback = useFeedback();
+  const crestSize = useWindowDimensions().height * HEIGHT_FRACTION;
   const house = getHouse(houseId);
   const name = t(`common:houses.${house.key}.name`);
 
@@ -43,9 +44,12 @@ export function HouseReveal({
         <Button label={t('reveal.action', { house: name })} onPress={onNext} />
       }
     >
-      <PopIn initialScale={0.2} style={styles.crest}>
+      <PopIn
+        initialScale={0.2}
+        style={[styles.crest, { width: crestSize, height: crestSize }]}
+      >
         <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Svg width={CREST_SIZE} height={CREST_SIZE} viewBox="0 0 200 200">
+          <Svg width={crestSize} height={crestSize} viewBox="0 0 200 200">
             {RAY_ANGLES.map(angle => (
               <Path
                 key={angle}
@@ -59,7 +63,7 @@ export function HouseReveal({
             <Circle cx={100} cy={100} r={61} fill={colors.paper} />
           </Svg>
         </View>
-        <Art name={house.art} size={CREST_SIZE * 0.45} />
+        <Art name={house.art} size={crestSize * 0.45} />
       </PopIn>
       <PopIn delayMs={350} style={styles.text}>
         <ThemedText variant="subheading">{t('reveal.eyebrow')}</ThemedText>
@@ -86,8 +90,6 @@ export function HouseReveal({
 const styles = StyleSheet.create({
   content: { alignItems: 'center', justifyContent: 'center' },
   crest: {
-    width: CREST_SIZE,
-    height: CREST_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },

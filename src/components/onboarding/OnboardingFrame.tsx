@@ -10,6 +10,7 @@ interface OnboardingFrameProps {
   progress: number;
   onBack?: () => void;
   footer?: ReactNode;
+  isScrollable?: boolean;
   children: ReactNode;
 }
 
@@ -17,6 +18,7 @@ export function OnboardingFrame({
   progress,
   onBack,
   footer,
+  isScrollable,
   children,
 }: OnboardingFrameProps): ReactElement {
   const { t } = useTranslation('onboarding');
@@ -34,6 +36,7 @@ export function OnboardingFrame({
         />
       }
       footer={footer}
+      isScrollable={isScrollable}
     >
       {children}
     </Screen>

@@ -1,20 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Region, RegionOption } from '../../api/generated/onboardingApi';
-import type { Landmark } from '../../config/districts';
 import { Button } from '../common/Button';
-import { GlimPrompt } from '../common/GlimPrompt';
 import { ThemedText } from '../common/ThemedText';
 import { PickerField } from '../forms/PickerField';
-import { IslandOrnament } from '../world/IslandOrnament';
 import { OnboardingFrame } from './OnboardingFrame';
-
-const HOME_LANDMARKS: Landmark[] = [
-  { art: 'castle', x: 64, y: 36, size: 72 },
-  { art: 'houses', x: 148, y: 42, size: 80 },
-  { art: 'round_pushpin', x: 102, y: 56, size: 48 },
-  { art: 'ewe', x: 44, y: 54, size: 28 },
-];
+import { RegionMap } from './RegionMap';
 
 interface RegionStepProps {
   regions: RegionOption[];
@@ -45,7 +36,7 @@ export function RegionStep({
       <ThemedText role="heading" variant="title" align="center">
         {t('region.title')}
       </ThemedText>
-      <GlimPrompt pose="point" text={t('region.message')} />
+      <ThemedText align="center">{t('region.message')}</ThemedText>
       <PickerField
         label={t('region.label')}
         placeholder={t('region.placeholder')}
@@ -57,7 +48,7 @@ export function RegionStep({
         error={hasSubmitted && !regionCode ? t('region.required') : undefined}
         onChange={onChange}
       />
-      <IslandOrnament districtId="skills" landmarks={HOME_LANDMARKS} />
+      <RegionMap regions={regions} value={regionCode} onChange={onChange} />
     </OnboardingFrame>
   );
 }

@@ -1,56 +1,69 @@
 import type { ReactElement } from 'react';
+import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type {
   ExperienceCategory,
   ExperienceInput,
   Passport,
 } from '../../api/generated/passportApi';
 import { SKILL_APPEARANCE, SKILL_IDS } from '../../config/skills';
+import { spacing } from '../../theme/tokens';
 import { CATEGORY_ART } from '../../utils/passport/experienceCategories';
+import { Art } from '../common/Art';
 import { Chip } from '../common/Chip';
+import { OptionTile } from '../common/OptionTile';
+import { ThemedText } from '../common/ThemedText';
 import { FieldFrame } from '../forms/FieldFrame';
-import { TextField } from '../forms/TextField';
+import { FormTextField } from '../forms/FormTextField';
+import { Grid } from '../layout/Grid';
 import { Row } from '../layout/Row';
 
 const CATEGORIES = Object.keys(CATEGORY_ART) as ExperienceCategory[];
 
 interface ExperienceFieldsProps {
-  values: ExperienceInput;
+  control: Control<ExperienceInput>;
   limits: Pick<Passport, 'maxTitleLength' | 'maxNoteLength'>;
-  titleError: string | undefined;
-  onChange: (values: ExperienceInput) => void;
 }
 
 export function ExperienceFields({
-  values,
+  control,
   limits,
-  titleError,
-  onChange,
 }: ExperienceFieldsProps): ReactElement {
   const { t } = useTranslation(['skills', 'common']);
+  const categoryField = useController({ control, name: 'category' }).field;
+  const skillField = useController({ control, name: 'skill' }).field;
+
   return (
     <>
-      <TextField
+      <FormTextField
+        control={control}
+        name="title"
         label={t('entry.title')}
         placeholder={t('entry.titleExample')}
-        error={titleError}
+        rules={{
+          validate: title => title.trim() !== '' || t('entry.titleRequired'),
+        }}
         maxLength={limits.maxTitleLength}
-        value={values.title}
-        onChangeText={title => onChange({ ...values, title })}
       />
       <FieldFrame label={t('entry.category')}>
-        <Row role="radiogroup" aria-label={t('entry.category')} isWrapping>
-          {CATEGORIES.map(category => (
-            <Chip
-              key={category}
-              role="radio"
-              art={CATEGORY_ART[category]}
-              label={t(`passport.categories.${category}`)}
-              isSelected={category === values.category}
-              onPress={() => onChange({ ...values, category })}
-            />
-          ))}
-        </Row>
+        <View role="radiogroup" aria-label={t('entry.category')}>
+          <Grid columnCount={3} gap={spacing.sm}>
+            {CATEGORIES.map(category => (
+              <OptionTile
+                key={category}
+                label={t(`passport.categories.${category}`)}
+                isSelected={category === categoryField.value}
+                onPress={() => categoryField.onChange(category)}
+              >
+                <Art name={CATEGORY_ART[category]} size={36} />
+                <ThemedText variant="caption" maxFontSizeMultiplier={1.3}>
+                  {t(`passport.categories.${category}`)}
+                </ThemedText>
+              </OptionTile>
+            ))}
+          </Grid>
+        </View>
       </FieldFrame>
       <FieldFrame label={t('entry.skill')}>
         <Row role="radiogroup" aria-label={t('entry.skill')} isWrapping>
@@ -60,19 +73,20 @@ export function ExperienceFields({
               role="radio"
               art={SKILL_APPEARANCE[skill].art}
               label={t(`common:skills.${skill}`)}
-              isSelected={skill === values.skill}
-              onPress={() => onChange({ ...values, skill })}
+              selectedColor={SKILL_APPEARANCE[skill].color}
+              isSelected={skill === skillField.value}
+              onPress={() => skillField.onChange(skill)}
             />
           ))}
         </Row>
       </FieldFrame>
-      <TextField
+      <FormTextField
+        control={control}
+        name="note"
         label={t('entry.note')}
         hint={t('entry.noteHint')}
         multiline
         maxLength={limits.maxNoteLength}
-        value={values.note}
-        onChangeText={note => onChange({ ...values, note })}
       />
     </>
   );

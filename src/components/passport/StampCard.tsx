@@ -3,19 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PassportStamp } from '../../api/generated/passportApi';
-import { SKILL_APPEARANCE } from '../../config/skills';
-import {
-  applyOpacity,
-  colors,
-  radii,
-  sizes,
-  spacing,
-} from '../../theme/tokens';
+import { inkPalette } from '../../theme/gardenPalette';
+import { colors, sizes, spacing } from '../../theme/tokens';
 import { describeStamp } from '../../utils/passport/describeStamp';
-import { CATEGORY_ART } from '../../utils/passport/experienceCategories';
-import { Art } from '../common/Art';
 import { Card } from '../common/Card';
 import { ThemedText } from '../common/ThemedText';
+import { InkSeal } from './InkSeal';
 
 interface StampCardProps {
   stamp: PassportStamp;
@@ -24,35 +17,15 @@ interface StampCardProps {
 
 export function StampCard({ stamp, onEdit }: StampCardProps): ReactElement {
   const { t } = useTranslation();
-  const { art, color } = SKILL_APPEARANCE[stamp.skill];
-  const tilt = `${(stamp.title.length % 5) * 6 - 12}deg`;
-
   return (
     <Card
       isPaper
       onPress={stamp.category ? onEdit : undefined}
       style={styles.card}
     >
-      <View
-        style={[
-          styles.outerRing,
-          { borderColor: color, transform: [{ rotate: tilt }] },
-        ]}
-      >
-        <View
-          style={[
-            styles.innerRing,
-            { backgroundColor: applyOpacity(color, 0.3) },
-          ]}
-        >
-          <Art
-            name={stamp.category ? CATEGORY_ART[stamp.category] : art}
-            size={36}
-          />
-        </View>
-      </View>
+      <InkSeal skill={stamp.skill} category={stamp.category} size={68} />
       <View style={styles.text}>
-        <ThemedText variant="captionStrong" color={colors.textMutedOnPaper}>
+        <ThemedText variant="captionStrong" color={inkPalette[stamp.skill]}>
           {t(`skills.${stamp.skill}`)}
         </ThemedText>
         <ThemedText variant="bodyStrong" color={colors.textOnAccent}>
@@ -81,12 +54,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.md,
   },
-  outerRing: {
-    padding: 3,
-    borderRadius: radii.pill,
-    borderWidth: 3,
-    borderStyle: 'dashed',
-  },
-  innerRing: { padding: spacing.sm + 2, borderRadius: radii.pill },
   text: { flex: 1 },
 });

@@ -3,13 +3,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PassportStamp } from '../../api/generated/passportApi';
-import { SKILL_APPEARANCE, SKILL_IDS, type SkillId } from '../../config/skills';
+import type { SkillId } from '../../config/skills';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme/tokens';
-import { Chip } from '../common/Chip';
-import { StateMessage } from '../feedback/StateMessage';
-import { ScrollRow } from '../layout/ScrollRow';
+import { Glim } from '../common/Glim';
+import { SpeechBubble } from '../common/SpeechBubble';
+import { Section } from '../layout/Section';
 import { VirtualList } from '../layout/VirtualList';
-import { PassportCover } from './PassportCover';
+import { PassportPages } from './PassportPages';
 import { StampCard } from './StampCard';
 
 export function StampList({
@@ -20,61 +21,53 @@ export function StampList({
   const { t } = useTranslation(['skills', 'common']);
   const navigation = useNavigation();
   const [selectedSkill, setSelectedSkill] = useState<SkillId>();
-  const filterStamps = (skill?: SkillId): PassportStamp[] =>
-    stamps.filter(stamp => !skill || stamp.skill === skill);
+  const listTitle = selectedSkill
+    ? t(`common:skills.${selectedSkill}`)
+    : t('passport.allStamps');
+  useAnnouncement(selectedSkill && listTitle);
 
   return (
-    <>
-      {stamps.length > 0 && (
-        <ScrollRow>
-          <Chip
-            role="radio"
-            label={t('passport.allSkills')}
-            isSelected={!selectedSkill}
-            onPress={() => setSelectedSkill(undefined)}
-          />
-          {SKILL_IDS.map(skill => (
-            <Chip
-              key={skill}
-              role="radio"
-              art={SKILL_APPEARANCE[skill].art}
-              label={`${t(`common:skills.${skill}`)} ${filterStamps(skill).length}`}
-              isSelected={skill === selectedSkill}
-              onPress={() => setSelectedSkill(skill)}
-            />
-          ))}
-        </ScrollRow>
+    <VirtualList
+      data={stamps.filter(
+        ({ skill }) => !selectedSkill || skill === selectedSkill,
       )}
-      <VirtualList
-        data={filterStamps(selectedSkill)}
-        keyExtractor={stamp => stamp.id}
-        renderItem={({ item }) => (
-          <StampCard
-            stamp={item}
-            onEdit={() =>
-              navigation.navigate('PassportEntry', { entryId: item.id })
-            }
+      keyExtractor={stamp => stamp.id}
+      renderItem={({ item }) => (
+        <StampCard
+          stamp={item}
+          onEdit={() =>
+            navigation.navigate('PassportEntry', { entryId: item.id })
+          }
+        />
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <PassportPages
+            stamps={stamps}
+            selectedSkill={selectedSkill}
+            onSelect={setSelectedSkill}
           />
-        )}
-        ListHeaderComponent={
-          <View style={styles.cover}>
-            <PassportCover stampCount={stamps.length} />
-          </View>
-        }
-        ListEmptyComponent={
-          <StateMessage
-            art={
-              selectedSkill ? SKILL_APPEARANCE[selectedSkill].art : 'blue_book'
-            }
-            title={t('passport.emptyTitle')}
-            message={t('passport.emptyMessage')}
-          />
-        }
-      />
-    </>
+          {stamps.length > 0 && (
+            <Section
+              title={listTitle}
+              note={t(
+                selectedSkill ? 'passport.clearHint' : 'passport.filterHint',
+              )}
+            />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <SpeechBubble
+          portrait={<Glim pose="point" size={72} />}
+          speakerName={t('passport.emptyTitle')}
+          text={t('passport.emptyMessage')}
+        />
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { marginBottom: spacing.md },
+  header: { gap: spacing.md, marginBottom: spacing.md },
 });

@@ -46,7 +46,11 @@ export function PetCard({
           onPress={() => setIsRenaming(true)}
         >
           <Row gap={spacing.xs}>
-            <ThemedText variant="bodyStrong" style={styles.name}>
+            <ThemedText
+              maxFontSizeMultiplier={1.4}
+              variant="bodyStrong"
+              style={styles.name}
+            >
               {status}
             </ThemedText>
             <View>
@@ -61,7 +65,12 @@ export function PetCard({
             color={colors.pink}
             style={styles.bar}
           />
-          <ThemedText aria-hidden variant="caption" color={colors.textMuted}>
+          <ThemedText
+            maxFontSizeMultiplier={1.4}
+            aria-hidden
+            variant="caption"
+            color={colors.textMuted}
+          >
             {t('pet.happiness', happiness)}
           </ThemedText>
         </Row>

@@ -21,11 +21,19 @@ export function RewardAmounts({ xp, coins }: RewardAmountsProps): ReactElement {
       isWrapping
     >
       <Art name="glowing_star" size={sizes.iconSmall} />
-      <ThemedText variant="captionStrong" color={colors.lilac}>
+      <ThemedText
+        maxFontSizeMultiplier={1.4}
+        variant="captionStrong"
+        color={colors.lilac}
+      >
         {t('xp', { xp })}
       </ThemedText>
       <Art name="coin" size={sizes.iconSmall} />
-      <ThemedText variant="captionStrong" color={colors.primary}>
+      <ThemedText
+        maxFontSizeMultiplier={1.4}
+        variant="captionStrong"
+        color={colors.primary}
+      >
         {coins}
       </ThemedText>
     </Row>

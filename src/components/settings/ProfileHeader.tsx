@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { getHouse } from '../../config/houses';
 import { useProfile } from '../../hooks/useProfile';
 import { colors, spacing } from '../../theme/tokens';
+import { PlayerIdentity } from '../account/PlayerIdentity';
 import { ArtTile } from '../common/ArtTile';
-import { PlayerAvatar } from '../common/PlayerAvatar';
 import { Tag } from '../common/Tag';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
@@ -19,20 +19,22 @@ export function ProfileHeader(): ReactElement {
   const house = houseId ? getHouse(houseId) : undefined;
 
   return (
-    <Row gap={spacing.lg}>
+    <>
       {role === 'student' ? (
-        <PlayerAvatar avatar={avatar} size={PICTURE_SIZE} />
+        <PlayerIdentity avatar={avatar} />
       ) : (
-        <ArtTile
-          name={role === 'teacher' ? 'graduation_cap' : 'shield'}
-          size={PICTURE_SIZE}
-          color={colors.lilac}
-        />
+        <Row gap={spacing.lg}>
+          <ArtTile
+            name={role === 'teacher' ? 'graduation_cap' : 'shield'}
+            size={PICTURE_SIZE}
+            color={colors.lilac}
+          />
+          <ThemedText variant="heading" style={styles.name}>
+            {displayName}
+          </ThemedText>
+        </Row>
       )}
-      <View style={styles.text}>
-        {role !== 'student' && (
-          <ThemedText variant="heading">{displayName}</ThemedText>
-        )}
+      <View style={styles.details}>
         <Row isWrapping gap={spacing.xs}>
           {house && (
             <Tag
@@ -55,10 +57,11 @@ export function ProfileHeader(): ReactElement {
           </ThemedText>
         )}
       </View>
-    </Row>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, gap: spacing.xs },
+  name: { flex: 1 },
+  details: { gap: spacing.xs },
 });

@@ -30,6 +30,7 @@ export function ShelfBadge({ badge, onPress }: ShelfBadgeProps): ReactElement {
     >
       <Medal badge={badge} size={MEDAL_SIZE} />
       <ThemedText
+        maxFontSizeMultiplier={1.3}
         variant="captionStrong"
         align="center"
         color={requirement ? colors.textMuted : colors.text}
@@ -37,6 +38,7 @@ export function ShelfBadge({ badge, onPress }: ShelfBadgeProps): ReactElement {
         {name}
       </ThemedText>
       <ThemedText
+        maxFontSizeMultiplier={1.3}
         variant="caption"
         color={requirement ? colors.textMuted : colors.primary}
       >

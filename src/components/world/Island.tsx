@@ -16,7 +16,7 @@ import {
 import { useSvgId } from '../../hooks/useSvgId';
 import { islandPalette } from '../../theme/illustrationPalette';
 import { colors } from '../../theme/tokens';
-import { Art } from '../common/Art';
+import { Art, type ArtReference } from '../common/Art';
 
 const GROUND_WIDTH = 220;
 const GROUND_HEIGHT = 130;
@@ -28,11 +28,11 @@ const RIM_PATH =
 export const ISLAND_HEIGHT_RATIO =
   (GROUND_HEIGHT + SKYLINE_HEIGHT) / GROUND_WIDTH;
 
-interface IslandProps {
+export interface IslandProps {
   districtId: DistrictId;
   width: number;
   /** Replaces the district's own landmarks. */
-  landmarks?: Landmark[];
+  landmarks?: (Omit<Landmark, 'art'> & { art: ArtReference })[];
 }
 
 export const Island = memo(function DistrictIsland({

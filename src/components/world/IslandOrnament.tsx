@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import type { DistrictId, Landmark } from '../../config/districts';
 import { Floating } from '../common/Floating';
-import { Island } from './Island';
-
-interface IslandOrnamentProps {
-  districtId: DistrictId;
-  landmarks?: Landmark[];
-}
+import { Island, type IslandProps } from './Island';
 
 /** Fills the space under a short form. */
-export function IslandOrnament(islandProps: IslandOrnamentProps): ReactElement {
+export function IslandOrnament(
+  islandProps: Omit<IslandProps, 'width'>,
+): ReactElement {
   const width = useWindowDimensions().height * 0.31;
   return (
     <Floating style={styles.ornament}>

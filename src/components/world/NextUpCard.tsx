@@ -20,22 +20,31 @@ export function NextUpCard({ nextUp }: { nextUp: NextUp }): ReactElement {
   const progress = useLoopProgress(PULSE_DURATION_MS);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: progress.value }));
 
+  const action = t(nextUp.target.screen === 'Quests' ? 'go' : 'play');
+
   return (
     <Card style={styles.card}>
       <ArtTile name={nextUp.art} size={48} />
       <View style={styles.text}>
-        <ThemedText variant="caption" color={colors.textMuted}>
+        <ThemedText
+          variant="caption"
+          maxFontSizeMultiplier={1.2}
+          color={colors.textMuted}
+        >
           {t('nextUp')}
         </ThemedText>
-        <ThemedText variant="subheading" numberOfLines={2}>
+        <ThemedText variant="subheading" maxFontSizeMultiplier={1.2}>
           {nextUp.title}
         </ThemedText>
       </View>
       <View>
         <Animated.View style={[styles.glow, pulseStyle]} />
         <Button
-          label={t('play')}
-          accessibilityLabel={t('playActivity', { title: nextUp.title })}
+          label={action}
+          accessibilityLabel={t('playActivity', {
+            action,
+            title: nextUp.title,
+          })}
           isCompact
           onPress={() => navigation.dispatch(createTargetAction(nextUp.target))}
         />

@@ -57,6 +57,9 @@ export function EmailSignUpScreen({
           label={t('fields.parentEmail')}
           rules={emailRules}
           {...PARENT_EMAIL_INPUT}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('email')}
         />
       )}
       <FormTextField
@@ -65,6 +68,9 @@ export function EmailSignUpScreen({
         label={t('signUp.ownEmail')}
         rules={emailRules}
         {...EMAIL_INPUT}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField
         control={control}

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCreateAccountMutation } from '../../api/generated/authApi';
 import {
@@ -31,7 +30,6 @@ export function SchoolSignUpScreen({
       createAccount({ body: { ...values, birthDate: route.params.birthDate } }),
   );
   const { control } = form;
-  const typedCode = useWatch({ control, name: 'schoolCode' });
 
   return (
     <Screen
@@ -53,8 +51,11 @@ export function SchoolSignUpScreen({
         hint={t('fields.schoolCodeHint')}
         rules={{ required: t('fields.schoolCodeRequired') }}
         {...SCHOOL_CODE_INPUT}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('username')}
       />
-      <SchoolPreview typedCode={typedCode} />
+      <SchoolPreview control={control} />
       <FormTextField
         control={control}
         name="username"
@@ -62,6 +63,9 @@ export function SchoolSignUpScreen({
         hint={t('fields.usernameHint')}
         rules={{ required: t('fields.usernameRequired') }}
         {...USERNAME_INPUT}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField
         control={control}

@@ -79,6 +79,9 @@ export function SignInScreen({
           label={t('fields.email')}
           rules={{ required: t('fields.emailRequired') }}
           {...EMAIL_INPUT}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('password')}
         />
       )}
       {method === 'school' && (
@@ -89,6 +92,9 @@ export function SignInScreen({
             label={t('fields.schoolCode')}
             rules={{ required: t('fields.schoolCodeRequired') }}
             {...SCHOOL_CODE_INPUT}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('username')}
           />
           <FormTextField
             control={control}
@@ -96,6 +102,9 @@ export function SignInScreen({
             label={t('fields.username')}
             rules={{ required: t('fields.usernameRequired') }}
             {...USERNAME_INPUT}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('password')}
           />
         </>
       )}

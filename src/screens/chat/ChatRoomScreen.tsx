@@ -11,8 +11,11 @@ import { StateMessage } from '../../components/feedback/StateMessage';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { useRoomAppearance } from '../../hooks/chat/useRoomAppearance';
+import { useContentLayout } from '../../hooks/useContentLayout';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import type { ScreenProps } from '../../navigation/types';
+
+const MIN_WIDTH_FOR_ART = 340;
 
 export function ChatRoomScreen({
   navigation,
@@ -21,6 +24,7 @@ export function ChatRoomScreen({
   const { t } = useTranslation('chat');
   const { roomId } = route.params;
   const { title, description, art, gradient } = useRoomAppearance(roomId);
+  const hasRoomForArt = useContentLayout().contentWidth >= MIN_WIDTH_FOR_ART;
   const query = useLiveQuery(chatApi.endpoints.getChatOverview, undefined);
 
   function renderRoom(overview: ChatOverview): ReactElement {
@@ -46,12 +50,16 @@ export function ChatRoomScreen({
 
   const heading = (
     <Row>
-      <Art name={art} size={36} />
+      {hasRoomForArt && <Art name={art} size={36} />}
       <View style={styles.title}>
-        <ThemedText role="heading" variant="subheading" numberOfLines={1}>
+        <ThemedText
+          role="heading"
+          variant="subheading"
+          maxFontSizeMultiplier={1.2}
+        >
           {title}
         </ThemedText>
-        <ThemedText variant="caption" numberOfLines={1}>
+        <ThemedText variant="caption" maxFontSizeMultiplier={1.2}>
           {description}
         </ThemedText>
       </View>

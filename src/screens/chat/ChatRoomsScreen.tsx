@@ -4,6 +4,7 @@ import { chatApi } from '../../api/generated/chatApi';
 import { HelpLinesButton } from '../../components/chat/HelpLinesButton';
 import { MuteNotice } from '../../components/chat/MuteNotice';
 import { RoomCard } from '../../components/chat/RoomCard';
+import { Button } from '../../components/common/Button';
 import { RowCard } from '../../components/common/RowCard';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
@@ -39,6 +40,13 @@ export function ChatRoomsScreen({
                 }
               />
             ))}
+            {rooms.some(room => room.status === 'awaiting_confirmation') && (
+              <Button
+                variant="link"
+                label={t('rooms.howToConfirm')}
+                onPress={() => navigation.navigate('JoinSchool')}
+              />
+            )}
             {schoolName === null && (
               <RowCard
                 art="school"

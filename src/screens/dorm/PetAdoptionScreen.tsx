@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { type PetSpecies, petsApi } from '../../api/generated/petsApi';
+import { petsApi, type PetSpecies } from '../../api/generated/petsApi';
 import { Button } from '../../components/common/Button';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
@@ -11,6 +10,7 @@ import {
 } from '../../components/pets/PetNameField';
 import { SpeciesPicker } from '../../components/pets/SpeciesPicker';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
 import { adoptPetWrite } from '../../store/writes/dormWrites';
@@ -22,11 +22,12 @@ export function PetAdoptionScreen({
   const query = useCachedQuery(petsApi.endpoints.getPetCare, undefined);
   const adoptPet = useWrite(adoptPetWrite);
   const [species, setSpecies] = useState<PetSpecies>('dragon');
-  const { control, handleSubmit } = useForm<PetNameValues>({
-    defaultValues: { name: '' },
+  const { form, clearDraft } = useDraftForm<PetNameValues>('petName', {
+    name: '',
   });
-  const submitAdoption = handleSubmit(({ name }) => {
+  const submitAdoption = form.handleSubmit(({ name }) => {
     adoptPet({ body: { species, name: name.trim() } });
+    clearDraft();
     navigation.goBack();
   });
 
@@ -49,7 +50,7 @@ export function PetAdoptionScreen({
           <>
             <SpeciesPicker value={species} onChange={setSpecies} />
             <PetNameField
-              control={control}
+              control={form.control}
               maxLength={care.maxNameLength}
               onSubmit={submitAdoption}
             />

@@ -1,19 +1,21 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { trophiesApi, type Trophy } from '../../api/generated/trophiesApi';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
+import { VirtualList } from '../../components/layout/VirtualList';
 import { BadgeSheet } from '../../components/trophies/BadgeSheet';
-import { CabinetShelves } from '../../components/trophies/CabinetShelves';
+import { BadgeShelves } from '../../components/trophies/BadgeShelves';
 import { CabinetSummary } from '../../components/trophies/CabinetSummary';
 import { CertificateShelves } from '../../components/trophies/CertificateShelves';
-import { ShelfBadge } from '../../components/trophies/ShelfBadge';
 import { DISTRICT_IDS } from '../../config/districts';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { spacing } from '../../theme/tokens';
 
-/** `null` holds the badges that belong to no district. */
-const COMPARTMENTS = [null, ...DISTRICT_IDS];
+/** `general` holds the badges that belong to no district. */
+const COMPARTMENTS = ['general', ...DISTRICT_IDS] as const;
 
 export function TrophyCabinetScreen(): ReactElement {
   const { t } = useTranslation(['dorm', 'world']);
@@ -24,46 +26,35 @@ export function TrophyCabinetScreen(): ReactElement {
   const [selectedBadge, setSelectedBadge] = useState<Trophy>();
 
   return (
-    <Screen title={t('trophies.title')} backdrop="sky">
+    <Screen title={t('trophies.title')} backdrop="sky" isScrollable={false}>
       <QueryContent
         query={query}
         skeleton={<Skeleton blockHeights={[96, 180, 320]} />}
       >
         {({ badges, certificates }) => (
-          <>
-            <CabinetSummary badges={badges} onSelect={setSelectedBadge} />
-            <CertificateShelves certificates={certificates} />
-            {COMPARTMENTS.map(district => {
-              const members = badges.filter(
-                badge => badge.district === district,
-              );
-              const earnedBadges = members.filter(badge => !badge.requirement);
-              const lockedBadges = members.filter(badge => badge.requirement);
-              return (
-                <CabinetShelves
-                  key={district ?? 'general'}
-                  title={
-                    district
-                      ? t(`world:districts.${district}.name`)
-                      : t('trophies.general')
-                  }
-                  note={t('progress', {
-                    progress: earnedBadges.length,
-                    target: members.length,
-                  })}
-                  itemsPerShelf={3}
-                >
-                  {[...earnedBadges, ...lockedBadges].map(badge => (
-                    <ShelfBadge
-                      key={badge.id}
-                      badge={badge}
-                      onPress={() => setSelectedBadge(badge)}
-                    />
-                  ))}
-                </CabinetShelves>
-              );
-            })}
-          </>
+          <VirtualList
+            data={COMPARTMENTS}
+            keyExtractor={compartment => compartment}
+            ListHeaderComponent={
+              <View style={styles.header}>
+                <CabinetSummary badges={badges} onSelect={setSelectedBadge} />
+                <CertificateShelves certificates={certificates} />
+              </View>
+            }
+            renderItem={({ item }) => (
+              <BadgeShelves
+                title={
+                  item === 'general'
+                    ? t('trophies.general')
+                    : t(`world:districts.${item}.name`)
+                }
+                badges={badges.filter(
+                  ({ district }) => (district ?? 'general') === item,
+                )}
+                onSelect={setSelectedBadge}
+              />
+            )}
+          />
         )}
       </QueryContent>
       {selectedBadge && (
@@ -75,3 +66,7 @@ export function TrophyCabinetScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, marginBottom: spacing.md },
+});

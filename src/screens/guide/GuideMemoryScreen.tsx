@@ -9,11 +9,14 @@ import {
 } from '../../api/generated/memoriesApi';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
+import { ThemedText } from '../../components/common/ThemedText';
 import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
 import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { GoalForm } from '../../components/guide/GoalForm';
 import { MemoryList } from '../../components/guide/MemoryList';
+import { MemorySky } from '../../components/guide/MemorySky';
 import { Screen } from '../../components/layout/Screen';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useToast } from '../../hooks/useToast';
@@ -41,9 +44,26 @@ export function GuideMemoryScreen(): ReactElement {
 
   return (
     <Screen title={t('memory.title')} backdrop="sky">
-      <QueryContent query={query} offlineMessage={t('chat.offline')}>
+      <QueryContent
+        query={query}
+        offlineMessage={t('memory.offline')}
+        skeleton={<Skeleton blockHeights={[210, 70, 160]} />}
+      >
         {({ items, isEnabled, maxTextLength }) => (
           <>
+            <MemorySky items={items} isEnabled={isEnabled} />
+            <ThemedText role="heading" variant="heading" align="center">
+              {items.length > 0
+                ? t('memory.count', { count: items.length })
+                : t('memory.emptyTitle')}
+            </ThemedText>
+            <MemoryList
+              items={items}
+              onDelete={memoryId =>
+                reportOutcome(deleteMemory({ memoryId }), t('memory.deleted'))
+              }
+            />
+            {isEnabled && <GoalForm maxLength={maxTextLength} />}
             <Card>
               <SwitchField
                 label={t('memory.switch')}
@@ -54,13 +74,6 @@ export function GuideMemoryScreen(): ReactElement {
                 }
               />
             </Card>
-            <MemoryList
-              items={items}
-              onDelete={memoryId =>
-                reportOutcome(deleteMemory({ memoryId }), t('memory.deleted'))
-              }
-            />
-            {isEnabled && <GoalForm maxLength={maxTextLength} />}
             <Button
               label={t('memory.clear')}
               variant="link"

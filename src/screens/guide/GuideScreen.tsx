@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { NO_RESPONSE_STATUS, toApiError } from '../../api/apiError';
 import {
   guideApi,
+  type GuideConversation,
   useSendGuideMessageMutation,
 } from '../../api/generated/guideApi';
 import { HelpLinesButton } from '../../components/chat/HelpLinesButton';
@@ -20,6 +21,31 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { colors } from '../../theme/tokens';
 
 const LOW_REMAINING_COUNT = 10;
+
+function GuideFootnote({
+  conversation,
+}: {
+  conversation: GuideConversation;
+}): ReactElement | null {
+  const { t } = useTranslation('guide');
+  const { remainingCount, usesModel } = conversation;
+  const isRunningOut = remainingCount <= LOW_REMAINING_COUNT;
+  if (!isRunningOut && !usesModel) {
+    return null;
+  }
+  return (
+    <ThemedText
+      variant="caption"
+      color={colors.textMuted}
+      align="center"
+      maxFontSizeMultiplier={1.3}
+    >
+      {isRunningOut
+        ? t('chat.remaining', { count: remainingCount })
+        : t('chat.modelNote')}
+    </ThemedText>
+  );
+}
 
 export function GuideScreen(): ReactElement {
   const { t } = useTranslation('guide');
@@ -61,11 +87,7 @@ export function GuideScreen(): ReactElement {
         isSending={isLoading}
         onSend={sendText}
       />
-      <ThemedText variant="caption" color={colors.textMuted} align="center">
-        {conversation.remainingCount > LOW_REMAINING_COUNT
-          ? t(conversation.usesModel ? 'chat.modelNote' : 'chat.libraryNote')
-          : t('chat.remaining', { count: conversation.remainingCount })}
-      </ThemedText>
+      <GuideFootnote conversation={conversation} />
     </>
   );
 

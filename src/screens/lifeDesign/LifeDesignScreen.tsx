@@ -10,11 +10,14 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { EnvelopeScene } from '../../components/lifeDesign/EnvelopeScene';
-import { useLetterDraft } from '../../hooks/lifeDesign/useLetterDraft';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useQueuedWrites } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
-import { createLetterWrite } from '../../store/writes/lifeDesignWrites';
+import { useAppSelector } from '../../store/hooks';
+import {
+  createLetterWrite,
+  LETTER_DRAFT_KEY,
+} from '../../store/writes/lifeDesignWrites';
 import { colors } from '../../theme/tokens';
 import { formatDate } from '../../utils/format';
 
@@ -25,7 +28,7 @@ export function LifeDesignScreen({
   const query = useCachedQuery(lifeDesignApi.endpoints.listLetters, undefined);
   // Stores the questions, so that they can be answered offline.
   useCachedQuery(lifeDesignApi.endpoints.getLifeDesignQuestions, undefined);
-  const [draft] = useLetterDraft();
+  const hasDraft = useAppSelector(state => LETTER_DRAFT_KEY in state.drafts);
   const queuedLetters = useQueuedWrites(createLetterWrite);
   const letterCount = (query.data?.items.length ?? 0) + queuedLetters.length;
 
@@ -34,7 +37,7 @@ export function LifeDesignScreen({
       return <Notice message={t('home.full', { count: maxCount })} />;
     }
     const startLabel = t(letterCount > 0 ? 'home.again' : 'home.start');
-    const hasDraft = Object.keys(draft.answers).length > 0;
+
     return (
       <Button
         label={hasDraft ? t('home.resume') : startLabel}

@@ -2,16 +2,15 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { membershipApi } from '../../api/generated/membershipApi';
 import { Button } from '../../components/common/Button';
-import { GlimPrompt } from '../../components/common/GlimPrompt';
 import { RowCard } from '../../components/common/RowCard';
 import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { JoinSchoolSheet } from '../../components/membership/JoinSchoolSheet';
-import { MemberSchoolCard } from '../../components/membership/MemberSchoolCard';
 import { PasswordResetNotice } from '../../components/membership/PasswordResetNotice';
+import { SchoolJourney } from '../../components/membership/SchoolJourney';
 import { FactList } from '../../components/safety/FactList';
-import { IslandOrnament } from '../../components/world/IslandOrnament';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useProfile } from '../../hooks/useProfile';
 
@@ -28,7 +27,8 @@ export function JoinSchoolScreen(): ReactElement {
     undefined,
   );
   const [isJoining, setIsJoining] = useState(false);
-  const isMember = Boolean(query.data?.school);
+  const isInClass = Boolean(query.data?.school?.className);
+  const joinLabel = t(query.data?.school ? 'join.classCode' : 'join.title');
 
   return (
     <Screen
@@ -37,21 +37,20 @@ export function JoinSchoolScreen(): ReactElement {
       footer={
         query.data && (
           <Button
-            label={t(isMember ? 'join.another' : 'join.title')}
-            variant={isMember ? 'secondary' : 'primary'}
+            label={isInClass ? t('join.another') : joinLabel}
+            variant={isInClass ? 'secondary' : 'primary'}
             onPress={() => setIsJoining(true)}
           />
         )
       }
     >
-      <QueryContent query={query}>
+      <QueryContent
+        query={query}
+        skeleton={<Skeleton blockHeights={[200, 64, 64, 64]} />}
+      >
         {({ school }) => (
           <>
-            {school ? (
-              <MemberSchoolCard school={school} />
-            ) : (
-              <GlimPrompt text={t('invitation')} />
-            )}
+            <SchoolJourney school={school} />
             {profile.school && profile.username !== null && (
               <RowCard
                 art="key"
@@ -72,7 +71,7 @@ export function JoinSchoolScreen(): ReactElement {
                 }))}
               />
             </Section>
-            {!school && <IslandOrnament districtId="university" />}
+
             <JoinSchoolSheet
               currentSchool={school}
               isOpen={isJoining}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { SignOutButton } from '../../components/account/SignOutButton';
 import { ThemedText } from '../../components/common/ThemedText';
 import { Screen } from '../../components/layout/Screen';
-import { DisplayNameCard } from '../../components/onboarding/DisplayNameCard';
 import { DevicePreferences } from '../../components/settings/DevicePreferences';
 import { DownloadDataLink } from '../../components/settings/DownloadDataLink';
 import { LeaderboardSettings } from '../../components/settings/LeaderboardSettings';
@@ -28,26 +27,23 @@ export function SettingsScreen({
     <Screen title={t('title')} backdrop="sky">
       <ProfileHeader />
       {isStudent && (
-        <>
-          <DisplayNameCard />
-          <SettingsGroup title={t('profile.title')}>
-            <SettingsLink
-              art="artist_palette"
-              label={t('profile.avatar')}
-              onPress={() => navigation.navigate('AvatarStudio')}
-            />
-            <SettingsLink
-              art="books"
-              label={t('profile.grades')}
-              onPress={() => navigation.navigate('Grades')}
-            />
-            <SettingsLink
-              art="school"
-              label={t(school ? 'profile.school' : 'profile.joinSchool')}
-              onPress={() => navigation.navigate('JoinSchool')}
-            />
-          </SettingsGroup>
-        </>
+        <SettingsGroup title={t('profile.title')}>
+          <SettingsLink
+            art="artist_palette"
+            label={t('profile.avatar')}
+            onPress={() => navigation.navigate('AvatarStudio')}
+          />
+          <SettingsLink
+            art="books"
+            label={t('profile.grades')}
+            onPress={() => navigation.navigate('Grades')}
+          />
+          <SettingsLink
+            art="school"
+            label={t(school ? 'profile.school' : 'profile.joinSchool')}
+            onPress={() => navigation.navigate('JoinSchool')}
+          />
+        </SettingsGroup>
       )}
       {!isStudent && school && <SchoolChatSettings />}
       <SettingsGroup title={t('safetyTitle')}>

@@ -6,6 +6,7 @@ import { passportApi } from '../../api/generated/passportApi';
 import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { PassportExportSheet } from '../../components/passport/PassportExportSheet';
 import { StampList } from '../../components/passport/StampList';
@@ -44,7 +45,10 @@ export function CareerPassportScreen({
         )
       }
     >
-      <QueryContent query={query}>
+      <QueryContent
+        query={query}
+        skeleton={<Skeleton blockHeights={[320, 92, 92]} />}
+      >
         {passport => <StampList stamps={passport.items} />}
       </QueryContent>
       {isExportOpen && (

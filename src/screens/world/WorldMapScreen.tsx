@@ -1,26 +1,40 @@
 import type { ReactElement } from 'react';
-import { QueryContent } from '../../components/feedback/QueryContent';
+import { useTranslation } from 'react-i18next';
+import { RowCard } from '../../components/common/RowCard';
 import { Screen } from '../../components/layout/Screen';
 import { IslandMap } from '../../components/world/IslandMap';
 import { NextUpCard } from '../../components/world/NextUpCard';
 import { PlayerSummary } from '../../components/world/PlayerSummary';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useWorld } from '../../hooks/useWorld';
 
+/** The islands need no data, so they stay open while the totals are loading or missing. */
 export function WorldMapScreen(): ReactElement {
-  const query = useWorld();
-  const nextUp = query.data?.nextUp;
+  const { t } = useTranslation('world');
+  const { data: world, error, isOffline, refetch } = useWorld();
+  const hasFailed = !world && (isOffline || error !== undefined);
+  useAnnouncement(hasFailed ? t('unavailable.title') : undefined);
+
+  const footer = hasFailed ? (
+    <RowCard
+      art="satellite_antenna"
+      title={t('unavailable.title')}
+      subtitle={t('unavailable.hint')}
+      onPress={refetch}
+    />
+  ) : (
+    world?.nextUp && <NextUpCard nextUp={world.nextUp} />
+  );
 
   return (
     <Screen
       backdrop="sky"
       leading="none"
       isScrollable={false}
-      headerCenter={<PlayerSummary stats={query.data?.stats} />}
-      footer={nextUp && <NextUpCard nextUp={nextUp} />}
+      headerCenter={<PlayerSummary stats={world?.stats} />}
+      footer={footer}
     >
-      <QueryContent query={query} skeleton={<IslandMap questCounts={{}} />}>
-        {world => <IslandMap questCounts={world.questCounts} />}
-      </QueryContent>
+      <IslandMap questCounts={world?.questCounts ?? {}} />
     </Screen>
   );
 }

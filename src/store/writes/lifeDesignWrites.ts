@@ -1,4 +1,7 @@
-import { lifeDesignApi } from '../../api/generated/lifeDesignApi';
+import {
+  type LetterRequest,
+  lifeDesignApi,
+} from '../../api/generated/lifeDesignApi';
 import { patchQuery } from '../writeQueue/queryPatch';
 import {
   defineWrite,
@@ -6,6 +9,10 @@ import {
 } from '../writeQueue/writeDefinition';
 
 export const LETTER_DRAFT_KEY = 'lifeDesign';
+
+export interface LetterDraft extends LetterRequest {
+  questionIndex: number;
+}
 
 export const createLetterWrite = defineWrite(
   lifeDesignApi.endpoints.createLetter,
