@@ -9,6 +9,7 @@ import {
   pressButton,
 } from '../support/accountSteps';
 import { captureScreen } from '../support/captureScreen';
+import { testScreenStates } from '../support/captureStates';
 import { openApp } from '../support/navigation';
 import { failRoute, goOffline, hangRoute } from '../support/network';
 import { expect, test } from '../support/test';
@@ -81,7 +82,7 @@ test('onboarding', async ({ page }) => {
   await openApp(page);
   await expect(page.getByText('Make it you')).toBeVisible();
   await captureScreen(page, 'onboarding-1-avatar');
-  await page.getByRole('radio', { name: 'Hair and head coverings' }).click();
+  await page.getByRole('radio', { name: 'Hair or headwear' }).click();
   await captureScreen(page, 'onboarding-2-hair');
   await pressButton(page, 'Next');
   await captureScreen(page, 'onboarding-3-quiz');
@@ -100,6 +101,7 @@ test('onboarding', async ({ page }) => {
   await expect(page.getByText('You belong in')).toBeVisible();
   await captureScreen(page, 'onboarding-6-reveal');
   await pressButton(page, /^Join/);
+  await page.getByRole('radio', { name: 'North West' }).click();
   await captureScreen(page, 'onboarding-7-region');
   await chooseRegion(page, 'Wales');
   await expect(page.getByText('No subjects yet')).toBeVisible();
@@ -110,3 +112,13 @@ test('onboarding', async ({ page }) => {
   await pressButton(page, /Biology/);
   await captureScreen(page, 'onboarding-9-grades-sheet');
 });
+
+testScreenStates([
+  {
+    name: 'onboarding',
+    screen: 'Onboarding',
+    path: '/onboarding',
+    signIn: page => signInAsNewStudent(page, { isOnboarded: false }),
+    open: openApp,
+  },
+]);

@@ -4,10 +4,10 @@ import { signInAsDemo, signInAsNewStudent } from '../support/accounts';
 import { pressButton } from '../support/accountSteps';
 import { callApi } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
-import { captureQueryStates, captureSection } from '../support/captureStates';
+import { captureSection, testScreenStates } from '../support/captureStates';
 import { openDorm, selectOption } from '../support/dormSteps';
 import { openScreen } from '../support/navigation';
-import { failRoute, goOffline, hangRoute } from '../support/network';
+import { goOffline } from '../support/network';
 import { test } from '../support/test';
 
 test('furnished room', async ({ page }) => {
@@ -82,30 +82,17 @@ for (const species of PET_SPECIES) {
   });
 }
 
-test('room states', async ({ page }) => {
+test('stored room offline', async ({ page }) => {
   await signInAsNewStudent(page);
-  const releaseRoute = await hangRoute(page, '/dorm');
-  await openScreen(page, 'Tabs', { screen: 'Dorm' });
-  await captureSection(page, 'Your dorm', 'dorm-state-loading');
-  await releaseRoute();
-
-  const restoreRoute = await failRoute(page, '/dorm');
-  await openScreen(page, 'Tabs', { screen: 'Dorm' });
-  await captureSection(page, "That didn't load", 'dorm-state-error');
-  await restoreRoute();
-
   await openDorm(page);
   await goOffline(page);
-  await captureSection(page, "You're offline", 'dorm-state-offline');
+  await captureSection(page, "You're offline", 'dorm-room-stored');
 });
 
-for (const [screen, path] of [
-  ['TrophyCabinet', 'trophies'],
-  ['MoodBoard', 'pins'],
-  ['AvatarStudio', 'avatar-studio'],
-]) {
-  test(`${screen} states`, async ({ page }) => {
-    await signInAsNewStudent(page);
-    await captureQueryStates(page, screen, `/${path}`, `dorm-state-${path}`);
-  });
-}
+testScreenStates([
+  { name: 'dorm', screen: 'Tabs', params: { screen: 'Dorm' }, path: '/dorm' },
+  { name: 'dorm-adoption', screen: 'PetAdoption', path: '/pet' },
+  { name: 'dorm-trophies', screen: 'TrophyCabinet', path: '/trophies' },
+  { name: 'dorm-board', screen: 'MoodBoard', path: '/pins' },
+  { name: 'dorm-avatar', screen: 'AvatarStudio', path: '/avatar-studio' },
+]);

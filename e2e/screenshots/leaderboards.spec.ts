@@ -1,8 +1,9 @@
 import { signInAsDemo, signInAsNewStudent } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { testScreenStates } from '../support/captureStates';
 import { selectTab } from '../support/classes';
 import { openScreen } from '../support/navigation';
-import { goOffline } from '../support/network';
+
 import { expect, test } from '../support/test';
 
 for (const board of ['house', 'school', 'region', 'statement']) {
@@ -25,9 +26,13 @@ test('boards without players', async ({ page }) => {
   await selectTab(page, 'School');
   await expect(page.getByText('Play with your school')).toBeVisible();
   await captureScreen(page, 'leaderboard-no-school');
-  await goOffline(page);
-  await expect(
-    page.getByRole('heading', { name: 'This needs a connection' }),
-  ).toBeVisible();
-  await captureScreen(page, 'leaderboard-offline');
 });
+
+testScreenStates([
+  {
+    name: 'leaderboard',
+    screen: 'Tabs',
+    params: { screen: 'House' },
+    path: '/leaderboards',
+  },
+]);

@@ -3,7 +3,7 @@ import { signInAsNewStudent } from '../support/accounts';
 import { pressButton } from '../support/accountSteps';
 import { callApi } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
-import { captureQueryStates, captureSection } from '../support/captureStates';
+import { captureSection, testScreenStates } from '../support/captureStates';
 import { answerLifeDesign } from '../support/discoverySteps';
 import { openScreen } from '../support/navigation';
 import { goOffline, goOnline } from '../support/network';
@@ -38,7 +38,17 @@ test('Life Design', async ({ page }) => {
   await captureSection(page, 'Your letters', 'life-design-letters');
 });
 
-test('Life Design without data', async ({ page }) => {
-  await signInAsNewStudent(page);
-  await captureQueryStates(page, 'LifeDesign', '/letters', 'life-design');
-});
+testScreenStates([
+  { name: 'life-design', screen: 'LifeDesign', path: '/letters' },
+  {
+    name: 'life-design-questions',
+    screen: 'LifeDesignQuestions',
+    path: '/life-design/questions',
+  },
+  {
+    name: 'life-design-letter',
+    screen: 'Letter',
+    params: { letterId: randomUUID() },
+    path: '/letters',
+  },
+]);

@@ -1,7 +1,9 @@
-import { signInAsDemo } from '../support/accounts';
+import { signInAsDemo, signInAsNewStudent } from '../support/accounts';
 import { fillFields, pressButton } from '../support/accountSteps';
 import { captureScreen } from '../support/captureScreen';
+import { captureSection } from '../support/captureStates';
 import { openScreen } from '../support/navigation';
+import { failRoute, goOffline } from '../support/network';
 import { expect, test } from '../support/test';
 
 const PAGES = [
@@ -42,4 +44,13 @@ test('account deletion', async ({ page }) => {
   await pressButton(page, 'Yes, delete everything');
   await expect(page.getByText("That isn't your password")).toBeVisible();
   await captureScreen(page, 'settings-delete');
+});
+
+test('Settings without data', async ({ page }) => {
+  await signInAsNewStudent(page);
+  await failRoute(page, '/account/settings');
+  await openScreen(page, 'Settings');
+  await captureSection(page, "This didn't load", 'settings-error');
+  await goOffline(page);
+  await captureScreen(page, 'settings-offline');
 });

@@ -1,6 +1,7 @@
 import { signInAsDemo, signInAsNewStudent } from '../support/accounts';
 import { pressButton } from '../support/accountSteps';
 import { captureScreen } from '../support/captureScreen';
+import { testScreenStates } from '../support/captureStates';
 import { openScreen } from '../support/navigation';
 import { expect, test } from '../support/test';
 
@@ -33,6 +34,11 @@ test('skill and passport', async ({ page }) => {
   await openScreen(page, 'CareerPassport');
   await expect(page.getByText('Netball vice-captain')).toBeVisible();
   await captureScreen(page, 'skills-passport');
+  await page.getByRole('checkbox', { name: /^Leadership/ }).click();
+  await captureScreen(page, 'skills-passport-filtered');
+  await pressButton(page, 'Export as PDF');
+  await captureScreen(page, 'skills-passport-export');
+  await pressButton(page, 'Close');
   await pressButton(page, /Netball vice-captain/);
   await captureScreen(page, 'skills-passport-entry');
 });
@@ -42,4 +48,24 @@ test('empty passport', async ({ page }) => {
   await openScreen(page, 'CareerPassport');
   await expect(page.getByText('Room for a first stamp')).toBeVisible();
   await captureScreen(page, 'skills-passport-empty');
+  await pressButton(page, 'Add your own');
+  await pressButton(page, 'Stamp it');
+  await captureScreen(page, 'skills-passport-entry-invalid');
 });
+
+testScreenStates([
+  { name: 'skills-garden', screen: 'SkillsGarden', path: '/skills' },
+  {
+    name: 'skills-skill',
+    screen: 'Skill',
+    params: { skillId: 'empathy' },
+    path: '/skills',
+  },
+  { name: 'skills-passport', screen: 'CareerPassport', path: '/passport' },
+  {
+    name: 'skills-passport-entry',
+    screen: 'PassportEntry',
+    params: {},
+    path: '/passport',
+  },
+]);

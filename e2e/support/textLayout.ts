@@ -33,6 +33,12 @@ export function setFontScale(fontScale: number) {
   );
   const style = document.createElement('style');
   style.id = STYLE_ID;
+  // The server's pages are sized in rem.
+  if (!document.getElementById('root')) {
+    style.textContent = `html { font-size: ${fontScale * 100}%; }`;
+    document.head.append(style);
+    return;
+  }
   elements.forEach((element, index) => {
     const scale = Math.min(fontScale, getMaxFontScale(element));
     const { fontSize, lineHeight } = getComputedStyle(element);

@@ -153,3 +153,26 @@ test('a full list says how to make room', async () => {
 
   expect(await screen.findByText(/Delete one to make room/)).toBeOnTheScreen();
 });
+
+test('going back a question keeps the typed answer', async () => {
+  await openLifeDesign();
+  await pressControl('Picture my future');
+  await pressControl('Fun', 'checkbox');
+  await pressControl('Next');
+  fireEvent.changeText(screen.getByPlaceholderText('Anything'), 'a boat');
+
+  await pressControl('Back');
+  await pressControl('Next');
+
+  expect(screen.getByDisplayValue('a boat')).toBeOnTheScreen();
+});
+
+test('sent answers leave no draft', async () => {
+  await openLifeDesign();
+  await sendAnswers();
+  await screen.findByText("You've got post");
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Ask for a new letter')).toBeOnTheScreen();
+});

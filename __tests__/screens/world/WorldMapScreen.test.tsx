@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { createErrorResponse } from '../../../dev/fakeApi/FakeApi';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
 
@@ -22,4 +23,14 @@ test('the map draws from storage before the server answers', async () => {
   await renderApp({ device });
 
   expect(screen.getByText(/Paramedic/)).toBeOnTheScreen();
+});
+
+test('the islands stay open when the totals fail to load', async () => {
+  const device = createTestDevice();
+  device.api.addRoute('GET /world', createErrorResponse(500, 'internal_error'));
+
+  await renderApp({ device });
+
+  expect(await screen.findByText("Your level didn't load")).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Career City' })).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@
   <h2>What will happen</h2>
   <ul>
     <li>The account {{ account_name }} closes straight away, on every device.</li>
-    <li>Their progress and everything that they wrote is deleted within 30 days.</li>
+    <li>Their progress and everything that they wrote are deleted within 30 days.</li>
     <li>This can't be undone.</li>
   </ul>
 </section>

@@ -99,6 +99,9 @@ ul {
 }
 
 .error {
+  padding: 12px 16px;
+  border: 2px solid var(--error);
+  border-radius: 16px;
   color: var(--error);
 }
 

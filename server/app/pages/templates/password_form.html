@@ -1,7 +1,9 @@
 {% extends "pages/templates/base.html" %} {% block content %}
 <form method="post">
   <section>
-    {% block fields %}{% endblock %}
+    {% if error %}
+    <p class="error" role="alert">{{ error }}</p>
+    {% endif %} {% block fields %}{% endblock %}
     <label for="password">New password</label>
     <p id="hint" class="muted">
       Use at least {{ min_length }} characters. Three random words work well.
@@ -23,10 +25,7 @@
       autocomplete="new-password"
       required
     />
-    {% if error %}
-    <p class="error" role="alert">{{ error }}</p>
-    {% endif %}
-  </section>
+    </section>
   <button>{% block action %}Save password{% endblock %}</button>
 </form>
 {% endblock %}
