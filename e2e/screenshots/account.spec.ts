@@ -60,6 +60,7 @@ test('sign-up and consent', async ({ page }) => {
   await expect(page.getByText(/You're joining/)).toBeVisible();
   await captureScreen(page, 'account-school-sign-up');
   await pressButton(page, 'Back');
+  await pressButton(page, 'Leave');
   await pressButton(page, /Ask a parent or carer/);
   await fillFields(page, {
     "Parent or carer's email": 'parent@example.com',

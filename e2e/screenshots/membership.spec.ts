@@ -1,3 +1,4 @@
+import { format, subYears } from 'date-fns';
 import type { SignInCards } from '../../src/api/generated/classesApi';
 import type { SignInResponse } from '../../src/api/generated/authApi';
 import {
@@ -14,6 +15,8 @@ import { createClass, selectTab } from '../support/classes';
 import { openApp, openScreen } from '../support/navigation';
 import { goOffline } from '../support/network';
 import { expect, test } from '../support/test';
+
+const BIRTH_DATE = format(subYears(new Date(), 14), 'dd/MM/yyyy');
 
 test('joining a school', async ({ page }) => {
   await signInAsNewStudent(page);
@@ -48,7 +51,7 @@ test('password reset by a teacher', async ({ page }) => {
     teacher,
     'POST',
     `/classes/${classId}/roster`,
-    { text: 'First name,Last name\nIvy,Park' },
+    { text: `First name,Last name,Date of birth\nIvy,Park,${BIRTH_DATE}` },
   );
   const { user } = await callApi<SignInResponse>(
     null,

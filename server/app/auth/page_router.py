@@ -40,5 +40,5 @@ async def submit_reset_form(
     if not await run_in_transaction(complete_reset, token, await hash_password(password), now):
         return render_expired_link(EXPIRED_ADVICE)
     return render_message(
-        "Password changed", "Go back to Someday Isles and sign in with it.", pose="cheer"
+        "Password changed", "Open Someday Isles and sign in with your new password.", pose="cheer"
     )

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Landmark } from '../../config/districts';
-import { useContentLayout } from '../../hooks/useContentLayout';
+import { useSceneScale } from '../../hooks/useSceneScale';
 import { colors } from '../../theme/tokens';
 import { Art } from '../common/Art';
 import { Floating } from '../common/Floating';
@@ -11,7 +11,6 @@ import { Island } from '../world/Island';
 
 const SCENE_WIDTH = 360;
 const SCENE_HEIGHT = 200;
-const HEIGHT_FRACTION = 0.25;
 
 const HOME_LANDMARKS: Landmark[] = [
   { art: 'deciduous_tree', x: 44, y: 40, size: 60 },
@@ -21,10 +20,7 @@ const HOME_LANDMARKS: Landmark[] = [
 
 /** A letter that flies from the isles to a house. */
 export function ConsentScene(): ReactElement {
-  const scale = Math.min(
-    useContentLayout().contentWidth / SCENE_WIDTH,
-    (useWindowDimensions().height * HEIGHT_FRACTION) / SCENE_HEIGHT,
-  );
+  const scale = useSceneScale(SCENE_WIDTH, SCENE_HEIGHT);
   const getPosition = (left: number, top: number) => [
     styles.item,
     { left: left * scale, top: top * scale },

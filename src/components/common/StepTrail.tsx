@@ -11,7 +11,7 @@ const DISC_SIZE = 56;
 const STATUS_COLORS = {
   done: { face: colors.success, edge: colors.successEdge },
   current: { face: colors.primary, edge: colors.primaryEdge },
-  later: { face: colors.surfaceRaised, edge: colors.surface },
+  later: { face: colors.secondary, edge: colors.secondaryEdge },
 };
 
 export interface TrailStep {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 import type { MemoryItem } from '../../api/generated/memoriesApi';
 import type { Landmark } from '../../config/districts';
-import { useContentLayout } from '../../hooks/useContentLayout';
+import { useSceneScale } from '../../hooks/useSceneScale';
 import type { ArtName } from '../../theme/art.generated';
 import { colors } from '../../theme/tokens';
 import { Art } from '../common/Art';
@@ -14,7 +14,6 @@ import { Island } from '../world/Island';
 
 const SCENE_WIDTH = 360;
 const SCENE_HEIGHT = 210;
-const HEIGHT_FRACTION = 0.26;
 
 /** The centre of each star, in scene units. Neighbours are joined by a line. */
 const STAR_POSITIONS = [
@@ -46,10 +45,7 @@ export function MemorySky({
   items: MemoryItem[];
   isEnabled: boolean;
 }): ReactElement {
-  const scale = Math.min(
-    useContentLayout().contentWidth / SCENE_WIDTH,
-    (useWindowDimensions().height * HEIGHT_FRACTION) / SCENE_HEIGHT,
-  );
+  const scale = useSceneScale(SCENE_WIDTH, SCENE_HEIGHT);
   const getPosition = (left: number, top: number) => [
     styles.item,
     { left: left * scale, top: top * scale },

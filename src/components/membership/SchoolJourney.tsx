@@ -30,7 +30,7 @@ export function SchoolJourney({
 
   const steps: TrailStep[] = [
     {
-      art: 'key',
+      art: 'identification_card',
       status: school ? 'done' : 'current',
       title: t(school ? 'steps.joined' : 'steps.join'),
       detail: t('steps.joinDetail'),

@@ -30,9 +30,9 @@ const TILES: Record<
   west_midlands: { left: 1, top: 3 },
   east_midlands: { left: 2, top: 3 },
   east_of_england: { left: 3, top: 3 },
-  south_west: { left: 0.2, top: 4.15, width: 1.6, height: 1.3 },
-  south_east: { left: 1.8, top: 4, height: 1.5 },
-  london: { left: 2.8, top: 4, height: 0.9 },
+  south_west: { left: 0.2, top: 4.2, width: 1.6, height: 1.3 },
+  south_east: { left: 1.8, top: 4.8, width: 1.9, height: 0.85 },
+  london: { left: 2.2, top: 4, width: 1.2, height: 0.8 },
 };
 
 interface RegionMapProps {
@@ -122,6 +122,7 @@ const styles = StyleSheet.create({
   selectedTile: { zIndex: 1, backgroundColor: colors.primaryEdge },
   face: {
     flex: 1,
+    paddingHorizontal: 2,
     justifyContent: 'center',
     borderRadius: radii.control,
     backgroundColor: LAND_COLOR,

@@ -6,6 +6,7 @@ import {
   NEW_PASSWORD_INPUT,
   PARENT_EMAIL_INPUT,
 } from '../../components/account/credentialInputs';
+import { SignUpLeaveGuard } from '../../components/account/SignUpLeaveGuard';
 import { GlimPrompt } from '../../components/common/GlimPrompt';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
@@ -81,6 +82,7 @@ export function EmailSignUpScreen({
         onSubmitEditing={submitForm}
         {...NEW_PASSWORD_INPUT}
       />
+      <SignUpLeaveGuard control={control} />
     </Screen>
   );
 }

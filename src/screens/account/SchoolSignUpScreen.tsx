@@ -7,6 +7,7 @@ import {
   USERNAME_INPUT,
 } from '../../components/account/credentialInputs';
 import { SchoolPreview } from '../../components/account/SchoolPreview';
+import { SignUpLeaveGuard } from '../../components/account/SignUpLeaveGuard';
 import { GlimPrompt } from '../../components/common/GlimPrompt';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
@@ -76,6 +77,7 @@ export function SchoolSignUpScreen({
         onSubmitEditing={submitForm}
         {...NEW_PASSWORD_INPUT}
       />
+      <SignUpLeaveGuard control={control} />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@
   <h2>What we collect</h2>
   <ul>
     <li>Their email address or username, date of birth, region and type of device.</li>
+    <li>If they join a school: their name, school and class.</li>
     <li>Their progress in the game, and any subjects and grades that they add.</li>
     <li>What they write, such as notes, a CV and messages to the game's computer guide.</li>
     <li>Your email address, as a record of your answer.</li>

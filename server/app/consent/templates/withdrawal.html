@@ -8,7 +8,7 @@
   </ul>
 </section>
 <form method="post">
-  <button>Withdraw consent and close the account</button>
+  <button class="danger">Withdraw consent and close the account</button>
   <p class="centered muted">To leave things as they are, just close this page.</p>
 </form>
 {% endblock %}

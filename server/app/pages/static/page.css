@@ -133,6 +133,11 @@ button:active {
   translate: 0 5px;
 }
 
+button.danger {
+  --primary: var(--error);
+  --primary-edge: #c24f5b;
+}
+
 button.secondary {
   border: 2px solid var(--border);
   background: none;
