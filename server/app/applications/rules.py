@@ -5,11 +5,11 @@ from dataclasses import dataclass
 from datetime import date
 from enum import StrEnum
 
+from app.core.vocabulary import Region
 from app.courses.rules import OXBRIDGE_UKPRNS, ClinicalField
 
 MAX_CHOICES = 5
 MAX_CHOICES_PER_CLINICAL_FIELD = 4
-ENTRY_AGE = 18
 SCHOOL_YEAR_START_MONTH = 9
 
 
@@ -77,7 +77,16 @@ def check_reply(decision: Decision, others: Sequence[Decision]) -> Violation | N
     return None
 
 
-def estimate_entry_year(birth_date: date, today: date) -> int:
+def estimate_leaving_year(birth_date: date, region: Region | None) -> int:
+    """Return the year in which the year group finishes S6, Year 14 or Year 13."""
+    birthday = (birth_date.month, birth_date.day)
+    if region is Region.SCOTLAND:
+        return birth_date.year + (18 if birthday >= (3, 1) else 17)
+    first_birthday = (7, 2) if region is Region.NORTHERN_IRELAND else (9, 1)
+    return birth_date.year + (19 if birthday >= first_birthday else 18)
+
+
+def estimate_entry_year(birth_date: date, region: Region | None, today: date) -> int:
     """Return the year of the September after the student's final school year, or the next one."""
-    final_year = birth_date.year + ENTRY_AGE + (birth_date.month >= SCHOOL_YEAR_START_MONTH)
+    final_year = estimate_leaving_year(birth_date, region)
     return max(final_year, today.year + (today.month >= SCHOOL_YEAR_START_MONTH))

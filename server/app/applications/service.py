@@ -58,7 +58,9 @@ def get_application(session: Session, user: User, now: datetime) -> CourseApplic
             for choice, course in zip(choices, courses, strict=True)
         ],
         likely_entry_year=(
-            rules.estimate_entry_year(user.birth_date, to_uk_date(now)) if user.birth_date else None
+            rules.estimate_entry_year(user.birth_date, user.region_code, to_uk_date(now))
+            if user.birth_date
+            else None
         ),
         cycles=[
             ApplicationCycle(

@@ -119,6 +119,6 @@ def find_strongest_fits(session: Session, user: User) -> StrongestFits:
             courses=[summarize_course(snapshot, listing, points) for listing in listings],
         )
         for school_subject, subject in matches or [(None, None)]
-        if (listings := suggest_courses(snapshot.index, subject, points))
+        if (listings := suggest_courses(snapshot.index, subject, points, user.region_code))
     ]
     return StrongestFits(student_points=points, groups=groups)

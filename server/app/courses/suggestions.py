@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from app.core.vocabulary import Region
 from app.courses.content import SubjectContent
 from app.courses.listing import CourseListing
 from app.courses.rules import FIT_MARGIN, NEAR_FIT_MARGIN, StudyMode
@@ -12,6 +13,8 @@ from app.courses.search.text import extract_terms
 MAX_SUBJECT_COUNT = 3
 CANDIDATE_COUNT = 10
 REACH_MARGINS = (NEAR_FIT_MARGIN, 2 * NEAR_FIT_MARGIN)
+# Students who live in these nations pay lower tuition fees, or none, if they study there.
+HOME_FEE_REGIONS = (Region.SCOTLAND, Region.NORTHERN_IRELAND)
 
 
 def find_course_subject(
@@ -40,9 +43,10 @@ def match_school_subjects(
 
 
 def suggest_courses(
-    index: CourseIndex, subject: SubjectContent | None, points: int
+    index: CourseIndex, subject: SubjectContent | None, points: int, home_region: Region | None
 ) -> list[CourseListing]:
     """Return at most one good fit, one safe course and one reach, at different providers."""
+    regions = [home_region, None] if home_region in HOME_FEE_REGIONS else [None]
     # Each fit has a preferred range of tariffs, then a wider one.
     tariff_ranges = [
         [(points - FIT_MARGIN, points + FIT_MARGIN)],
@@ -53,8 +57,9 @@ def suggest_courses(
     for preferred_ranges in tariff_ranges:
         candidates = (
             listing
+            for region in regions
             for min_tariff, max_tariff in preferred_ranges
-            for listing in find_candidates(index, subject, min_tariff, max_tariff)
+            for listing in find_candidates(index, subject, region, min_tariff, max_tariff)
             if listing.provider_ukprn not in suggestions
         )
         if listing := next(candidates, None):
@@ -63,10 +68,15 @@ def suggest_courses(
 
 
 def find_candidates(
-    index: CourseIndex, subject: SubjectContent | None, min_tariff: int, max_tariff: int
+    index: CourseIndex,
+    subject: SubjectContent | None,
+    region: Region | None,
+    min_tariff: int,
+    max_tariff: int,
 ) -> list[CourseListing]:
     request = SearchRequest(
         subject_code=subject.code if subject else None,
+        region_code=region,
         min_tariff=min_tariff,
         max_tariff=max_tariff,
         study_mode=StudyMode.FULL_TIME,
