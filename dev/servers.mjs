@@ -19,13 +19,13 @@ function createEnvironment(settings) {
   };
 }
 
-/** Runs a module of the server to completion. Exits this process if it fails. */
-export function runPythonModule(settings, moduleName) {
-  const { error, status } = spawnSync(
-    'poetry',
-    ['run', 'python', '-m', moduleName],
-    { cwd: 'server', env: createEnvironment(settings), stdio: 'inherit' },
-  );
+/** Runs `command` in the server's environment to completion. Exits this process if it fails. */
+export function runServerCommand(settings, command) {
+  const { error, status } = spawnSync('poetry', ['run', ...command], {
+    cwd: 'server',
+    env: createEnvironment(settings),
+    stdio: 'inherit',
+  });
   if (error) {
     console.error(`Cannot run poetry: ${error.message}. Is it on PATH?`);
   }

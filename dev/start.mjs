@@ -1,8 +1,8 @@
 // `npm run dev`: prepares the database, then runs the server and the preview.
-import { runPythonModule, runServers } from './servers.mjs';
+import { runServerCommand, runServers } from './servers.mjs';
 import { settings } from './settings.mjs';
 
-runPythonModule(settings, 'dev.prepare');
+runServerCommand(settings, ['python', '-m', 'dev.prepare']);
 
 console.log(`
 Preview   http://127.0.0.1:${settings.previewPort}
