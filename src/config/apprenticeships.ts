@@ -1,4 +1,5 @@
 import type { ApprenticeshipStage } from '../api/generated/apprenticeshipTrackerApi';
+import type { ArtName } from '../theme/art.generated';
 import { colors } from '../theme/tokens';
 
 export const APPRENTICESHIP_LEVELS = [2, 3, 4, 5, 6, 7] as const;
@@ -14,13 +15,16 @@ export const PROGRESS_STAGES: ApprenticeshipStage[] = [
   'accepted',
 ];
 
-export const STAGE_COLORS: Record<ApprenticeshipStage, string> = {
-  interested: colors.lilac,
-  applied: colors.blue,
-  interview: colors.primary,
-  offer: colors.success,
-  accepted: colors.success,
-  closed: colors.textMuted,
+export const STAGE_APPEARANCE: Record<
+  ApprenticeshipStage,
+  { art: ArtName; color: string }
+> = {
+  interested: { art: 'eyes', color: colors.lilac },
+  applied: { art: 'incoming_envelope', color: colors.blue },
+  interview: { art: 'speech_balloon', color: colors.pink },
+  offer: { art: 'party_popper', color: colors.primary },
+  accepted: { art: 'handshake', color: colors.success },
+  closed: { art: 'seedling', color: colors.textMuted },
 };
 
 export const VACANCY_URLS = {

@@ -106,7 +106,7 @@ describe('a standard', () => {
   test('links to its official page', async () => {
     const { services } = await openStandard();
 
-    await pressControl(/Read the official standard/);
+    await pressControl(/Read the official details/);
 
     expect(services.calls).toContainEqual({
       name: 'links.openUrl',
@@ -145,6 +145,14 @@ describe('the tracker', () => {
 
     await screen.findByText('My tracker');
     expect(screen.getByText('Interview')).toBeOnTheScreen();
+  });
+
+  test('counts the applications at each stage', async () => {
+    await openScreen('ApprenticeshipTracker');
+
+    expect(
+      await screen.findByLabelText(/Interested: 0, Applied: 1/),
+    ).toBeOnTheScreen();
   });
 
   test('asks for the employer', async () => {

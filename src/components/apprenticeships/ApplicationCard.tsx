@@ -1,10 +1,14 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import { isPast } from 'date-fns/isPast';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TrackedApplication } from '../../api/generated/apprenticeshipTrackerApi';
-import { PROGRESS_STAGES, STAGE_COLORS } from '../../config/apprenticeships';
-import { colors, radii, spacing } from '../../theme/tokens';
-import { formatDate } from '../../utils/format';
+import { STAGE_APPEARANCE } from '../../config/apprenticeships';
+import { colors, spacing } from '../../theme/tokens';
+import { formatShortDate } from '../../utils/format';
+import { ArtTile } from '../common/ArtTile';
 import { Card } from '../common/Card';
 import { Tag } from '../common/Tag';
 import { ThemedText } from '../common/ThemedText';
@@ -21,51 +25,43 @@ export function ApplicationCard({
 }: ApplicationCardProps): ReactElement {
   const { t } = useTranslation('apprenticeships');
   const { title, employer, stage, closingDate, notes } = application;
-  const stageIndex = PROGRESS_STAGES.indexOf(stage);
+  const { art, color } = STAGE_APPEARANCE[stage];
 
   return (
-    <Card onPress={onPress}>
-      <Row style={styles.header}>
-        <View style={styles.names}>
-          <ThemedText variant="bodyStrong">{title}</ThemedText>
-          <ThemedText variant="caption" color={colors.textMuted}>
-            {employer}
+    <Card onPress={onPress} style={styles.card}>
+      <ArtTile name={art} color={color} />
+      <View style={styles.text}>
+        <ThemedText variant="bodyStrong" maxFontSizeMultiplier={1.6}>
+          {title}
+        </ThemedText>
+        <ThemedText variant="caption" color={colors.textMuted}>
+          {employer}
+        </ThemedText>
+        <Row isWrapping gap={spacing.xs}>
+          <Tag label={t(`stages.${stage}`)} color={color} isSolid />
+          {stage === 'interested' && closingDate !== null && (
+            <Tag
+              label={t(
+                isPast(endOfDay(parseISO(closingDate)))
+                  ? 'tracker.closed'
+                  : 'tracker.closes',
+                { date: formatShortDate(closingDate) },
+              )}
+              color={colors.warning}
+            />
+          )}
+        </Row>
+        {notes !== '' && (
+          <ThemedText variant="caption" numberOfLines={2}>
+            {notes}
           </ThemedText>
-        </View>
-        <Tag label={t(`stages.${stage}`)} color={STAGE_COLORS[stage]} />
-      </Row>
-      <Row gap={spacing.xs}>
-        {PROGRESS_STAGES.map((step, index) => (
-          <View
-            key={step}
-            style={[
-              styles.segment,
-              index <= stageIndex && { backgroundColor: STAGE_COLORS[stage] },
-            ]}
-          />
-        ))}
-      </Row>
-      {stage === 'interested' && closingDate !== null && (
-        <ThemedText variant="captionStrong" color={colors.warning}>
-          {t('tracker.closes', { date: formatDate(closingDate) })}
-        </ThemedText>
-      )}
-      {notes !== '' && (
-        <ThemedText variant="caption" numberOfLines={2}>
-          {notes}
-        </ThemedText>
-      )}
+        )}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'flex-start' },
-  names: { flex: 1 },
-  segment: {
-    flex: 1,
-    height: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.surfaceSunken,
-  },
+  card: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
+  text: { flex: 1, gap: spacing.xs },
 });

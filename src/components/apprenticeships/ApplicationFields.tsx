@@ -1,19 +1,14 @@
 import type { ReactElement } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import { type Control, Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type {
   ApprenticeshipStage,
   TrackedApplicationList,
 } from '../../api/generated/apprenticeshipTrackerApi';
-import { PROGRESS_STAGES, STAGE_COLORS } from '../../config/apprenticeships';
-import { Chip } from '../common/Chip';
 import { DateField } from '../forms/DateField';
-import { FieldFrame } from '../forms/FieldFrame';
 import { FormTextField } from '../forms/FormTextField';
 import { SwitchField } from '../forms/SwitchField';
-import { Row } from '../layout/Row';
-
-const STAGES: ApprenticeshipStage[] = [...PROGRESS_STAGES, 'closed'];
+import { StageField } from './StageField';
 
 export interface ApplicationValues {
   title: string;
@@ -34,7 +29,6 @@ export function ApplicationFields({
   limits,
 }: ApplicationFieldsProps): ReactElement {
   const { t } = useTranslation('apprenticeships');
-  const stage = useController({ control, name: 'stage' }).field;
   const closingDate = useController({
     control,
     name: 'closingDate',
@@ -47,6 +41,7 @@ export function ApplicationFields({
         control={control}
         name="title"
         label={t('form.role')}
+        placeholder={t('form.rolePlaceholder')}
         maxLength={limits.maxNameLength}
         rules={{
           validate: value => Boolean(value?.trim()) || t('form.roleRequired'),
@@ -63,20 +58,13 @@ export function ApplicationFields({
             Boolean(value?.trim()) || t('form.employerRequired'),
         }}
       />
-      <FieldFrame label={t('form.stage')}>
-        <Row isWrapping>
-          {STAGES.map(value => (
-            <Chip
-              key={value}
-              role="radio"
-              label={t(`stages.${value}`)}
-              isSelected={value === stage.value}
-              selectedColor={STAGE_COLORS[value]}
-              onPress={() => stage.onChange(value)}
-            />
-          ))}
-        </Row>
-      </FieldFrame>
+      <Controller
+        control={control}
+        name="stage"
+        render={({ field }) => (
+          <StageField stage={field.value} onChange={field.onChange} />
+        )}
+      />
       <SwitchField
         label={t('form.hasClosingDate')}
         value={closingDate.field.value !== null}

@@ -7,6 +7,7 @@ import {
   type ApprenticeshipLevel,
   VACANCY_URLS,
 } from '../../config/apprenticeships';
+import { useNation } from '../../hooks/apprenticeships/useNation';
 import { colors, spacing } from '../../theme/tokens';
 import { formatDuration } from '../../utils/apprenticeships/formatDuration';
 import { formatDate } from '../../utils/format';
@@ -32,6 +33,7 @@ export function StandardDetails({
 }): ReactElement {
   const { t } = useTranslation('apprenticeships');
   const navigation = useNavigation();
+  const nation = useNation();
   const { source } = standard;
 
   return (
@@ -49,6 +51,13 @@ export function StandardDetails({
         </View>
       </Row>
       <ThemedText>{standard.summary}</ThemedText>
+      {nation !== 'england' && (
+        <Notice
+          message={t('detail.englandOnly', {
+            nation: t(`guide.nations.${nation}.title`),
+          })}
+        />
+      )}
       <Card>
         <LevelSteps level={standard.level as ApprenticeshipLevel} />
       </Card>
@@ -87,8 +96,8 @@ export function StandardDetails({
         <LinkCard
           art="magnifying_glass_tilted_left"
           title={t('detail.vacancies')}
-          subtitle={t('detail.vacanciesSite')}
-          url={VACANCY_URLS.england}
+          subtitle={t(`detail.vacancySites.${nation}`)}
+          url={VACANCY_URLS[nation]}
         />
         <LinkCard
           art="page_facing_up"

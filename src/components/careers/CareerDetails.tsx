@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CareerProfile } from '../../api/generated/careersApi';
-import { SKILL_APPEARANCE } from '../../config/skills';
 import type { ArtName } from '../../theme/art.generated';
 import { colors } from '../../theme/tokens';
 import { CareerApprenticeships } from '../apprenticeships/CareerApprenticeships';
@@ -10,6 +9,7 @@ import { Tag } from '../common/Tag';
 import { CareerCourses } from '../courses/CareerCourses';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
+import { SkillTags } from '../tasks/SkillTags';
 import { CareerHero } from './CareerHero';
 import { CareerRow } from './CareerRow';
 import { DayTimeline } from './DayTimeline';
@@ -29,7 +29,7 @@ export function CareerDetails({
 }: {
   career: CareerProfile;
 }): ReactElement {
-  const { t } = useTranslation(['careers', 'common']);
+  const { t } = useTranslation('careers');
   return (
     <>
       <CareerHero career={career} />
@@ -39,15 +39,7 @@ export function CareerDetails({
         <HoursCard hours={career.hours} />
       </Section>
       <Section title={t('profile.skills')}>
-        <Row isWrapping>
-          {career.skills.map(skill => (
-            <Tag
-              key={skill}
-              label={t(`common:skills.${skill}`)}
-              {...SKILL_APPEARANCE[skill]}
-            />
-          ))}
-        </Row>
+        <SkillTags skills={career.skills} />
       </Section>
       <Section title={t('profile.subjects')}>
         <Row isWrapping>

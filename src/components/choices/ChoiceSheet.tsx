@@ -12,7 +12,7 @@ import {
   removeChoiceWrite,
   updateChoiceWrite,
 } from '../../store/writes/coursesWrites';
-import { formatCourseName } from '../../utils/courses/courseText';
+import { formatCourseName, formatLength } from '../../utils/courses/courseText';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { OptionCard } from '../common/OptionCard';
@@ -81,14 +81,14 @@ export function ChoiceSheet({
       <RowCard
         art={choice.course.art}
         title={formatCourseName(choice.course)}
-        subtitle={choice.course.providerName}
+        subtitle={`${choice.course.providerName} · ${formatLength(t, choice.course)}`}
         onPress={openCourse}
       />
       <Section
         title={t('choices.statusTitle')}
         note={t(`choices.statusHint.${choice.status}`)}
       >
-        <Row isWrapping role="radiogroup">
+        <Row isWrapping role="radiogroup" aria-label={t('choices.statusTitle')}>
           {STATUSES.map(status => (
             <Chip
               key={status}

@@ -1,14 +1,13 @@
 import Clock from 'lucide-react-native/icons/clock';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import type { ChoiceStatus } from '../../api/generated/choicesApi';
-import { colors, radii, sizes, spacing } from '../../theme/tokens';
-import type { ChoiceSlot } from '../../utils/courses/choiceSlots';
-import { formatCourseName, formatLength } from '../../utils/courses/courseText';
-import { Card } from '../common/Card';
-import { RowCard } from '../common/RowCard';
+import { StyleSheet } from 'react-native';
+import type {
+  ChoiceStatus,
+  CourseChoice,
+} from '../../api/generated/choicesApi';
+import { colors, spacing } from '../../theme/tokens';
+import { formatCourseName } from '../../utils/courses/courseText';
 import { Tag } from '../common/Tag';
 import { ThemedText } from '../common/ThemedText';
 import { FitTag } from '../courses/FitTag';
@@ -23,57 +22,32 @@ const STATUS_COLORS: Record<ChoiceStatus, string> = {
   rejected: colors.textMuted,
 };
 
-interface ChoiceSlotCardProps extends ChoiceSlot {
-  onPress: () => void;
+interface ChoiceSummaryProps {
+  choice: CourseChoice;
+  align: 'left' | 'right';
 }
 
-export function ChoiceSlotCard({
-  slot,
+export function ChoiceSummary({
   choice,
-  onPress,
-}: ChoiceSlotCardProps): ReactElement {
+  align,
+}: ChoiceSummaryProps): ReactElement {
   const { t } = useTranslation('courses');
-  const slotNumber = (
-    <View style={[styles.number, choice && styles.filledNumber]}>
-      <ThemedText
-        variant="subheading"
-        color={choice ? colors.textOnAccent : colors.textMuted}
-        maxFontSizeMultiplier={1.2}
-      >
-        {slot}
-      </ThemedText>
-    </View>
-  );
-
-  if (!choice) {
-    return (
-      <Card
-        accessibilityLabel={t('choices.emptySlotLabel', { slot })}
-        onPress={onPress}
-        style={styles.emptySlot}
-      >
-        {slotNumber}
-        <ThemedText
-          variant="subheading"
-          color={colors.textMuted}
-          style={styles.emptyLabel}
-        >
-          {t('choices.emptySlot')}
-        </ThemedText>
-        <Plus color={colors.textMuted} size={sizes.icon} />
-      </Card>
-    );
-  }
   const { course, status, reply } = choice;
   const isUndecided = status === 'considering' || status === 'applied';
+
   return (
-    <RowCard
-      leading={slotNumber}
-      title={formatCourseName(course)}
-      subtitle={`${course.providerName} · ${formatLength(t, course)}`}
-      onPress={onPress}
-    >
-      <Row isWrapping gap={spacing.xs} style={styles.tags}>
+    <>
+      <ThemedText variant="subheading" align={align}>
+        {formatCourseName(course)}
+      </ThemedText>
+      <ThemedText variant="caption" color={colors.lilac} align={align}>
+        {course.providerName}
+      </ThemedText>
+      <Row
+        isWrapping
+        gap={spacing.xs}
+        style={[styles.tags, align === 'right' && styles.rightTags]}
+      >
         {reply && (
           <Tag
             label={t(`choices.reply.${reply}`)}
@@ -97,29 +71,11 @@ export function ChoiceSlotCard({
           <Tag label={t('course.withdrawn')} color={colors.error} />
         )}
       </Row>
-    </RowCard>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  number: {
-    width: 36,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-  },
-  filledNumber: { backgroundColor: colors.violet },
-  emptySlot: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderStyle: 'dashed',
-    borderColor: colors.borderStrong,
-    backgroundColor: colors.transparent,
-  },
-  emptyLabel: { flex: 1 },
   tags: { marginTop: spacing.xs },
+  rightTags: { justifyContent: 'flex-end' },
 });

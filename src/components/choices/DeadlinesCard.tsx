@@ -11,10 +11,10 @@ import { colors, spacing } from '../../theme/tokens';
 import { formatTimeOfDay } from '../../utils/courses/courseText';
 import { formatDate } from '../../utils/format';
 import { Card } from '../common/Card';
+import { Footnote } from '../common/Footnote';
 import { SegmentedTabs } from '../common/SegmentedTabs';
 import { Tag } from '../common/Tag';
 import { ThemedText } from '../common/ThemedText';
-import { Footnote } from '../courses/Footnote';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
 
@@ -28,7 +28,7 @@ function DeadlineRow({
   const day = date ? formatDate(date) : deadline.approximateDate;
 
   return (
-    <Row>
+    <Row isWrapping>
       <View style={styles.text}>
         <ThemedText variant="subheading">
           {time
@@ -103,5 +103,5 @@ export function DeadlinesCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

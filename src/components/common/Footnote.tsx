@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { colors } from '../../theme/tokens';
-import { ThemedText } from '../common/ThemedText';
+import { ThemedText } from './ThemedText';
 
 export function Footnote({ children }: { children: ReactNode }): ReactElement {
   return (

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { coursesApi } from '../../api/generated/coursesApi';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { Button } from '../common/Button';
+import { SectionFallback } from '../feedback/SectionFallback';
 import { Section } from '../layout/Section';
 import { CourseCard } from './CourseCard';
-import { SectionFallback } from './SectionFallback';
 
 const COURSE_COUNT = 3;
 

@@ -8,12 +8,12 @@ import type { QueryState } from '../../hooks/queryState';
 import { spacing } from '../../theme/tokens';
 import { ArtTile } from '../common/ArtTile';
 import { Card } from '../common/Card';
+import { Footnote } from '../common/Footnote';
 import { RowCard } from '../common/RowCard';
 import { ThemedText } from '../common/ThemedText';
+import { SectionFallback } from '../feedback/SectionFallback';
 import { Grid } from '../layout/Grid';
 import { Section } from '../layout/Section';
-import { Footnote } from './Footnote';
-import { SectionFallback } from './SectionFallback';
 
 interface CourseBrowserProps {
   subjects: QueryState<{ items: CourseSubject[] }>;
@@ -68,7 +68,9 @@ export function CourseBrowser({
               >
                 <ArtTile name={subject.art} />
                 <View>
-                  <ThemedText variant="subheading">{subject.name}</ThemedText>
+                  <ThemedText variant="subheading" maxFontSizeMultiplier={1.3}>
+                    {subject.name}
+                  </ThemedText>
                   <Footnote>
                     {t('course.count', { count: subject.courseCount })}
                   </Footnote>

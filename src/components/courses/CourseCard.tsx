@@ -42,7 +42,7 @@ export function CourseCard({
         }
         style={[styles.card, isComparable && isCompared && styles.comparedCard]}
       >
-        <Row style={styles.header}>
+        <Row isWrapping style={styles.header}>
           <View style={styles.names}>
             <ThemedText variant="subheading">
               {formatCourseName(course)}
@@ -98,7 +98,8 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xs, borderWidth: 2, padding: spacing.lg - 2 },
   comparedCard: { borderColor: colors.violet },
   header: { alignItems: 'flex-start' },
-  names: { flex: 1 },
+  // The tag wraps below the names when large text would squeeze them.
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: '58%' },
   facts: { gap: spacing.xs },
   factsBesideButton: {
     minHeight: sizes.touchTarget,

@@ -5,10 +5,10 @@ import type { CourseDetail } from '../../api/generated/coursesApi';
 import { colors, spacing } from '../../theme/tokens';
 import { listCourseFeatures } from '../../utils/courses/courseText';
 import { ArtTile } from '../common/ArtTile';
+import { Footnote } from '../common/Footnote';
 import { Tag } from '../common/Tag';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
-import { Footnote } from './Footnote';
 
 const ART_SIZE = 84;
 // Longer titles would fill a small phone's first screen in the title size.

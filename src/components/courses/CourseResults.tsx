@@ -10,6 +10,7 @@ import {
   hasActiveFilter,
 } from '../../utils/courses/courseFilters';
 import { Button } from '../common/Button';
+import { Footnote } from '../common/Footnote';
 import { SpringPressable } from '../common/SpringPressable';
 import { ThemedText } from '../common/ThemedText';
 import { LiveText } from '../feedback/LiveText';
@@ -20,7 +21,6 @@ import { Row } from '../layout/Row';
 import { VirtualList } from '../layout/VirtualList';
 import { CourseCard } from './CourseCard';
 import { DataCredit } from './DataCredit';
-import { Footnote } from './Footnote';
 
 const CARD_HEIGHTS = [116, 116, 116, 116];
 const NEXT_PAGE_HEIGHTS = [116];

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { colors, sizes } from '../../theme/tokens';
+import { Footnote } from '../common/Footnote';
 import { SpringPressable } from '../common/SpringPressable';
 import { ThemedText } from '../common/ThemedText';
-import { Footnote } from './Footnote';
 
 const LICENCE_URL = 'https://creativecommons.org/licenses/by/4.0/';
 

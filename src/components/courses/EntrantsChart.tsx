@@ -5,8 +5,8 @@ import type { EntrantDistribution } from '../../api/generated/coursesApi';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { findBandIndex } from '../../utils/courses/pointsChart';
 import { Card } from '../common/Card';
+import { Footnote } from '../common/Footnote';
 import { ThemedText } from '../common/ThemedText';
-import { Footnote } from './Footnote';
 
 const BAR_AREA_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 3;

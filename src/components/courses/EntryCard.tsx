@@ -6,10 +6,10 @@ import type { CourseDetail } from '../../api/generated/coursesApi';
 import { colors } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { Footnote } from '../common/Footnote';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
 import { FitTag } from './FitTag';
-import { Footnote } from './Footnote';
 
 function PointsColumn({
   label,

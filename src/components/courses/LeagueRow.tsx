@@ -5,10 +5,10 @@ import type { LeagueTableRow } from '../../api/generated/leagueTablesApi';
 import { colors, spacing } from '../../theme/tokens';
 import { formatFigure } from '../../utils/courses/courseFigures';
 import { Card } from '../common/Card';
+import { Footnote } from '../common/Footnote';
 import { ProgressBar } from '../common/ProgressBar';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
-import { Footnote } from './Footnote';
 import { RankBadge } from './RankBadge';
 
 const MAX_SCORE = 100;

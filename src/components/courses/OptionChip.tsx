@@ -7,9 +7,7 @@ import { Sheet } from '../layout/Sheet';
 export interface SheetOption<Value> {
   value: Value;
   label: string;
-  description?: string;
   art?: string;
-  isDisabled?: boolean;
 }
 
 interface OptionChipProps<Value> {

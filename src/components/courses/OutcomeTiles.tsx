@@ -14,11 +14,11 @@ import {
 } from '../../utils/courses/courseFigures';
 import { Art } from '../common/Art';
 import { Card } from '../common/Card';
+import { Footnote } from '../common/Footnote';
 import { ThemedText } from '../common/ThemedText';
 import { Notice } from '../feedback/Notice';
 import { Grid } from '../layout/Grid';
 import { Row } from '../layout/Row';
-import { Footnote } from './Footnote';
 
 const FIGURE_ART: Record<FigureName, ArtName> = {
   earnings: 'money_bag',

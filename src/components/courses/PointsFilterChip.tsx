@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../hooks/useProfile';
 import { colors } from '../../theme/tokens';
 import type { CourseFilters } from '../../utils/courses/courseFilters';
 import { Button } from '../common/Button';
@@ -30,6 +31,7 @@ export function PointsFilterChip({
   onChange,
 }: PointsFilterChipProps): ReactElement {
   const { t } = useTranslation('courses');
+  const isInScotland = useProfile().regionCode === 'scotland';
   const [isOpen, setIsOpen] = useState(false);
   const [minText, setMinText] = useState('');
   const [maxText, setMaxText] = useState('');
@@ -83,7 +85,7 @@ export function PointsFilterChip({
         }
       >
         <ThemedText color={colors.textMuted}>
-          {t('filters.pointsHint')}
+          {t(isInScotland ? 'filters.highersHint' : 'filters.pointsHint')}
         </ThemedText>
         <PickerField
           label={t('filters.from')}

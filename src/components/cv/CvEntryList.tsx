@@ -1,21 +1,13 @@
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { CvEntry, CvLimits, CvSection } from '../../api/generated/cvApi';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useServices } from '../../services/ServicesContext';
-import { spacing } from '../../theme/tokens';
 import { moveItemUp } from '../../utils/cv/cvSections';
 import { Button } from '../common/Button';
-import { Card } from '../common/Card';
-import { IconButton } from '../common/IconButton';
-import { ThemedText } from '../common/ThemedText';
 import { ConfirmDialog } from '../feedback/ConfirmDialog';
-import { TextField } from '../forms/TextField';
-import { Row } from '../layout/Row';
-import { CvTextField } from './CvTextField';
+import { CvEntryCard } from './CvEntryCard';
 
 interface CvEntryListProps {
   section: CvSection;
@@ -31,67 +23,33 @@ export function CvEntryList({
   const { t } = useTranslation(['cv', 'common']);
   const { ids } = useServices();
   const [removedId, setRemovedId] = useState<string>();
-  const titleLabel = t(kind === 'education' ? 'entry.school' : 'entry.role');
+  const updateEntry = useStableCallback((entry: CvEntry) =>
+    onChange(entries.map(item => (item.id === entry.id ? entry : item))),
+  );
+  const moveEntryUp = useStableCallback((index: number) =>
+    onChange(moveItemUp(entries, index)),
+  );
 
   return (
     <>
-      {entries.map((entry, index) => {
-        const name = t('entry.name', { number: index + 1 });
-        const updateEntry = (changes: Partial<CvEntry>): void =>
-          onChange(
-            entries.map(item =>
-              item === entry ? { ...entry, ...changes } : item,
-            ),
-          );
-        return (
-          <Card key={entry.id} style={styles.entry}>
-            <Row>
-              <ThemedText
-                role="heading"
-                variant="subheading"
-                style={styles.name}
-              >
-                {name}
-              </ThemedText>
-              {index > 0 && (
-                <IconButton
-                  icon={ArrowUp}
-                  label={t('moveUp', { name })}
-                  onPress={() => onChange(moveItemUp(entries, index))}
-                />
-              )}
-              <IconButton
-                icon={Trash}
-                label={t('remove', { name })}
-                onPress={() => setRemovedId(entry.id)}
-              />
-            </Row>
-            <TextField
-              label={titleLabel}
-              maxLength={limits.maxLineLength}
-              value={entry.title}
-              onChangeText={title => updateEntry({ title })}
-            />
-            <TextField
-              label={t('entry.dates')}
-              placeholder={t('entry.datesExample')}
-              maxLength={limits.maxLineLength}
-              value={entry.dates}
-              onChangeText={dates => updateEntry({ dates })}
-            />
-            <CvTextField
-              kind={kind}
-              text={entry.details}
-              maxLength={limits.maxTextLength}
-              onChange={details => updateEntry({ details })}
-            />
-          </Card>
-        );
-      })}
+      {entries.map((entry, index) => (
+        <CvEntryCard
+          key={entry.id}
+          kind={kind}
+          entry={entry}
+          index={index}
+          limits={limits}
+          onChange={updateEntry}
+          onMoveUp={moveEntryUp}
+          onRemove={setRemovedId}
+        />
+      ))}
       {entries.length < limits.maxEntryCount && (
         <Button
-          label={t('entry.add')}
-          variant="secondary"
+          label={t(
+            kind === 'education' ? 'entry.addSchool' : 'entry.addExperience',
+          )}
+          variant={entries.length === 0 ? 'primary' : 'secondary'}
           icon={Plus}
           onPress={() =>
             onChange([
@@ -116,8 +74,3 @@ export function CvEntryList({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  entry: { gap: spacing.md },
-  name: { flex: 1 },
-});

@@ -52,6 +52,7 @@ export function CvFillButton({
       label={t('fill.action')}
       variant="secondary"
       icon={WandSparkles}
+      isCompact
       isLoading={queries.some(query => !query.data && query.isFetching)}
       onPress={fillSections}
     />

@@ -21,7 +21,7 @@ export function CvPaper({ cv }: { cv: CvContent }): ReactElement {
     <Card isPaper style={styles.paper}>
       <View style={isModern && styles.modernHeader}>
         <ThemedText variant="bodyStrong" {...headerText}>
-          {cv.fullName || t('details.namePlaceholder')}
+          {cv.fullName || t('details.name')}
         </ThemedText>
         <ThemedText variant="caption" {...headerText}>
           {cv.contact}

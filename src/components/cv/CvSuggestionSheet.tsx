@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { CvSuggestion } from '../../api/generated/cvApi';
 import { Button } from '../common/Button';
 import { GlimPrompt } from '../common/GlimPrompt';
+import { ConfirmDialog } from '../feedback/ConfirmDialog';
 import { Notice } from '../feedback/Notice';
 import { TextField } from '../forms/TextField';
 import { Sheet } from '../layout/Sheet';
@@ -14,6 +15,7 @@ interface CvSuggestionSheetProps {
   onDismiss: () => void;
 }
 
+/** Asks before a close discards wording that the student has edited. */
 export function CvSuggestionSheet({
   suggestion,
   maxLength,
@@ -22,12 +24,15 @@ export function CvSuggestionSheet({
 }: CvSuggestionSheetProps): ReactElement {
   const { t } = useTranslation(['cv', 'common']);
   const [text, setText] = useState(suggestion.text);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <Sheet
       title={t('suggestion.title')}
       isOpen
-      onClose={onDismiss}
+      onClose={
+        text === suggestion.text ? onDismiss : () => setIsConfirming(true)
+      }
       footer={
         text === null ? (
           <Button label={t('common:actions.done')} onPress={onDismiss} />
@@ -64,6 +69,16 @@ export function CvSuggestionSheet({
       {suggestion.tips.map(tip => (
         <Notice key={tip} message={tip} />
       ))}
+      <ConfirmDialog
+        isOpen={isConfirming}
+        isDestructive
+        title={t('suggestion.discardTitle')}
+        message={t('suggestion.discardMessage')}
+        confirmLabel={t('suggestion.discard')}
+        cancelLabel={t('suggestion.keepEditing')}
+        onConfirm={onDismiss}
+        onCancel={() => setIsConfirming(false)}
+      />
     </Sheet>
   );
 }

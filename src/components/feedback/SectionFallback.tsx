@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { QueryState } from '../../hooks/queryState';
 import { Button } from '../common/Button';
-import { Notice } from '../feedback/Notice';
-import { Skeleton } from '../feedback/Skeleton';
+import { Notice } from './Notice';
+import { Skeleton } from './Skeleton';
 
 const SKELETON_HEIGHTS = [96];
 

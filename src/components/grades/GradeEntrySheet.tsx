@@ -76,6 +76,7 @@ export function GradeEntrySheet({
       <PickerField
         label={t('qualification')}
         placeholder={t('noQualification')}
+        hint={qualification ? undefined : t('qualificationHint')}
         options={catalogue.items.map(({ id, name }) => ({
           value: id,
           label: name,

@@ -10,11 +10,10 @@ import { useWrite } from '../../hooks/useWrite';
 import { saveGradesWrite } from '../../store/writes/gradesWrites';
 import { Button } from '../common/Button';
 import { StateMessage } from '../feedback/StateMessage';
+import { getGradeColor } from './gradeColors';
 import { GradeEntrySheet } from './GradeEntrySheet';
 import { GradeRow } from './GradeRow';
 import { TariffCard } from './TariffCard';
-
-const NEW_ENTRY: GradeEntry = { subject: '' };
 
 interface GradeListProps {
   sheet: GradeSheet;
@@ -32,6 +31,11 @@ export function GradeList({ sheet, catalogue }: GradeListProps): ReactElement {
       grade,
     }),
   );
+  // Most students take several subjects at the same level.
+  const newEntry = {
+    subject: '',
+    qualificationId: entries.at(-1)?.qualificationId,
+  };
   const addAction = {
     label: t('add'),
     onPress: () => setEditedIndex(entries.length),
@@ -64,6 +68,7 @@ export function GradeList({ sheet, catalogue }: GradeListProps): ReactElement {
         <>
           {sheet.tariffPoints !== null && (
             <TariffCard
+              grades={sheet.grades}
               tariffPoints={sheet.tariffPoints}
               source={catalogue.source}
             />
@@ -72,6 +77,7 @@ export function GradeList({ sheet, catalogue }: GradeListProps): ReactElement {
             <GradeRow
               key={`${entry.subject}/${entry.qualificationId}`}
               entry={entry}
+              color={getGradeColor(index)}
               qualificationName={
                 catalogue.items.find(item => item.id === entry.qualificationId)
                   ?.name
@@ -87,7 +93,7 @@ export function GradeList({ sheet, catalogue }: GradeListProps): ReactElement {
       {editedIndex !== undefined && (
         <GradeEntrySheet
           catalogue={catalogue}
-          initialEntry={entries[editedIndex] ?? NEW_ENTRY}
+          initialEntry={entries[editedIndex] ?? newEntry}
           onSave={entry => replaceEntry(editedIndex, entry)}
           onRemove={
             editedIndex < entries.length

@@ -12,12 +12,14 @@ const MAX_TILE_GRADE_LENGTH = 6;
 interface GradeRowProps {
   entry: ScoredGrade;
   qualificationName: string | undefined;
+  color: string;
   onPress: () => void;
 }
 
 export function GradeRow({
   entry,
   qualificationName,
+  color,
   onPress,
 }: GradeRowProps): ReactElement {
   const { t } = useTranslation('grades');
@@ -29,7 +31,12 @@ export function GradeRow({
     isReplaced ? t('replaced') : points !== null && t('points', { points }),
   ];
   const gradeTile = (
-    <View style={styles.tile}>
+    <View
+      style={[
+        styles.tile,
+        { backgroundColor: isReplaced ? colors.textMuted : color },
+      ]}
+    >
       <ThemedText variant="heading" color={colors.textOnAccent}>
         {grade}
       </ThemedText>
@@ -39,6 +46,7 @@ export function GradeRow({
   return (
     <RowCard
       art="open_book"
+      accentColor={color}
       leading={hasGradeTile ? gradeTile : undefined}
       title={subject}
       subtitle={details.filter(Boolean).join(' · ')}
@@ -55,6 +63,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     borderRadius: radii.control,
-    backgroundColor: colors.lilac,
   },
 });

@@ -1,25 +1,36 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { ScoredGrade } from '../../api/generated/gradesApi';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useQueuedWrites } from '../../hooks/useWrite';
+import { selectIsOffline } from '../../store/connectionSlice';
+import { useAppSelector } from '../../store/hooks';
 import { saveGradesWrite } from '../../store/writes/gradesWrites';
 import { colors, spacing } from '../../theme/tokens';
 import { Art } from '../common/Art';
 import { Card } from '../common/Card';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
+import { TariffBar } from './TariffBar';
 
 interface TariffCardProps {
+  grades: ScoredGrade[];
   tariffPoints: number;
   source: string;
 }
 
 export function TariffCard({
+  grades,
   tariffPoints,
   source,
 }: TariffCardProps): ReactElement {
   const { t } = useTranslation('grades');
   const isPending = useQueuedWrites(saveGradesWrite).length > 0;
+  const pendingKey = useAppSelector(selectIsOffline)
+    ? 'totalOffline'
+    : 'totalPending';
+  useAnnouncement(isPending ? undefined : `${tariffPoints} ${t('totalLabel')}`);
 
   return (
     <Card outlineColor={colors.violet}>
@@ -33,10 +44,11 @@ export function TariffCard({
             {tariffPoints}
           </ThemedText>
           <ThemedText variant="bodyStrong">
-            {t(isPending ? 'totalPending' : 'totalLabel')}
+            {t(isPending ? pendingKey : 'totalLabel')}
           </ThemedText>
         </View>
       </Row>
+      <TariffBar grades={grades} tariffPoints={tariffPoints} />
       <ThemedText variant="caption" color={colors.textMuted}>
         {t('totalHint', { source })}
       </ThemedText>

@@ -13,8 +13,8 @@ import { formatDate } from '../../utils/format';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { ThemedText } from '../common/ThemedText';
-import { SectionFallback } from '../courses/SectionFallback';
 import { Notice } from '../feedback/Notice';
+import { SectionFallback } from '../feedback/SectionFallback';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
 import { BookingCard } from './BookingCard';
@@ -62,6 +62,7 @@ export function CourseOpenDays({
                   accessibilityLabel={t('openDays.bookDay', {
                     date: formatDate(event.day),
                   })}
+                  variant="secondary"
                   isCompact
                   onPress={() => bookOpenDay(event.day, event)}
                 />
@@ -93,18 +94,17 @@ export function CourseOpenDays({
         />
       </Row>
       <Notice message={t('openDays.register')} />
-      {isAddingDate && (
-        <OwnDateSheet
-          bookedDays={bookedDays}
-          onBook={day =>
-            bookOpenDay(
-              day,
-              events.data?.items.find(event => event.day === day),
-            )
-          }
-          onClose={() => setIsAddingDate(false)}
-        />
-      )}
+      <OwnDateSheet
+        isOpen={isAddingDate}
+        bookedDays={bookedDays}
+        onBook={day =>
+          bookOpenDay(
+            day,
+            events.data?.items.find(event => event.day === day),
+          )
+        }
+        onClose={() => setIsAddingDate(false)}
+      />
     </Section>
   );
 }

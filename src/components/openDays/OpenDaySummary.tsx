@@ -5,8 +5,8 @@ import type { OpenDayEvent } from '../../api/generated/openDaysApi';
 import { colors, spacing } from '../../theme/tokens';
 import { formatTimeOfDay } from '../../utils/courses/courseText';
 import { formatDate } from '../../utils/format';
+import { Footnote } from '../common/Footnote';
 import { ThemedText } from '../common/ThemedText';
-import { Footnote } from '../courses/Footnote';
 import { Row } from '../layout/Row';
 import { DateTile } from './DateTile';
 

@@ -8,6 +8,7 @@ import { DateField } from '../forms/DateField';
 import { Sheet } from '../layout/Sheet';
 
 interface OwnDateSheetProps {
+  isOpen: boolean;
   bookedDays: readonly string[];
   onBook: (day: string) => void;
   onClose: () => void;
@@ -26,7 +27,9 @@ function findDateProblem(
   return bookedDays.includes(day) ? 'duplicateDate' : undefined;
 }
 
+/** Keeps a complete date that was not booked, for the next time that it opens. */
 export function OwnDateSheet({
+  isOpen,
   bookedDays,
   onBook,
   onClose,
@@ -41,19 +44,22 @@ export function OwnDateSheet({
     if (!problem) {
       onClose();
       onBook(day);
+      setDay('');
+      setIsSubmitted(false);
     }
   }
 
   return (
     <Sheet
       title={t('openDays.addDate')}
-      isOpen
+      isOpen={isOpen}
       onClose={onClose}
       footer={<Button label={t('openDays.saveDate')} onPress={submitDate} />}
     >
       <DateField
         label={t('openDays.dateLabel')}
         error={isSubmitted && problem ? t(`openDays.${problem}`) : undefined}
+        initialDate={day}
         onChange={setDay}
       />
     </Sheet>

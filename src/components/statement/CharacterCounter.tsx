@@ -42,7 +42,7 @@ export function CharacterCounter({
         />
       )}
       <Row isWrapping style={styles.row}>
-        <Row>
+        <Row isWrapping style={styles.count}>
           <ThemedText
             variant="subheading"
             color={isFull ? colors.error : colors.text}
@@ -67,5 +67,6 @@ export function CharacterCounter({
 }
 
 const styles = StyleSheet.create({
+  count: { flexShrink: 1, rowGap: 0 },
   row: { minHeight: sizes.artSmall, justifyContent: 'space-between' },
 });

@@ -28,6 +28,8 @@ interface StatementEditorProps {
   answers: StatementAnswers;
   /** Above 0, the editor shows only the question and a field that fits above the keyboard. */
   keyboardHeight: number;
+  questionIndex: number;
+  onSelectQuestion: (index: number) => void;
   onEdit: (questionId: keyof StatementAnswers, text: string) => void;
 }
 
@@ -35,6 +37,8 @@ export function StatementEditor({
   studio,
   answers,
   keyboardHeight,
+  questionIndex,
+  onSelectQuestion,
   onEdit,
 }: StatementEditorProps): ReactElement {
   const { t } = useTranslation('statement');
@@ -42,7 +46,6 @@ export function StatementEditor({
   const showToast = useToast();
   const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const [questionIndex, setQuestionIndex] = useState(0);
   const [isGuideOpen, setIsGuideOpen] = useState(false);
   const { questions, limits } = studio;
   const question = questions[questionIndex];
@@ -73,7 +76,7 @@ export function StatementEditor({
               number={index + 1}
               fraction={counts[index] / minimum}
               isSelected={index === questionIndex}
-              onPress={() => setQuestionIndex(index)}
+              onPress={() => onSelectQuestion(index)}
             />
           ))}
         </Row>
@@ -85,7 +88,7 @@ export function StatementEditor({
         hint={
           count >= minimum
             ? t('editor.longEnough', { count })
-            : t('editor.needsMore', { count: minimum - count, minimum })
+            : t('editor.needsMore', { count, minimum })
         }
         multiline
         value={answers[question.id]}

@@ -5,8 +5,8 @@ import type {
   StatementAnswers,
   StatementQuestion,
 } from '../../api/generated/statementApi';
+import { Footnote } from '../common/Footnote';
 import { ThemedText } from '../common/ThemedText';
-import { Footnote } from '../courses/Footnote';
 
 interface StatementPreviewProps {
   questions: readonly StatementQuestion[];

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import type {
   StatementAnswers,
   StatementStudio,
@@ -35,6 +35,7 @@ export function StudioTabContent({
   skeleton,
 }: StudioTabContentProps): ReactElement {
   const { query, conflict, editAnswer } = useStatementDraft();
+  const [questionIndex, setQuestionIndex] = useState(0);
 
   function renderTab(answers: StatementAnswers): ReactElement {
     switch (tab) {
@@ -44,6 +45,8 @@ export function StudioTabContent({
             studio={studio}
             answers={answers}
             keyboardHeight={keyboardHeight}
+            questionIndex={questionIndex}
+            onSelectQuestion={setQuestionIndex}
             onEdit={editAnswer}
           />
         );

@@ -14,9 +14,9 @@ import { formatShortDate } from '../../utils/format';
 import { ArtTile } from '../common/ArtTile';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { Footnote } from '../common/Footnote';
 import { ProgressBar } from '../common/ProgressBar';
 import { ThemedText } from '../common/ThemedText';
-import { Footnote } from '../courses/Footnote';
 import { Row } from '../layout/Row';
 import { RubricItemCard } from './RubricItemCard';
 

@@ -57,6 +57,7 @@ export function PlacementFields({
         control={control}
         name="organisation"
         label={t('placements.organisation')}
+        placeholder={t('placements.organisationExample')}
         maxLength={limits.maxNameLength}
         autoCapitalize="words"
         rules={{
@@ -68,6 +69,7 @@ export function PlacementFields({
         control={control}
         name="role"
         label={t('placements.role')}
+        placeholder={t('placements.roleExample')}
         maxLength={limits.maxNameLength}
         rules={{
           validate: text => text.trim() !== '' || t('placements.errors.role'),
@@ -103,7 +105,11 @@ export function PlacementFields({
         name="skill"
         render={({ field }) => (
           <FieldFrame label={t('placements.skill')}>
-            <Row isWrapping role="radiogroup">
+            <Row
+              isWrapping
+              role="radiogroup"
+              aria-label={t('placements.skill')}
+            >
               {SKILL_IDS.map(skill => (
                 <Chip
                   key={skill}

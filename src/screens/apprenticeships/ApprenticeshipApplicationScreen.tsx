@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   type ApprenticeshipApplicationRequest,
   apprenticeshipTrackerApi,
@@ -29,6 +30,7 @@ const BLANK_APPLICATION: ApprenticeshipApplicationRequest = {
 export function ApprenticeshipApplicationScreen({
   route,
 }: ScreenProps<'ApprenticeshipApplication'>): ReactElement {
+  const { t } = useTranslation('apprenticeships');
   const { applicationId, standard } = route.params;
   const query = useCachedQuery(
     apprenticeshipTrackerApi.endpoints.listApprenticeshipApplications,
@@ -44,7 +46,10 @@ export function ApprenticeshipApplicationScreen({
 
   if (!query.data) {
     return (
-      <Screen backdrop="careers">
+      <Screen
+        title={t(applicationId ? 'form.editTitle' : 'form.addTitle')}
+        backdrop="careers"
+      >
         <QueryContent query={query}>{() => null}</QueryContent>
       </Screen>
     );

@@ -2,10 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LevelSteps } from '../../components/apprenticeships/LevelSteps';
 import { LinkCard } from '../../components/apprenticeships/LinkCard';
-import { Art } from '../../components/common/Art';
+import { YardGuide } from '../../components/apprenticeships/YardGuide';
 import { Card } from '../../components/common/Card';
 import { RowCard } from '../../components/common/RowCard';
-import { SpeechBubble } from '../../components/common/SpeechBubble';
 import { ThemedText } from '../../components/common/ThemedText';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
@@ -16,7 +15,6 @@ import {
 import type { ArtName } from '../../theme/art.generated';
 import { colors } from '../../theme/tokens';
 
-const PORTRAIT_SIZE = 72;
 const BASICS: { topic: 'pay' | 'study' | 'apply'; art: ArtName }[] = [
   { topic: 'pay', art: 'pound_banknote' },
   { topic: 'study', art: 'books' },
@@ -35,15 +33,7 @@ export function ApprenticeshipGuideScreen(): ReactElement {
 
   return (
     <Screen title={t('guide.title')} backdrop="careers">
-      <SpeechBubble
-        portrait={
-          <Art
-            name="woman_mechanic_medium_dark_skin_tone"
-            size={PORTRAIT_SIZE}
-          />
-        }
-        text={t('guide.welcome')}
-      />
+      <YardGuide text={t('guide.welcome')} />
       {BASICS.map(({ topic, art }) => (
         <RowCard
           key={topic}

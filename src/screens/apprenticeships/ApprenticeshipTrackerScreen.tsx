@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { apprenticeshipTrackerApi } from '../../api/generated/apprenticeshipTrackerApi';
 import { ApplicationCard } from '../../components/apprenticeships/ApplicationCard';
-import { StageTotals } from '../../components/apprenticeships/StageTotals';
+import { TrackerOverview } from '../../components/apprenticeships/TrackerOverview';
 import { Button } from '../../components/common/Button';
 import { QueryContent } from '../../components/feedback/QueryContent';
-import { StateMessage } from '../../components/feedback/StateMessage';
 import { Screen } from '../../components/layout/Screen';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
@@ -37,31 +36,23 @@ export function ApprenticeshipTrackerScreen({
       }
     >
       <QueryContent query={query}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <StateMessage
-              art="clipboard"
-              title={t('tracker.emptyTitle')}
-              message={t('tracker.emptyMessage')}
-            />
-          ) : (
-            <VirtualList
-              data={items}
-              keyExtractor={({ id }) => id}
-              ListHeaderComponent={<StageTotals applications={items} />}
-              renderItem={({ item }) => (
-                <ApplicationCard
-                  application={item}
-                  onPress={() =>
-                    navigation.navigate('ApprenticeshipApplication', {
-                      applicationId: item.id,
-                    })
-                  }
-                />
-              )}
-            />
-          )
-        }
+        {({ items }) => (
+          <VirtualList
+            data={items}
+            keyExtractor={({ id }) => id}
+            ListHeaderComponent={<TrackerOverview applications={items} />}
+            renderItem={({ item }) => (
+              <ApplicationCard
+                application={item}
+                onPress={() =>
+                  navigation.navigate('ApprenticeshipApplication', {
+                    applicationId: item.id,
+                  })
+                }
+              />
+            )}
+          />
+        )}
       </QueryContent>
     </Screen>
   );

@@ -3,18 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { choicesApi } from '../../api/generated/choicesApi';
 import { statementApi } from '../../api/generated/statementApi';
 import { ApplicationIntro } from '../../components/choices/ApplicationIntro';
+import { ChoiceMap } from '../../components/choices/ChoiceMap';
 import { ChoiceSheet } from '../../components/choices/ChoiceSheet';
-import { ChoiceSlotCard } from '../../components/choices/ChoiceSlotCard';
 import { DeadlinesCard } from '../../components/choices/DeadlinesCard';
+import { Footnote } from '../../components/common/Footnote';
 import { RowCard } from '../../components/common/RowCard';
-import { Footnote } from '../../components/courses/Footnote';
 import { Notice } from '../../components/feedback/Notice';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import type { ScreenProps } from '../../navigation/types';
-import { listSlots } from '../../utils/courses/choiceSlots';
 import { countTotalCharacters } from '../../utils/statement/characterCounter';
 
 const MIN_CHOICES_FOR_ADVICE = 3;
@@ -35,7 +34,7 @@ export function ApplicationHubScreen({
     choices.every(choice => choice.course.fit === 'reach');
 
   return (
-    <Screen title={t('choices.title')} backdrop="university">
+    <Screen title={t('choices.title')} backdrop="sky">
       <QueryContent query={query}>
         {application => (
           <>
@@ -47,18 +46,14 @@ export function ApplicationHubScreen({
                 max: application.maxChoices,
               })}
             >
-              {listSlots(application).map(({ slot, choice }) => (
-                <ChoiceSlotCard
-                  key={slot}
-                  slot={slot}
-                  choice={choice}
-                  onPress={() =>
-                    choice
-                      ? setOpenSlot(slot)
-                      : navigation.navigate('CourseSearch')
-                  }
-                />
-              ))}
+              <ChoiceMap
+                application={application}
+                onPressSlot={({ slot, choice }) =>
+                  choice
+                    ? setOpenSlot(slot)
+                    : navigation.navigate('CourseSearch')
+                }
+              />
               {hasOnlyReaches && <Notice message={t('choices.allReaches')} />}
             </Section>
             <RowCard

@@ -6,7 +6,7 @@ import {
   type LeagueTableRow,
   leagueTablesApi,
 } from '../../api/generated/leagueTablesApi';
-import { Footnote } from '../../components/courses/Footnote';
+import { Footnote } from '../../components/common/Footnote';
 import { LeagueRow } from '../../components/courses/LeagueRow';
 import {
   OptionChip,
@@ -92,29 +92,30 @@ export function LeagueTablesScreen({
               }}
             />
           ) : (
-            <>
-              <Footnote>
-                {publisher
-                  ? t('league.imported', { publisher, year })
-                  : t('league.own', { count: items.length, period })}
-              </Footnote>
-              <VirtualList
-                key={subjectCode}
-                data={items}
-                keyExtractor={row => row.providerUkprn}
-                renderItem={({ item }) => (
-                  <LeagueRow row={item} onPress={() => openCourses(item)} />
-                )}
-                ListFooterComponentStyle={styles.listEnd}
-                ListFooterComponent={
-                  unrankedCount > 0 ? (
-                    <Notice
-                      message={`${t('league.unranked', { count: unrankedCount })} ${publisher ? '' : t('league.unrankedReason')}`}
-                    />
-                  ) : null
-                }
-              />
-            </>
+            <VirtualList
+              key={subjectCode}
+              data={items}
+              keyExtractor={row => row.providerUkprn}
+              renderItem={({ item }) => (
+                <LeagueRow row={item} onPress={() => openCourses(item)} />
+              )}
+              ListHeaderComponentStyle={styles.listStart}
+              ListHeaderComponent={
+                <Footnote>
+                  {publisher
+                    ? t('league.imported', { publisher, year })
+                    : t('league.own', { count: items.length, period })}
+                </Footnote>
+              }
+              ListFooterComponentStyle={styles.listEnd}
+              ListFooterComponent={
+                unrankedCount > 0 ? (
+                  <Notice
+                    message={`${t('league.unranked', { count: unrankedCount })} ${publisher ? '' : t('league.unrankedReason')}`}
+                  />
+                ) : null
+              }
+            />
           )
         }
       </QueryContent>
@@ -123,5 +124,6 @@ export function LeagueTablesScreen({
 }
 
 const styles = StyleSheet.create({
+  listStart: { paddingBottom: spacing.md },
   listEnd: { paddingTop: spacing.md },
 });

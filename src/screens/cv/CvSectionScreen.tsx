@@ -1,26 +1,13 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
-import { Card } from '../../components/common/Card';
-import { GlimPrompt } from '../../components/common/GlimPrompt';
-import { CvEntryList } from '../../components/cv/CvEntryList';
-import { CvPaperSection } from '../../components/cv/CvPaperSection';
-import { CvTextField } from '../../components/cv/CvTextField';
-import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
-import { DocumentStatus } from '../../components/feedback/DocumentStatus';
-import { QueryContent } from '../../components/feedback/QueryContent';
+import { CvSaveStatus } from '../../components/cv/CvSaveStatus';
+import { CvSectionEditor } from '../../components/cv/CvSectionEditor';
+import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
-import { Section } from '../../components/layout/Section';
 import { useCelebrationPause } from '../../hooks/useCelebrationPause';
-import { useDocument } from '../../hooks/useDocument';
 import type { ScreenProps } from '../../navigation/types';
-import { cvDocument } from '../../store/writes/cvWrites';
-import {
-  findSection,
-  hasContent,
-  saveSection,
-  usesEntries,
-} from '../../utils/cv/cvSections';
 
 export function CvSectionScreen({
   navigation,
@@ -28,74 +15,28 @@ export function CvSectionScreen({
 }: ScreenProps<'CvSection'>): ReactElement {
   const { t } = useTranslation(['cv', 'common']);
   const { kind } = route.params;
-  const { query, saveContent, status } = useDocument(cvDocument);
-  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   useCelebrationPause();
 
   return (
     <Screen
       title={t(`sections.${kind}.name`)}
       backdrop="careers"
-      headerRight={query.data && <DocumentStatus status={status} />}
+      footer={
+        <Row isWrapping>
+          <CvSaveStatus />
+          <Button
+            label={t('common:actions.done')}
+            variant="secondary"
+            isCompact
+            onPress={navigation.goBack}
+            style={styles.doneButton}
+          />
+        </Row>
+      }
     >
-      <QueryContent query={query}>
-        {({ content, limits }) => {
-          const section = findSection(content, kind);
-          return (
-            <>
-              <GlimPrompt text={t(`sections.${kind}.advice`)} />
-              {usesEntries(kind) ? (
-                <CvEntryList
-                  section={section}
-                  limits={limits}
-                  onChange={entries =>
-                    saveContent(saveSection(content, { ...section, entries }))
-                  }
-                />
-              ) : (
-                <CvTextField
-                  kind={kind}
-                  text={section.text}
-                  maxLength={limits.maxTextLength}
-                  onChange={text =>
-                    saveContent(saveSection(content, { ...section, text }))
-                  }
-                />
-              )}
-              {hasContent(section) && (
-                <Section title={t('onPaper')}>
-                  <Card isPaper>
-                    <CvPaperSection section={section} layout={content.layout} />
-                  </Card>
-                </Section>
-              )}
-              <Button
-                label={t('removeSection')}
-                variant="link"
-                onPress={() => setIsConfirmingRemoval(true)}
-              />
-              <ConfirmDialog
-                isOpen={isConfirmingRemoval}
-                title={t('removeSectionTitle')}
-                message={t('removeMessage')}
-                confirmLabel={t('common:actions.remove')}
-                isDestructive
-                onConfirm={() => {
-                  setIsConfirmingRemoval(false);
-                  saveContent({
-                    ...content,
-                    sections: content.sections.filter(
-                      item => item.kind !== kind,
-                    ),
-                  });
-                  navigation.goBack();
-                }}
-                onCancel={() => setIsConfirmingRemoval(false)}
-              />
-            </>
-          );
-        }}
-      </QueryContent>
+      <CvSectionEditor kind={kind} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ doneButton: { flexGrow: 1 } });

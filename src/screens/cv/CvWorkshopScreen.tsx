@@ -4,16 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chip';
 import { SegmentedTabs } from '../../components/common/SegmentedTabs';
-import { CvOutline } from '../../components/cv/CvOutline';
+import { CvFillButton } from '../../components/cv/CvFillButton';
+import { CvPage } from '../../components/cv/CvPage';
 import { CvPaper } from '../../components/cv/CvPaper';
+import { CvProgress } from '../../components/cv/CvProgress';
 import { DocumentConflictSheet } from '../../components/feedback/DocumentConflictSheet';
-import { DocumentStatus } from '../../components/feedback/DocumentStatus';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { useCelebrationPause } from '../../hooks/useCelebrationPause';
 import { useDocument } from '../../hooks/useDocument';
 import { usePdfExport } from '../../hooks/usePdfExport';
+import type { ScreenProps } from '../../navigation/types';
 import { cvDocument } from '../../store/writes/cvWrites';
 import { buildCvHtml } from '../../utils/cv/buildCvHtml';
 import { hasContent } from '../../utils/cv/cvSections';
@@ -21,15 +23,31 @@ import { hasContent } from '../../utils/cv/cvSections';
 const VIEWS = ['build', 'preview'] as const;
 const LAYOUTS = ['classic', 'modern'] as const;
 
-export function CvWorkshopScreen(): ReactElement {
+export function CvWorkshopScreen({
+  navigation,
+}: ScreenProps<'CvWorkshop'>): ReactElement {
   const { t } = useTranslation('cv');
-  const { query, saveContent, status, conflict } = useDocument(cvDocument);
+  const { query, saveContent, conflict } = useDocument(cvDocument);
   const { exportPdf, isExporting } = usePdfExport();
   const [view, setView] = useState<(typeof VIEWS)[number]>('build');
   const cv = query.data?.content;
   useCelebrationPause();
 
-  const exportButton = cv && view === 'preview' && (
+  const nextKind = cv?.sections.find(section => !hasContent(section))?.kind;
+  const buildButton = nextKind ? (
+    <Button
+      label={t('workshop.write', {
+        name: t(`sections.${nextKind}.name`).toLowerCase(),
+      })}
+      onPress={() => navigation.navigate('CvSection', { kind: nextKind })}
+    />
+  ) : (
+    <Button
+      label={t('workshop.seePreview')}
+      onPress={() => setView('preview')}
+    />
+  );
+  const exportButton = cv && (
     <Button
       label={t('workshop.export')}
       icon={FileDown}
@@ -49,8 +67,7 @@ export function CvWorkshopScreen(): ReactElement {
     <Screen
       title={t('workshop.title')}
       backdrop="careers"
-      headerRight={cv && <DocumentStatus status={status} />}
-      footer={exportButton}
+      footer={cv && (view === 'build' ? buildButton : exportButton)}
     >
       <QueryContent query={query}>
         {({ content, limits }) => (
@@ -70,7 +87,15 @@ export function CvWorkshopScreen(): ReactElement {
               onChange={setView}
             />
             {view === 'build' ? (
-              <CvOutline cv={content} limits={limits} onChange={saveContent} />
+              <>
+                <CvProgress sections={content.sections} />
+                <CvFillButton
+                  cv={content}
+                  limits={limits}
+                  onChange={saveContent}
+                />
+                <CvPage cv={content} limits={limits} onChange={saveContent} />
+              </>
             ) : (
               <>
                 <Row role="radiogroup" aria-label={t('workshop.layout')}>

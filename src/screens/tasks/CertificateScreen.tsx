@@ -6,17 +6,12 @@ import { Button } from '../../components/common/Button';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { StateMessage } from '../../components/feedback/StateMessage';
-import { TextField } from '../../components/forms/TextField';
 import { Screen } from '../../components/layout/Screen';
-import { Certificate } from '../../components/tasks/Certificate';
+import { CertificateEditor } from '../../components/tasks/CertificateEditor';
 import { useProgramme } from '../../hooks/tasks/useProgramme';
-import { useDraft } from '../../hooks/useDraft';
-import { useProfile } from '../../hooks/useProfile';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
-
-const MAX_NAME_LENGTH = 40;
 
 export function CertificateScreen({
   navigation,
@@ -24,11 +19,8 @@ export function CertificateScreen({
 }: ScreenProps<'Certificate'>): ReactElement {
   const { t } = useTranslation('tasks');
   const { capture, share } = useServices();
-  const { displayName } = useProfile();
   const showToast = useToast();
   const { query, programme, state } = useProgramme(route.params.programmeId);
-  // A student's real name stays on the device.
-  const [name, setName] = useDraft('certificate-name', '');
   const [isSharing, setIsSharing] = useState(false);
   const certificateRef = useRef<View>(null);
 
@@ -82,20 +74,10 @@ export function CertificateScreen({
         />
       }
     >
-      <Certificate
+      <CertificateEditor
         ref={certificateRef}
         programme={programme}
-        name={name.trim() || displayName}
         completedAt={state.completedAt}
-      />
-      <TextField
-        label={t('certificate.nameLabel')}
-        hint={t('certificate.nameHint')}
-        placeholder={displayName}
-        autoCapitalize="words"
-        maxLength={MAX_NAME_LENGTH}
-        value={name}
-        onChangeText={setName}
       />
     </Screen>
   );

@@ -1,13 +1,18 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollView, View } from 'react-native';
-import { employersApi } from '../../api/generated/employersApi';
+import { StyleSheet, View } from 'react-native';
+import {
+  type BoothQuestion,
+  employersApi,
+} from '../../api/generated/employersApi';
 import { RowCard } from '../../components/common/RowCard';
 import { QueryContent } from '../../components/feedback/QueryContent';
+import { SectionFallback } from '../../components/feedback/SectionFallback';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
+import { VirtualList } from '../../components/layout/VirtualList';
 import { AskQuestionButton } from '../../components/tasks/fair/AskQuestionButton';
 import { BoothDetails } from '../../components/tasks/fair/BoothDetails';
 import { QuestionCard } from '../../components/tasks/fair/QuestionCard';
@@ -15,12 +20,11 @@ import { MissingContent } from '../../components/tasks/MissingContent';
 import { ProgrammeCard } from '../../components/tasks/ProgrammeCard';
 import { useProgramme } from '../../hooks/tasks/useProgramme';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useReadingTimer } from '../../hooks/useReadingTimer';
 import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
 import { visitBoothWrite } from '../../store/writes/tasksWrites';
-
-/** A booth counts as visited once it has been open for this long. */
-const VISIT_DURATION_MS = 3000;
+import { spacing } from '../../theme/tokens';
 
 export function EmployerBoothScreen({
   route,
@@ -37,21 +41,13 @@ export function EmployerBoothScreen({
   );
   const { programme, state } = useProgramme(employerId);
   const visitBooth = useWrite(visitBoothWrite);
-  const scrollRef = useRef<ScrollView>(null);
-  const questionsOffset = useRef(0);
+  const listRef = useRef<FlashListRef<BoothQuestion>>(null);
   const booth = boothsQuery.data?.items.find(item => item.id === employerId);
-  const isFirstVisit = useIsFocused() && booth?.isVisited === false;
 
-  useEffect(() => {
-    if (!isFirstVisit) {
-      return;
-    }
-    const timer = setTimeout(
-      () => visitBooth({ employerId }),
-      VISIT_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [employerId, isFirstVisit, visitBooth]);
+  useReadingTimer(
+    booth?.isVisited === false,
+    useCallback(() => visitBooth({ employerId }), [employerId, visitBooth]),
+  );
 
   if (!booth) {
     return (
@@ -69,7 +65,7 @@ export function EmployerBoothScreen({
   return (
     <Screen
       title={booth.sectorName}
-      scrollRef={scrollRef}
+      isScrollable={false}
       backdrop="careers"
       footer={
         questionsQuery.data && (
@@ -77,44 +73,47 @@ export function EmployerBoothScreen({
             employerId={employerId}
             questions={questionsQuery.data}
             onAsked={() =>
-              scrollRef.current?.scrollTo({ y: questionsOffset.current })
+              listRef.current?.scrollToOffset({
+                offset: listRef.current.getFirstItemOffset(),
+                animated: true,
+              })
             }
           />
         )
       }
     >
-      <BoothDetails booth={booth} />
-      {programme && (
-        <Section title={t('booth.programme')}>
-          <ProgrammeCard programme={programme} state={state} />
-        </Section>
-      )}
-      <View
-        onLayout={event => {
-          questionsOffset.current = event.nativeEvent.layout.y;
-        }}
-      >
-        <Section title={t('questions.title')}>
-          <QueryContent
-            query={questionsQuery}
-            skeleton={<Skeleton blockHeights={[80]} />}
-          >
-            {({ items }) =>
-              items.length === 0 ? (
+      <VirtualList
+        ref={listRef}
+        data={questionsQuery.data?.items}
+        keyExtractor={question => question.id}
+        renderItem={({ item }) => <QuestionCard question={item} />}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <BoothDetails booth={booth} />
+            {programme && (
+              <Section title={t('booth.programme')}>
+                <ProgrammeCard programme={programme} state={state} />
+              </Section>
+            )}
+            <Section title={t('questions.title')}>
+              {!questionsQuery.data && (
+                <SectionFallback query={questionsQuery} />
+              )}
+              {questionsQuery.data?.items.length === 0 && (
                 <RowCard
                   art="speech_balloon"
                   title={t('questions.emptyTitle')}
                   subtitle={t('questions.emptyMessage')}
                 />
-              ) : (
-                items.map(question => (
-                  <QuestionCard key={question.id} question={question} />
-                ))
-              )
-            }
-          </QueryContent>
-        </Section>
-      </View>
+              )}
+            </Section>
+          </View>
+        }
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, marginBottom: spacing.md },
+});

@@ -17,7 +17,7 @@ import {
   type PlacementValues,
 } from '../../components/tasks/PlacementFields';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
-import { useDraft } from '../../hooks/useDraft';
+import { useDraftStorage } from '../../hooks/useDraftStorage';
 import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
@@ -70,13 +70,12 @@ function PlacementEditor({
   const savePlacement = useWrite(savePlacementWrite);
   const deletePlacement = useWrite(deletePlacementWrite);
   const [placementId] = useState(() => placement?.id ?? ids.createUuid());
-  const [draft, setDraft, clearDraft] = useDraft<PlacementValues | undefined>(
+  const { readDraft, saveDraft, clearDraft } = useDraftStorage<PlacementValues>(
     getPlacementDraftKey(placement?.id),
-    undefined,
   );
   const form = useForm({
     defaultValues:
-      draft ?? (placement ? toFormValues(placement) : EMPTY_VALUES),
+      readDraft() ?? (placement ? toFormValues(placement) : EMPTY_VALUES),
   });
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -116,7 +115,7 @@ function PlacementEditor({
         />
       }
     >
-      <PlacementFields form={form} limits={limits} onChange={setDraft} />
+      <PlacementFields form={form} limits={limits} onChange={saveDraft} />
       <ConfirmDialog
         isOpen={isConfirming}
         isDestructive
@@ -134,13 +133,17 @@ export function PlacementFormScreen({
   navigation,
   route,
 }: ScreenProps<'PlacementForm'>): ReactElement {
+  const { t } = useTranslation('tasks');
   const query = useCachedQuery(
     placementsApi.endpoints.listPlacements,
     undefined,
   );
   if (!query.data) {
     return (
-      <Screen backdrop="careers">
+      <Screen
+        title={t(route.params ? 'placements.edit' : 'placements.add')}
+        backdrop="careers"
+      >
         <QueryContent query={query}>{() => null}</QueryContent>
       </Screen>
     );

@@ -1,21 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  type PlacementDetail,
-  placementsApi,
-} from '../../api/generated/placementsApi';
+import { StyleSheet } from 'react-native';
+import { placementsApi } from '../../api/generated/placementsApi';
 import { Button } from '../../components/common/Button';
-import { RowCard } from '../../components/common/RowCard';
-import { ThemedText } from '../../components/common/ThemedText';
 import { Notice } from '../../components/feedback/Notice';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { StateMessage } from '../../components/feedback/StateMessage';
 import { Screen } from '../../components/layout/Screen';
-import { SKILL_APPEARANCE } from '../../config/skills';
+import { VirtualList } from '../../components/layout/VirtualList';
+import { PlacementCard } from '../../components/tasks/PlacementCard';
+import { PlacementTotals } from '../../components/tasks/PlacementTotals';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import type { ScreenProps } from '../../navigation/types';
-import { colors } from '../../theme/tokens';
-import { formatDate } from '../../utils/format';
+import { spacing } from '../../theme/tokens';
 
 export function PlacementsScreen({
   navigation,
@@ -29,43 +26,11 @@ export function PlacementsScreen({
     query.data !== undefined &&
     query.data.items.length >= query.data.limits.maxPlacementCount;
 
-  function renderPlacement({
-    id,
-    organisation,
-    role,
-    startedOn,
-    dayCount,
-    skill,
-    reflection,
-  }: PlacementDetail): ReactElement {
-    return (
-      <RowCard
-        key={id}
-        title={organisation}
-        subtitle={t('placements.summary', {
-          role,
-          date: formatDate(startedOn),
-          count: dayCount,
-        })}
-        art={SKILL_APPEARANCE[skill].art}
-        accentColor={SKILL_APPEARANCE[skill].color}
-        onPress={() =>
-          navigation.navigate('PlacementForm', { placementId: id })
-        }
-      >
-        {reflection !== '' && (
-          <ThemedText variant="caption" color={colors.text} numberOfLines={3}>
-            {reflection}
-          </ThemedText>
-        )}
-      </RowCard>
-    );
-  }
-
   return (
     <Screen
       title={t('placements.title')}
       backdrop="careers"
+      isScrollable={false}
       footer={
         query.data && (
           <Button
@@ -85,15 +50,34 @@ export function PlacementsScreen({
               message={t('placements.emptyMessage')}
             />
           ) : (
-            <>
-              {items.map(renderPlacement)}
-              <Notice
-                message={t(isFull ? 'placements.full' : 'placements.privacy')}
-              />
-            </>
+            <VirtualList
+              data={items}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item }) => (
+                <PlacementCard
+                  placement={item}
+                  onPress={() =>
+                    navigation.navigate('PlacementForm', {
+                      placementId: item.id,
+                    })
+                  }
+                />
+              )}
+              ListHeaderComponent={<PlacementTotals placements={items} />}
+              ListFooterComponent={
+                <Notice
+                  message={t(isFull ? 'placements.full' : 'placements.privacy')}
+                />
+              }
+              ListFooterComponentStyle={styles.footer}
+            />
           )
         }
       </QueryContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { marginTop: spacing.md },
+});

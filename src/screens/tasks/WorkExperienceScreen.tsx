@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   activitiesApi,
   type Programme,
@@ -10,12 +11,13 @@ import { Notice } from '../../components/feedback/Notice';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
+import { VirtualList } from '../../components/layout/VirtualList';
 import { ProgrammeCard } from '../../components/tasks/ProgrammeCard';
 import { SectorFilter } from '../../components/tasks/SectorFilter';
 import { useActivityStates } from '../../hooks/tasks/useActivityStates';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import type { ScreenProps } from '../../navigation/types';
-import { colors } from '../../theme/tokens';
+import { colors, spacing } from '../../theme/tokens';
 
 export function WorkExperienceScreen({
   navigation,
@@ -37,17 +39,49 @@ export function WorkExperienceScreen({
   function renderProgramme(programme: Programme): ReactElement {
     return (
       <ProgrammeCard
-        key={programme.activity.id}
         programme={programme}
         state={states[programme.activity.id]}
       />
     );
   }
 
+  const listHeader = (
+    <View style={styles.header}>
+      <RowCard
+        title={t('workExperience.placementsTitle')}
+        subtitle={t('workExperience.placementsSubtitle')}
+        art="spiral_notepad"
+        accentColor={colors.green}
+        onPress={() => navigation.navigate('Placements')}
+      />
+      {startedProgrammes.length > 0 && (
+        <Section title={t('workExperience.started')}>
+          {startedProgrammes.map(programme => (
+            <Fragment key={programme.activity.id}>
+              {renderProgramme(programme)}
+            </Fragment>
+          ))}
+        </Section>
+      )}
+      <Section title={t('workExperience.programmes')}>
+        <QueryContent query={query}>
+          {() => (
+            <SectorFilter
+              employers={programmes.map(programme => programme.employer)}
+              sectorId={sectorId}
+              onChange={setSectorId}
+            />
+          )}
+        </QueryContent>
+      </Section>
+    </View>
+  );
+
   return (
     <Screen
       title={t('workExperience.title')}
       backdrop="careers"
+      isScrollable={false}
       headerRight={
         query.data && (
           <StatPill
@@ -60,38 +94,29 @@ export function WorkExperienceScreen({
         )
       }
     >
-      <RowCard
-        title={t('workExperience.placementsTitle')}
-        subtitle={t('workExperience.placementsSubtitle')}
-        art="spiral_notepad"
-        accentColor={colors.green}
-        onPress={() => navigation.navigate('Placements')}
-      />
-      <QueryContent query={query}>
-        {() => (
-          <>
-            {startedProgrammes.length > 0 && (
-              <Section title={t('workExperience.started')}>
-                {startedProgrammes.map(renderProgramme)}
-              </Section>
-            )}
-            <Section title={t('workExperience.programmes')}>
-              <SectorFilter
-                employers={programmes.map(programme => programme.employer)}
-                sectorId={sectorId}
-                onChange={setSectorId}
-              />
-              {programmes
-                .filter(
-                  ({ employer }) =>
-                    sectorId === undefined || employer.sectorId === sectorId,
-                )
-                .map(renderProgramme)}
-            </Section>
-            <Notice message={t('workExperience.disclaimer')} />
-          </>
+      <VirtualList
+        data={programmes.filter(
+          ({ employer }) =>
+            sectorId === undefined || employer.sectorId === sectorId,
         )}
-      </QueryContent>
+        keyExtractor={({ activity }) => activity.id}
+        renderItem={({ item }) => renderProgramme(item)}
+        ListHeaderComponent={listHeader}
+        ListFooterComponent={
+          query.data && <Notice message={t('workExperience.disclaimer')} />
+        }
+        ListFooterComponentStyle={styles.footer}
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The list spans the screen margins, so that it does not clip the sector chips.
+  list: { marginHorizontal: -spacing.lg },
+  listContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  header: { gap: spacing.md, marginBottom: spacing.md },
+  footer: { marginTop: spacing.md },
+});

@@ -21,10 +21,19 @@ export function BoothCard({ booth }: { booth: Booth }): ReactElement {
       }
     >
       <BoothFront employer={booth} stripeCount={7} />
-      <ThemedText variant="subheading" align="center">
+      <ThemedText
+        variant="subheading"
+        align="center"
+        maxFontSizeMultiplier={1.4}
+      >
         {booth.name}
       </ThemedText>
-      <ThemedText variant="caption" align="center" color={colors.textMuted}>
+      <ThemedText
+        variant="caption"
+        align="center"
+        color={colors.textMuted}
+        maxFontSizeMultiplier={1.4}
+      >
         {booth.sectorName}
       </ThemedText>
       {booth.isVisited && (

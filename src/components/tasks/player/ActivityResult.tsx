@@ -36,7 +36,8 @@ export function ActivityResult({
   const { height } = useWindowDimensions();
   const correctCount = results.filter(Boolean).length;
   const title = t(`result.titles.${activity.kind}`);
-  useAnnouncement(title);
+  const score = t('result.score', { correctCount, count: results.length });
+  useAnnouncement(`${title} ${score}`);
 
   const footer =
     activity.kind === 'programme' ? (
@@ -84,7 +85,7 @@ export function ActivityResult({
           ))}
         </Row>
         <ThemedText variant="bodyStrong" color={colors.primary}>
-          {t('result.score', { correctCount, count: results.length })}
+          {score}
         </ThemedText>
       </View>
       <RowCard art={activity.art} title={activity.title}>

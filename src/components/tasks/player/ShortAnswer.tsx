@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WriteStep } from '../../../api/generated/activitiesApi';
+import { useDraft } from '../../../hooks/useDraft';
 import { colors } from '../../../theme/tokens';
 import {
   type StepInputProps,
@@ -13,8 +14,7 @@ import { TextField } from '../../forms/TextField';
 import { Section } from '../../layout/Section';
 
 interface ShortAnswerProps extends StepInputProps<WriteStep> {
-  text: string;
-  onChangeText: (text: string) => void;
+  draftKey: string;
 }
 
 export function ShortAnswer({
@@ -22,10 +22,10 @@ export function ShortAnswer({
   selection,
   isChecked,
   onSelect,
-  text,
-  onChangeText,
+  draftKey,
 }: ShortAnswerProps): ReactElement {
   const { t } = useTranslation('tasks');
+  const [text, setText] = useDraft(draftKey, '');
   if (!isChecked) {
     return (
       <TextField
@@ -34,7 +34,7 @@ export function ShortAnswer({
         multiline
         maxLength={step.maxLength}
         value={text}
-        onChangeText={onChangeText}
+        onChangeText={setText}
       />
     );
   }

@@ -4,8 +4,9 @@ import { Keyboard, type ScrollView } from 'react-native';
 import type { Activity } from '../../../api/generated/activitiesApi';
 import type { StepAnswer } from '../../../api/generated/activityProgressApi';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useDraft } from '../../../hooks/useDraft';
+import { useDraftStorage } from '../../../hooks/useDraftStorage';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { useAppSelector } from '../../../store/hooks';
 import {
   createSelection,
   isAnswerComplete,
@@ -44,9 +45,14 @@ export function StepView({
   const scrollRef = useRef<ScrollView>(null);
   const step = activity.steps[stepIndex];
   const [selection, setSelection] = useState(() => createSelection(step));
-  const [text, setText, clearText] = useDraft(
-    `step:${activity.id}:${stepIndex}`,
-    '',
+  const draftKey = `step:${activity.id}:${stepIndex}`;
+  const { readDraft, clearDraft } = useDraftStorage<string>(draftKey);
+  // Selects a boolean, so that typing does not render the whole step.
+  const isComplete = useAppSelector(state =>
+    isAnswerComplete(step, {
+      selection,
+      text: String(state.drafts[draftKey] ?? ''),
+    }),
   );
   const [isChecked, setIsChecked] = useState(false);
   const inputProps = { selection, isChecked, onSelect: setSelection };
@@ -83,8 +89,8 @@ export function StepView({
   }
 
   function submitAnswer(): void {
-    onContinue({ selection, text });
-    clearText();
+    onContinue({ selection, text: readDraft() ?? '' });
+    clearDraft();
   }
 
   const footer =
@@ -100,7 +106,7 @@ export function StepView({
     ) : (
       <Button
         label={t(`player.check.${step.type}`)}
-        isDisabled={!isAnswerComplete(step, { selection, text })}
+        isDisabled={!isComplete}
         onPress={revealFeedback}
       />
     );
@@ -138,12 +144,7 @@ export function StepView({
       {step.type === 'order' && <OrderList step={step} {...inputProps} />}
       {step.type === 'sort' && <SortBoard step={step} {...inputProps} />}
       {step.type === 'write' && (
-        <ShortAnswer
-          step={step}
-          text={text}
-          onChangeText={setText}
-          {...inputProps}
-        />
+        <ShortAnswer step={step} draftKey={draftKey} {...inputProps} />
       )}
       {hasFeedback && <StepFeedback step={step} selection={selection} />}
     </Screen>
