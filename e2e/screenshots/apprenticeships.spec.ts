@@ -3,7 +3,7 @@ import { signInAsNewStudent } from '../support/accounts';
 import { pressButton } from '../support/accountSteps';
 import { callApi } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
-import { captureQueryStates, captureSection } from '../support/captureStates';
+import { testScreenStates, captureSection } from '../support/captureStates';
 import { openScreen } from '../support/navigation';
 import { test } from '../support/test';
 
@@ -76,12 +76,37 @@ test('apprenticeship tracker', async ({ page }) => {
   await captureSection(page, 'How far have you got?', 'apprenticeships-form');
 });
 
-test('apprenticeships without data', async ({ page }) => {
-  await signInAsNewStudent(page);
-  await captureQueryStates(
+test('an English standard seen from Scotland', async ({ page }) => {
+  await signInAsNewStudent(page, { regionCode: 'scotland' });
+  await openScreen(page, 'ApprenticeshipDetail', { reference: 'ST0567' });
+  await captureSection(
     page,
-    'ApprenticeshipBrowser',
-    '/apprenticeships',
-    'apprenticeships',
+    'its own scheme',
+    'apprenticeships-detail-scotland',
   );
 });
+
+testScreenStates([
+  {
+    name: 'apprenticeships-browser',
+    screen: 'ApprenticeshipBrowser',
+    path: '/apprenticeships',
+  },
+  {
+    name: 'apprenticeships-detail',
+    screen: 'ApprenticeshipDetail',
+    params: { reference: 'ST0010' },
+    path: '/apprenticeships',
+  },
+  {
+    name: 'apprenticeships-tracker',
+    screen: 'ApprenticeshipTracker',
+    path: '/apprenticeship-applications',
+  },
+  {
+    name: 'apprenticeships-form',
+    screen: 'ApprenticeshipApplication',
+    params: {},
+    path: '/apprenticeship-applications',
+  },
+]);

@@ -1,7 +1,7 @@
 import { signInAsDemo, signInAsNewStudent } from '../support/accounts';
 import { pressButton } from '../support/accountSteps';
 import { captureScreen } from '../support/captureScreen';
-import { captureQueryStates, captureSection } from '../support/captureStates';
+import { testScreenStates, captureSection } from '../support/captureStates';
 import { answerCards, dragCard, fetchCards } from '../support/discoverySteps';
 import { openScreen } from '../support/navigation';
 import { goOffline, goOnline } from '../support/network';
@@ -41,12 +41,7 @@ test('career matches', async ({ page }) => {
   await captureSection(page, 'Two surprises', 'matching-results-surprises');
 });
 
-test('career matches without data', async ({ page }) => {
-  await signInAsNewStudent(page);
-  await captureQueryStates(
-    page,
-    'CareerMatching',
-    '/career-matches',
-    'matching',
-  );
-});
+testScreenStates([
+  { name: 'matching', screen: 'CareerMatching', path: '/career-matches' },
+  { name: 'matching-quiz', screen: 'InterestQuiz', path: '/interest-quiz' },
+]);

@@ -1,7 +1,7 @@
 import { signInAsDemo, signInAsNewStudent } from '../support/accounts';
 import { pressButton } from '../support/accountSteps';
 import { captureScreen } from '../support/captureScreen';
-import { captureQueryStates } from '../support/captureStates';
+import { testScreenStates } from '../support/captureStates';
 import { getAnswerField, saveStatement } from '../support/courseSteps';
 import { openScreen } from '../support/navigation';
 import { goOffline, goOnline } from '../support/network';
@@ -45,12 +45,12 @@ test('a statement changed on two devices', async ({ page }) => {
   await captureScreen(page, 'statement-conflict');
 });
 
-test('Statement Studio without data', async ({ page }) => {
-  await signInAsNewStudent(page);
-  await captureQueryStates(
-    page,
-    'StatementStudio',
-    '/statement',
-    'statement-unloaded',
-  );
-});
+testScreenStates([
+  { name: 'statement-studio', screen: 'StatementStudio', path: '/statement' },
+  {
+    name: 'statement-example',
+    screen: 'StatementExample',
+    params: { exampleId: 'nursing' },
+    path: '/statement',
+  },
+]);

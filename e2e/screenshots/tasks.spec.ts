@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { signInAsDemo, signInAsNewStudent } from '../support/accounts';
 import { pressButton } from '../support/accountSteps';
@@ -9,9 +10,10 @@ import {
   playSteps,
   pressCheckButton,
 } from '../support/activitySteps';
+import { callApi } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
+import { testScreenStates } from '../support/captureStates';
 import { openScreen } from '../support/navigation';
-import { failRoute, goOffline, hangRoute } from '../support/network';
 import { expect, test } from '../support/test';
 
 const SCREENS = [
@@ -22,9 +24,28 @@ const SCREENS = [
   ['taster', 'Taster', { tasterId: 'medicine' }, 'On the ward'],
   ['lessons', 'StartupLessons', undefined, 'Test your idea'],
   ['fair', 'EmployerFair', undefined, 'Boots'],
-  ['booth', 'EmployerBooth', { employerId: 'nhs' }, 'A student asked'],
+  ['booth', 'EmployerBooth', { employerId: 'nhs' }, 'Ways to start'],
   ['placements-empty', 'Placements', undefined, 'Nothing logged yet'],
 ] as const;
+
+const PLACEMENTS = [
+  {
+    organisation: 'Mill Lane Vets',
+    role: 'Shadowing a nurse',
+    startedOn: '2026-07-06',
+    dayCount: 5,
+    skill: 'empathy',
+    reflection: 'Kept nervous owners company and cleaned the kennels.',
+  },
+  {
+    organisation: 'Northgate Library',
+    role: 'Reading club helper',
+    startedOn: '2026-02-16',
+    dayCount: 3,
+    skill: 'communication',
+    reflection: '',
+  },
+];
 
 async function captureWithText(page: Page, name: string, text: string) {
   await expect(
@@ -78,10 +99,6 @@ test('sorting, code and a bar chart', async ({ page }) => {
 
 test('sheets and forms', async ({ page }) => {
   await signInAsNewStudent(page);
-  await openScreen(page, 'CareerProfile', { careerId: 'paramedic' });
-  await pressButton(page, 'Try this job');
-  await captureWithText(page, 'form-try-it', 'Cyclist down');
-
   await openScreen(page, 'EmployerBooth', { employerId: 'bbc' });
   await pressButton(page, 'Ask a question');
   await captureWithText(page, 'form-question', 'Your question');
@@ -94,24 +111,75 @@ test('sheets and forms', async ({ page }) => {
 test('answers at a booth', async ({ page }) => {
   await signInAsDemo(page, 'student');
   await openScreen(page, 'EmployerBooth', { employerId: 'nhs' });
+  await page
+    .getByText('Questions and answers')
+    .evaluate(element => element.scrollIntoView());
   await page.getByText('Mr Pritchard').scrollIntoViewIfNeeded();
   await captureScreen(page, 'tasks-booth-answers');
 });
 
-test('loading, error and offline states', async ({ page }) => {
-  await signInAsNewStudent(page);
-  await hangRoute(page, '/tasters');
-  await openScreen(page, 'Tasters');
-  await captureWithText(page, 'state-loading', 'Course tasters');
-
-  await failRoute(page, '/employers');
-  await openScreen(page, 'EmployerFair');
-  await captureWithText(page, 'state-error', "That didn't load");
-
-  await openScreen(page, 'TaskPlayer', { activityId: 'taster:law:2' });
-  await captureWithText(page, 'state-locked', 'Finish the day before');
-
-  await goOffline(page);
-  await openScreen(page, 'TaskPlayer', { activityId: 'programme:bbc' });
-  await captureWithText(page, 'state-offline', 'This needs a connection');
+test('logged placements', async ({ page }) => {
+  const session = await signInAsNewStudent(page);
+  for (const placement of PLACEMENTS) {
+    await callApi(session, 'PUT', `/placements/${randomUUID()}`, placement);
+  }
+  await openScreen(page, 'Placements');
+  await captureWithText(page, 'placements', 'Mill Lane Vets');
 });
+
+test('content that is locked, unearned or missing', async ({ page }) => {
+  await signInAsNewStudent(page);
+  await openScreen(page, 'TaskPlayer', { activityId: 'taster:law:2' });
+  await captureWithText(page, 'player-locked', 'Finish the day before');
+  await openScreen(page, 'Certificate', { programmeId: 'sage' });
+  await captureWithText(page, 'certificate-empty', 'No certificate yet');
+  await openScreen(page, 'Programme', { programmeId: 'withdrawn' });
+  await captureWithText(page, 'programme-missing', "We can't find that");
+});
+
+testScreenStates([
+  {
+    name: 'tasks-work-experience',
+    screen: 'WorkExperience',
+    path: '/programmes',
+  },
+  {
+    name: 'tasks-programme',
+    screen: 'Programme',
+    params: { programmeId: 'sage' },
+    path: '/programmes',
+  },
+  {
+    name: 'tasks-certificate',
+    screen: 'Certificate',
+    params: { programmeId: 'sage' },
+    path: '/programmes',
+  },
+  { name: 'tasks-tasters', screen: 'Tasters', path: '/tasters' },
+  {
+    name: 'tasks-taster',
+    screen: 'Taster',
+    params: { tasterId: 'law' },
+    path: '/tasters',
+  },
+  { name: 'tasks-lessons', screen: 'StartupLessons', path: '/lessons' },
+  {
+    name: 'tasks-player',
+    screen: 'TaskPlayer',
+    params: { activityId: 'programme:bbc' },
+    path: '/activities',
+  },
+  { name: 'tasks-fair', screen: 'EmployerFair', path: '/employers' },
+  {
+    name: 'tasks-booth',
+    screen: 'EmployerBooth',
+    params: { employerId: 'nhs' },
+    path: '/employers',
+  },
+  { name: 'tasks-placements', screen: 'Placements', path: '/placements' },
+  {
+    name: 'tasks-placement-form',
+    screen: 'PlacementForm',
+    path: '/placements',
+  },
+]);
