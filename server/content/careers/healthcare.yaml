@@ -372,7 +372,7 @@
     enterprising: 1.91
     conventional: 3.42
     onet_code: '29-2043.00'
-  course_subject_codes: [CAH02-06]
+  course_subject_codes: [CAH02-06-01]
   apprenticeship_references: [ST0567, ST0627]
 
 - id: dentist
@@ -701,7 +701,7 @@
     enterprising: 1.44
     conventional: 4.03
     onet_code: '29-1127.00'
-  course_subject_codes: [CAH02-06]
+  course_subject_codes: [CAH02-06-01]
   apprenticeship_references: [ST0618]
 
 - id: radiographer
@@ -1030,7 +1030,7 @@
     enterprising: 1.61
     conventional: 4.85
     onet_code: '29-2055.00'
-  course_subject_codes: [CAH02-06]
+  course_subject_codes: [CAH02-06-01]
   apprenticeship_references: [ST0582]
 
 - id: audiologist
