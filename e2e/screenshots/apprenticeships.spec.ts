@@ -71,7 +71,11 @@ test('apprenticeship tracker', async ({ page }) => {
     );
   }
   await openScreen(page, 'ApprenticeshipTracker');
-  await captureSection(page, 'In progress', 'apprenticeships-tracker');
+  await captureSection(
+    page,
+    'Practise for an interview',
+    'apprenticeships-tracker',
+  );
   await pressButton(page, /Bright Sparks/);
   await captureSection(page, 'How far have you got?', 'apprenticeships-form');
 });

@@ -129,7 +129,7 @@ test("a career's courses", async ({ page }) => {
   await signInAsDemo(page, 'student');
   await openScreen(page, 'CareerProfile', { careerId: 'solicitor' });
   await page.getByText('points (est.)').first().waitFor();
-  await captureSection(page, 'Courses that lead here', 'courses-career');
+  await captureSection(page, 'Related courses', 'courses-career');
 });
 
 test('an empty comparison', async ({ page }) => {

@@ -67,7 +67,7 @@ test('an edit to one entry keeps an earlier edit to another', async () => {
 test('closing an edited suggestion asks before discarding it', async () => {
   await renderWorkshop();
   await pressButton('Write your profile');
-  await pressButton('Ask Glim to improve it');
+  await pressButton('Ask Glim how to start');
 
   fireEvent.changeText(
     await screen.findByLabelText('Suggested wording'),

@@ -7,6 +7,7 @@ const EMPTY_CV = { layout: 'classic', fullName: '', contact: '', sections: [] };
 const GRADES = [
   { subject: 'Biology', qualificationName: 'A level', grade: 'A' },
 ];
+const NO_SOURCES = { grades: [], stamps: [], placements: [] };
 const CLUB = {
   id: 'club',
   skill: 'teamwork',
@@ -24,7 +25,7 @@ const SIMULATION = {
 };
 
 test('grades go under education as predicted', () => {
-  const cv = fillCv(EMPTY_CV, GRADES, [], LIMITS);
+  const cv = fillCv(EMPTY_CV, { ...NO_SOURCES, grades: GRADES }, LIMITS);
 
   expect(findSection(cv, 'education').entries[0].details).toBe(
     'A level Biology: A (predicted)',
@@ -32,23 +33,55 @@ test('grades go under education as predicted', () => {
 });
 
 test('a simulation is never listed as a job of its own', () => {
-  const cv = fillCv(EMPTY_CV, [], [SIMULATION], LIMITS);
+  const cv = fillCv(EMPTY_CV, { ...NO_SOURCES, stamps: [SIMULATION] }, LIMITS);
 
   expect(
     findSection(cv, 'experience').entries.map(entry => entry.title),
   ).toEqual(['Online career simulations (Someday Isles)']);
 });
 
+test('a placement brings its dates and notes', () => {
+  const placement = {
+    id: 'vets',
+    organisation: "Mill & Lane's Vets",
+    role: 'Shadowing',
+    startedOn: '2026-07-06',
+    dayCount: 5,
+    skill: 'empathy',
+    reflection: 'Cleaned the kennels',
+  };
+
+  const cv = fillCv(
+    EMPTY_CV,
+    { ...NO_SOURCES, placements: [placement] },
+    LIMITS,
+  );
+
+  expect(findSection(cv, 'experience').entries).toEqual([
+    {
+      id: 'vets',
+      title: "Shadowing, Mill & Lane's Vets",
+      dates: '5 days from 6 July 2026',
+      details: 'Cleaned the kennels',
+    },
+  ]);
+});
+
 test('what the student wrote is kept', () => {
   const sections = [{ kind: 'interests', text: 'Reading', entries: [] }];
 
-  const cv = fillCv({ ...EMPTY_CV, sections }, [], [CLUB], LIMITS);
+  const cv = fillCv(
+    { ...EMPTY_CV, sections },
+    { ...NO_SOURCES, stamps: [CLUB] },
+    LIMITS,
+  );
 
   expect(findSection(cv, 'interests').text).toBe('Reading\nChess club');
 });
 
 test('filling twice adds nothing', () => {
-  const cv = fillCv(EMPTY_CV, GRADES, [CLUB, SIMULATION], LIMITS);
+  const sources = { ...NO_SOURCES, grades: GRADES, stamps: [CLUB, SIMULATION] };
+  const cv = fillCv(EMPTY_CV, sources, LIMITS);
 
-  expect(fillCv(cv, GRADES, [CLUB, SIMULATION], LIMITS)).toBe(cv);
+  expect(fillCv(cv, sources, LIMITS)).toBe(cv);
 });

@@ -44,6 +44,7 @@ export function TrackerOverview({
           <YardGuide text={t('tracker.emptyMessage')} />
         </>
       )}
+      {furthestStage && <YardGuide text={t(`advice.${furthestStage}`)} />}
       <Button
         label={t(expectsInterview ? 'tracker.practise' : 'tracker.prepareCv')}
         variant="secondary"
@@ -59,5 +60,5 @@ export function TrackerOverview({
 }
 
 const styles = StyleSheet.create({
-  overview: { gap: spacing.lg, marginBottom: spacing.lg },
+  overview: { gap: spacing.md, marginBottom: spacing.lg },
 });

@@ -50,6 +50,8 @@ export function PayCard({
   const isQuartileRange = pay.measure === 'middle_half';
   const { low, high } =
     pay.measure === 'median' ? { low: pay.median, high: pay.median } : pay;
+  const isSameSource =
+    pay.source === ukMedianPay.source && pay.year === ukMedianPay.year;
   const sources = [
     pay.measure === 'starter_to_experienced'
       ? t('pay.source', { source: pay.source, year: pay.year })
@@ -58,7 +60,7 @@ export function PayCard({
           source: pay.source,
           year: pay.year,
         }),
-    t('pay.ukAverageSource', {
+    t(isSameSource ? 'pay.ukAverageAmount' : 'pay.ukAverageSource', {
       amount: formatPounds(ukMedianPay.median),
       source: ukMedianPay.source,
       year: ukMedianPay.year,

@@ -16,7 +16,7 @@ import { ChoiceIsland } from './ChoiceIsland';
 import { ChoiceSummary } from './ChoiceSummary';
 
 const MAX_MAP_WIDTH = 520;
-const ISLAND_WIDTH_FRACTION = 0.37;
+const ISLAND_WIDTH_FRACTION = 0.34;
 const TRAIL_HEIGHT = 22;
 
 interface TrailProps {
@@ -61,7 +61,6 @@ export function ChoiceMap({
     <View style={[styles.map, { width }]}>
       {listSlots(application).map(({ slot, choice }, index) => {
         const isReversed = index % 2 === 1;
-        const align = isReversed ? 'right' : 'left';
         return (
           <Fragment key={slot}>
             {index > 0 && (
@@ -85,11 +84,11 @@ export function ChoiceMap({
               />
               <View style={styles.text}>
                 {choice ? (
-                  <ChoiceSummary choice={choice} align={align} />
+                  <ChoiceSummary choice={choice} />
                 ) : (
                   <ThemedText
                     variant="subheading"
-                    align={align}
+                    align={isReversed ? 'right' : 'left'}
                     color={
                       slot === freeSlot ? colors.primary : colors.textMuted
                     }
@@ -108,7 +107,7 @@ export function ChoiceMap({
 
 const styles = StyleSheet.create({
   map: { alignSelf: 'center', marginBottom: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   reversedRow: { flexDirection: 'row-reverse' },
   text: { flex: 1 },
 });

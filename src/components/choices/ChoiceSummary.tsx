@@ -1,12 +1,12 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type {
   ChoiceStatus,
   CourseChoice,
 } from '../../api/generated/choicesApi';
-import { colors, spacing } from '../../theme/tokens';
+import { colors, radii, spacing } from '../../theme/tokens';
 import { formatCourseName } from '../../utils/courses/courseText';
 import { Tag } from '../common/Tag';
 import { ThemedText } from '../common/ThemedText';
@@ -22,32 +22,24 @@ const STATUS_COLORS: Record<ChoiceStatus, string> = {
   rejected: colors.textMuted,
 };
 
-interface ChoiceSummaryProps {
-  choice: CourseChoice;
-  align: 'left' | 'right';
-}
-
 export function ChoiceSummary({
   choice,
-  align,
-}: ChoiceSummaryProps): ReactElement {
+}: {
+  choice: CourseChoice;
+}): ReactElement {
   const { t } = useTranslation('courses');
   const { course, status, reply } = choice;
   const isUndecided = status === 'considering' || status === 'applied';
 
   return (
-    <>
-      <ThemedText variant="subheading" align={align}>
+    <View style={styles.label}>
+      <ThemedText variant="subheading" maxFontSizeMultiplier={1.4}>
         {formatCourseName(course)}
       </ThemedText>
-      <ThemedText variant="caption" color={colors.lilac} align={align}>
+      <ThemedText variant="caption" color={colors.lilac}>
         {course.providerName}
       </ThemedText>
-      <Row
-        isWrapping
-        gap={spacing.xs}
-        style={[styles.tags, align === 'right' && styles.rightTags]}
-      >
+      <Row isWrapping gap={spacing.xs} style={styles.tags}>
         {reply && (
           <Tag
             label={t(`choices.reply.${reply}`)}
@@ -71,11 +63,15 @@ export function ChoiceSummary({
           <Tag label={t('course.withdrawn')} color={colors.error} />
         )}
       </Row>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  label: {
+    padding: spacing.sm + 2,
+    borderRadius: radii.control,
+    backgroundColor: colors.shade,
+  },
   tags: { marginTop: spacing.xs },
-  rightTags: { justifyContent: 'flex-end' },
 });

@@ -7,6 +7,7 @@ import type {
   Region,
   StudyMode,
 } from '../../api/generated/coursesApi';
+import { useProfile } from '../../hooks/useProfile';
 import type { CourseFilters } from '../../utils/courses/courseFilters';
 import { Chip } from '../common/Chip';
 import { ScrollRow } from '../layout/ScrollRow';
@@ -35,7 +36,13 @@ export function CourseFilterBar({
 }: CourseFilterBarProps): ReactElement {
   const { t } = useTranslation('courses');
   const { career, provider, sort = 'relevance' } = filters;
-  const regionNames = t('regions', { returnObjects: true });
+  const homeRegion = useProfile().regionCode;
+  const regionOptions = Object.entries(t('regions', { returnObjects: true }))
+    .map(([code, name]) => ({ value: code as Region, label: name }))
+    .sort(
+      (left, right) =>
+        Number(right.value === homeRegion) - Number(left.value === homeRegion),
+    );
 
   return (
     <ScrollRow>
@@ -67,10 +74,7 @@ export function CourseFilterBar({
       />
       <FilterChip
         label={t('filters.region')}
-        options={Object.entries(regionNames).map(([code, name]) => ({
-          value: code as Region,
-          label: name,
-        }))}
+        options={regionOptions}
         value={filters.regionCode}
         onChange={regionCode => onChange({ regionCode })}
       />

@@ -40,6 +40,11 @@ export function CourseSections({
       )}
       <Section title={t('detail.gettingIn')}>
         <EntryCard course={course} />
+        {course.isTariffEstimated &&
+          course.tariff !== null &&
+          course.regionCodes.includes('scotland') && (
+            <Notice message={t('detail.scottishEstimate')} />
+          )}
         {course.isSelective && <Notice message={t('selective')} />}
         {url !== null && (
           <Button

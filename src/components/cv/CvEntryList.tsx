@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { CvEntry, CvLimits, CvSection } from '../../api/generated/cvApi';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { useServices } from '../../services/ServicesContext';
-import { moveItemUp } from '../../utils/cv/cvSections';
+import { moveItemUp, SECTION_ART } from '../../utils/cv/cvSections';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../feedback/ConfirmDialog';
+import { StateMessage } from '../feedback/StateMessage';
 import { CvEntryCard } from './CvEntryCard';
 
 interface CvEntryListProps {
@@ -29,6 +30,14 @@ export function CvEntryList({
   const moveEntryUp = useStableCallback((index: number) =>
     onChange(moveItemUp(entries, index)),
   );
+  const addAction = {
+    label: t(kind === 'education' ? 'entry.addSchool' : 'entry.addExperience'),
+    onPress: () =>
+      onChange([
+        ...entries,
+        { id: ids.createUuid(), title: '', dates: '', details: '' },
+      ]),
+  };
 
   return (
     <>
@@ -44,20 +53,15 @@ export function CvEntryList({
           onRemove={setRemovedId}
         />
       ))}
-      {entries.length < limits.maxEntryCount && (
-        <Button
-          label={t(
-            kind === 'education' ? 'entry.addSchool' : 'entry.addExperience',
-          )}
-          variant={entries.length === 0 ? 'primary' : 'secondary'}
-          icon={Plus}
-          onPress={() =>
-            onChange([
-              ...entries,
-              { id: ids.createUuid(), title: '', dates: '', details: '' },
-            ])
-          }
+      {entries.length === 0 && (
+        <StateMessage
+          art={SECTION_ART[kind]}
+          title={t('entry.emptyTitle')}
+          action={addAction}
         />
+      )}
+      {entries.length > 0 && entries.length < limits.maxEntryCount && (
+        <Button {...addAction} variant="secondary" icon={Plus} />
       )}
       <ConfirmDialog
         isOpen={removedId !== undefined}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { CvContent, CvLimits } from '../../api/generated/cvApi';
 import { gradesApi } from '../../api/generated/gradesApi';
 import { passportApi } from '../../api/generated/passportApi';
+import { placementsApi } from '../../api/generated/placementsApi';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useToast } from '../../hooks/useToast';
 import { fillCv } from '../../utils/cv/fillCv';
@@ -27,18 +28,25 @@ export function CvFillButton({
     passportApi.endpoints.getPassport,
     undefined,
   );
-  const queries = [gradesQuery, passportQuery];
+  const placementsQuery = useCachedQuery(
+    placementsApi.endpoints.listPlacements,
+    undefined,
+  );
+  const queries = [gradesQuery, passportQuery, placementsQuery];
 
   function fillSections(): void {
-    if (!gradesQuery.data || !passportQuery.data) {
+    if (!gradesQuery.data || !passportQuery.data || !placementsQuery.data) {
       queries.forEach(query => query.refetch());
       showToast('error', t('fill.unavailable'));
       return;
     }
     const filledCv = fillCv(
       cv,
-      gradesQuery.data.grades,
-      passportQuery.data.items,
+      {
+        grades: gradesQuery.data.grades,
+        stamps: passportQuery.data.items,
+        placements: placementsQuery.data.items,
+      },
       limits,
     );
     if (filledCv !== cv) {

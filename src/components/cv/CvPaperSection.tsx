@@ -17,9 +17,24 @@ function PaperLines({
   return (
     <>
       {splitLines(text).map((line, index) => (
-        <ThemedText key={index} variant="caption" color={colors.textOnAccent}>
-          {hasBullets ? `•  ${line}` : line}
-        </ThemedText>
+        <Row key={index} style={styles.line}>
+          {hasBullets && (
+            <ThemedText
+              aria-hidden
+              variant="caption"
+              color={colors.textOnAccent}
+            >
+              •
+            </ThemedText>
+          )}
+          <ThemedText
+            variant="caption"
+            color={colors.textOnAccent}
+            style={styles.lineText}
+          >
+            {line}
+          </ThemedText>
+        </Row>
       ))}
     </>
   );
@@ -79,6 +94,8 @@ export function CvPaperSection({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.xs },
+  line: { alignItems: 'flex-start' },
+  lineText: { flex: 1 },
   classicHeading: {
     borderBottomWidth: 1,
     borderBottomColor: colors.textOnAccent,

@@ -34,6 +34,8 @@ export function CvTextField({
     suggestWording,
     { data: suggestion, error, isLoading, reset: closeSuggestion },
   ] = useSuggestCvWordingMutation();
+  const requestKey =
+    text.trim() === '' ? 'suggestion.requestStart' : 'suggestion.request';
   const apiError = error && toApiError(error);
 
   return (
@@ -55,9 +57,7 @@ export function CvTextField({
         />
       )}
       <Button
-        label={t(
-          isNetworkAvailable ? 'suggestion.request' : 'suggestion.offline',
-        )}
+        label={t(isNetworkAvailable ? requestKey : 'suggestion.offline')}
         variant="secondary"
         icon={Sparkles}
         isCompact

@@ -9,6 +9,7 @@ import { CvPage } from '../../components/cv/CvPage';
 import { CvPaper } from '../../components/cv/CvPaper';
 import { CvProgress } from '../../components/cv/CvProgress';
 import { DocumentConflictSheet } from '../../components/feedback/DocumentConflictSheet';
+import { Notice } from '../../components/feedback/Notice';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
@@ -109,6 +110,10 @@ export function CvWorkshopScreen({
                     />
                   ))}
                 </Row>
+                {content.sections.some(hasContent) &&
+                  !(content.fullName && content.contact) && (
+                    <Notice message={t('workshop.missingDetails')} />
+                  )}
                 <CvPaper cv={content} />
               </>
             )}

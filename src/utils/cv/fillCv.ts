@@ -7,7 +7,9 @@ import type {
 } from '../../api/generated/cvApi';
 import type { ScoredGrade } from '../../api/generated/gradesApi';
 import type { PassportStamp } from '../../api/generated/passportApi';
+import type { PlacementDetail } from '../../api/generated/placementsApi';
 import { SKILL_IDS } from '../../config/skills';
+import { formatDate } from '../format';
 import { findSection, saveSection, splitLines } from './cvSections';
 
 const MAX_SIMULATION_COUNT = 5;
@@ -81,22 +83,48 @@ function describeGrade({
     : subject;
 }
 
-/** Adds what `grades` and `stamps` have and `cv` lacks. It overwrites nothing, and returns `cv` itself if nothing is new. */
+function createPlacementEntry({
+  id,
+  organisation,
+  role,
+  startedOn,
+  dayCount,
+  reflection,
+}: PlacementDetail): CvEntry {
+  return {
+    id,
+    title: i18next.t('cv:fill.placement', { role, organisation }),
+    dates: i18next.t('cv:fill.placementDates', {
+      date: formatDate(startedOn),
+      count: dayCount,
+    }),
+    details: reflection,
+  };
+}
+
+interface CvSources {
+  grades: ScoredGrade[];
+  stamps: PassportStamp[];
+  placements: PlacementDetail[];
+}
+
+/** Adds what the sources have and `cv` lacks. It overwrites nothing, and returns `cv` itself if nothing is new. */
 export function fillCv(
   cv: CvContent,
-  grades: ScoredGrade[],
-  stamps: PassportStamp[],
+  { grades, stamps, placements }: CvSources,
   limits: CvLimits,
 ): CvContent {
-  const realStamps = stamps.filter(stamp => !stamp.isSimulation);
-  const pastimes = realStamps.filter(
+  // Only the student's own entries have a category. A placement's stamp lacks its dates and notes.
+  const ownStamps = stamps.filter(stamp => stamp.category !== null);
+  const pastimes = ownStamps.filter(
     ({ category }) => category === 'club' || category === 'sport',
   );
   const simulationTitles = stamps
     .filter(stamp => stamp.isSimulation)
     .map(stamp => stamp.title);
   const experienceEntries = [
-    ...realStamps
+    ...placements.map(createPlacementEntry),
+    ...ownStamps
       .filter(stamp => !pastimes.includes(stamp))
       .map(({ id, title, note }) => ({ id, title, dates: '', details: note })),
     ...createListEntries(
@@ -106,10 +134,11 @@ export function fillCv(
     ),
   ];
   const skillLines = SKILL_IDS.flatMap(skill => {
-    const evidence = realStamps.find(stamp => stamp.skill === skill);
-    return evidence
-      ? [`${i18next.t(`skills.${skill}`)}: ${evidence.title}`]
-      : [];
+    const placement = placements.find(item => item.skill === skill);
+    const evidence = placement
+      ? createPlacementEntry(placement).title
+      : ownStamps.find(stamp => stamp.skill === skill)?.title;
+    return evidence ? [`${i18next.t(`skills.${skill}`)}: ${evidence}`] : [];
   });
 
   let filledCv = addEntries(
