@@ -34,7 +34,7 @@ export function Tag({
     <View
       style={[
         styles.tag,
-        { backgroundColor: isSolid ? color : applyOpacity(color, 0.14) },
+        { backgroundColor: isSolid ? color : applyOpacity(color, 0.1) },
         style,
       ]}
     >
