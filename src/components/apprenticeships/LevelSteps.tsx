@@ -8,6 +8,7 @@ import {
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { SpringPressable } from '../common/SpringPressable';
 import { ThemedText } from '../common/ThemedText';
+import { LiveText } from '../feedback/LiveText';
 import { Row } from '../layout/Row';
 
 const STEP_RISE = 10;
@@ -24,13 +25,13 @@ export function LevelSteps({ level, onSelect }: LevelStepsProps): ReactElement {
 
   return (
     <>
-      <View aria-live="polite">
+      <View>
         <ThemedText variant="heading">
           {t('level', { level })}: {t(`levels.${level}.name`)}
         </ThemedText>
-        <ThemedText color={colors.textMuted}>
+        <LiveText color={colors.textMuted}>
           {t(`levels.${level}.equivalent`)}
-        </ThemedText>
+        </LiveText>
       </View>
       <Row aria-hidden={!onSelect} gap={spacing.xs} style={styles.staircase}>
         {APPRENTICESHIP_LEVELS.map((step, index) => {

@@ -5,6 +5,7 @@ import type {
   CourseDetail,
   CourseFigure,
 } from '../../api/generated/coursesApi';
+import { useContentLayout } from '../../hooks/useContentLayout';
 import type { ArtName } from '../../theme/art.generated';
 import { sizes, spacing } from '../../theme/tokens';
 import {
@@ -62,6 +63,7 @@ export function OutcomeTiles({
   course: CourseDetail;
 }): ReactElement {
   const { t } = useTranslation('courses');
+  const { isTablet } = useContentLayout();
   const figures = FIGURE_NAMES.flatMap(name => course[name] ?? []);
 
   if (figures.length === 0) {
@@ -69,7 +71,8 @@ export function OutcomeTiles({
   }
   return (
     <>
-      <Grid columnCount={2}>
+      {/* Grid adds a column on a tablet, which puts all four tiles in one row. */}
+      <Grid columnCount={isTablet ? 3 : 2}>
         {FIGURE_NAMES.map(name => (
           <OutcomeTile key={name} name={name} figure={course[name]} />
         ))}

@@ -16,6 +16,8 @@ import { SpringPressable } from '../common/SpringPressable';
 import { ThemedText } from '../common/ThemedText';
 
 export const STOP_SIZE = 78;
+/** Larger labels would reach the path between the stops. */
+export const MAX_LABEL_FONT_SCALE = 1.3;
 const HALO_WIDTH = 11;
 const BADGE_SIZE = 28;
 const PULSE_DURATION_MS = 900;
@@ -92,6 +94,7 @@ export function PathStop({
       <View style={styles.text}>
         <ThemedText
           variant="caption"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           align={align}
           color={status === 'recommended' ? colors.primary : colors.textMuted}
         >
@@ -99,6 +102,7 @@ export function PathStop({
         </ThemedText>
         <ThemedText
           variant="subheading"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           align={align}
           color={isLocked ? colors.textMuted : colors.text}
         >

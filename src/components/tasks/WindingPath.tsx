@@ -3,9 +3,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useContentLayout } from '../../hooks/useContentLayout';
 import { applyOpacity, colors } from '../../theme/tokens';
+import { clampNumber } from '../../utils/arithmetic';
 import { Floating } from '../common/Floating';
 import { Glim } from '../common/Glim';
-import { PathStop, type PathStopProps, STOP_SIZE } from './PathStop';
+import {
+  MAX_LABEL_FONT_SCALE,
+  PathStop,
+  type PathStopProps,
+  STOP_SIZE,
+} from './PathStop';
 
 const ROW_HEIGHT = 120;
 const MAX_PATH_WIDTH = 440;
@@ -29,7 +35,9 @@ export function WindingPath({
   stops: PathStopProps[];
 }): ReactElement {
   const width = Math.min(useContentLayout().contentWidth, MAX_PATH_WIDTH);
-  const rowHeight = ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
+  const rowHeight =
+    ROW_HEIGHT *
+    clampNumber(useWindowDimensions().fontScale, 1, MAX_LABEL_FONT_SCALE);
   const rows = stops.map((stop, index) => {
     const isReversed = index % 2 === 1;
     const inset = width * SIDE_INSETS[index % SIDE_INSETS.length];

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Activity } from '../../../api/generated/activitiesApi';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { colors, spacing } from '../../../theme/tokens';
+import { colors, sizes, spacing } from '../../../theme/tokens';
 import { Art } from '../../common/Art';
 import { Button } from '../../common/Button';
+import { Card } from '../../common/Card';
 import { Glim } from '../../common/Glim';
 import { PopIn } from '../../common/PopIn';
-import { RowCard } from '../../common/RowCard';
 import { ThemedText } from '../../common/ThemedText';
 import { Confetti } from '../../feedback/Confetti';
 import { Notice } from '../../feedback/Notice';
@@ -88,9 +88,15 @@ export function ActivityResult({
           {score}
         </ThemedText>
       </View>
-      <RowCard art={activity.art} title={activity.title}>
+      <Card>
+        <Row>
+          <Art name={activity.art} size={sizes.artSmall} />
+          <ThemedText variant="subheading" style={styles.activityTitle}>
+            {activity.title}
+          </ThemedText>
+        </Row>
         <ThemedText>{activity.ending}</ThemedText>
-      </RowCard>
+      </Card>
       <SkillTags skills={activity.skills} isCentered />
       {isRewardDelayed && <Notice message={t('result.rewardDelayed')} />}
       <Confetti />
@@ -101,5 +107,6 @@ export function ActivityResult({
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', gap: spacing.lg },
   summary: { alignItems: 'center', gap: spacing.sm },
+  activityTitle: { flex: 1 },
   missedStar: { opacity: 0.2 },
 });

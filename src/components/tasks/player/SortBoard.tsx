@@ -122,6 +122,7 @@ export function SortBoard({
                   }
                   color={colors.textOnAccent}
                   align="center"
+                  maxFontSizeMultiplier={1.4}
                 >
                   {group}
                 </ThemedText>

@@ -71,13 +71,6 @@ export function StepView({
     return () => clearTimeout(timer);
   }, [hasFeedback]);
 
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollRef.current?.scrollToEnd(),
-    );
-    return () => subscription.remove();
-  }, []);
-
   function revealFeedback(): void {
     Keyboard.dismiss();
     setIsChecked(true);
