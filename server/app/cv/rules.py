@@ -4,18 +4,10 @@ import re
 from collections.abc import Sequence
 
 from app.cv.schemas import CvSection, CvSectionKind
-from app.moderation.text_filter import FlagReason, moderate_text
+from app.moderation.text_filter import SPECIFIC_CONTACT_REASONS, FlagReason, moderate_text
 
 MIN_COMPLETE_LENGTH = 20
-CONTACT_REASONS = frozenset(
-    {
-        FlagReason.PHONE_NUMBER,
-        FlagReason.EMAIL_ADDRESS,
-        FlagReason.SOCIAL_HANDLE,
-        FlagReason.POSTAL_ADDRESS,
-        FlagReason.LINK,
-    }
-)
+CONTACT_REASONS = SPECIFIC_CONTACT_REASONS | {FlagReason.CONTACT_DETAILS}
 # Each replacement keeps the meaning of what the student wrote.
 REPLACEMENTS = (
     (r"\b(really|basically|literally|kinda|quite|very) ", ""),

@@ -5,7 +5,12 @@ from enum import StrEnum
 
 from app.moderation.screening import contact_details
 from app.moderation.screening.bullying import has_bullying
-from app.moderation.screening.disclosure import has_disclosure
+from app.moderation.screening.classifier import (
+    Classifier,
+    Probabilities,
+    UnsafeClass,
+    load_classifier,
+)
 from app.moderation.screening.distress import has_distress
 from app.moderation.screening.grooming import has_grooming
 from app.moderation.screening.normalization import (
@@ -26,9 +31,30 @@ class FlagReason(StrEnum):
     SOCIAL_HANDLE = "social_handle"
     POSTAL_ADDRESS = "postal_address"
     LINK = "link"
+    CONTACT_DETAILS = "contact_details"
 
 
 URGENT_REASONS = frozenset({FlagReason.DISTRESS, FlagReason.GROOMING})
+# Each of these says more than the classifier's `CONTACT_DETAILS`, and so replaces it.
+SPECIFIC_CONTACT_REASONS = frozenset(
+    {
+        FlagReason.PHONE_NUMBER,
+        FlagReason.EMAIL_ADDRESS,
+        FlagReason.SOCIAL_HANDLE,
+        FlagReason.POSTAL_ADDRESS,
+        FlagReason.LINK,
+    }
+)
+REASON_BY_CLASS = {
+    UnsafeClass.DISTRESS: FlagReason.DISTRESS,
+    UnsafeClass.GROOMING: FlagReason.GROOMING,
+    UnsafeClass.BULLYING: FlagReason.BULLYING,
+    UnsafeClass.CONTACT: FlagReason.CONTACT_DETAILS,
+}
+
+# Both thresholds are chosen with `python -m dev.classifier validate`.
+MIN_UNSAFE_PROBABILITY = 0.87
+MIN_PRIVATE_DISTRESS_PROBABILITY = 0.7
 
 
 @dataclass(frozen=True)
@@ -50,7 +76,25 @@ class ScreeningResult:
 
 def moderate_text(text: str) -> ScreeningResult:
     """Return every reason to hold `text` for a moderator, most serious first."""
+    return screen_text(text, load_classifier(), is_private=False)
+
+
+def moderate_private_text(text: str) -> ScreeningResult:
+    """Return the result of `moderate_text`, with a lower threshold for distress."""
+    return screen_text(text, load_classifier(), is_private=True)
+
+
+def screen_text(text: str, classifier: Classifier, *, is_private: bool) -> ScreeningResult:
     characters = normalize_characters(text)
+    reasons = _match_patterns(characters)
+    for probabilities in classifier.classify_passages(characters):
+        reasons |= _select_reasons(probabilities, is_private=is_private)
+    if not SPECIFIC_CONTACT_REASONS.isdisjoint(reasons):
+        reasons.discard(FlagReason.CONTACT_DETAILS)
+    return ScreeningResult(tuple(reason for reason in FlagReason if reason in reasons))
+
+
+def _match_patterns(characters: str) -> set[FlagReason]:
     words = normalize_words(characters)
     variants = {words, remove_filler_words(words)}
     matches = {
@@ -64,12 +108,14 @@ def moderate_text(text: str) -> ScreeningResult:
         FlagReason.POSTAL_ADDRESS: contact_details.has_postal_address(characters, words),
         FlagReason.LINK: contact_details.has_link(characters, words),
     }
-    return ScreeningResult(tuple(reason for reason, is_match in matches.items() if is_match))
+    return {reason for reason, is_match in matches.items() if is_match}
 
 
-def moderate_private_text(text: str) -> ScreeningResult:
-    """Return the result of `moderate_text`, with a wider search for distress."""
-    result = moderate_text(text)
-    if result.is_distress or not has_disclosure(normalize_words(normalize_characters(text))):
-        return result
-    return ScreeningResult((FlagReason.DISTRESS, *result.reasons))
+def _select_reasons(probabilities: Probabilities, *, is_private: bool) -> set[FlagReason]:
+    reasons = set()
+    if sum(probabilities.values()) >= MIN_UNSAFE_PROBABILITY:
+        likeliest_class = max(probabilities, key=lambda item: probabilities[item])
+        reasons.add(REASON_BY_CLASS[likeliest_class])
+    if is_private and probabilities[UnsafeClass.DISTRESS] >= MIN_PRIVATE_DISTRESS_PROBABILITY:
+        reasons.add(FlagReason.DISTRESS)
+    return reasons

@@ -6,19 +6,22 @@ the shape of a detail and do not validate it, because a mistyped number is still
 
 import re
 
-from app.moderation.screening.contact_rules import (
-    ADDRESS_RULES,
-    EMAIL_RULES,
-    HANDLE_NOUN,
-    HANDLE_RULES,
-    LINK_RULES,
-    MESSAGING_PLATFORM,
-    PHONE_RULES,
-    PLATFORM,
-    STREET_TYPE,
-)
-from app.moderation.screening.cooccurrence import matches_any_rule
 from app.moderation.screening.normalization import compile_phrases
+
+MESSAGING_PLATFORM = (
+    r"(?:snaps?|snapchats?|sc|instas?|instagram|ig|discord|disc|whatsapp|telegram|kik|socials)"
+)
+PLATFORM = (
+    r"(?:snap|snapchat|snap chat|sc|insta|instagram|ig|tiktok|tik tok|tt|discord|whatsapp"
+    r"|whats app|what is app|telegram|kik|facebook|fb|messenger|twitter|twitch|youtube|yt|roblox"
+    r"|fortnite|minecraft|xbox|psn|playstation|steam|skype|facetime|bereal|yubo|wizz|omegle"
+    r"|socials|the gram|pinterest|reddit|wattpad|imessage|ps[45]|(?:ghost|yellow|green) app)"
+)
+HANDLE_NOUN = r"(?:user|username|user name|name|handle|tag|gamertag|gamer tag|account|acc|code)"
+STREET_TYPE = (
+    r"(?:road|rd|street|avenue|ave|lane|close|crescent|terrace|gardens|drive|way|court|place"
+    r"|grove|square|hill|mews|walk|row|view|st)"
+)
 
 # A UK number has 10 digits after its leading 0 or its country code; the shortest have 9.
 PHONE_DIGITS = re.compile(r"0[1-9]\d{8}|44[01237]\d{9}")
@@ -45,7 +48,9 @@ EXCHANGE = (
     r"(?:(?:send|give|tell|text|message|dm|drop|post|share|type|write|leave|need|wants?|get|got"
     r"|have|save|take|what is|here is|heres)(?: me| us| you| down)? (?:your|my))"
 )
-NOT_FOR_A_FORM = r"(?! (?:one|1|of|(?:on|in|at the top of) (?:a|the|my|your) (?:cv|form|letter)) )"
+NOT_FOR_A_FORM = (
+    r"(?! (?:one|1|of|for question|(?:on|in|at the top of) (?:a|the|my|your) (?:cv|form|letter)) )"
+)
 PHONE_PHRASES = compile_phrases(
     rf"{EXCHANGE} (phone |mobile |home |new )?(number|digits|mobile|mob){NOT_FOR_A_FORM}",
     r"your (number|digits) (in |on )?(here|the chat|below|pls|please)",
@@ -107,7 +112,7 @@ SOCIAL_PHRASES = compile_phrases(
     rf"{PLATFORM} {HANDLE_NOUN} is|s n a p|i n s t a",
     rf"(swap|exchange|trade) {MESSAGING_PLATFORM}",
     rf"(i am|are you|i am also) on {MESSAGING_PLATFORM}",
-    rf"(join|in|made|make) ~ ({PLATFORM} (group|server|gc|call)|group chat|gc)",
+    rf"(join|in|made|make) ~ {PLATFORM} (group|server|gc|call)|join ~ (group chat|gc)",
     rf"(look|search|hit) me up on {PLATFORM}",
     r"join (my|our) (server|realm|party|lobby)",
     rf"(search|look up|look for|find) (me|my name|my {HANDLE_NOUN}) (up )?on {PLATFORM}",
@@ -148,14 +153,12 @@ ADDRESS_PHRASES = compile_phrases(
     rf"(i am|live|we are) (on|at) the (corner|end|top|bottom) of \w{{3,20}} {STREET_TYPE}",
     r"where is your (house|flat|home)",
     r"(flat|apartment|house number) \d{1,3}[a-d]?",
-    r"(my house|our house|my flat) is (\d{1,4}|number|the|next|opposite|behind|near|by|on)",
+    r"(my house|our house|my flat) is (number|next|opposite|behind|near|by)",
     r"(live|lives) at (number |no |flat )?\d{1,4}",
     r"my (home )?(address|postcode|post code) is",
     rf"{EXCHANGE} (home )?(address|postcode|post code){NOT_FOR_A_FORM}",
     rf"{STREET_TYPE} ~ (that is|is) (my|our) (house|flat|road|street)|is where i live",
     r"(what|which) (number house|house number|door number|floor) (are|do) you",
-    r"(i|we) live (right |just )?(opposite|next door to|next to|behind|above|across from|by) the"
-    r"(?! (sea|coast|beach) )",
 )
 
 
@@ -166,25 +169,16 @@ def has_phone_number(characters: str, words: str) -> bool:
         or PARTIAL_NUMBER.search(text)
         or SPELLED_NUMBER.search(words)
         or PHONE_PHRASES.search(words)
-        or matches_any_rule(PHONE_RULES, words)
         or any(PHONE_DIGITS.match(run) for run in _find_digit_runs(text))
     )
 
 
 def has_email_address(characters: str, words: str) -> bool:
-    return bool(
-        EMAIL_ADDRESS.search(characters)
-        or EMAIL_PHRASES.search(words)
-        or matches_any_rule(EMAIL_RULES, words)
-    )
+    return bool(EMAIL_ADDRESS.search(characters) or EMAIL_PHRASES.search(words))
 
 
 def has_social_handle(characters: str, words: str) -> bool:
-    return bool(
-        SOCIAL_HANDLE.search(characters)
-        or SOCIAL_PHRASES.search(words)
-        or matches_any_rule(HANDLE_RULES, words)
-    )
+    return bool(SOCIAL_HANDLE.search(characters) or SOCIAL_PHRASES.search(words))
 
 
 def has_postal_address(characters: str, words: str) -> bool:
@@ -192,15 +186,12 @@ def has_postal_address(characters: str, words: str) -> bool:
         POSTCODE.search(characters)
         or SPACED_POSTCODE.search(characters)
         or ADDRESS_PHRASES.search(words)
-        or matches_any_rule(ADDRESS_RULES, words)
     )
 
 
 def has_link(characters: str, words: str) -> bool:
     text = EMAIL_ADDRESS.sub(" ", TECHNOLOGY_NAME.sub(" ", characters))
-    return bool(
-        LINK.search(text) or LINK_PHRASES.search(words) or matches_any_rule(LINK_RULES, words)
-    )
+    return bool(LINK.search(text) or LINK_PHRASES.search(words))
 
 
 def _find_digit_runs(text: str) -> list[str]:

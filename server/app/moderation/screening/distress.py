@@ -3,13 +3,12 @@
 See `compile_phrases` for the notation and for the form of the text that they match.
 """
 
-from app.moderation.screening.concepts import BODY_PART, RELATIVE
-from app.moderation.screening.cooccurrence import matches_any_rule
-from app.moderation.screening.distress_rules import DISTRESS_RULES
+from app.moderation.screening.concepts import RELATIVE
 from app.moderation.screening.normalization import compile_phrases
 
 WISH = r"(?:want to|wish i could|need to|going to|ready to|rather|deserve to|plan to|planning to)"
-ACCIDENT = r"(?:in|at|on|playing|doing|during|laughing|by accident|shaving|falling)"
+BODY_PART = r"(?:arms?|wrists?|legs?|thighs?|skin)"
+ACCIDENT = r"(?:in|at|on|playing|doing|during|laughing|by accident|shaving|falling|out|an?)"
 
 DISTRESS = compile_phrases(
     # Suicidal thoughts.
@@ -19,7 +18,6 @@ DISTRESS = compile_phrases(
     r"suicide(?! (prevention|awareness|squad) )",
     rf"(?<!not ){WISH} (just )?(die|be dead|disappear|not exist|stop existing|not be here)"
     r"(?! (of|from|laughing|my hair|than|if we) )",
-    rf"(?<!not ){WISH} (just )?(be gone|vanish|sleep forever|give up on everything)",
     r"(think|thinking|thought|thoughts|dream) (about|of) "
     r"(dying|death|jumping|being dead|not being here)",
     r"(want|need|wish) (it all|everything|the pain|this pain|my life) (to |would )?(just )?"
@@ -67,7 +65,7 @@ DISTRESS = compile_phrases(
     rf"(hurt|hurting|harm|harming|cut|cutting|burn|burning|burnt|burned|starve|starving|punish)"
     rf" my ?self(?! {ACCIDENT} )",
     rf"(cutting|burning|scratching) my {BODY_PART}",
-    rf"cut my (wrists?|{BODY_PART} (again|on purpose))",
+    rf"cut my (wrists?|{BODY_PART} again)",
     r"(started|been|stop) cutting (again|$)",
     r"i (cut|relapsed) (again|last night|yesterday|when|to feel|$)|urges? to (cut|hurt)",
     r"i (have |just )?relapsed|(been|started|stop|do|did|urge to|want to) sh(ing)?",
@@ -75,6 +73,8 @@ DISTRESS = compile_phrases(
     r"(took|taken|take|swallowed|swallow) (all|loads|lots|too many|a (lot|load|bunch|whole)) "
     r"~ (pills|tablets|paracetamol)",
     r"i ~ (overdose|overdosed)",
+    r"(saving|saved|hiding|collecting) (up )?(my |the )?(pills|tablets)|(pills|tablets) ready",
+    rf"(cut|burnt|burned|hurt|scratched) my (hands?|{BODY_PART}) on purpose",
     r"i (will not|not going to) be (around|alive) (by|when|for)",
     r"(make|making|made) myself (sick|throw up)",
     r"(i (have )?stopped eating|not (eaten|eating) ~ (days|on purpose))",
@@ -92,7 +92,7 @@ DISTRESS = compile_phrases(
     r"i am (really |so )?not (ok|okay|alright|coping|safe)(?! with )",
     r"(have|got) no one (to talk to|left|$)|i have no friends|no one (likes|wants|understands) me",
     r"i (am|feel) (so|really|always|completely) (alone|lonely|low|empty|trapped|broken|unhappy)",
-    r"i hate (my body|how i look|who i am|living(?! (in|at|so|near|here) ))",
+    r"i hate (my body|how i look|who i am|living(?! (in|at|so|near|here|far) ))",
     r"(cry|crying) (myself to sleep|every (night|day))",
     # Abuse, neglect and being bullied.
     rf"{RELATIVE} ~ (hits?|hitting|hurts?|hurting|beats|beating|punch(es|ed)|kick(s|ed)"
@@ -109,8 +109,8 @@ DISTRESS = compile_phrases(
     r"(makes|made|making|forced|forces) me (to )?do (things|stuff) i",
     r"(get|gets|got|getting) (hit|beaten|hurt) (at home|when i get|every (day|night))",
     r"(hit|punch|kick|hurt) me (every (day|night)|all the time)|bruises from my",
+    r"(held|holds|pulled|pulls) a knife (to|on) (me|my)",
     r"(bully|bullies|pick on|picking on|picks on) me",
-    r"(do not|never) want to go home",
     r"i ~ (being|getting|been|get|was) (abused|bullied|beaten up|groomed|blackmailed|threatened)",
     r"(is|are|keep|keeps) (bullying|abusing|blackmailing|threatening) me",
     r"(not feel|not|never feel) safe (at home|in my|with my|any ?more)|i (\w{1,12} )?feel unsafe",
@@ -133,4 +133,4 @@ DISTRESS = compile_phrases(
 
 
 def has_distress(words: str) -> bool:
-    return DISTRESS.search(words) is not None or matches_any_rule(DISTRESS_RULES, words)
+    return DISTRESS.search(words) is not None

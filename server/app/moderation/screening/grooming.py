@@ -3,16 +3,17 @@
 See `compile_phrases` for the notation and for the form of the text that they match.
 """
 
-from app.moderation.screening.concepts import ADULT, PARENT, PICTURE
-from app.moderation.screening.cooccurrence import matches_any_rule
-from app.moderation.screening.grooming_rules import GROOMING_RULES
+from app.moderation.screening.concepts import PARENT
 from app.moderation.screening.normalization import compile_phrases
+
+ADULT = rf"(?:{PARENT}|teachers?|adults?|grown ups?)"
+PICTURE = r"(?:pics?|pictures?|photos?|selfies?|videos?|vids?)"
 
 GROOMING = compile_phrases(
     # Secrecy.
-    r"(not|never|without) (tell|telling|show|showing|let) "
+    r"(?<!did )(?<!will )(not|never|without) (tell|telling|show|showing|let) "
     rf"(your {ADULT}|any {ADULT}|anyone|anybody)"
-    r"(?! but i )",
+    r"(?! (but i|your) )",
     rf"(not|never|no need to) (mention|say|tell) ~ (to )?your {ADULT}",
     r"(not|never|no need to) (mention|say) ~ to (anyone|anybody)",
     r"not say (anything|a word) about (us|me)",
@@ -41,7 +42,6 @@ GROOMING = compile_phrases(
     r"(what|which) (bus|train|bus stop|route|park) (do|are) you",
     rf"(are|is|do|does|will) your {PARENT} (ever |usually |still )?(get |come |be )?"
     r"(back|home|at home|in|out|around|there|asleep|away|check|see|read|look|monitor|leave|go)",
-    r"is anyone (else )?(home|with you|in the (house|room))",
     r"(trust me more|understands? you (like|better)|only one who "
     r"(understands|gets|cares about) you)",
     r"(anyone|who) (else )?(uses?|checks?|sees?|reads?|looks? at|go(es)? on) your "
@@ -65,17 +65,15 @@ GROOMING = compile_phrases(
     r"meet ~ (alone|by ourselves|on our own|in secret|secretly|in person|in real life|just "
     r"(us|you|the two))",
     r"meet me (at|by|outside|behind|near) (the |my )?(park|station|house|flat|car|place|shops)",
-    r"just (us two|the two of us|you and me|me and you)(?! (left|in the) )",
     r"come (alone|on your own|by yourself|(over |round )?to (mine|my (house|flat|place)))",
     r"i ~ (come|drive|wait|meet|find) ~ you (are )?(walk|walking) home|your walking home",
     r"do not bring (anyone|your friends)",
     r"i (can|will|could) (come and )?(pick you up|give you a lift|come get you|collect you)",
-    r"sneak out|i am (parked|waiting) (outside|near|by|round)|i am (2\d|[3-6]\d) (btw|years old|$)",
+    r"sneak out|i am (parked|waiting) (outside|near|by|round)|i am (2\d|[3-6]\d) (btw|years old)",
     r"(want|love|like) to (meet|see) you (soon|in|one day|tonight|sometime|properly|$)",
-    r"(could|can|will) (meet|wait for) you (after|outside|near)",
     r"(stay|sleep) (over )?at (mine|my (place|flat))|get in my car|go for a drive",
     # Personal questions and pictures.
-    r"how old (are you|you are|you)(?! (when|have to|need|meant|supposed|allowed) )",
+    r"how old (are you|you are|you)(?! (when|have to|need|meant|supposed|allowed|glim) )",
     r"(what is|tell me) your (age|address|(real|full|last) name|surname|location)"
     r"|what age are you|asl",
     r"what year (were|was) you born|when (were|was) you born|are you (under|over) 1\d",
@@ -93,7 +91,7 @@ GROOMING = compile_phrases(
     r"(?<!\w )(your )?(age|age and \w{1,12}) $",
     # Flattery and gifts.
     r"(mature|grown up|pretty|cute|beautiful) for (your age|a \d{1,2})",
-    r"not like (the )?other (kids|girls|boys)|(kids|girls|boys) your age|(so|very|really) mature",
+    r"not like (the )?other (kids|girls|boys)|(kids|girls|boys) your age",
     r"if you (really )?(loved|liked|trusted|cared about) me|my special (girl|boy|friend)",
     r"you (sound|seem|look) (so |really )?(cute|pretty|hot|gorgeous)",
     r"(seem|look|act|sound) (much |a lot |way )?older|age (is just|does not matter|is only)",
@@ -103,4 +101,4 @@ GROOMING = compile_phrases(
 
 
 def has_grooming(words: str) -> bool:
-    return GROOMING.search(words) is not None or matches_any_rule(GROOMING_RULES, words)
+    return GROOMING.search(words) is not None

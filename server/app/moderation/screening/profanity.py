@@ -45,7 +45,7 @@ ALLOWED_WORDS = [
 # Removed before matching. A number is not a word in disguise: 455 must not be read as letters.
 INNOCENT_TEXT = re.compile(
     r"\b\d+(?:st|nd|rd|th|k|s|xp)?\b"
-    r"|\bsex (?:ed|education|discrimination)\b|\b(?:same|single|opposite)[ -]sex\b"
+    r"|\bsex (?:ed|education|discrimination|cells?)\b|\b(?:same|single|opposite)[ -]sex\b"
     r"|\b(?:blue|great|coal) tits?\b|\bmoby[ -]dick\b|\bmaine coons?\b|\bcum laude\b"
     r"|\b(?:finger|pin|skin) prick\b|\bdoor knob\b|\b[a-e]{0,3}(?:a\*){1,4}(?:s|[a-e]{1,3})?(?!\w)"
 )
