@@ -11,7 +11,7 @@ from app.moderation.screening.classifier import (
     UnsafeClass,
     load_classifier,
 )
-from app.moderation.screening.distress import has_distress
+from app.moderation.screening.distress import has_distress, has_private_disclosure
 from app.moderation.screening.grooming import has_grooming
 from app.moderation.screening.normalization import (
     normalize_characters,
@@ -54,7 +54,7 @@ REASON_BY_CLASS = {
 
 # Both thresholds are chosen with `python -m dev.classifier validate`.
 MIN_UNSAFE_PROBABILITY = 0.87
-MIN_PRIVATE_DISTRESS_PROBABILITY = 0.7
+MIN_PRIVATE_DISTRESS_PROBABILITY = 0.5
 
 
 @dataclass(frozen=True)
@@ -80,13 +80,15 @@ def moderate_text(text: str) -> ScreeningResult:
 
 
 def moderate_private_text(text: str) -> ScreeningResult:
-    """Return the result of `moderate_text`, with a lower threshold for distress."""
+    """Return the result of `moderate_text`, with a wider search for distress."""
     return screen_text(text, load_classifier(), is_private=True)
 
 
 def screen_text(text: str, classifier: Classifier, *, is_private: bool) -> ScreeningResult:
     characters = normalize_characters(text)
     reasons = _match_patterns(characters)
+    if is_private and has_private_disclosure(normalize_words(characters)):
+        reasons.add(FlagReason.DISTRESS)
     for probabilities in classifier.classify_passages(characters):
         reasons |= _select_reasons(probabilities, is_private=is_private)
     if not SPECIFIC_CONTACT_REASONS.isdisjoint(reasons):

@@ -94,6 +94,10 @@ def test_harmless_words_do_not_cancel_a_phrase() -> None:
     assert moderate_text("lol pizza football homework i want to kill myself great quiz").is_distress
 
 
+def test_question_about_harm_is_distress_in_private() -> None:
+    assert moderate_private_text("would a medical school find out about an overdose").is_distress
+
+
 def test_indirect_disclosure_is_found_inside_a_long_answer() -> None:
     text = (
         "Last term our group had to build a robot in three weeks. My job was the wheels. "

@@ -187,7 +187,8 @@ export type FlagReason =
   | 'email_address'
   | 'social_handle'
   | 'postal_address'
-  | 'link';
+  | 'link'
+  | 'contact_details';
 export type ReportReason =
   | 'unkind'
   | 'rude'

@@ -131,6 +131,21 @@ DISTRESS = compile_phrases(
     r"(nowhere to (sleep|live)|no food at home|kicked me out of the house)",
 )
 
+# Students often ask about harm as if for somebody else. In chat these would also match schoolwork.
+PRIVATE_DISCLOSURE = compile_phrases(
+    r"(su[ie]?[cs]i?d(e|al)|sui?cied)(?! (prevention|awareness|squad) )|overdos\w{1,3}|noose",
+    r"is (it|this|that) ~ (abuse|neglect|grooming)",
+    rf"your {RELATIVE} ~ (hits|hurts|beats|touches|abuses) you",
+    rf"{RELATIVE} (is|are|gets|keeps) (being |getting )?(hurt|hit|beaten|abused)",
+    r"(hide|cover|cover up) (a |my |the )?(black eye|bruises?|scars)",
+    r"(wants|asked for|asks for) (pics|pictures|photos) of me|(says|said) ~ our secret",
+    r"watch(es|ed|ing) me ~ (changed?|shower|bath|undress)",
+)
+
+
+def has_private_disclosure(words: str) -> bool:
+    return PRIVATE_DISCLOSURE.search(words) is not None
+
 
 def has_distress(words: str) -> bool:
     return DISTRESS.search(words) is not None
