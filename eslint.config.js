@@ -19,11 +19,13 @@ const PHONE_ONLY_PACKAGES = [
 ];
 
 const GLOBALS_MISSING_ON_PHONES = [
+  'Buffer',
   'crypto',
   'document',
   'localStorage',
   'location',
   'navigator',
+  'process',
   'sessionStorage',
   'structuredClone',
   'TextDecoder',

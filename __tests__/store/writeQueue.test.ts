@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createErrorResponse } from '../../dev/fakeApi/FakeApi';
+import { createErrorResponse, type FakeApi } from '../../dev/fakeApi/FakeApi';
 import { signOut } from '../../src/store/sessionThunks';
 import {
   selectUnsyncedWriteCount,
@@ -9,6 +9,8 @@ import {
   createTestDevice,
   launchStore,
   signIn,
+  type TestDevice,
+  type TestStore,
 } from '../support/createTestDevice';
 
 const ROUTE = 'POST /careers/{id}/exploration';
@@ -21,7 +23,7 @@ async function setUpSignedInStore() {
   return { device, store, api: device.api };
 }
 
-function queueExplorations(store, careerIds) {
+function queueExplorations(store: TestStore, careerIds: string[]) {
   for (const careerId of careerIds) {
     const occurredAt = new Date().toISOString();
     store.dispatch(
@@ -35,17 +37,17 @@ function queueExplorations(store, careerIds) {
   }
 }
 
-function listSentCareerIds(api) {
+function listSentCareerIds(api: FakeApi) {
   return api
     .findRequests('POST', '/careers')
     .map(request => request.path.split('/')[2]);
 }
 
-function countWrites(store) {
+function countWrites(store: TestStore) {
   return selectUnsyncedWriteCount(store.getState());
 }
 
-async function restartApp(device, store) {
+async function restartApp(device: TestDevice, store: TestStore) {
   await jest.advanceTimersByTimeAsync(0);
   store.stopStore();
   return launchStore(device);

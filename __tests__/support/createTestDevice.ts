@@ -3,10 +3,13 @@ import { createFakeApi } from '../../dev/fakeApi/createFakeApi';
 import { FakeSocket } from '../../dev/fakeApi/FakeSocket';
 import { createProfile } from '../../dev/fakeApi/records';
 import { createMemoryServices } from '../../dev/services/createMemoryServices';
-import { createStore } from '../../src/store/createStore';
+import { type AppStore, createStore } from '../../src/store/createStore';
 import { restoreSession, startSession } from '../../src/store/sessionThunks';
 
-const cleanups = [];
+export type TestDevice = ReturnType<typeof createTestDevice>;
+export type TestStore = Awaited<ReturnType<typeof launchStore>>;
+
+const cleanups: (() => void)[] = [];
 
 afterEach(() => cleanups.splice(0).forEach(runCleanup => runCleanup()));
 
@@ -14,10 +17,10 @@ afterEach(() => cleanups.splice(0).forEach(runCleanup => runCleanup()));
 export function createTestDevice() {
   const services = createMemoryServices();
   const { api, records } = createFakeApi(services.apiBaseUrl);
-  globalThis.fetch = api.fetch;
+  Object.assign(globalThis, { fetch: api.fetch });
   FakeSocket.install();
 
-  function setOnline(isOnline) {
+  function setOnline(isOnline: boolean) {
     api.isReachable = isOnline;
     services.setOnline(isOnline);
   }
@@ -26,7 +29,7 @@ export function createTestDevice() {
 }
 
 /** Starts the store as the app does at launch, without any screen. */
-export async function launchStore({ services }) {
+export async function launchStore({ services }: TestDevice) {
   const store = createStore(services);
   const stopStore = store.startBackgroundWork();
   cleanups.push(stopStore);
@@ -34,7 +37,7 @@ export async function launchStore({ services }) {
   return Object.assign(store, { stopStore });
 }
 
-export async function signIn(store, userId = 'user-a') {
+export async function signIn(store: AppStore, userId = 'user-a') {
   const tokens = {
     accessToken: `access-${userId}`,
     refreshToken: `refresh-${userId}`,

@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import type { Decoration } from '../../src/api/generated/dormApi';
+import type { PetSummary } from '../../src/api/generated/petsApi';
 import { createTestDevice } from './createTestDevice';
 import { renderApp } from './renderApp';
 
@@ -8,7 +10,10 @@ export const REQUIREMENT = {
   target: 10,
 };
 
-function createDecoration(name, overrides) {
+function createDecoration(
+  name: string,
+  overrides: Partial<Decoration>,
+): Decoration {
   return {
     id: name.toLowerCase(),
     name,
@@ -36,7 +41,7 @@ function createDorm() {
   };
 }
 
-export function createPet(overrides = {}) {
+export function createPet(overrides: Partial<PetSummary> = {}): PetSummary {
   return {
     species: 'dragon',
     name: 'Pickle',
@@ -48,7 +53,10 @@ export function createPet(overrides = {}) {
 }
 
 /** Opens the Dorm tab. Writes get a 503, so they stay queued and the screen shows their previews. */
-export async function openDorm({ coins = 20, pet = null } = {}) {
+export async function openDorm({
+  coins = 20,
+  pet = null,
+}: { coins?: number; pet?: PetSummary | null } = {}) {
   const device = createTestDevice();
   device.records.world.stats.coins = coins;
   device.api.addRoute('GET /dorm', { body: createDorm() });

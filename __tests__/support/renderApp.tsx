@@ -1,6 +1,14 @@
 import { act, render } from '@testing-library/react-native';
 import App from '../../App';
-import { createTestDevice } from './createTestDevice';
+import type { RootRoutes } from '../../src/navigation/types';
+import { createTestDevice, type TestDevice } from './createTestDevice';
+
+interface RenderOptions {
+  device?: TestDevice;
+  screen?: keyof RootRoutes;
+  params?: object;
+  isSignedIn?: boolean;
+}
 
 /** Renders the app with `device.records.profile` signed in, on `screen` if one is given. */
 export async function renderApp({
@@ -8,7 +16,7 @@ export async function renderApp({
   screen,
   params,
   isSignedIn = true,
-} = {}) {
+}: RenderOptions = {}) {
   if (isSignedIn) {
     const secret = {
       accessToken: 'access',

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { signInAsNewStudent } from '../support/accounts';
 import { pressButton } from '../support/accountSteps';
 import { callApi } from '../support/api';
@@ -5,7 +6,7 @@ import { openApp, openScreen } from '../support/navigation';
 import { goOffline, goOnline, hangRoute } from '../support/network';
 import { expect, test } from '../support/test';
 
-async function openParamedicProfile(page) {
+async function openParamedicProfile(page: Page) {
   await openScreen(page, 'CareerProfile', { careerId: 'paramedic' });
   await expect(page.getByText('A day in the life')).toBeVisible();
 }

@@ -1,4 +1,9 @@
-import { createStudent, signInAsNewStudent } from '../support/accounts';
+import type { Page } from '@playwright/test';
+import {
+  createStudent,
+  type Session,
+  signInAsNewStudent,
+} from '../support/accounts';
 import { fillFields, pressButton } from '../support/accountSteps';
 import { callApi } from '../support/api';
 import { openScreen } from '../support/navigation';
@@ -8,27 +13,27 @@ import { expect, test } from '../support/test';
 
 const AWKWARD_TEXT = 'Siân, C# & <b>art</b>, 100%';
 
-function saveCv(session, sections, layout = 'classic') {
+function saveCv(session: Session, sections: object[], layout = 'classic') {
   const content = { layout, fullName: 'Siân Price', contact: '', sections };
   return callApi(session, 'PUT', '/cv', { content, baseRevision: 0 });
 }
 
-function createProfile(text) {
+function createProfile(text: string) {
   return { kind: 'profile', text, entries: [] };
 }
 
-async function readSavedProfile(session) {
+async function readSavedProfile(session: Session) {
   return (await callApi(session, 'GET', '/cv')).content.sections[0].text;
 }
 
-async function exportCv(page) {
+async function exportCv(page: Page) {
   await openScreen(page, 'CvWorkshop');
   await page.getByRole('tab', { name: 'Preview' }).click();
   await pressButton(page, 'Export as PDF');
   return readExportedPdf(page);
 }
 
-async function editProfileOffline(page, text) {
+async function editProfileOffline(page: Page, text: string) {
   await openScreen(page, 'CvSection', { kind: 'profile' });
   await expect(page.getByLabel('About you')).toBeVisible();
   await goOffline(page);
@@ -64,7 +69,7 @@ for (const layout of ['classic', 'modern']) {
 
     const pageTexts = await exportCv(page);
 
-    const listPageIndexes = word =>
+    const listPageIndexes = (word: string) =>
       entries.map(({ id }) =>
         pageTexts.findIndex(text => text.includes(`${word} ${id}.`)),
       );

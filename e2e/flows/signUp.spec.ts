@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { DEMO_SCHOOL_CODE, signInAsNewStudent } from '../support/accounts';
 import {
@@ -18,7 +19,7 @@ function createEmail() {
   return `${randomUUID()}@example.com`;
 }
 
-async function askParent(page, parentEmail) {
+async function askParent(page: Page, parentEmail: string) {
   await enterAge(page, 12);
   await pressButton(page, /Ask a parent or carer/);
   await fillFields(page, {

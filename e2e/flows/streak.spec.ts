@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { subDays } from 'date-fns/subDays';
 import { signInAsNewStudent } from '../support/accounts';
 import { pressButton } from '../support/accountSteps';
@@ -8,7 +9,7 @@ import { expect, test } from '../support/test';
 const CAREER_IDS = ['nurse', 'chef', 'pilot', 'vet'];
 
 /** Gives a new student a four-day streak whose last day was `dayCount` days ago. */
-async function signInWithStreak(page, dayCount) {
+async function signInWithStreak(page: Page, dayCount: number) {
   const session = await signInAsNewStudent(page);
   for (const [index, careerId] of CAREER_IDS.entries()) {
     const occurredAt = subDays(new Date(), dayCount + 3 - index);
@@ -22,7 +23,7 @@ async function signInWithStreak(page, dayCount) {
   }
 }
 
-async function exploreCareer(page) {
+async function exploreCareer(page: Page) {
   await openScreen(page, 'CareerProfile', { careerId: 'paramedic' });
   await expect(page.getByText(/\+\d+ XP/)).toBeVisible();
   await pressButton(page, 'Back');

@@ -1,3 +1,4 @@
+import type { SkillsGarden } from '../../src/api/generated/skillsApi';
 import { signInAsDemo, signInAsNewStudent } from '../support/accounts';
 import { pressButton } from '../support/accountSteps';
 import { captureScreen } from '../support/captureScreen';
@@ -14,7 +15,7 @@ test('garden themes', async ({ page }) => {
   await captureScreen(page, 'skills-garden-new');
 
   await page.route('**/api/skills', async route => {
-    const garden = await (await route.fetch()).json();
+    const garden: SkillsGarden = await (await route.fetch()).json();
     garden.skills.forEach((skill, index) => (skill.level = LEVELS[index]));
     await route.fulfill({ json: garden });
   });

@@ -18,7 +18,8 @@ async function checkAccessibility(page: Page, screenName: string) {
 }
 
 async function captureAtSize(page: Page, name: string, sizeName: string) {
-  const { viewport, fontScale } = SCREEN_SIZES[sizeName];
+  const { viewport, fontScale } =
+    SCREEN_SIZES[sizeName as keyof typeof SCREEN_SIZES];
   await page.setViewportSize(viewport);
   await page.evaluate(setFontScale, fontScale);
   await page.waitForTimeout(RESIZE_MS);

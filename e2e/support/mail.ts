@@ -19,5 +19,6 @@ export async function waitForMail(recipient: string, messageCount = 1) {
     .poll(() => readMail(recipient).length, `mail to ${recipient}`)
     .toBeGreaterThanOrEqual(messageCount);
   const text = readMail(recipient)[messageCount - 1];
-  return { text, links: text.match(/https?:\/\/\S+/g) ?? [] };
+  const links: string[] = text.match(/https?:\/\/\S+/g) ?? [];
+  return { text, links };
 }

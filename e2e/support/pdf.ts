@@ -4,7 +4,7 @@ import { readServiceCalls } from './serviceCalls';
 
 /** Prints the HTML that the app last gave to its PDF service, and returns each page's text. */
 export async function readExportedPdf(page: Page) {
-  const { html } = (await readServiceCalls(page, 'pdf.createPdf')).at(-1);
+  const [{ html }] = (await readServiceCalls(page, 'pdf.createPdf')).slice(-1);
   const printPage = await page.context().newPage();
   await printPage.setContent(html);
   const pdf = await getDocumentProxy(

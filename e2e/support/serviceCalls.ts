@@ -8,7 +8,12 @@ declare global {
 }
 
 /** Returns the argument of each call of `name`, such as `push.schedule`, since launch. */
-export async function readServiceCalls(page: Page, name: string) {
+export async function readServiceCalls<Argument = Record<string, string>>(
+  page: Page,
+  name: string,
+) {
   const calls = await page.evaluate(() => window.serviceCalls);
-  return calls.filter(call => call.name === name).map(call => call.argument);
+  return calls
+    .filter(call => call.name === name)
+    .map(call => call.argument as Argument);
 }

@@ -13,10 +13,10 @@ export function setFontScale(fontScale: number) {
 
   // react-native-web does not pass these two props to the DOM.
   function getMaxFontScale(element: Element) {
-    const key = Object.keys(element).find(name =>
+    const ownFiber = Object.entries(element).find(([name]) =>
       name.startsWith('__reactFiber'),
-    );
-    for (let fiber = element[key]; fiber; fiber = fiber.return) {
+    )?.[1];
+    for (let fiber = ownFiber; fiber; fiber = fiber.return) {
       const props = fiber.memoizedProps;
       if (props?.allowFontScaling === false) {
         return 1;

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
 import { Provider } from 'react-redux';
 import { CareerApprenticeships } from '../../../src/components/apprenticeships/CareerApprenticeships';
 import { CareerMatchChip } from '../../../src/components/matching/CareerMatchChip';
@@ -22,7 +23,7 @@ const STANDARD = {
 };
 
 /** Renders `element` with `route` answered by `body`, and waits for the response. */
-async function renderPart(element, route, body) {
+async function renderPart(element: ReactElement, route: string, body: object) {
   const device = createTestDevice();
   device.api.addRoute(route, { body });
   const store = await launchStore(device);

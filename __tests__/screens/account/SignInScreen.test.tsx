@@ -12,7 +12,7 @@ async function fillSignInForm() {
   return device;
 }
 
-async function pressButton(name) {
+async function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
@@ -47,7 +47,8 @@ test('sign-in sends the device details', async () => {
   await pressButton('Sign in');
 
   await screen.findByText('Level 1');
-  expect(api.findRequests('POST', '/auth/login')[0].body.device.model).toBe(
+  expect(api.findRequests('POST', '/auth/login')[0].body).toHaveProperty(
+    'device.model',
     'Test phone',
   );
 });

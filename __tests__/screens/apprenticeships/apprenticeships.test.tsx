@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createCareer } from '../../../dev/fakeApi/records';
 import { READING_TIME_MS } from '../../../src/hooks/useReadingTimer';
+import type { RootRoutes } from '../../../src/navigation/types';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
 
@@ -38,7 +39,7 @@ const APPLICATION = {
   notes: '',
 };
 
-function openScreen(name, params) {
+function openScreen(name: keyof RootRoutes, params?: object) {
   const device = createTestDevice();
   device.api.addRoute('GET /apprenticeships', {
     body: { items: [WELDER, SOLICITOR], totalCount: 2 },
@@ -55,7 +56,7 @@ function openScreen(name, params) {
   return renderApp({ device, screen: name, params });
 }
 
-async function pressControl(name, role = 'button') {
+async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 

@@ -1,5 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/fakeApi/FakeApi';
+import type {
+  ArcadeProgress,
+  PaidArcadePlay,
+} from '../../../src/api/generated/arcadeApi';
 import * as meterBoardModule from '../../../src/components/arcade/sixty-second-ceo/MeterBoard';
 import { TIME_LIMIT_MS } from '../../../src/games/sixty-second-ceo/rules';
 import { setAppState } from '../../support/appState';
@@ -17,11 +21,11 @@ const TIMEOUT_SUMMARY = 'Time ran out before your first decision.';
 
 function createArcadeDevice({ xp = 5 } = {}) {
   const device = createTestDevice();
-  let progress = EMPTY_PROGRESS;
+  let progress: ArcadeProgress = EMPTY_PROGRESS;
   device.api.addRoute('GET /arcade/content', { body: content });
   device.api.addRoute('GET /arcade/progress', () => ({ body: progress }));
   device.api.addRoute('POST /arcade/plays', ({ body }) => {
-    progress = { ...progress, latestPlay: { ...body, xp } };
+    progress = { ...progress, latestPlay: { ...(body as PaidArcadePlay), xp } };
     return { body: { reward: null, progress } };
   });
   return device;
@@ -35,7 +39,7 @@ function openCeoGame(device = createArcadeDevice()) {
   });
 }
 
-async function pressButton(name) {
+async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
@@ -44,7 +48,7 @@ async function pressPlay() {
   await screen.findByText('Swipe to decide');
 }
 
-function advanceTime(durationMs) {
+function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 

@@ -6,6 +6,7 @@ import {
   recordPitch,
 } from '../../../src/games/business/pitch';
 import type { Business } from '../../../src/games/business/types';
+import type { RootRoutes } from '../../../src/navigation/types';
 import {
   createBrandedBusiness,
   createTradingBusiness,
@@ -15,12 +16,13 @@ import { renderApp } from '../../support/renderApp';
 
 const tradingBusiness = createTradingBusiness(3);
 
-async function openScreen(screenName: string, current: Business) {
+async function openScreen(screenName: keyof RootRoutes, current: Business) {
   const device = createTestDevice();
   let document = { content: { current, past: [] }, revision: 1 };
   device.api.addRoute('GET /business', () => ({ body: document }));
   device.api.addRoute('PUT /business', ({ body }) => {
-    document = { content: body.content, revision: document.revision + 1 };
+    const { content } = body as typeof document;
+    document = { content, revision: document.revision + 1 };
     return { body: { ...document, reward: null } };
   });
   await renderApp({ device, screen: screenName });

@@ -23,7 +23,7 @@ async function openProfile(overrides = {}) {
   return app;
 }
 
-function advanceTime(durationMs) {
+function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 

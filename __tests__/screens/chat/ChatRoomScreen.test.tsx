@@ -6,6 +6,10 @@ import {
 import { createErrorResponse } from '../../../dev/fakeApi/FakeApi';
 import { FakeSocket } from '../../../dev/fakeApi/FakeSocket';
 import { createProfile } from '../../../dev/fakeApi/records';
+import type {
+  ChatMessageView,
+  ChatRoomView,
+} from '../../../src/api/generated/chatApi';
 import * as messageListModule from '../../../src/components/chat/MessageList';
 import { setAppState } from '../../support/appState';
 import { createTestDevice } from '../../support/createTestDevice';
@@ -13,11 +17,14 @@ import { renderApp } from '../../support/renderApp';
 
 const MESSAGES_PATH = '/chat/rooms/school/messages';
 
-function createHistory(...items) {
+function createHistory(...items: ChatMessageView[]) {
   return { body: { items, hasEarlier: false } };
 }
 
-function createSentResponse(overrides, showsHelpLines = false) {
+function createSentResponse(
+  overrides: Partial<ChatMessageView>,
+  showsHelpLines = false,
+) {
   const message = createChatMessage({
     id: 9,
     author: createProfile(),
@@ -40,14 +47,14 @@ async function openRoom(overview = {}) {
   return device;
 }
 
-async function sendText(text) {
+async function sendText(text: string) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
   await act(async () =>
     fireEvent.press(screen.getByRole('button', { name: 'Send' })),
   );
 }
 
-function emitEvent(event) {
+function emitEvent(event: object) {
   return act(async () => FakeSocket.getLatest().emitEvent(event));
 }
 
@@ -147,7 +154,7 @@ test('a message that arrives during the catch-up request is kept', async () => {
 
 test('a room that staff close says so', async () => {
   const { api } = await openRoom();
-  const rooms = [
+  const rooms: ChatRoomView[] = [
     { ...createChatOverview().rooms[0], status: 'closed_by_staff' },
   ];
   api.addRoute('GET /chat/rooms', { body: createChatOverview({ rooms }) });

@@ -23,7 +23,7 @@ async function openCourse(overrides = {}, choiceCount = 0) {
   return device;
 }
 
-function bookDate(day, month, year) {
+function bookDate(day: string, month: string, year: string) {
   fireEvent.press(screen.getByText('Add a date'));
   fireEvent.changeText(screen.getByLabelText('Day'), day);
   fireEvent.changeText(screen.getByLabelText('Month'), month);

@@ -1,10 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/fakeApi/FakeApi';
+import type { CourseSummary } from '../../../src/api/generated/coursesApi';
 import { createCourse } from '../../support/courseRecords';
-import { createTestDevice } from '../../support/createTestDevice';
+import {
+  createTestDevice,
+  type TestDevice,
+} from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
 
-function createSearchDevice(items, studentPoints = null) {
+function createSearchDevice(
+  items: CourseSummary[],
+  studentPoints: number | null = null,
+) {
   const device = createTestDevice();
   device.api.addRoute('GET /courses', {
     body: { items, totalCount: items.length, studentPoints },
@@ -12,7 +19,7 @@ function createSearchDevice(items, studentPoints = null) {
   return device;
 }
 
-function openSearch(device, filters = {}) {
+function openSearch(device: TestDevice, filters = {}) {
   return renderApp({
     device,
     screen: 'CourseSearch',

@@ -3,7 +3,7 @@ import { createTestDevice } from '../../support/createTestDevice';
 import { REQUIREMENT } from '../../support/dormRecords';
 import { renderApp } from '../../support/renderApp';
 
-function createOption(value, name, overrides = {}) {
+function createOption(value: string, name: string, overrides = {}) {
   return {
     category: 'top',
     value,
@@ -38,7 +38,10 @@ test('saving sends the chosen option', async () => {
   fireEvent.press(screen.getByLabelText('Save my look'));
 
   await waitFor(() =>
-    expect(api.findRequests('PUT', '/avatar-studio')[0].body.top).toBe('bun'),
+    expect(api.findRequests('PUT', '/avatar-studio')[0].body).toHaveProperty(
+      'top',
+      'bun',
+    ),
   );
 });
 

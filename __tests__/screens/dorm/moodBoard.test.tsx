@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
 
-async function openBoard(noteCount) {
+async function openBoard(noteCount: number) {
   const device = createTestDevice();
   device.records.pins = Array.from({ length: noteCount }, (_, index) => ({
     id: `pin-${index}`,
@@ -35,7 +35,7 @@ test('closing the note sheet keeps the typed text', async () => {
   fireEvent.press(screen.getByLabelText('Add a note'));
   fireEvent.changeText(screen.getByLabelText('Your note'), 'Learn to weld');
 
-  fireEvent.press(screen.getAllByLabelText('Close').at(-1));
+  fireEvent.press(screen.getAllByLabelText('Close').at(-1)!);
   fireEvent.press(screen.getByLabelText('Add a note'));
 
   expect(await screen.findByDisplayValue('Learn to weld')).toBeOnTheScreen();

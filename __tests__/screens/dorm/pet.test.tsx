@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPet, openDorm } from '../../support/dormRecords';
 
-async function submitAdoption(name) {
+async function submitAdoption(name: string) {
   fireEvent.press(screen.getByText('Adopt a pet'));
   fireEvent.changeText(await screen.findByLabelText("Pet's name"), name);
   fireEvent.press(screen.getByLabelText('Adopt this dragon'));

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/fakeApi/FakeApi';
 import { openDorm } from '../../support/dormRecords';
 
-function pressInOrder(...labels) {
+function pressInOrder(...labels: (string | RegExp)[]) {
   labels.forEach(label => fireEvent.press(screen.getByLabelText(label)));
 }
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import type { GuideConversation } from '../../../src/api/generated/guideApi';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
 
-function openGuide(overrides) {
+function openGuide(overrides: Partial<GuideConversation>) {
   const device = createTestDevice();
   const body = {
     items: [],

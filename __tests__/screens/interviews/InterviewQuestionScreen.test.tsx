@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { InterviewAttemptDetail } from '../../../src/api/generated/interviewsApi';
 import {
   createAttempt,
   createInterviewDevice,
@@ -78,7 +79,7 @@ describe('InterviewQuestionScreen', () => {
   it('shows the feedback that the server returns', async () => {
     const device = await openQuestion('competency');
     device.api.addRoute('POST /interview-attempts', ({ body }) => {
-      const attempt = createAttempt(body);
+      const attempt = createAttempt(body as Partial<InterviewAttemptDetail>);
       device.api.addRoute('GET /interview-attempts', {
         body: { items: [attempt], totalCount: 1, practisedPrompts: [] },
       });

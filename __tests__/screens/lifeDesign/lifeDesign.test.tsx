@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/fakeApi/FakeApi';
+import type { SavedLetter } from '../../../src/api/generated/lifeDesignApi';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
 
@@ -31,7 +32,7 @@ const LETTER = {
   createdAt: '2027-01-13T10:00:00Z',
 };
 
-function openLifeDesign(initialLetters = []) {
+function openLifeDesign(initialLetters: SavedLetter[] = []) {
   const device = createTestDevice();
   let items = initialLetters;
   device.api.addRoute('GET /life-design/questions', {
@@ -51,7 +52,7 @@ function openLifeDesign(initialLetters = []) {
   return renderApp({ device, screen: 'LifeDesign' });
 }
 
-async function pressControl(name, role = 'button') {
+async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 

@@ -26,7 +26,7 @@ const RESULT = {
   interestByCareerId: { paramedic: 'social' },
 };
 
-function openMatching(initialResult = null) {
+function openMatching(initialResult: object | null = null) {
   const device = createTestDevice();
   let result = initialResult;
   device.api.addRoute('GET /interest-quiz', { body: { cards: CARDS } });
@@ -38,7 +38,7 @@ function openMatching(initialResult = null) {
   return renderApp({ device, screen: 'CareerMatching' });
 }
 
-async function pressButton(name) {
+async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 

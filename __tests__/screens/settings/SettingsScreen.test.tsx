@@ -1,5 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createErrorResponse } from '../../../dev/fakeApi/FakeApi';
+import {
+  createErrorResponse,
+  type FakeResponse,
+} from '../../../dev/fakeApi/FakeApi';
 import { createProfile } from '../../../dev/fakeApi/records';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
@@ -10,7 +13,7 @@ async function openSettings(device = createTestDevice()) {
   return device;
 }
 
-async function submitDeletion(response) {
+async function submitDeletion(response: FakeResponse) {
   const device = createTestDevice();
   device.api.addRoute('POST /account/deletion', response);
   await renderApp({ device, screen: 'DeleteAccount' });
@@ -82,7 +85,7 @@ test('staff get the school chat switch and no game settings', async () => {
     name: 'Harbour Academy',
     code: 'AB3K9X',
     regionCode: 'wales',
-  };
+  } as const;
   device.records.profile = createProfile({
     role: 'teacher',
     houseId: null,

@@ -6,7 +6,7 @@ import { createStudio } from '../../support/courseRecords';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
 
-async function openStudio(motivation, studies = '') {
+async function openStudio(motivation: string, studies = '') {
   const device = createTestDevice();
   device.api.addRoute('GET /statement/studio', { body: createStudio() });
   device.api.addRoute('GET /statement', {

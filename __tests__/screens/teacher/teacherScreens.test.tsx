@@ -5,6 +5,7 @@ import type {
   ClassDetail,
   StudentProgress,
 } from '../../../src/api/generated/classesApi';
+import type { RootRoutes } from '../../../src/navigation/types';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
 
@@ -22,7 +23,7 @@ function createStudent(name: string, activityCount: number): StudentProgress {
   };
 }
 
-function renderTeacherScreen(screenName: string) {
+function renderTeacherScreen(screenName: keyof RootRoutes) {
   const detail: ClassDetail = {
     id: 'class-a',
     name: '9 Oak',

@@ -1,22 +1,38 @@
 import '../../../src/i18n';
+import type { CvContent, CvSection } from '../../../src/api/generated/cvApi';
+import type { ScoredGrade } from '../../../src/api/generated/gradesApi';
+import type { PassportStamp } from '../../../src/api/generated/passportApi';
 import { findSection } from '../../../src/utils/cv/cvSections';
 import { fillCv } from '../../../src/utils/cv/fillCv';
 
 const LIMITS = { maxLineLength: 120, maxTextLength: 1000, maxEntryCount: 12 };
-const EMPTY_CV = { layout: 'classic', fullName: '', contact: '', sections: [] };
-const GRADES = [
-  { subject: 'Biology', qualificationName: 'A level', grade: 'A' },
+const EMPTY_CV: CvContent = {
+  layout: 'classic',
+  fullName: '',
+  contact: '',
+  sections: [],
+};
+const GRADES: ScoredGrade[] = [
+  {
+    subject: 'Biology',
+    qualificationId: 'a-level',
+    qualificationName: 'A level',
+    grade: 'A',
+    points: 48,
+    isReplaced: false,
+  },
 ];
 const NO_SOURCES = { grades: [], stamps: [], placements: [] };
-const CLUB = {
+const CLUB: PassportStamp = {
   id: 'club',
   skill: 'teamwork',
   title: 'Chess club',
   note: '',
+  occurredOn: '2027-01-13',
   category: 'club',
   isSimulation: false,
 };
-const SIMULATION = {
+const SIMULATION: PassportStamp = {
   ...CLUB,
   id: 'simulation',
   title: 'An employer',
@@ -49,7 +65,7 @@ test('a placement brings its dates and notes', () => {
     dayCount: 5,
     skill: 'empathy',
     reflection: 'Cleaned the kennels',
-  };
+  } as const;
 
   const cv = fillCv(
     EMPTY_CV,
@@ -68,7 +84,9 @@ test('a placement brings its dates and notes', () => {
 });
 
 test('what the student wrote is kept', () => {
-  const sections = [{ kind: 'interests', text: 'Reading', entries: [] }];
+  const sections: CvSection[] = [
+    { kind: 'interests', text: 'Reading', entries: [] },
+  ];
 
   const cv = fillCv(
     { ...EMPTY_CV, sections },
