@@ -7,7 +7,7 @@ from app.core.database import DatabaseSession
 from app.core.pagination import Page
 from app.core.routing import TransactionRoute
 from app.open_days import service
-from app.open_days.schemas import BookingCreate, BookingSaved, OpenDayBooking, OpenDayEvent
+from app.open_days.schemas import BookingCreate, OpenDayBooking, OpenDayEvent, SavedBooking
 from app.progression.schemas import WriteResponse
 from app.users.dependencies import CurrentStudent, CurrentUser
 from app.writes.dependencies import QueuedWrite
@@ -30,7 +30,7 @@ def list_bookings(user: CurrentStudent, session: DatabaseSession, now: Now) -> P
 
 
 @router.post("/bookings")
-def book_open_day(body: BookingCreate, write: QueuedWrite) -> BookingSaved:
+def book_open_day(body: BookingCreate, write: QueuedWrite) -> SavedBooking:
     return write.respond(service.book_open_day(write.session, write.user, body, write.occurred_at))
 
 

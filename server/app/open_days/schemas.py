@@ -35,5 +35,5 @@ class BookingCreate(RequestModel):
     day: date
 
 
-class BookingSaved(WriteResponse):
+class SavedBooking(WriteResponse):
     booking: OpenDayBooking

@@ -10,7 +10,7 @@ from app.core.errors import ConflictError, InvalidFieldError
 from app.courses.snapshot import CatalogueSnapshot, get_snapshot
 from app.open_days.calendar import build_calendar_entry, compute_reminder_time
 from app.open_days.models import Booking, OpenDay
-from app.open_days.schemas import BookingCreate, BookingSaved, OpenDayBooking, OpenDayEvent
+from app.open_days.schemas import BookingCreate, OpenDayBooking, OpenDayEvent, SavedBooking
 from app.progression.rules import ActivityKind
 from app.progression.service import record_activity
 from app.users.models import User
@@ -69,7 +69,7 @@ def list_bookings(session: Session, user_id: UUID, now: datetime) -> list[OpenDa
 
 def book_open_day(
     session: Session, user: User, request: BookingCreate, occurred_at: datetime
-) -> BookingSaved:
+) -> SavedBooking:
     course = get_snapshot(session).get_listing(request.course_id)
     today = to_uk_date(occurred_at)
     if not today <= request.day <= today + MAX_NOTICE:
@@ -88,7 +88,7 @@ def book_open_day(
     reward = record_activity(
         session, user, ActivityKind.OPEN_DAY_BOOKED, course.id, course.provider_name, occurred_at
     )
-    return BookingSaved(booking=describe_bookings(session, [booking])[0], reward=reward)
+    return SavedBooking(booking=describe_bookings(session, [booking])[0], reward=reward)
 
 
 def cancel_booking(session: Session, user: User, booking_id: UUID) -> None:

@@ -6,7 +6,7 @@ from app.core.documents import Document, DocumentSave
 from app.core.routing import TransactionRoute
 from app.progression.schemas import WriteResponse
 from app.statements import service
-from app.statements.schemas import StatementAnswers, StatementSaved, StatementStudio
+from app.statements.schemas import SavedStatement, StatementAnswers, StatementStudio
 from app.users.dependencies import CurrentStudent
 from app.writes.dependencies import QueuedWrite
 
@@ -19,9 +19,9 @@ def get_statement(user: CurrentStudent, session: DatabaseSession) -> Document[St
 
 
 @router.put("")
-def save_statement(body: DocumentSave[StatementAnswers], write: QueuedWrite) -> StatementSaved:
+def save_statement(body: DocumentSave[StatementAnswers], write: QueuedWrite) -> SavedStatement:
     revision = service.save_statement(write.session, write.user, body, write.occurred_at)
-    return write.respond(StatementSaved(content=body.content, revision=revision))
+    return write.respond(SavedStatement(content=body.content, revision=revision))
 
 
 @router.get("/studio")

@@ -12,7 +12,7 @@ class StatementAnswers(RequestModel):
     experience: str
 
 
-class StatementSaved(Document[StatementAnswers], WriteResponse):
+class SavedStatement(Document[StatementAnswers], WriteResponse):
     pass
 
 

@@ -57,7 +57,7 @@ export type ListBookingsApiResponse =
   /** status 200 Successful Response */ PageOpenDayBooking;
 export type ListBookingsApiArg = void;
 export type BookOpenDayApiResponse =
-  /** status 200 Successful Response */ BookingSaved;
+  /** status 200 Successful Response */ SavedBooking;
 export type BookOpenDayApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
@@ -146,7 +146,7 @@ export type Reward = {
   badges: BadgeSummary[];
   stats: PlayerStats;
 };
-export type BookingSaved = {
+export type SavedBooking = {
   reward: Reward | null;
   booking: OpenDayBooking;
 };

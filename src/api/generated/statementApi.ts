@@ -86,7 +86,7 @@ export type GetStatementApiResponse =
   /** status 200 Successful Response */ DocumentStatementAnswers;
 export type GetStatementApiArg = void;
 export type SaveStatementApiResponse =
-  /** status 200 Successful Response */ StatementSaved;
+  /** status 200 Successful Response */ SavedStatement;
 export type SaveStatementApiArg = {
   'Idempotency-Key': string;
   'Occurred-At': string;
@@ -176,7 +176,7 @@ export type Reward = {
   badges: BadgeSummary[];
   stats: PlayerStats;
 };
-export type StatementSaved = {
+export type SavedStatement = {
   reward: Reward | null;
   content: StatementAnswers;
   revision: number;

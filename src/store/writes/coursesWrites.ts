@@ -4,7 +4,7 @@ import {
 } from '../../api/generated/choicesApi';
 import { coursesApi, type CourseSummary } from '../../api/generated/coursesApi';
 import {
-  type BookingSaved,
+  type SavedBooking,
   type OpenDayBooking,
   openDaysApi,
 } from '../../api/generated/openDaysApi';
@@ -116,7 +116,7 @@ export const bookOpenDayWrite: WriteDefinition<
   WriteArgument<typeof openDaysApi.endpoints.bookOpenDay> & {
     preview: BookingPreview;
   },
-  BookingSaved
+  SavedBooking
 > = {
   endpointName: openDaysApi.endpoints.bookOpenDay.name,
   getPatches: ({ body, preview }, result) =>
