@@ -3,15 +3,19 @@ import { Provider } from 'react-redux';
 import { FormTextField } from '../../src/components/forms/FormTextField';
 import { useDraftForm } from '../../src/hooks/useDraftForm';
 import '../../src/i18n';
-import { createTestDevice, launchStore } from '../support/createTestDevice';
+import {
+  createTestDevice,
+  launchStore,
+  type TestStore,
+} from '../support/createTestDevice';
 
-function GoalForm({ onRender }) {
+function GoalForm({ onRender }: { onRender: () => void }) {
   const { form } = useDraftForm('goal', { text: '' });
   onRender();
   return <FormTextField control={form.control} name="text" label="Goal" />;
 }
 
-function renderForm(store, onRender = () => {}) {
+function renderForm(store: TestStore, onRender = () => {}) {
   return render(
     <Provider store={store}>
       <GoalForm onRender={onRender} />

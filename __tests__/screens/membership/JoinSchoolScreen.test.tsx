@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
 
-function openSchool(overrides) {
+function openSchool(overrides: object) {
   const device = createTestDevice();
   const school = {
     name: 'Harbourside Academy',

@@ -26,7 +26,7 @@ function openPassport() {
   return renderApp({ device, screen: 'CareerPassport' });
 }
 
-async function pressControl(name, role = 'button') {
+async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 

@@ -4,9 +4,9 @@ import {
 } from '../../api/generated/choicesApi';
 import { coursesApi, type CourseSummary } from '../../api/generated/coursesApi';
 import {
-  type SavedBooking,
   type OpenDayBooking,
   openDaysApi,
+  type SavedBooking,
 } from '../../api/generated/openDaysApi';
 import { findFreeSlot } from '../../utils/courses/choiceSlots';
 import { patchQuery, type QueryPatch } from '../writeQueue/queryPatch';
