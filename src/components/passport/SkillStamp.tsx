@@ -72,7 +72,11 @@ export function SkillStamp({
             </ThemedText>
           )}
         </Row>
-        <ThemedText variant="captionStrong" color={inkColor}>
+        <ThemedText
+          variant="captionStrong"
+          maxFontSizeMultiplier={1.4}
+          color={inkColor}
+        >
           {name}
         </ThemedText>
       </View>

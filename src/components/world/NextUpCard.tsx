@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { NextUp } from '../../api/generated/worldApi';
+import { useContentLayout } from '../../hooks/useContentLayout';
 import { useLoopProgress } from '../../hooks/useLoopProgress';
 import { createTargetAction } from '../../navigation/navigationTarget';
 import { applyOpacity, colors, radii, spacing } from '../../theme/tokens';
@@ -17,6 +18,7 @@ const PULSE_DURATION_MS = 1100;
 export function NextUpCard({ nextUp }: { nextUp: NextUp }): ReactElement {
   const { t } = useTranslation('world');
   const navigation = useNavigation();
+  const { isNarrow } = useContentLayout();
   const progress = useLoopProgress(PULSE_DURATION_MS);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: progress.value }));
 
@@ -24,7 +26,7 @@ export function NextUpCard({ nextUp }: { nextUp: NextUp }): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <ArtTile name={nextUp.art} size={48} />
+      {!isNarrow && <ArtTile name={nextUp.art} size={48} />}
       <View style={styles.text}>
         <ThemedText
           variant="caption"

@@ -15,8 +15,6 @@ import { useContentLayout } from '../../hooks/useContentLayout';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import type { ScreenProps } from '../../navigation/types';
 
-const MIN_WIDTH_FOR_ART = 340;
-
 export function ChatRoomScreen({
   navigation,
   route,
@@ -24,7 +22,7 @@ export function ChatRoomScreen({
   const { t } = useTranslation('chat');
   const { roomId } = route.params;
   const { title, description, art, gradient } = useRoomAppearance(roomId);
-  const hasRoomForArt = useContentLayout().contentWidth >= MIN_WIDTH_FOR_ART;
+  const { isNarrow } = useContentLayout();
   const query = useLiveQuery(chatApi.endpoints.getChatOverview, undefined);
 
   function renderRoom(overview: ChatOverview): ReactElement {
@@ -50,7 +48,7 @@ export function ChatRoomScreen({
 
   const heading = (
     <Row>
-      {hasRoomForArt && <Art name={art} size={36} />}
+      {!isNarrow && <Art name={art} size={36} />}
       <View style={styles.title}>
         <ThemedText
           role="heading"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/common/RowCard';
+import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { IslandMap } from '../../components/world/IslandMap';
 import { NextUpCard } from '../../components/world/NextUpCard';
@@ -15,16 +16,21 @@ export function WorldMapScreen(): ReactElement {
   const hasFailed = !world && (isOffline || error !== undefined);
   useAnnouncement(hasFailed ? t('unavailable.title') : undefined);
 
-  const footer = hasFailed ? (
-    <RowCard
-      art="satellite_antenna"
-      title={t('unavailable.title')}
-      subtitle={t('unavailable.hint')}
-      onPress={refetch}
-    />
-  ) : (
-    world?.nextUp && <NextUpCard nextUp={world.nextUp} />
-  );
+  function renderFooter(): ReactElement | null {
+    if (world) {
+      return world.nextUp && <NextUpCard nextUp={world.nextUp} />;
+    }
+    return hasFailed ? (
+      <RowCard
+        art="satellite_antenna"
+        title={t('unavailable.title')}
+        subtitle={t('unavailable.hint')}
+        onPress={refetch}
+      />
+    ) : (
+      <Skeleton blockHeights={[72]} />
+    );
+  }
 
   return (
     <Screen
@@ -32,7 +38,7 @@ export function WorldMapScreen(): ReactElement {
       leading="none"
       isScrollable={false}
       headerCenter={<PlayerSummary stats={world?.stats} />}
-      footer={footer}
+      footer={renderFooter()}
     >
       <IslandMap questCounts={world?.questCounts ?? {}} />
     </Screen>
