@@ -88,6 +88,7 @@ test.describe('on a device in Tokyo', () => {
 test('a question at a booth is kept as private', async ({ page }) => {
   await signInAsNewStudent(page);
   await openScreen(page, 'EmployerFair');
+  await page.getByRole('radio', { name: 'Media' }).click();
   await pressButton(page, /Aardman/);
   await pressButton(page, 'Ask a question');
   await fillFields(page, {
