@@ -32,31 +32,6 @@ export async function captureSection(page: Page, text: string, name: string) {
   await captureScreen(page, name);
 }
 
-/** Captures the loading, error and offline states of a screen whose read of `path` is not cached. */
-export async function captureQueryStates(
-  page: Page,
-  screen: string,
-  path: string,
-  namePrefix: string,
-) {
-  const releaseRoute = await hangRoute(page, path);
-  await openScreen(page, screen);
-  await page.getByLabel('Loading').last().waitFor();
-  await captureScreen(page, `${namePrefix}-loading`);
-  await releaseRoute();
-
-  await failRoute(page, path);
-  await openScreen(page, screen);
-  await captureSection(page, "That didn't load", `${namePrefix}-error`);
-
-  await goOffline(page);
-  await captureSection(
-    page,
-    'This needs a connection',
-    `${namePrefix}-offline`,
-  );
-}
-
 async function captureStates(page: Page, states: ScreenStates) {
   const { name, screen, params, path, signIn = signInAsNewStudent } = states;
   const { open = () => openScreen(page, screen, params) } = states;
