@@ -61,7 +61,7 @@ export async function admitNotKnowing(page: Page, questionCount: number) {
 /** Plays `month` with the settings on screen, declining its event if it has one. */
 export async function playMonth(page: Page, month: number) {
   await pressButton(page, `Plan month ${month}`);
-  await expect(page.getByText('Customers expected')).toBeVisible();
+  await expect(page.getByText('You can serve', { exact: true })).toBeVisible();
   if (await page.getByText('Needs your decision').isVisible()) {
     await page.getByRole('radio').last().click();
   }

@@ -11,7 +11,8 @@ interface PdfDocument {
 }
 
 interface PdfExport {
-  exportPdf: (pdfDocument: PdfDocument) => Promise<void>;
+  /** Resolves to false if the export failed. */
+  exportPdf: (pdfDocument: PdfDocument) => Promise<boolean>;
   isExporting: boolean;
 }
 
@@ -26,13 +27,15 @@ export function usePdfExport(): PdfExport {
     title,
     fileName,
     html,
-  }: PdfDocument): Promise<void> {
+  }: PdfDocument): Promise<boolean> {
     setIsExporting(true);
     try {
       const uri = await pdf.createPdf({ html, fileName });
       await share.shareFile({ title, uri, mimeType: 'application/pdf' });
+      return true;
     } catch {
       showToast('error', t('errors.pdf'));
+      return false;
     } finally {
       setIsExporting(false);
     }

@@ -16,3 +16,15 @@ export const brandPalettes: Record<
 };
 
 export const shareholderColors = [colors.orange, colors.blue, colors.pink];
+
+export const streetPalette = {
+  pavement: '#5A5490',
+  kerb: '#7C76BD',
+  skyline: '#1E1B4B',
+  sky: {
+    winter: ['#3A6EA5', '#4B3F9E'],
+    spring: ['#1777BD', '#2A8C86'],
+    summer: ['#1474BB', '#C2700F'],
+    autumn: ['#7A3F8F', '#B9551A'],
+  },
+} as const;

@@ -35,7 +35,7 @@ async function pressButton(name: string) {
 describe('MonthPlanScreen', () => {
   it('updates the forecast when the price changes', async () => {
     await openScreen('MonthPlan', tradingBusiness);
-    const forecast = (await screen.findByText(/^\d+ to \d+$/)).props.children;
+    const forecast = (await screen.findByText(/^\d+–\d+$/)).props.children;
     await pressButton('Increase Price');
 
     expect(screen.queryByText(forecast)).toBeNull();
@@ -110,7 +110,7 @@ describe('InvestorOffersScreen', () => {
     await openScreen('InvestorOffers', recordPitch(business, responses));
     await pressButton('Carry on without a deal');
 
-    expect(await screen.findByText('Customers expected')).toBeOnTheScreen();
+    expect(await screen.findByText('You can serve')).toBeOnTheScreen();
   });
 });
 

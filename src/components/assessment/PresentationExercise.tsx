@@ -1,3 +1,4 @@
+import { FinishAnswerButton } from '../interviews/FinishAnswerButton';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { roomPalettes } from '../../theme/interviewPalette';
@@ -16,6 +17,7 @@ type Phase = 'slides' | 'talk' | 'question';
 export function PresentationExercise({
   scenario,
   submission,
+  replyDraft,
   maxReplyLength,
   finishLabel,
   onChange,
@@ -23,7 +25,7 @@ export function PresentationExercise({
 }: ExerciseProps): ReactElement {
   const { t } = useTranslation('interviews');
   const [phase, setPhase] = useState<Phase>(
-    submission.reply === '' ? 'slides' : 'question',
+    replyDraft.getValue() === '' ? 'slides' : 'question',
   );
   const { backdrop } = roomPalettes.strengths;
   const survey = scenario.chart && <SurveyCard chart={scenario.chart} />;
@@ -54,9 +56,9 @@ export function PresentationExercise({
         title={t('presentation.questionTitle')}
         backdrop={backdrop}
         footer={
-          <Button
+          <FinishAnswerButton
             label={finishLabel}
-            isDisabled={submission.reply.trim() === ''}
+            draft={replyDraft}
             onPress={onFinish}
           />
         }
@@ -69,9 +71,8 @@ export function PresentationExercise({
         <AnswerField
           label={t('presentation.replyLabel')}
           placeholder={t('presentation.replyPlaceholder')}
-          text={submission.reply}
+          draft={replyDraft}
           maxLength={maxReplyLength}
-          onChangeText={reply => onChange({ ...submission, reply })}
         />
         {survey}
       </Screen>

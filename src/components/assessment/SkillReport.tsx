@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,6 +19,7 @@ export function SkillReport({
   const { t } = useTranslation(['interviews', 'common']);
   const strongest = report.skills[0];
   const weakest = report.skills[report.skills.length - 1];
+  useAnnouncement(t('report.score', { score: report.score }));
 
   return (
     <>

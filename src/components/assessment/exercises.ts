@@ -1,3 +1,4 @@
+import type { DraftHandle } from '../../hooks/useDraftHandle';
 import type {
   AssessmentScenario,
   ExerciseKind,
@@ -10,6 +11,7 @@ import type { InterviewFormatId } from '../../api/generated/interviewsApi';
 export interface ExerciseProps {
   scenario: AssessmentScenario;
   submission: ExerciseSubmission;
+  replyDraft: DraftHandle<string>;
   maxReplyLength: number;
   finishLabel: string;
   onChange: (submission: ExerciseSubmission) => void;

@@ -1,3 +1,4 @@
+import { type DraftHandle, useDraftValue } from '../../hooks/useDraftHandle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -160,10 +161,18 @@ const PART_EDITORS = {
   tagline: TaglineEditor,
 };
 
+interface BrandDesignerProps {
+  part: BrandPart;
+  ideaId: IdeaId;
+  draft: DraftHandle<Brand>;
+}
+
 export function BrandDesigner({
   part,
-  ...props
-}: BrandPartProps & { part: BrandPart }): ReactElement {
+  ideaId,
+  draft,
+}: BrandDesignerProps): ReactElement {
+  const brand = useDraftValue(draft);
   const { t } = useTranslation('business');
   const Editor = PART_EDITORS[part];
   return (
@@ -171,7 +180,11 @@ export function BrandDesigner({
       <ThemedText variant="heading">
         {t(`brand.parts.${part}.question`)}
       </ThemedText>
-      <Editor {...props} />
+      <Editor
+        ideaId={ideaId}
+        brand={brand}
+        onChange={changes => draft.setValue({ ...brand, ...changes })}
+      />
     </>
   );
 }

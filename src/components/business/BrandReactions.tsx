@@ -1,3 +1,5 @@
+import { Tag } from '../common/Tag';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -68,6 +70,7 @@ export function BrandReactions({
   audienceId: GroupId;
 }): ReactElement {
   const { t } = useTranslation('business');
+  useAnnouncement(`${t('brand.score')}: ${result.score}`);
   const reactions = [...result.reactions].sort(
     (first, second) =>
       Number(second.groupId === audienceId) -
@@ -81,15 +84,23 @@ export function BrandReactions({
         <View style={styles.fill}>
           <ThemedText variant="heading">{t('brand.score')}</ThemedText>
           <ThemedText variant="caption" color={colors.textMuted}>
-            {[
-              t('brand.scoreExplanation'),
-              t(
-                result.isConsistent ? 'brand.consistent' : 'brand.inconsistent',
-              ),
-              t(result.isMemorable ? 'brand.memorable' : 'brand.forgettable'),
-            ].join(' ')}
+            {t('brand.scoreExplanation')}
           </ThemedText>
         </View>
+      </Row>
+      <Row isWrapping gap={spacing.xs}>
+        <Tag
+          label={t(
+            result.isConsistent ? 'brand.consistent' : 'brand.inconsistent',
+          )}
+          color={result.isConsistent ? colors.success : colors.warning}
+        />
+        <Tag
+          label={t(
+            result.isMemorable ? 'brand.memorable' : 'brand.forgettable',
+          )}
+          color={result.isMemorable ? colors.success : colors.warning}
+        />
       </Row>
       {reactions.map((reaction, index) => (
         <PopIn key={reaction.groupId} delayMs={index * REACTION_DELAY_MS}>

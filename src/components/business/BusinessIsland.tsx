@@ -9,9 +9,10 @@ import type { ArtName } from '../../theme/art.generated';
 import { Floating } from '../common/Floating';
 import { Island } from '../world/Island';
 
-const MAX_WIDTH = 280;
+const MAX_WIDTH = 420;
+const CONTENT_WIDTH_FRACTION = 0.78;
 const DELIVERY_VAN_AWARENESS = 35;
-const STAFF: Landmark[] = [
+export const STAFF: Landmark[] = [
   { art: 'woman_cook_medium_dark_skin_tone', x: 84, y: 60, size: 30 },
   { art: 'man_mechanic_light_skin_tone', x: 136, y: 60, size: 30 },
   { art: 'woman_technologist_medium_skin_tone', x: 110, y: 63, size: 30 },
@@ -62,7 +63,7 @@ export function BusinessIsland({
     <Floating style={business ? styles.islandBehindSign : styles.island}>
       <Island
         districtId="startup"
-        width={Math.min(MAX_WIDTH, contentWidth * 0.8)}
+        width={Math.min(MAX_WIDTH, contentWidth * CONTENT_WIDTH_FRACTION)}
         landmarks={business ? listLandmarks(business) : undefined}
       />
     </Floating>

@@ -37,6 +37,7 @@ export function InvestorPanel({
             variant="caption"
             color={colors.textMuted}
             align="center"
+            maxFontSizeMultiplier={1.3}
             style={styles.priority}
           >
             {t(`priorities.${INVESTORS[id].priority}.summary`)}
@@ -49,6 +50,6 @@ export function InvestorPanel({
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.xs },
-  priorities: { flexDirection: 'row', paddingHorizontal: spacing.md },
+  priorities: { flexDirection: 'row' },
   priority: { flex: 1 },
 });

@@ -46,6 +46,7 @@ export function JourneyPath({
             variant="captionStrong"
             color={index === currentIndex ? colors.primary : colors.textMuted}
             align="center"
+            maxFontSizeMultiplier={1.5}
           >
             {t(`journey.${id}`)}
           </ThemedText>

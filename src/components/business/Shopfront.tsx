@@ -1,31 +1,28 @@
+import { Awning } from './Awning';
+import { type DraftHandle, useDraftValue } from '../../hooks/useDraftHandle';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GROUPS } from '../../games/business/brand';
 import { IDEAS } from '../../games/business/ideas';
 import type { Brand, Business } from '../../games/business/types';
-import { brandPalettes } from '../../theme/businessPalette';
 import { furniturePalette } from '../../theme/interviewPalette';
-import { colors, radii, sizes, spacing } from '../../theme/tokens';
+import { colors, sizes, spacing } from '../../theme/tokens';
 import { Art } from '../common/Art';
 import { BrandSign } from './BrandSign';
 
 const MIN_WINDOW_HEIGHT = 720;
-const STRIPE_COUNT = 9;
 const PRODUCT_COUNT = 3;
 
-/** Previews `brand` on a market stall. A short phone shows only the sign. */
+/** Previews `draft` on a market stall. A short phone shows only the sign. */
 export function Shopfront({
   business,
-  brand,
+  draft,
 }: {
   business: Business;
-  brand: Brand;
+  draft: DraftHandle<Brand>;
 }): ReactElement {
+  const brand = useDraftValue(draft);
   const { height } = useWindowDimensions();
-  const stripeColors = [
-    brandPalettes[brand.paletteId].gradient[0],
-    colors.paper,
-  ];
 
   return (
     <View>
@@ -42,17 +39,7 @@ export function Shopfront({
             ))}
             <Art name={GROUPS[brand.audienceId].art} size={76} />
           </View>
-          <View style={styles.awning}>
-            {Array.from({ length: STRIPE_COUNT }, (_, index) => (
-              <View
-                key={index}
-                style={[
-                  styles.stripe,
-                  { backgroundColor: stripeColors[index % 2] },
-                ]}
-              />
-            ))}
-          </View>
+          <Awning paletteId={brand.paletteId} height={spacing.xxl} />
         </View>
       )}
     </View>
@@ -72,18 +59,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: spacing.lg,
     borderColor: furniturePalette.deskEdge,
     backgroundColor: colors.borderStrong,
-  },
-  awning: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    flexDirection: 'row',
-  },
-  stripe: {
-    flex: 1,
-    height: spacing.xxl,
-    borderBottomLeftRadius: radii.control,
-    borderBottomRightRadius: radii.control,
   },
 });

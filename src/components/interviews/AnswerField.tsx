@@ -1,3 +1,4 @@
+import { type DraftHandle, useDraftValue } from '../../hooks/useDraftHandle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countWords } from '../../utils/interviews/answerText';
@@ -6,19 +7,18 @@ import { TextField } from '../forms/TextField';
 interface AnswerFieldProps {
   label: string;
   placeholder?: string;
-  text: string;
+  draft: DraftHandle<string>;
   maxLength: number;
-  onChangeText: (text: string) => void;
 }
 
 export function AnswerField({
   label,
   placeholder,
-  text,
+  draft,
   maxLength,
-  onChangeText,
 }: AnswerFieldProps): ReactElement {
   const { t } = useTranslation('interviews');
+  const text = useDraftValue(draft);
   const hint =
     text.length >= maxLength
       ? t('question.full')
@@ -31,7 +31,7 @@ export function AnswerField({
       hint={hint}
       value={text}
       maxLength={maxLength}
-      onChangeText={onChangeText}
+      onChangeText={draft.setValue}
     />
   );
 }

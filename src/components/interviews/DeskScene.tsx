@@ -106,7 +106,6 @@ const styles = StyleSheet.create({
   scene: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    justifyContent: 'space-evenly',
   },
   desk: {
     position: 'absolute',
@@ -126,6 +125,7 @@ const styles = StyleSheet.create({
     right: '7%',
   },
   person: {
+    flex: 1,
     alignItems: 'center',
     gap: spacing.xs + 2,
     paddingBottom: spacing.xs + 2,

@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,6 +28,8 @@ export function FeedbackSummary({
   const { t } = useTranslation('interviews');
   const feeling = SELF_RATINGS[selfRating - 1];
   const isUnderconfident = feedback.verdict === 'strong' && selfRating <= 2;
+  const verdict = t(`feedback.verdicts.${feedback.verdict}`);
+  useAnnouncement(`${verdict}. ${feedback.summary}`);
 
   return (
     <>
@@ -39,9 +42,7 @@ export function FeedbackSummary({
           )}
         </PopIn>
         <View style={styles.verdict}>
-          <ThemedText variant="title">
-            {t(`feedback.verdicts.${feedback.verdict}`)}
-          </ThemedText>
+          <ThemedText variant="title">{verdict}</ThemedText>
           <Tag
             art={feeling.art}
             color={colors.white}

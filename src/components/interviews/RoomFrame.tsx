@@ -1,15 +1,14 @@
+import { FinishAnswerButton } from './FinishAnswerButton';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { roomPalettes } from '../../theme/interviewPalette';
-import { countWords } from '../../utils/interviews/answerText';
-import { Button } from '../common/Button';
 import { Screen } from '../layout/Screen';
 import type { RoomProps } from './roomProps';
 import { TimerBar } from './TimerBar';
 
 interface RoomFrameProps extends Pick<
   RoomProps,
-  'format' | 'text' | 'isRating' | 'onFinish'
+  'format' | 'draft' | 'isRating' | 'onFinish'
 > {
   isTimed?: boolean;
   children: ReactNode;
@@ -18,7 +17,7 @@ interface RoomFrameProps extends Pick<
 /** The screen in which an answer is typed. */
 export function RoomFrame({
   format,
-  text,
+  draft,
   isRating,
   onFinish,
   isTimed = true,
@@ -41,9 +40,9 @@ export function RoomFrame({
         ) : undefined
       }
       footer={
-        <Button
+        <FinishAnswerButton
           label={t('question.finish')}
-          isDisabled={countWords(text) === 0}
+          draft={draft}
           onPress={onFinish}
         />
       }

@@ -1,3 +1,4 @@
+import type { DraftHandle } from '../../hooks/useDraftHandle';
 import type {
   InterviewFormat,
   InterviewPrompt,
@@ -7,11 +8,12 @@ import type {
 export interface RoomProps {
   format: InterviewFormat;
   prompt: InterviewPrompt;
-  text: string;
+  draft: DraftHandle<string>;
   maxLength: number;
   /** True while the player rates the answer, which pauses the timer. */
   isRating: boolean;
-  onChangeText: (text: string) => void;
+  /** Appends `phrase` to the answer, if it fits. */
+  onAddPhrase: (phrase: string) => void;
   onFinish: () => void;
   onSwapPrompt: () => void;
 }

@@ -1,3 +1,4 @@
+import { useDraftHandle } from '../../hooks/useDraftHandle';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
@@ -8,7 +9,6 @@ import {
   type RewardSize,
   useCreateClassQuestMutation,
 } from '../../api/generated/classQuestsApi';
-import { useDraft } from '../../hooks/useDraft';
 import { useToast } from '../../hooks/useToast';
 import type { QuestChoice } from '../../navigation/routes/teacherRoutes';
 import { Card } from '../common/Card';
@@ -42,16 +42,13 @@ export function QuestForm({
   const navigation = useNavigation();
   const showToast = useToast();
   const [createQuest] = useCreateClassQuestMutation();
-  const [noteDraft, setNoteDraft, clearNoteDraft] = useDraft(
-    `questNote:${classId}`,
-    '',
-  );
+  const noteDraft = useDraftHandle(`questNote:${classId}`, '');
   const form = useForm({
     defaultValues: {
       count: 1,
       dueOn: addDaysToIsoDate(options.today, DEFAULT_DAY_COUNT),
       rewardSize: ('lesson' in choice ? 'medium' : 'small') as RewardSize,
-      note: noteDraft,
+      note: noteDraft.getValue(),
     },
   });
   const { control } = form;
@@ -80,7 +77,7 @@ export function QuestForm({
       showFieldErrors(form, toApiError(error));
       return;
     }
-    clearNoteDraft();
+    noteDraft.clearValue();
     showToast('success', t('form.done'));
     navigation.dispatch(
       StackActions.popTo('SchoolClass', { classId, tab: 'quests' }),
@@ -161,7 +158,7 @@ export function QuestForm({
         control={control}
         name="note"
         label={t('form.note')}
-        rules={{ onChange: () => setNoteDraft(form.getValues('note')) }}
+        rules={{ onChange: () => noteDraft.setValue(form.getValues('note')) }}
         multiline
       />
     </Screen>

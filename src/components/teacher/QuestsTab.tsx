@@ -1,3 +1,4 @@
+import { usePolling } from '../../hooks/usePolling';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ export function QuestsTab({ classId }: { classId: string }): ReactElement {
   const query = useLiveQuery(classQuestsApi.endpoints.listClassQuests, {
     classId,
   });
+  usePolling(query.refetch);
   return (
     <QueryContent query={query} offlineMessage={t('offline')}>
       {({ items }) =>

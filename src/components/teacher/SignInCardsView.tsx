@@ -32,12 +32,12 @@ export function SignInCardsView({
   const title = t('cards.title', { count: cards.length });
 
   async function printCards(): Promise<void> {
-    await exportPdf({
+    const isExported = await exportPdf({
       title,
       fileName: 'sign-in-cards',
       html: buildCardsHtml(signInCards, t),
     });
-    setIsPrinted(true);
+    setIsPrinted(isPrinted || isExported);
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useContentLayout } from '../useContentLayout';
 import { useWindowDimensions } from 'react-native';
 import { clampNumber } from '../../utils/arithmetic';
 
@@ -5,9 +6,10 @@ const SMALLEST_WINDOW_HEIGHT = 568;
 const SHORT_WINDOW_HEIGHT = 700;
 const REFERENCE_WINDOW_HEIGHT = 844;
 const MIN_SCALE = 0.5;
+const MAX_SCALE = 1.5;
 
 interface SceneLayout {
-  /** A factor for the size of pictures: 0.5 on the smallest phone, rising to 1. */
+  /** A factor for the size of pictures: 0.5 on the smallest phone, 1 on a typical one and up to 1.5 on a tablet. */
   sceneScale: number;
   /** True where a game needs smaller text or fewer pictures to fit without scrolling. */
   isShortScreen: boolean;
@@ -15,11 +17,16 @@ interface SceneLayout {
 
 export function useSceneLayout(): SceneLayout {
   const { height } = useWindowDimensions();
+  const { isTablet } = useContentLayout();
   const fraction =
     (height - SMALLEST_WINDOW_HEIGHT) /
     (REFERENCE_WINDOW_HEIGHT - SMALLEST_WINDOW_HEIGHT);
   return {
-    sceneScale: MIN_SCALE + (1 - MIN_SCALE) * clampNumber(fraction, 0, 1),
+    sceneScale: clampNumber(
+      MIN_SCALE + (1 - MIN_SCALE) * fraction,
+      MIN_SCALE,
+      isTablet ? MAX_SCALE : 1,
+    ),
     isShortScreen: height < SHORT_WINDOW_HEIGHT,
   };
 }

@@ -1,3 +1,4 @@
+import { useDraftHandle } from '../../hooks/useDraftHandle';
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type {
@@ -45,9 +46,12 @@ export function AssessmentRunScreen({
   const { ids } = useServices();
   const scenariosQuery = useScenarios();
   const submitAssessment = useWrite(submitAssessmentWrite);
-  const [run, setRun, clearRun] = useDraft(
-    getAssessmentDraftKey(scenarioIds),
-    EMPTY_RUN,
+  const draftKey = getAssessmentDraftKey(scenarioIds);
+  const [run, setRun, clearRun] = useDraft(draftKey, EMPTY_RUN);
+  // A separate draft, so that typing does not re-render the run.
+  const replyDraft = useDraftHandle(
+    `${draftKey}:reply:${run.exerciseIndex}`,
+    run.submissions[run.exerciseIndex]?.reply ?? '',
   );
   const [isBriefing, setIsBriefing] = useState(true);
   useCelebrationPause();
@@ -91,16 +95,29 @@ export function AssessmentRunScreen({
   );
   const isLastExercise = exerciseIndex === scenarioIds.length - 1;
 
-  function startNextExercise() {
-    setRun({ submissions, exerciseIndex: exerciseIndex + 1 });
-    setIsBriefing(true);
+  function replaceSubmission(
+    changed: ExerciseSubmission,
+  ): ExerciseSubmission[] {
+    return submissions.map((submission, index) =>
+      index === exerciseIndex ? changed : submission,
+    );
   }
 
-  function submitRun() {
-    const id = ids.createUuid();
-    submitAssessment({ body: { id, exercises: submissions } });
-    clearRun();
-    navigation.replace('AssessmentReport', { attemptId: id });
+  function finishExercise() {
+    const exercises = replaceSubmission({
+      ...submissions[exerciseIndex],
+      reply: replyDraft.getValue(),
+    });
+    replyDraft.clearValue();
+    if (isLastExercise) {
+      const id = ids.createUuid();
+      submitAssessment({ body: { id, exercises } });
+      clearRun();
+      navigation.replace('AssessmentReport', { attemptId: id });
+    } else {
+      setRun({ submissions: exercises, exerciseIndex: exerciseIndex + 1 });
+      setIsBriefing(true);
+    }
   }
 
   const Exercise = EXERCISES[scenario.exercise];
@@ -108,17 +125,13 @@ export function AssessmentRunScreen({
     <Exercise
       scenario={scenario}
       submission={submissions[exerciseIndex]}
+      replyDraft={replyDraft}
       maxReplyLength={scenariosQuery.data.maxAnswerLength}
       finishLabel={t(isLastExercise ? 'run.submit' : 'run.next')}
       onChange={changed =>
-        setRun({
-          exerciseIndex,
-          submissions: submissions.map((submission, index) =>
-            index === exerciseIndex ? changed : submission,
-          ),
-        })
+        setRun({ exerciseIndex, submissions: replaceSubmission(changed) })
       }
-      onFinish={isLastExercise ? submitRun : startNextExercise}
+      onFinish={finishExercise}
     />
   );
 }

@@ -1,3 +1,5 @@
+import { useDraftHandle } from '../../hooks/useDraftHandle';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -24,7 +26,6 @@ import {
 import { getStage } from '../../games/business/business';
 import type { Brand } from '../../games/business/types';
 import { useCelebrationPause } from '../../hooks/useCelebrationPause';
-import { useDraft } from '../../hooks/useDraft';
 import type { ScreenProps } from '../../navigation/types';
 
 const INITIAL_BRAND: Brand = {
@@ -41,25 +42,28 @@ function BrandStudio({
   onLaunched,
 }: BusinessStepProps & { onLaunched: () => void }): ReactElement {
   const { t } = useTranslation(['business', 'common']);
-  const [brand, setBrand, clearBrand] = useDraft(
+  const draft = useDraftHandle(
     `business:${business.id}:brand`,
     business.brand ?? INITIAL_BRAND,
   );
   const [part, setPart] = useState<BrandPart>('audience');
   const [isEditing, setIsEditing] = useState(false);
   const remainingTestCount = MAX_BRAND_TEST_COUNT - business.brandTestCount;
+  const stopEditing = isEditing ? () => setIsEditing(false) : undefined;
+  useHardwareBack(stopEditing);
 
   function testBrand() {
+    const brand = draft.getValue();
     saveBusiness(
       recordBrandTest(business, { ...brand, tagline: brand.tagline.trim() }),
     );
-    clearBrand();
+    draft.clearValue();
     setIsEditing(false);
   }
 
   function launchTestedBrand() {
     saveBusiness(launchBrand(business));
-    clearBrand();
+    draft.clearValue();
     onLaunched();
   }
 
@@ -100,7 +104,7 @@ function BrandStudio({
       key="designer"
       title={t('brand.title')}
       backdrop="startup"
-      onLeadingPress={isEditing ? () => setIsEditing(false) : undefined}
+      onLeadingPress={stopEditing}
       footer={
         nextPart ? (
           <Button
@@ -112,7 +116,7 @@ function BrandStudio({
         )
       }
     >
-      <Shopfront business={business} brand={brand} />
+      <Shopfront business={business} draft={draft} />
       <SegmentedTabs
         tabs={BRAND_PARTS.map(value => ({
           value,
@@ -121,12 +125,7 @@ function BrandStudio({
         value={part}
         onChange={setPart}
       />
-      <BrandDesigner
-        part={part}
-        ideaId={business.ideaId}
-        brand={brand}
-        onChange={changes => setBrand({ ...brand, ...changes })}
-      />
+      <BrandDesigner part={part} ideaId={business.ideaId} draft={draft} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -39,6 +40,11 @@ function InvestorOffers({
   ].sort((first, second) => second.interest - first.interest);
   const offerCount = responses.filter(({ offer }) => offer).length;
   const deals = listDeals(business);
+  const summary =
+    offerCount > 0
+      ? t('offers.summary', { count: offerCount })
+      : t('offers.none');
+  useAnnouncement(summary);
 
   function finishRound(deal: Deal | null) {
     saveBusiness(closeRound(business, deal));
@@ -59,11 +65,7 @@ function InvestorOffers({
     >
       <SpeechBubble
         portrait={<Glim pose={offerCount > 0 ? 'cheer' : 'think'} size={56} />}
-        text={
-          offerCount > 0
-            ? t('offers.summary', { count: offerCount })
-            : t('offers.none')
-        }
+        text={summary}
       />
       {responses.map((response, index) => (
         <PopIn key={response.investorId} delayMs={index * RESPONSE_DELAY_MS}>

@@ -1,3 +1,4 @@
+import { useDraft } from '../../hooks/useDraft';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -12,9 +13,8 @@ import { RowCard } from '../../components/common/RowCard';
 import { StatPill } from '../../components/common/StatPill';
 import { LiveText } from '../../components/feedback/LiveText';
 import { Screen } from '../../components/layout/Screen';
-import { getPosition, getStage } from '../../games/business/business';
+import { getStage } from '../../games/business/business';
 import { EVENTS, getUpcomingEventId } from '../../games/business/events';
-import { IDEAS } from '../../games/business/ideas';
 import {
   getInitialDecision,
   type MonthPlan,
@@ -49,7 +49,10 @@ function MonthPlanner({
   const { t } = useTranslation('business');
   const month = business.months.length + 1;
   const eventId = getUpcomingEventId(business);
-  const [settings, setSettings] = useState(() => getInitialDecision(business));
+  const [settings, setSettings, clearSettings] = useDraft(
+    `business:${business.id}:month:${month}`,
+    getInitialDecision(business),
+  );
   const [eventChoice, setEventChoice] = useState<EventChoice>();
   const [isEventOpen, setIsEventOpen] = useState(true);
 
@@ -58,10 +61,10 @@ function MonthPlanner({
   const budgetStatus = getBudgetStatus(plan);
   const cash = formatPounds(business.cash);
   const monthName = formatMonthName(month - 1);
-  const { stockCount } = getPosition(business);
 
   function finishMonth() {
     saveBusiness(playMonth(business, decision));
+    clearSettings();
     onPlayed(month);
   }
 
@@ -104,7 +107,7 @@ function MonthPlanner({
         </>
       }
     >
-      {eventId ? (
+      {eventId && (
         <RowCard
           art={EVENTS[eventId].art}
           accentColor={colors.orange}
@@ -116,22 +119,13 @@ function MonthPlanner({
           }
           onPress={() => setIsEventOpen(true)}
         />
-      ) : (
-        <RowCard
-          art={IDEAS[business.ideaId].art}
-          accentColor={colors.orange}
-          title={monthName}
-          subtitle={t(month === 1 ? 'plan.firstMonth' : 'plan.quietMonth')}
-        />
       )}
-      <ForecastCard plan={plan} leftoverCount={stockCount} />
+      <ForecastCard business={business} decision={decision} plan={plan} />
       <DecisionControls
         business={business}
         decision={decision}
         plan={plan}
-        onChange={changes =>
-          setSettings(current => ({ ...current, ...changes }))
-        }
+        onChange={changes => setSettings({ ...settings, ...changes })}
       />
       {eventId && (
         <EventSheet

@@ -1,3 +1,5 @@
+import { BusinessNameField } from '../../components/business/BusinessNameField';
+import { useDraftHandle } from '../../hooks/useDraftHandle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Art } from '../../components/common/Art';
@@ -7,11 +9,10 @@ import { OptionTile } from '../../components/common/OptionTile';
 import { Tag } from '../../components/common/Tag';
 import { ThemedText } from '../../components/common/ThemedText';
 import { QueryContent } from '../../components/feedback/QueryContent';
-import { TextField } from '../../components/forms/TextField';
 import { Grid } from '../../components/layout/Grid';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
-import { createBusiness, MAX_NAME_LENGTH } from '../../games/business/business';
+import { createBusiness } from '../../games/business/business';
 import { IDEA_IDS, IDEAS } from '../../games/business/ideas';
 import { archiveBusiness } from '../../games/business/portfolio';
 import type { BusinessPortfolio, IdeaId } from '../../games/business/types';
@@ -24,21 +25,17 @@ import { businessDocument } from '../../store/writes/businessWrites';
 import { colors, spacing } from '../../theme/tokens';
 import { formatPounds } from '../../utils/format';
 
-const INITIAL_DRAFT: { ideaId: IdeaId; name: string } = {
-  ideaId: IDEA_IDS[0],
-  name: '',
-};
-
 export function NewBusinessScreen({
   navigation,
 }: ScreenProps<'NewBusiness'>): ReactElement {
   const { t } = useTranslation('business');
   const { ids } = useServices();
   const { query, saveContent } = useDocument(businessDocument);
-  const [{ ideaId, name }, setDraft, clearDraft] = useDraft(
-    'business:new',
-    INITIAL_DRAFT,
+  const [ideaId, setIdeaId, clearIdeaId] = useDraft<IdeaId>(
+    'business:new:idea',
+    IDEA_IDS[0],
   );
+  const nameDraft = useDraftHandle('business:new:name', '');
   const portfolio = query.data?.content;
   const idea = IDEAS[ideaId];
   const suggestedName = t(`ideas.${ideaId}.suggestedName`);
@@ -48,10 +45,11 @@ export function NewBusinessScreen({
       ids.createUuid(),
       createSeed(),
       ideaId,
-      name.trim() || suggestedName,
+      nameDraft.getValue().trim() || suggestedName,
     );
     saveContent({ ...archiveBusiness(previousPortfolio), current });
-    clearDraft();
+    clearIdeaId();
+    nameDraft.clearValue();
     navigation.replace('BrandStudio');
   }
 
@@ -77,24 +75,19 @@ export function NewBusinessScreen({
                   key={id}
                   label={t(`ideas.${id}.name`)}
                   isSelected={id === ideaId}
-                  onPress={() => setDraft({ name, ideaId: id })}
+                  onPress={() => setIdeaId(id)}
                 >
                   <Art name={IDEAS[id].art} size={64} />
-                  <ThemedText variant="captionStrong" align="center">
+                  <ThemedText
+                    variant="captionStrong"
+                    align="center"
+                    maxFontSizeMultiplier={1.5}
+                  >
                     {t(`ideas.${id}.name`)}
                   </ThemedText>
                 </OptionTile>
               ))}
             </Grid>
-            <TextField
-              label={t('newBusiness.name')}
-              hint={t('newBusiness.nameHint')}
-              placeholder={suggestedName}
-              autoCapitalize="words"
-              value={name}
-              maxLength={MAX_NAME_LENGTH}
-              onChangeText={text => setDraft({ ideaId, name: text })}
-            />
             <Card>
               <ThemedText variant="subheading">
                 {t(`ideas.${ideaId}.problem`)}
@@ -122,6 +115,10 @@ export function NewBusinessScreen({
                 />
               </Row>
             </Card>
+            <BusinessNameField
+              draft={nameDraft}
+              suggestedName={suggestedName}
+            />
           </>
         )}
       </QueryContent>

@@ -1,3 +1,4 @@
+import { useDraftHandle } from '../../hooks/useDraftHandle';
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { InterviewFormatId } from '../../api/generated/interviewsApi';
@@ -13,7 +14,6 @@ import { UnavailableMessage } from '../../components/interviews/UnavailableMessa
 import { Screen } from '../../components/layout/Screen';
 import { useInterviewFormats } from '../../hooks/interviews/useInterviewQueries';
 import { useCelebrationPause } from '../../hooks/useCelebrationPause';
-import { useDraft } from '../../hooks/useDraft';
 import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
@@ -22,7 +22,10 @@ import {
   submitAnswerWrite,
 } from '../../store/writes/interviewsWrites';
 import { roomPalettes } from '../../theme/interviewPalette';
-import { removeEmptyLines } from '../../utils/interviews/answerText';
+import {
+  appendPhrase,
+  removeEmptyLines,
+} from '../../utils/interviews/answerText';
 import { getFollowingPrompt } from '../../utils/interviews/promptProgress';
 
 const ROOMS: Record<InterviewFormatId, ComponentType<RoomProps>> = {
@@ -41,10 +44,7 @@ export function InterviewQuestionScreen({
   const { ids } = useServices();
   const formatsQuery = useInterviewFormats();
   const submitAnswer = useWrite(submitAnswerWrite);
-  const [text, setText, clearText] = useDraft(
-    getAnswerDraftKey(formatId, promptId),
-    '',
-  );
+  const draft = useDraftHandle(getAnswerDraftKey(formatId, promptId), '');
   const [isRating, setIsRating] = useState(false);
   useCelebrationPause();
 
@@ -61,6 +61,13 @@ export function InterviewQuestionScreen({
   }
   const { maxAnswerLength } = formatsQuery.data;
 
+  function addPhrase(phrase: string) {
+    const text = appendPhrase(draft.getValue(), phrase);
+    if (text.length <= maxAnswerLength) {
+      draft.setValue(text);
+    }
+  }
+
   function startRating() {
     Keyboard.dismiss();
     setIsRating(true);
@@ -74,10 +81,10 @@ export function InterviewQuestionScreen({
         formatId,
         promptId,
         selfRating,
-        text: removeEmptyLines(text),
+        text: removeEmptyLines(draft.getValue()),
       },
     });
-    clearText();
+    draft.clearValue();
     navigation.replace('InterviewFeedback', { attemptId: id });
   }
 
@@ -88,12 +95,10 @@ export function InterviewQuestionScreen({
         key={promptId}
         format={format}
         prompt={prompt}
-        text={text}
+        draft={draft}
         maxLength={maxAnswerLength}
         isRating={isRating}
-        onChangeText={changedText =>
-          changedText.length <= maxAnswerLength && setText(changedText)
-        }
+        onAddPhrase={addPhrase}
         onFinish={startRating}
         onSwapPrompt={() =>
           navigation.setParams({

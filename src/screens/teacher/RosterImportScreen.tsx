@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { toApiError } from '../../api/apiError';
@@ -30,7 +30,7 @@ export function RosterImportScreen({
   const { classId } = route.params;
   const form = useForm({ defaultValues: { text: '' } });
   const { control } = form;
-  const hasText = useWatch({ control, name: 'text' }) !== '';
+  const hasText = form.formState.isDirty;
   const [previewRoster] = usePreviewRosterMutation();
   const [importRoster, { data: signInCards }] = useImportRosterMutation();
   const [rows, setRows] = useState<RosterPreviewRow[]>();

@@ -15,7 +15,7 @@ import { Art } from '../../common/Art';
 import { Row } from '../../layout/Row';
 import { GradientPanel } from '../GradientPanel';
 
-const MAX_CELL_SIZE = 76;
+const MAX_CELL_SIZE = 120;
 const MOVE_DURATION_MS = 220;
 
 interface WarehouseProps {

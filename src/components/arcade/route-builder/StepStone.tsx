@@ -48,6 +48,7 @@ export function StepStone({
       <ThemedText
         variant="captionStrong"
         color={colors.textOnAccent}
+        maxFontSizeMultiplier={1.3}
         style={styles.label}
       >
         {step.label}

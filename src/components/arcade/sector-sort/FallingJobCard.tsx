@@ -165,8 +165,8 @@ const styles = StyleSheet.create({
   crate: {
     alignItems: 'center',
     overflow: 'hidden',
-    padding: spacing.xs,
-    paddingBottom: spacing.sm,
+    padding: spacing.sm,
+    paddingTop: spacing.xs,
     borderRadius: radii.control,
     backgroundColor: colors.paper,
   },

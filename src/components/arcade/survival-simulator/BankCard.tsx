@@ -1,6 +1,7 @@
+import { MeterRow } from '../../charts/MeterRow';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { getItemAt } from '../../../games/collections';
 import {
   type BudgetState,
@@ -8,12 +9,8 @@ import {
 } from '../../../games/survival-simulator/rules';
 import { gamePalettes } from '../../../theme/arcadePalette';
 import type { ArtName } from '../../../theme/art.generated';
-import { radii, spacing } from '../../../theme/tokens';
+import { colors, radii, spacing } from '../../../theme/tokens';
 import { formatPounds } from '../../../utils/format';
-import { Art } from '../../common/Art';
-import { ProgressBar } from '../../common/ProgressBar';
-import { ThemedText } from '../../common/ThemedText';
-import { Row } from '../../layout/Row';
 import { GradientPanel } from '../GradientPanel';
 
 const MOOD_ART: ArtName[] = [
@@ -37,31 +34,28 @@ export function BankCard({
 
   return (
     <GradientPanel stops={panel} style={styles.card}>
-      <View style={styles.column}>
-        <ThemedText variant="caption">
-          {t(balance < 0 ? 'survival.overdrawn' : 'survival.balance')}
-        </ThemedText>
-        <ThemedText variant="title">{formatPounds(balance)}</ThemedText>
-        <ProgressBar
-          fraction={balance / takeHomePay}
-          label={t('survival.goal', { amount: formatPounds(takeHomePay) })}
-        />
-        <ThemedText variant="caption">
-          {t('survival.goal', { amount: formatPounds(takeHomePay) })}
-        </ThemedText>
-      </View>
-      <View style={styles.column}>
-        <ThemedText variant="caption">{t('survival.wellbeing')}</ThemedText>
-        <Row>
-          <Art name={getItemAt(MOOD_ART, moodIndex)} size={spacing.xxl} />
-          <ThemedText variant="title">{wellbeing}</ThemedText>
-        </Row>
-        <ProgressBar
-          fraction={wellbeing / MAX_WELLBEING}
-          label={t('survival.wellbeing')}
-          color={accent}
-        />
-      </View>
+      <MeterRow
+        isLarge
+        meters={[
+          {
+            art: 'money_bag',
+            label:
+              balance < 0
+                ? t('survival.overdrawn')
+                : t('survival.goal', { amount: formatPounds(takeHomePay) }),
+            valueText: formatPounds(balance),
+            fraction: balance / takeHomePay,
+            color: colors.primary,
+          },
+          {
+            art: getItemAt(MOOD_ART, moodIndex),
+            label: t('survival.wellbeing'),
+            valueText: String(wellbeing),
+            fraction: wellbeing / MAX_WELLBEING,
+            color: accent,
+          },
+        ]}
+      />
     </GradientPanel>
   );
 }
@@ -69,11 +63,7 @@ export function BankCard({
 const styles = StyleSheet.create({
   card: {
     flexGrow: 0,
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.lg,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
   },
-  column: { flex: 1, gap: 2 },
 });

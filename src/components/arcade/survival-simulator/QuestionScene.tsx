@@ -21,7 +21,7 @@ export function QuestionScene({
   art,
   question,
 }: QuestionSceneProps): ReactElement {
-  const { isShortScreen } = useSceneLayout();
+  const { sceneScale, isShortScreen } = useSceneLayout();
   useAnnouncement(question);
 
   return (
@@ -37,7 +37,10 @@ export function QuestionScene({
         </>
       )}
       <PopIn key={question} initialScale={0.5}>
-        <Art name={art} size={isShortScreen ? sizes.control : ART_SIZE} />
+        <Art
+          name={art}
+          size={isShortScreen ? sizes.control : ART_SIZE * sceneScale}
+        />
       </PopIn>
       <ThemedText
         role="heading"
@@ -52,7 +55,7 @@ export function QuestionScene({
 }
 
 const styles = StyleSheet.create({
-  room: { gap: spacing.sm, paddingBottom: sizes.touchTarget },
+  room: { gap: spacing.sm, paddingBottom: sizes.control + spacing.sm },
   shortRoom: {
     flexDirection: 'row',
     gap: spacing.sm,

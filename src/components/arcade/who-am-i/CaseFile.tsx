@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.small,
   },
-  clip: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
+  clip: { position: 'absolute', top: -spacing.md, right: -spacing.sm },
   portrait: {
     alignSelf: 'center',
     padding: spacing.sm,

@@ -34,7 +34,11 @@ export function SuspectCard({
       ]}
     >
       <Art name={isRuledOut ? 'cross_mark' : suspect.art} size={spacing.xxl} />
-      <ThemedText variant="captionStrong" style={styles.title}>
+      <ThemedText
+        variant="captionStrong"
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
         {suspect.title}
       </ThemedText>
     </SpringPressable>

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../../theme/tokens';
-import { appendPhrase } from '../../../utils/interviews/answerText';
 import { Card } from '../../common/Card';
 import { SpringPressable } from '../../common/SpringPressable';
 import { ThemedText } from '../../common/ThemedText';
@@ -21,7 +20,7 @@ const STORY_PARTS = [
 
 export function CompetencyRoom(props: RoomProps): ReactElement {
   const { t } = useTranslation('interviews');
-  const { format, prompt, text, onChangeText } = props;
+  const { format, prompt, onAddPhrase } = props;
 
   return (
     <RoomFrame {...props}>
@@ -51,7 +50,7 @@ export function CompetencyRoom(props: RoomProps): ReactElement {
             <SpringPressable
               key={id}
               aria-label={t('competency.addStarter', { name, starter })}
-              onPress={() => onChangeText(appendPhrase(text, starter))}
+              onPress={() => onAddPhrase(starter)}
               style={[styles.part, { backgroundColor: color }]}
             >
               <ThemedText variant="heading" color={colors.textOnAccent}>

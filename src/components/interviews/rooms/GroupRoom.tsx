@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors, sizes } from '../../../theme/tokens';
-import { appendPhrase } from '../../../utils/interviews/answerText';
 import { Art } from '../../common/Art';
 import { Chip } from '../../common/Chip';
 import { PopIn } from '../../common/PopIn';
@@ -16,7 +15,7 @@ const REMARK_DELAY_MS = 700;
 
 export function GroupRoom(props: RoomProps): ReactElement {
   const { t } = useTranslation('interviews');
-  const { format, prompt, text, onChangeText } = props;
+  const { format, prompt, onAddPhrase } = props;
 
   return (
     <RoomFrame {...props}>
@@ -46,7 +45,7 @@ export function GroupRoom(props: RoomProps): ReactElement {
             key={name}
             art={art}
             label={name}
-            onPress={() => onChangeText(appendPhrase(text, `${name},`))}
+            onPress={() => onAddPhrase(`${name},`)}
           />
         ))}
       </Row>

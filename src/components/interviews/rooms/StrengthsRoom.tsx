@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity, colors, radii, spacing } from '../../../theme/tokens';
-import { appendPhrase } from '../../../utils/interviews/answerText';
 import { Art } from '../../common/Art';
 import { Chip } from '../../common/Chip';
 import { Floating } from '../../common/Floating';
@@ -19,7 +18,7 @@ const STARTER_IDS = ['preference', 'reason', 'example'] as const;
 
 export function StrengthsRoom(props: RoomProps): ReactElement {
   const { t } = useTranslation('interviews');
-  const { format, prompt, text, onChangeText, onSwapPrompt } = props;
+  const { format, prompt, onAddPhrase, onSwapPrompt } = props;
 
   return (
     <RoomFrame {...props}>
@@ -48,7 +47,7 @@ export function StrengthsRoom(props: RoomProps): ReactElement {
             <Chip
               key={id}
               label={`${starter}…`}
-              onPress={() => onChangeText(appendPhrase(text, starter))}
+              onPress={() => onAddPhrase(starter)}
             />
           );
         })}

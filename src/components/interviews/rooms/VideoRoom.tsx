@@ -19,10 +19,10 @@ type Phase = 'preparation' | 'take' | 'notes';
 
 export function VideoRoom(props: RoomProps): ReactElement {
   const { t } = useTranslation('interviews');
-  const { format, prompt, text } = props;
+  const { format, prompt, draft } = props;
   // Saved notes mean that the take has already happened.
   const [phase, setPhase] = useState<Phase>(
-    text === '' ? 'preparation' : 'notes',
+    draft.getValue() === '' ? 'preparation' : 'notes',
   );
   useAnnouncement(t(`video.${phase}.status`));
 
