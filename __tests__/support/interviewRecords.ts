@@ -66,7 +66,7 @@ export function createAttempt(
 
 export function createInterviewDevice(attempts: InterviewAttemptDetail[] = []) {
   const device = createTestDevice();
-  const formats = (['competency', 'strengths', 'video'] as const).map(
+  const formats = (['competency', 'strengths', 'video', 'technical'] as const).map(
     createFormat,
   );
   device.api.addRoute('GET /interview-formats', {

@@ -1,3 +1,4 @@
+import { testScreenStates } from '../support/captureStates';
 import { signInAsNewStudent } from '../support/accounts';
 import {
   GAME_IDS,
@@ -8,7 +9,6 @@ import {
 } from '../support/arcadeSteps';
 import { captureScreen } from '../support/captureScreen';
 import { openScreen } from '../support/navigation';
-import { failRoute, goOffline, hangRoute } from '../support/network';
 import { expect, test } from '../support/test';
 
 const CAPTURED_MOVE_COUNT = 3;
@@ -25,19 +25,10 @@ test('arcade grid', async ({ page }) => {
   await captureScreen(page, 'arcade-grid');
 });
 
-test('arcade states', async ({ page }) => {
-  const restoreRoute = await hangRoute(page, '/arcade');
-  await openScreen(page, 'Arcade');
-  await expect(page.getByRole('heading', { name: 'Games Hall' })).toBeVisible();
-  await captureScreen(page, 'arcade-loading');
-  await restoreRoute();
-  await failRoute(page, '/arcade');
-  await page.reload();
-  await expect(getButton(page, 'Try again')).toBeVisible();
-  await captureScreen(page, 'arcade-error');
-  await goOffline(page);
-  await captureScreen(page, 'arcade-offline');
-});
+testScreenStates([
+{ name: 'arcade', screen: 'Arcade', path: '/arcade' },
+{ name: 'arcade-game', screen: 'ArcadeGame', params: { gameId: 'who-am-i' }, path: '/arcade' },
+]);
 
 test('arcade pause', async ({ page }) => {
   await startGame(page, 'inbox-rush');
@@ -50,6 +41,10 @@ for (const gameId of GAME_IDS) {
     await openScreen(page, 'ArcadeGame', { gameId });
     await expect(getButton(page, 'Play')).toBeVisible();
     await captureScreen(page, `arcade-${gameId}-intro`);
+    if (gameId === 'sector-sort') {
+// Its jobs would otherwise land while a screenshot is being taken.
+await page.getByRole('switch', { name: 'Relaxed mode' }).click();
+}
     await pressPlay(page);
     const moveCount = gameId === 'survival-simulator' ? 5 : CAPTURED_MOVE_COUNT;
     await playToResult(page, gameId, async moveIndex => {

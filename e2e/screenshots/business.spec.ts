@@ -1,3 +1,5 @@
+import { testScreenStates } from '../support/captureStates';
+import { skipCelebrations } from '../support/celebrations';
 import { randomUUID } from 'node:crypto';
 import { playSensibly } from '../../__tests__/games/business/strategies';
 import { scheduleEvents } from '../../src/games/business/events';
@@ -17,6 +19,20 @@ import { goOffline } from '../support/network';
 import { expect, test } from '../support/test';
 
 const completedBusiness = playSensibly(3, { funding: 'profit' });
+
+testScreenStates([
+{ name: 'business-home', screen: 'Business', path: '/business' },
+{ name: 'business-idea', screen: 'NewBusiness', path: '/business' },
+// The other five screens share this one's states, through BusinessGate.
+{ name: 'business-step', screen: 'MonthPlan', path: '/business' },
+]);
+
+test('business step that is not available', async ({ page }) => {
+  await signInAsNewStudent(page);
+  await openScreen(page, 'MonthPlan');
+  await expect(page.getByText('Your business has changed')).toBeVisible();
+  await captureScreen(page, 'business-step-empty');
+});
 
 test('business launch', async ({ page }) => {
   await signInAsNewStudent(page);
@@ -41,6 +57,7 @@ test('business launch', async ({ page }) => {
   await pressButton(page, 'Test it on customers');
   await captureScreen(page, 'business-launch-07-reactions');
   await pressButton(page, 'Launch this brand');
+  await skipCelebrations(page);
   await captureScreen(page, 'business-launch-08-home');
   await pressButton(page, 'Pitch to investors');
   await captureScreen(page, 'business-launch-09-slide');
@@ -57,6 +74,7 @@ test('business launch', async ({ page }) => {
   await pressButton(page, 'Shake on it');
   await captureScreen(page, 'business-launch-14-plan');
   await pressButton(page, 'Open for January');
+  await skipCelebrations(page);
   await captureScreen(page, 'business-launch-15-report');
 });
 
@@ -79,6 +97,19 @@ test('business event', async ({ page }) => {
   await captureScreen(page, 'business-trading-3-event');
   await page.getByRole('radio').first().click();
   await captureScreen(page, 'business-trading-4-plan');
+});
+
+test('business short of stock', async ({ page }) => {
+  await openSavedBusiness(page, truncateBusiness(completedBusiness, 18));
+  await pressButton(page, /^Plan month/);
+  await expect(page.getByText('You can serve', { exact: true })).toBeVisible();
+  if (await page.getByText('Needs your decision').isVisible()) {
+    await page.getByRole('radio').last().click();
+  }
+  while (await page.getByText("You'll run out of stock.").isHidden()) {
+    await pressButton(page, 'Decrease New stock');
+  }
+  await captureScreen(page, 'business-trading-4-shortage');
 });
 
 test('business second round', async ({ page }) => {

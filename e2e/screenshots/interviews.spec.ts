@@ -1,3 +1,5 @@
+import { testScreenStates } from '../support/captureStates';
+import { skipCelebrations } from '../support/celebrations';
 import { pressButton } from '../support/accountSteps';
 import { signInAsNewStudent } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
@@ -12,7 +14,7 @@ import {
   TEAMWORK_ANSWER,
 } from '../support/interviewSteps';
 import { openScreen } from '../support/navigation';
-import { failRoute, goOffline, hangRoute } from '../support/network';
+import { goOffline } from '../support/network';
 import { expect, test } from '../support/test';
 
 test.beforeEach(async ({ page }) => {
@@ -78,20 +80,28 @@ test('interview feedback and history', async ({ page }) => {
   await captureScreen(page, 'interviews-history');
 });
 
-test('interview hub states', async ({ page }) => {
-  const stopHanging = await hangRoute(page, '/interview-formats');
-  await openScreen(page, 'InterviewRooms');
-  await expect(page.getByText('Interview Rooms')).toBeVisible();
-  await captureScreen(page, 'interviews-hub-loading');
-  await stopHanging();
+const FORMATS_PATH = '/interview-formats';
+const SCENARIOS_PATH = '/assessment-scenarios';
 
-  const stopFailing = await failRoute(page, '/interview-formats');
-  await openScreen(page, 'InterviewRooms');
-  await expect(page.getByText("That didn't load")).toBeVisible();
-  await captureScreen(page, 'interviews-hub-error');
-  await stopFailing();
+testScreenStates([
+{ name: 'interviews-hub', screen: 'InterviewRooms', path: FORMATS_PATH },
+{ name: 'interviews-lobby', screen: 'InterviewLobby', params: { formatId: 'group' }, path: FORMATS_PATH },
+{ name: 'interviews-question', screen: 'InterviewQuestion', params: { formatId: 'competency', promptId: 'teamwork' }, path: FORMATS_PATH },
+{ name: 'interviews-feedback-read', screen: 'InterviewFeedback', params: { attemptId: 'unknown' }, path: '/interview-attempts' },
+{ name: 'interviews-history', screen: 'InterviewHistory', path: '/interview-attempts' },
+{ name: 'assessment-centre', screen: 'AssessmentCentre', path: SCENARIOS_PATH },
+{ name: 'assessment-run', screen: 'AssessmentRun', params: { scenarioIds: ['unknown'] }, path: SCENARIOS_PATH },
+{ name: 'assessment-report', screen: 'AssessmentReport', params: { attemptId: 'unknown' }, path: '/assessment-attempts' },
+]);
 
-  await pressButton(page, 'Try again');
+test('a report that no longer exists', async ({ page }) => {
+  await openScreen(page, 'AssessmentReport', { attemptId: 'unknown' });
+  await expect(page.getByText("That isn't here any more")).toBeVisible();
+  await captureScreen(page, 'assessment-report-empty');
+});
+
+test('interview hub', async ({ page }) => {
+  await openScreen(page, 'InterviewRooms');
   await expect(page.getByText('Competency')).toBeVisible();
   await captureScreen(page, 'interviews-hub');
 });
@@ -119,10 +129,17 @@ test('assessment centre', async ({ page }) => {
   await pressButton(page, 'Begin');
   await captureScreen(page, 'assessment-7-slides');
   await chooseSlides(page);
+  await captureScreen(page, 'assessment-7-slides-chosen');
   await pressButton(page, 'Take the stage');
   await captureScreen(page, 'assessment-8-stage');
   await presentSlides(page);
   await captureScreen(page, 'assessment-9-question');
   await pressButton(page, 'Hand it in');
+  await skipCelebrations(page);
   await captureScreen(page, 'assessment-report');
+  await pressButton(page, 'Done');
+  await page.getByText('Or practise one').hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(page.getByText('Your reports')).toBeVisible();
+  await captureScreen(page, 'assessment-reports');
 });

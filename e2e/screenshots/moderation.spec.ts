@@ -1,3 +1,4 @@
+import { testScreenStates } from '../support/captureStates';
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import {
@@ -9,7 +10,7 @@ import { pressButton } from '../support/accountSteps';
 import { callApi } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { openApp } from '../support/navigation';
-import { goOffline } from '../support/network';
+import { stubRoute } from '../support/network';
 import { expect, test } from '../support/test';
 
 function openTab(page: Page, name: string) {
@@ -20,6 +21,32 @@ test.beforeEach(async ({ page }) => {
   await signInAsDemo(page, 'moderator');
   await openApp(page);
   await expect(page.getByText('Urgent').first()).toBeVisible();
+});
+
+const signIn = (page: Page) => signInAsDemo(page, 'moderator');
+
+async function openQueueTab(page: Page, name: string) {
+  await openApp(page);
+  await openTab(page, name);
+}
+
+testScreenStates([
+{ name: 'moderation-queue', screen: 'ModeratorQueue', path: '/moderation', signIn },
+{ name: 'moderation-questions', screen: 'ModeratorQueue', path: '/moderation/questions', signIn, open: page => openQueueTab(page, 'Questions') },
+{ name: 'moderation-log', screen: 'ModeratorQueue', path: '/moderation/log', signIn, open: page => openQueueTab(page, 'Log') },
+{ name: 'moderation-item', screen: 'ModerationItem', params: { itemId: randomUUID() }, path: '/moderation/items/', signIn },
+]);
+
+test('empty queue', async ({ page }) => {
+  for (const list of ['items', 'questions', 'log-entries']) {
+    await stubRoute(page, `/moderation/${list}`, { items: [], totalCount: 0 });
+  }
+  await openApp(page);
+  for (const [tab, title] of [['Waiting', 'All clear'], ['Questions', 'No questions waiting'], ['Done', 'Nothing dealt with yet'], ['Log', 'Nothing logged yet']]) {
+    await openTab(page, tab);
+    await expect(page.getByText(title)).toBeVisible();
+    await captureScreen(page, `moderation-${tab.toLowerCase()}-empty`);
+  }
 });
 
 test('queue and review', async ({ page }) => {
@@ -40,8 +67,6 @@ test('queue and review', async ({ page }) => {
   await openTab(page, 'Log');
   await expect(page.getByText(/^Hid a message/)).toBeVisible();
   await captureScreen(page, 'moderation-log');
-  await goOffline(page);
-  await captureScreen(page, 'moderation-offline');
 });
 
 test('Employer Fair questions', async ({ page }) => {

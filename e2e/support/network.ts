@@ -85,3 +85,11 @@ export function failRoute(
 export function hangRoute(page: Page, pathPrefix: string) {
   return interceptRoute(page, pathPrefix, () => {});
 }
+
+/** Answers exactly the API path `path` with `json`, for a state that the shared demo data cannot show. */
+export async function stubRoute(page: Page, path: string, json: object) {
+  await page.route(
+    url => url.pathname === `/api${path}`,
+    route => route.fulfill({ json }),
+  );
+}

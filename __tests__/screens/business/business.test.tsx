@@ -1,3 +1,4 @@
+import { countScreenRenders } from '../../support/countRenders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MAX_BRAND_TEST_COUNT } from '../../../src/games/business/brand';
 import {
@@ -86,7 +87,36 @@ describe('MonthPlanScreen', () => {
   });
 });
 
+describe('NewBusinessScreen', () => {
+  it('does not render the screen on a keystroke', async () => {
+    const getRenderCount = countScreenRenders();
+    await openScreen('NewBusiness', tradingBusiness);
+await screen.findByLabelText('Name your business');
+    const renderCount = getRenderCount();
+
+    fireEvent.changeText(screen.getByLabelText('Name your business'), 'Hello');
+
+    expect(screen.getByLabelText('Name your business')).toHaveDisplayValue('Hello');
+    expect(renderCount).toBeGreaterThan(0);
+    expect(getRenderCount()).toBe(renderCount);
+  });
+});
+
 describe('BrandStudioScreen', () => {
+  it('does not render the screen on a keystroke', async () => {
+    const getRenderCount = countScreenRenders();
+    await openScreen('BrandStudio', { ...createBrandedBusiness(3), brand: null, isBrandLaunched: false });
+fireEvent.press(await screen.findByRole('tab', { name: 'Tagline' }));
+    const renderCount = getRenderCount();
+
+    fireEvent.changeText(screen.getByLabelText('Your tagline'), 'Hello');
+
+    expect(screen.getByLabelText('Your tagline')).toHaveDisplayValue('Hello');
+    expect(renderCount).toBeGreaterThan(0);
+    expect(getRenderCount()).toBe(renderCount);
+  });
+
+
   it('offers only the launch after the last test', async () => {
     await openScreen('BrandStudio', {
       ...createBrandedBusiness(3),

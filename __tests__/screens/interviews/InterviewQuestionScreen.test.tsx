@@ -1,3 +1,5 @@
+import { countScreenRenders } from '../../support/countRenders';
+import * as textFieldModule from '../../../src/components/forms/TextField';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { InterviewAttemptDetail } from '../../../src/api/generated/interviewsApi';
 import {
@@ -51,6 +53,41 @@ describe('InterviewQuestionScreen', () => {
     expect(screen.getByLabelText('Your story')).toHaveDisplayValue(
       'We made a cake. In the end, ',
     );
+  });
+
+  it('does not render the room on a keystroke', async () => {
+    const getRenderCount = countScreenRenders();
+    await openQuestion('competency');
+    const renderCount = getRenderCount();
+
+    fireEvent.changeText(screen.getByLabelText('Your story'), 'Hello');
+
+    expect(screen.getByLabelText('Your story')).toHaveDisplayValue('Hello');
+    expect(renderCount).toBeGreaterThan(0);
+    expect(getRenderCount()).toBe(renderCount);
+  });
+
+  it('renders only the step that is being typed', async () => {
+    const renderField = jest.spyOn(textFieldModule, 'TextField');
+    await openQuestion('technical');
+    renderField.mockClear();
+
+    fireEvent.changeText(screen.getByLabelText('Step 2'), 'Check the cable');
+
+    expect(renderField.mock.calls.map(([{ label }]) => label)).toEqual(['Step 2']);
+  });
+
+  it('restores the answer after the screen is closed', async () => {
+    const device = createInterviewDevice();
+    const params = { formatId: 'competency', promptId: 'one' };
+    const { unmount } = await renderApp({ device, screen: 'InterviewQuestion', params });
+    fireEvent.changeText(await screen.findByLabelText('Your story'), 'We made');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    unmount();
+
+    await openQuestion('competency', device);
+
+    expect(screen.getByLabelText('Your story')).toHaveDisplayValue('We made');
   });
 
   it('keeps the answer when time runs out', async () => {

@@ -4,6 +4,7 @@ import { createProfile } from '../../../dev/fakeApi/records';
 import type {
   ClassDetail,
   StudentProgress,
+  WaitingStudent,
 } from '../../../src/api/generated/classesApi';
 import type { RootRoutes } from '../../../src/navigation/types';
 import { createTestDevice } from '../../support/createTestDevice';
@@ -23,7 +24,11 @@ function createStudent(name: string, activityCount: number): StudentProgress {
   };
 }
 
-function renderTeacherScreen(screenName: keyof RootRoutes) {
+function createWaitingStudent(name: string): WaitingStudent {
+  return { id: name, name, signInName: name, avatar: null, joinedOn: '2027-01-10', isConfirmed: false, isPaused: false, confirmBy: null };
+}
+
+function renderTeacherScreen(screenName: string, overrides: Partial<ClassDetail> = {}) {
   const detail: ClassDetail = {
     id: 'class-a',
     name: '9 Oak',
@@ -32,6 +37,7 @@ function renderTeacherScreen(screenName: keyof RootRoutes) {
     unconfirmedStudents: [],
     interests: [],
     unusedCardCount: 0,
+    ...overrides,
   };
   const device = createTestDevice();
   device.records.profile = createProfile({ role: 'teacher' });
@@ -58,6 +64,27 @@ test('pressing a heading sorts the table', async () => {
   fireEvent.press(await screen.findByLabelText('Sort by Activities'));
 
   expect(screen.getAllByText(/^(Ben|Zoë)$/)[0]).toHaveTextContent('Zoë');
+});
+
+test('a large class renders only the rows near the screen', async () => {
+  const students = Array.from({ length: 200 }, (_, index) => createStudent(`Student ${index}`, 1));
+
+  await renderTeacherScreen('SchoolClass', { students });
+
+  const rows = await screen.findAllByText(/^Student \d+$/);
+  expect(rows.length).toBeLessThan(50);
+});
+
+test('confirming everybody assigns each waiting student to the class', async () => {
+  const { api } = await renderTeacherScreen('SchoolClass', { unconfirmedStudents: ['ivy', 'sam'].map(createWaitingStudent) });
+  api.addRoute('PUT /students/{id}/class', { status: 204 });
+  fireEvent.press(await screen.findByLabelText('Confirm all 2'));
+
+  fireEvent.press(screen.getByLabelText('Yes, confirm them'));
+
+  await screen.findByText('2 students are confirmed');
+  expect(api.findRequests('PUT', '/students/ivy/class')).toHaveLength(1);
+  expect(api.findRequests('PUT', '/students/sam/class')).toHaveLength(1);
 });
 
 test('a failed request keeps its dialog open with the reason', async () => {

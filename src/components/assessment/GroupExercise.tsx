@@ -12,7 +12,7 @@ import { SpeechBubble } from '../common/SpeechBubble';
 import { DeskScene } from '../interviews/DeskScene';
 import { TimerBar } from '../interviews/TimerBar';
 import { Screen } from '../layout/Screen';
-import { type ExerciseProps, findChoice, setChoice } from './exercises';
+import { type ExerciseProps, findChosenOption, setChoice } from './exercises';
 import { StepOptions } from './StepOptions';
 
 const REACTION_DELAY_MS = 500;
@@ -33,9 +33,7 @@ export function GroupExercise({
   const [optionId, setOptionId] = useState<string>();
 
   const step = scenario.steps[stepIndex];
-  const spokenOption = step.options.find(
-    ({ id }) => id === findChoice(submission, step.id)?.optionId,
-  );
+  const spokenOption = findChosenOption(submission, step);
   const people = [
     ...new Map(
       scenario.steps.map(({ speaker }) => [speaker.name, speaker]),

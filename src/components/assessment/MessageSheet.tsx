@@ -65,7 +65,7 @@ export function MessageSheet({
         text={step.text}
       />
       <Section title={t('inTray.howSoon')}>
-        <Row isWrapping>
+        <Row role="radiogroup" isWrapping>
           {URGENCIES.map(level => (
             <Chip
               key={level}

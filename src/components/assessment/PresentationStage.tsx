@@ -1,24 +1,15 @@
+import { StageScene } from './StageScene';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { AssessmentScenario } from '../../api/generated/assessmentsApi';
-import type { ArtName } from '../../theme/art.generated';
 import { roomPalettes } from '../../theme/interviewPalette';
-import { colors, radii, spacing } from '../../theme/tokens';
-import { Art } from '../common/Art';
+import { colors } from '../../theme/tokens';
 import { Button } from '../common/Button';
-import { PopIn } from '../common/PopIn';
 import { ThemedText } from '../common/ThemedText';
-import { RoomWall } from '../interviews/RoomWall';
 import { TimerBar } from '../interviews/TimerBar';
-import { Row } from '../layout/Row';
 import { Screen } from '../layout/Screen';
-
-const AUDIENCE_ART: ArtName[] = [
-  'man_office_worker_light_skin_tone',
-  'woman_office_worker_dark_skin_tone',
-  'man_teacher_medium_dark_skin_tone',
-];
 
 interface PresentationStageProps {
   scenario: AssessmentScenario;
@@ -35,6 +26,7 @@ export function PresentationStage({
   const [slideIndex, setSlideIndex] = useState(0);
   const isLastSlide = slideIndex === slideTexts.length - 1;
   const { accent, backdrop } = roomPalettes.strengths;
+  useAnnouncement(slideTexts[slideIndex]);
 
   return (
     <Screen
@@ -54,31 +46,7 @@ export function PresentationStage({
         />
       }
     >
-      <RoomWall formatId="strengths" style={styles.stage}>
-        <View style={styles.projection}>
-          <PopIn key={slideIndex} style={styles.slide}>
-            <Art name={scenario.art} size={72} />
-            <ThemedText
-              variant="heading"
-              color={colors.textOnAccent}
-              align="center"
-            >
-              {slideTexts[slideIndex]}
-            </ThemedText>
-            <ThemedText variant="caption" color={colors.textMutedOnPaper}>
-              {t('presentation.slide', {
-                number: slideIndex + 1,
-                total: slideTexts.length,
-              })}
-            </ThemedText>
-          </PopIn>
-        </View>
-        <Row style={styles.audience}>
-          {AUDIENCE_ART.map(art => (
-            <Art key={art} name={art} size={76} />
-          ))}
-        </Row>
-      </RoomWall>
+<StageScene isLive art={scenario.art} slideText={slideTexts[slideIndex]} slideNumber={slideIndex + 1} slideCount={slideTexts.length} style={styles.stage} />
       <ThemedText color={colors.textMuted} align="center">
         {t('presentation.speak')}
       </ThemedText>
@@ -87,19 +55,5 @@ export function PresentationStage({
 }
 
 const styles = StyleSheet.create({
-  stage: {
-    flexGrow: 1,
-    gap: spacing.md,
-    padding: spacing.lg,
-    paddingBottom: spacing.sm,
-  },
-  projection: { flexGrow: 1, justifyContent: 'center' },
-  slide: {
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.lg,
-    borderRadius: radii.small,
-    backgroundColor: colors.white,
-  },
-  audience: { justifyContent: 'space-evenly' },
+  stage: { flexGrow: 1 },
 });

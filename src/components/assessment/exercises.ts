@@ -3,6 +3,7 @@ import type {
   AssessmentScenario,
   ExerciseKind,
   ExerciseSubmission,
+  ScenarioStep,
   StepChoice,
 } from '../../api/generated/assessmentsApi';
 import type { InterviewFormatId } from '../../api/generated/interviewsApi';
@@ -36,6 +37,10 @@ export function findChoice(
   stepId: string,
 ): StepChoice | undefined {
   return submission.choices.find(choice => choice.stepId === stepId);
+}
+
+export function findChosenOption(submission: ExerciseSubmission, step: ScenarioStep): ScenarioStep['options'][number] | undefined {
+  return step.options.find(({ id }) => id === findChoice(submission, step.id)?.optionId);
 }
 
 export function setChoice(

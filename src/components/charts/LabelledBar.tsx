@@ -26,7 +26,7 @@ export function LabelledBar({
     <Row>
       {art !== undefined && <Art name={art} size={sizes.artSmall} />}
       <View style={styles.bar}>
-        <Row>
+        <Row isWrapping gap={0}>
           <ThemedText variant="caption" style={styles.label}>
             {label}
           </ThemedText>
@@ -45,5 +45,5 @@ export function LabelledBar({
 
 const styles = StyleSheet.create({
   bar: { flex: 1, gap: 2 },
-  label: { flex: 1 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', paddingRight: spacing.sm },
 });

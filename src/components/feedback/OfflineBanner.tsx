@@ -17,6 +17,8 @@ export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
   const isVisible = useAppSelector(selectIsBannerVisible);
   const writeCount = useAppSelector(selectUnsyncedWriteCount);
+  // Nothing that staff read is stored on the device.
+  const hasSavedData = useAppSelector(state => state.session.profile?.role === 'student');
   if (!isVisible) {
     return null;
   }
@@ -34,7 +36,7 @@ export function OfflineBanner(): ReactElement | null {
         style={styles.text}
       >
         {writeCount === 0
-          ? t('states.offline')
+          ? t(hasSavedData ? 'states.offline' : 'states.offlineWithoutData')
           : t('states.offlineWithChanges', { count: writeCount })}
       </ThemedText>
     </View>

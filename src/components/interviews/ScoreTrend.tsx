@@ -1,7 +1,8 @@
+import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { InterviewAttemptDetail } from '../../api/generated/interviewsApi';
-import { colors } from '../../theme/tokens';
+import { colors, spacing } from '../../theme/tokens';
 import { LineChart } from '../charts/LineChart';
 import { Card } from '../common/Card';
 import { ThemedText } from '../common/ThemedText';
@@ -44,7 +45,7 @@ export function ScoreTrend({
   const criterion = findMostMissedCriterion(ratedAttempts);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <ThemedText variant="subheading">{summary}</ThemedText>
       <LineChart
         values={scores}
@@ -62,3 +63,7 @@ export function ScoreTrend({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.md },
+});

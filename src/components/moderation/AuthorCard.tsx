@@ -51,6 +51,8 @@ export function AuthorCard({ item }: { item: QueueItemDetail }): ReactElement {
       : unmuteAuthor({ itemId }));
     if (error) {
       showToast('error', toApiError(error).message);
+    } else if (!period) {
+      showToast('success', t('mute.ended'));
     }
   }
 
@@ -59,8 +61,8 @@ export function AuthorCard({ item }: { item: QueueItemDetail }): ReactElement {
       <Row gap={spacing.md}>
         <PlayerAvatar avatar={avatar} size={56} />
         <View style={styles.text}>
-          <ThemedText variant="subheading">{displayName}</ThemedText>
-          {realName && <ThemedText variant="bodyStrong">{realName}</ThemedText>}
+<ThemedText variant="bodyStrong">{realName ?? displayName}</ThemedText>
+{realName && <ThemedText variant="caption">{t('author.displayName', { displayName })}</ThemedText>}
           {accountName && (
             <ThemedText selectable variant="caption">
               {t('author.account', { accountName })}

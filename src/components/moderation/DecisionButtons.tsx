@@ -73,7 +73,7 @@ export function DecisionButtons({
   }
 
   return (
-    <Row>
+    <Row style={styles.row}>
       {item.decisions.map(decision => (
         <Button
           key={decision}
@@ -101,5 +101,6 @@ export function DecisionButtons({
 }
 
 const styles = StyleSheet.create({
+  row: { alignItems: 'stretch' },
   button: { flexGrow: 1, flexShrink: 1 },
 });

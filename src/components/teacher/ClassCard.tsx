@@ -33,7 +33,7 @@ export function ClassCard({ summary, onPress }: ClassCardProps): ReactElement {
           color={colors.success}
           size={60}
         >
-          <ThemedText aria-hidden variant="subheading">
+          <ThemedText aria-hidden variant="subheading" maxFontSizeMultiplier={1.2}>
             {activeStudentCount}
           </ThemedText>
         </RingGauge>

@@ -1,3 +1,6 @@
+import { ThemedText } from '../common/ThemedText';
+import { colors } from '../../theme/tokens';
+import { useToast } from '../../hooks/useToast';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toApiError } from '../../api/apiError';
@@ -37,6 +40,7 @@ export function MoveStudentSheet({
   );
   const [assignStudent, assignment] = useAssignStudentMutation();
   const [releaseStudent, release] = useReleaseStudentMutation();
+  const showToast = useToast();
   const [classId, setClassId] = useState('');
   const error = classId === NO_CLASS ? release.error : assignment.error;
 
@@ -49,6 +53,7 @@ export function MoveStudentSheet({
       return;
     }
     onClose();
+    showToast('success', t(classId === NO_CLASS ? 'move.released' : 'move.done', { name: student.name }));
     if (classId === NO_CLASS) {
       onReleased?.();
     }
@@ -57,7 +62,7 @@ export function MoveStudentSheet({
   return (
     <Sheet
       isOpen
-      title={t('move.title', { name: student.name })}
+      title={t('move.title')}
       onClose={onClose}
       footer={
         <>
@@ -71,6 +76,7 @@ export function MoveStudentSheet({
         </>
       }
     >
+<ThemedText color={colors.textMuted}>{t('move.student', { name: student.name })}</ThemedText>
       <QueryContent query={query} offlineMessage={t('offline')}>
         {({ classes }) =>
           classes.length === 0 ? (

@@ -23,7 +23,7 @@ export function StatTiles({ stats }: StatTilesProps): ReactElement {
           >
             {formatNumber(value)}
           </ThemedText>
-          <ThemedText variant="caption" color={colors.textMuted} align="center">
+          <ThemedText variant="caption" color={colors.textMuted} align="center" maxFontSizeMultiplier={1.5}>
             {label}
           </ThemedText>
         </Card>

@@ -1,3 +1,8 @@
+import { type ListEntry, MixedList } from '../layout/MixedList';
+import { listWaitingEntries } from './listWaitingEntries';
+import { ProgressHeader } from './ProgressHeader';
+import { ProgressRow } from './ProgressRow';
+import { sortStudents, type StudentSort } from '../../utils/teacher/sortStudents';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,13 +10,12 @@ import type { ClassDetail } from '../../api/generated/classesApi';
 import { Chip } from '../common/Chip';
 import { StateMessage } from '../feedback/StateMessage';
 import { Row } from '../layout/Row';
-import { ProgressTable } from './ProgressTable';
-import { WaitingStudents } from './WaitingStudents';
 
 export function StudentsTab({ detail }: { detail: ClassDetail }): ReactElement {
   const { t } = useTranslation('teacher');
   const navigation = useNavigation();
   const [isFilterOn, setIsFilterOn] = useState(false);
+  const [sort, setSort] = useState<StudentSort>({ column: 'name', isDescending: false });
   const { id: classId, students, unconfirmedStudents } = detail;
   const notStartedStudents = students.filter(
     ({ activityCount }) => activityCount === 0,
@@ -31,12 +35,8 @@ export function StudentsTab({ detail }: { detail: ClassDetail }): ReactElement {
       />
     );
   }
-  return (
-    <>
-      <WaitingStudents students={unconfirmedStudents} classId={classId} />
-      {students.length > 0 && (
-        <>
-          <Row role="radiogroup" isWrapping>
+
+  const filterChips = (<Row role="radiogroup" isWrapping>
             <Chip
               role="radio"
               label={t('students.all', { count: students.length })}
@@ -53,12 +53,18 @@ export function StudentsTab({ detail }: { detail: ClassDetail }): ReactElement {
                 onPress={() => setIsFilterOn(true)}
               />
             )}
-          </Row>
-          <ProgressTable
-            students={isFiltered ? notStartedStudents : students}
-          />
-        </>
-      )}
-    </>
+          </Row>);
+  const tableStudents = sortStudents(isFiltered ? notStartedStudents : students, sort);
+  const tableEntries: ListEntry[] = [
+    { key: 'filter', layout: 'block', element: filterChips },
+    { key: 'header', layout: 'row', element: <ProgressHeader sort={sort} onSort={setSort} /> },
+    ...tableStudents.map((student, index): ListEntry => ({
+      key: student.id,
+      layout: 'row',
+      element: <ProgressRow student={student} isLast={index === tableStudents.length - 1} />,
+    })),
+  ];
+  return (
+    <MixedList entries={[...listWaitingEntries(t, unconfirmedStudents, classId), ...(students.length > 0 ? tableEntries : [])]} />
   );
 }

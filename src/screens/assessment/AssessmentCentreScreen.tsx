@@ -1,3 +1,5 @@
+import { type ListEntry, MixedList } from '../../components/layout/MixedList';
+import { Skeleton } from '../../components/feedback/Skeleton';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AssessmentScenario } from '../../api/generated/assessmentsApi';
@@ -50,10 +52,39 @@ export function AssessmentCentreScreen({
   const openReport = (attemptId: string) =>
     navigation.navigate('AssessmentReport', { attemptId });
 
+  function createScenarioEntry(scenario: AssessmentScenario): ListEntry {
+    return {
+      key: scenario.id,
+      layout: 'card',
+      element: (
+        <RowCard art={scenario.art} accentColor={roomPalettes[EXERCISE_ROOMS[scenario.exercise]].accent} title={scenario.title} subtitle={t(`exercises.${scenario.exercise}.summary`)} onPress={() => startRun([scenario.id])} />
+      ),
+    };
+  }
+
+  function listReportEntries(): ListEntry[] {
+    const queuedEntries = queuedWrites.map(({ body }): ListEntry => ({
+      key: `queued:${body.id}`,
+      layout: 'card',
+      element: <RowCard art="hourglass_not_done" title={t('report.title')} subtitle={t('awaiting.row')} onPress={() => openReport(body.id)} />,
+    }));
+    const attemptEntries = attempts.map(({ id, report, completedAt }): ListEntry => ({
+      key: id,
+      layout: 'card',
+      element: (
+        <RowCard art={report.isFullRun ? 'sports_medal' : EXERCISE_ART[report.exercises[0].exercise]} title={report.isFullRun ? t('centre.fullRun') : report.exercises[0].title} subtitle={formatShortDate(completedAt)} trailing={<ScoreRing score={report.score} />} onPress={() => openReport(id)} />
+      ),
+    }));
+    const entries = [...queuedEntries, ...attemptEntries];
+    const heading = <Section title={t('centre.reports')} />;
+    return entries.length > 0 ? [{ key: 'reports', layout: 'block', element: heading }, ...entries] : [];
+  }
+
   return (
     <Screen
       title={t('centre.title')}
       backdrop="careers"
+      isScrollable={false}
       footer={
         scenarios && (
           <Button
@@ -63,58 +94,14 @@ export function AssessmentCentreScreen({
         )
       }
     >
-      <QueryContent query={scenariosQuery}>
-        {({ items }) => (
-          <>
-            <FullRunCard />
-            <Section title={t('centre.practise')}>
-              {items.map(scenario => (
-                <RowCard
-                  key={scenario.id}
-                  art={scenario.art}
-                  accentColor={
-                    roomPalettes[EXERCISE_ROOMS[scenario.exercise]].accent
-                  }
-                  title={scenario.title}
-                  subtitle={t(`exercises.${scenario.exercise}.summary`)}
-                  onPress={() => startRun([scenario.id])}
-                />
-              ))}
-            </Section>
-            {attempts.length + queuedWrites.length > 0 && (
-              <Section title={t('centre.reports')}>
-                {queuedWrites.map(({ body }) => (
-                  <RowCard
-                    key={body.id}
-                    art="hourglass_not_done"
-                    title={t('report.title')}
-                    subtitle={t('awaiting.row')}
-                    onPress={() => openReport(body.id)}
-                  />
-                ))}
-                {attempts.map(({ id, report, completedAt }) => (
-                  <RowCard
-                    key={id}
-                    art={
-                      report.isFullRun
-                        ? 'sports_medal'
-                        : EXERCISE_ART[report.exercises[0].exercise]
-                    }
-                    title={
-                      report.isFullRun
-                        ? t('centre.fullRun')
-                        : report.exercises[0].title
-                    }
-                    subtitle={formatShortDate(completedAt)}
-                    trailing={<ScoreRing score={report.score} />}
-                    onPress={() => openReport(id)}
-                  />
-                ))}
-              </Section>
-            )}
-          </>
-        )}
-      </QueryContent>
+<QueryContent query={scenariosQuery} skeleton={<Skeleton blockHeights={[230, 80, 80, 80]} />}>
+{({ items }) => <MixedList entries={[
+{ key: 'fullRun', layout: 'block', element: <FullRunCard /> },
+{ key: 'practise', layout: 'block', element: <Section title={t('centre.practise')} /> },
+...items.map(createScenarioEntry),
+...listReportEntries(),
+]} />}
+</QueryContent>
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
+import { VirtualList } from '../../components/layout/VirtualList';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type {
   InterviewAnswer,
+  InterviewAttemptDetail,
   InterviewFormatId,
 } from '../../api/generated/interviewsApi';
 import { ScoreRing } from '../../components/charts/ScoreRing';
@@ -35,26 +37,30 @@ export function InterviewHistoryScreen({
     formatId === undefined || answer.formatId === formatId;
   const queuedAnswers = queuedWrites.map(({ body }) => body).filter(isInFilter);
   const attempts = historyQuery.data?.items.filter(isInFilter) ?? [];
+  const answers = [...queuedAnswers.filter(answer => !attempts.some(({ id }) => id === answer.id)), ...attempts];
   const startPractice = () =>
     formatId
       ? navigation.navigate('InterviewLobby', { formatId })
       : navigation.popTo('InterviewRooms');
 
-  function getRowProps(answer: InterviewAnswer) {
+  /** An answer without feedback is still in the write queue. */
+  function renderRow(answer: InterviewAnswer | InterviewAttemptDetail): ReactElement {
     const format = formats.find(({ id }) => id === answer.formatId);
-    return {
-      art: format?.art,
-      accentColor: roomPalettes[answer.formatId].accent,
-      title:
-        format?.prompts.find(({ id }) => id === answer.promptId)?.text ??
-        t('history.retiredPrompt'),
-      onPress: () =>
-        navigation.navigate('InterviewFeedback', { attemptId: answer.id }),
-    };
+    const attempt = 'feedback' in answer ? answer : undefined;
+    return (
+      <RowCard
+        art={format?.art}
+        accentColor={roomPalettes[answer.formatId].accent}
+        title={format?.prompts.find(({ id }) => id === answer.promptId)?.text ?? t('history.retiredPrompt')}
+        subtitle={attempt ? t('history.row', { date: formatShortDate(attempt.answeredAt), verdict: t(`feedback.verdicts.${attempt.feedback.verdict}`) }) : t('awaiting.row')}
+        trailing={attempt && attempt.feedback.verdict !== 'unrated' ? <ScoreRing score={attempt.feedback.score} /> : undefined}
+        onPress={() => navigation.navigate('InterviewFeedback', { attemptId: answer.id })}
+      />
+    );
   }
 
   return (
-    <Screen title={t('history.title')} backdrop="careers">
+    <Screen title={t('history.title')} backdrop="careers" isScrollable={false}>
       <QueryContent query={historyQuery}>
         {() => (
           <>
@@ -75,7 +81,7 @@ export function InterviewHistoryScreen({
                 />
               ))}
             </ScrollRow>
-            {attempts.length + queuedAnswers.length === 0 && (
+            {answers.length === 0 ? (
               <StateMessage
                 art="microphone"
                 title={t('history.emptyTitle')}
@@ -85,30 +91,9 @@ export function InterviewHistoryScreen({
                   onPress: startPractice,
                 }}
               />
-            )}
-            <ScoreTrend attempts={attempts} />
-            {queuedAnswers.map(answer => (
-              <RowCard
-                key={answer.id}
-                {...getRowProps(answer)}
-                subtitle={t('awaiting.row')}
-              />
-            ))}
-            {attempts.map(attempt => (
-              <RowCard
-                key={attempt.id}
-                {...getRowProps(attempt)}
-                subtitle={t('history.row', {
-                  date: formatShortDate(attempt.answeredAt),
-                  verdict: t(`feedback.verdicts.${attempt.feedback.verdict}`),
-                })}
-                trailing={
-                  attempt.feedback.verdict === 'unrated' ? undefined : (
-                    <ScoreRing score={attempt.feedback.score} />
-                  )
-                }
-              />
-            ))}
+) : (
+<VirtualList key={formatId} data={answers} keyExtractor={({ id }) => id} ListHeaderComponent={<ScoreTrend attempts={attempts} />} renderItem={({ item }) => renderRow(item)} />
+)}
           </>
         )}
       </QueryContent>

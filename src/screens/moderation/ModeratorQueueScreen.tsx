@@ -59,10 +59,10 @@ export function ModeratorQueueScreen({
       <Row gap={spacing.md}>
         <Art name="shield" size={44} />
         <View style={styles.summary}>
-          <ThemedText variant="subheading">
+          <ThemedText variant="subheading" maxFontSizeMultiplier={1.3}>
             {school?.name ?? t('summary.allSchools')}
           </ThemedText>
-          <LiveText variant="caption" color={colors.textMuted}>
+          <LiveText variant="caption" color={colors.textMuted} maxFontSizeMultiplier={1.3}>
             {counts.filter(Boolean).join(' · ') || t('summary.fallback')}
           </LiveText>
         </View>

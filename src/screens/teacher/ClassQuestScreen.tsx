@@ -1,26 +1,26 @@
+import { type ListEntry, MixedList } from '../../components/layout/MixedList';
+import { listQuestStudentEntries } from '../../components/teacher/listQuestStudentEntries';
+import { QuestBanner } from '../../components/teacher/QuestBanner';
+import { QuestDetails } from '../../components/teacher/QuestDetails';
+import { Skeleton } from '../../components/feedback/Skeleton';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  type ClassQuestReport,
   classQuestsApi,
   useDeleteClassQuestMutation,
 } from '../../api/generated/classQuestsApi';
 import { IconButton } from '../../components/common/IconButton';
-import { RowCard } from '../../components/common/RowCard';
 import { SegmentedTabs } from '../../components/common/SegmentedTabs';
-import { Notice } from '../../components/feedback/Notice';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
-import { RewardAmounts } from '../../components/quests/RewardAmounts';
-import { LessonPlan } from '../../components/teacher/LessonPlan';
-import { QuestProgressBar } from '../../components/teacher/QuestProgressBar';
-import { QuestStudents } from '../../components/teacher/QuestStudents';
 import { RequestDialog } from '../../components/teacher/RequestDialog';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { usePolling } from '../../hooks/usePolling';
 import type { ScreenProps } from '../../navigation/types';
 
-const TAB_NAMES = ['progress', 'plan'] as const;
+const TAB_NAMES = ['progress', 'details'] as const;
 
 export function ClassQuestScreen({
   navigation,
@@ -36,10 +36,21 @@ export function ClassQuestScreen({
   const [tab, setTab] = useState<(typeof TAB_NAMES)[number]>('progress');
   usePolling(query.refetch);
 
+  function listEntries(report: ClassQuestReport): ListEntry[] {
+    const tabs = <SegmentedTabs tabs={TAB_NAMES.map(value => ({ value, label: t(`tabs.${value}`) }))} value={tab} onChange={setTab} />;
+    const tabEntries: ListEntry[] = tab === 'progress' ? listQuestStudentEntries(t, report) : [{ key: 'details', layout: 'block', element: <QuestDetails report={report} /> }];
+    return [
+      { key: 'banner', layout: 'block', element: <QuestBanner report={report} /> },
+      { key: 'tabs', layout: 'block', element: tabs },
+      ...tabEntries,
+    ];
+  }
+
   return (
     <Screen
       title={t('quests.reportTitle')}
       backdrop="sky"
+      isScrollable={false}
       headerRight={
         query.data && (
           <IconButton
@@ -50,38 +61,7 @@ export function ClassQuestScreen({
         )
       }
     >
-      <QueryContent query={query} offlineMessage={t('offline')}>
-        {report => (
-          <>
-            <RowCard
-              art={report.art}
-              title={report.title}
-              subtitle={report.goalDescriptions.join('\n')}
-            >
-              <RewardAmounts xp={report.xp} coins={report.coins} />
-              <QuestProgressBar quest={report} />
-            </RowCard>
-            {report.note !== '' && (
-              <Notice title={t('quests.note')} message={report.note} />
-            )}
-            {report.lessonSteps.length > 0 && (
-              <SegmentedTabs
-                tabs={TAB_NAMES.map(value => ({
-                  value,
-                  label: t(`tabs.${value}`),
-                }))}
-                value={tab}
-                onChange={setTab}
-              />
-            )}
-            {tab === 'plan' ? (
-              <LessonPlan steps={report.lessonSteps} />
-            ) : (
-              <QuestStudents report={report} />
-            )}
-          </>
-        )}
-      </QueryContent>
+<QueryContent query={query} offlineMessage={t('offline')} skeleton={<Skeleton blockHeights={[280, 48, 160]} />}>{report => <MixedList entries={listEntries(report)} />}</QueryContent>
       <RequestDialog
         isDestructive
         isOpen={isDeleting}

@@ -29,6 +29,7 @@ export function SchoolClassScreen({
     <Screen
       title={query.data?.name ?? t('manage.classTitle')}
       backdrop="sky"
+      isScrollable={tab !== 'students'}
       headerRight={
         query.data && (
           <Button
