@@ -66,9 +66,9 @@ export function createAttempt(
 
 export function createInterviewDevice(attempts: InterviewAttemptDetail[] = []) {
   const device = createTestDevice();
-  const formats = (['competency', 'strengths', 'video', 'technical'] as const).map(
-    createFormat,
-  );
+  const formats = (
+    ['competency', 'strengths', 'video', 'technical'] as const
+  ).map(createFormat);
   device.api.addRoute('GET /interview-formats', {
     body: { items: formats, totalCount: formats.length, maxAnswerLength: 2000 },
   });

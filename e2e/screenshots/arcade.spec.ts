@@ -26,8 +26,13 @@ test('arcade grid', async ({ page }) => {
 });
 
 testScreenStates([
-{ name: 'arcade', screen: 'Arcade', path: '/arcade' },
-{ name: 'arcade-game', screen: 'ArcadeGame', params: { gameId: 'who-am-i' }, path: '/arcade' },
+  { name: 'arcade', screen: 'Arcade', path: '/arcade' },
+  {
+    name: 'arcade-game',
+    screen: 'ArcadeGame',
+    params: { gameId: 'who-am-i' },
+    path: '/arcade',
+  },
 ]);
 
 test('arcade pause', async ({ page }) => {
@@ -42,9 +47,9 @@ for (const gameId of GAME_IDS) {
     await expect(getButton(page, 'Play')).toBeVisible();
     await captureScreen(page, `arcade-${gameId}-intro`);
     if (gameId === 'sector-sort') {
-// Its jobs would otherwise land while a screenshot is being taken.
-await page.getByRole('switch', { name: 'Relaxed mode' }).click();
-}
+      // Its jobs would otherwise land while a screenshot is being taken.
+      await page.getByRole('switch', { name: 'Relaxed mode' }).click();
+    }
     await pressPlay(page);
     const moveCount = gameId === 'survival-simulator' ? 5 : CAPTURED_MOVE_COUNT;
     await playToResult(page, gameId, async moveIndex => {

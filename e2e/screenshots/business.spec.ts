@@ -21,10 +21,10 @@ import { expect, test } from '../support/test';
 const completedBusiness = playSensibly(3, { funding: 'profit' });
 
 testScreenStates([
-{ name: 'business-home', screen: 'Business', path: '/business' },
-{ name: 'business-idea', screen: 'NewBusiness', path: '/business' },
-// The other five screens share this one's states, through BusinessGate.
-{ name: 'business-step', screen: 'MonthPlan', path: '/business' },
+  { name: 'business-home', screen: 'Business', path: '/business' },
+  { name: 'business-idea', screen: 'NewBusiness', path: '/business' },
+  // The other five screens share this one's states, through BusinessGate.
+  { name: 'business-step', screen: 'MonthPlan', path: '/business' },
 ]);
 
 test('business step that is not available', async ({ page }) => {

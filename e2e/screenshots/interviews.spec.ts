@@ -84,14 +84,47 @@ const FORMATS_PATH = '/interview-formats';
 const SCENARIOS_PATH = '/assessment-scenarios';
 
 testScreenStates([
-{ name: 'interviews-hub', screen: 'InterviewRooms', path: FORMATS_PATH },
-{ name: 'interviews-lobby', screen: 'InterviewLobby', params: { formatId: 'group' }, path: FORMATS_PATH },
-{ name: 'interviews-question', screen: 'InterviewQuestion', params: { formatId: 'competency', promptId: 'teamwork' }, path: FORMATS_PATH },
-{ name: 'interviews-feedback-read', screen: 'InterviewFeedback', params: { attemptId: 'unknown' }, path: '/interview-attempts' },
-{ name: 'interviews-history', screen: 'InterviewHistory', path: '/interview-attempts' },
-{ name: 'assessment-centre', screen: 'AssessmentCentre', path: SCENARIOS_PATH },
-{ name: 'assessment-run', screen: 'AssessmentRun', params: { scenarioIds: ['unknown'] }, path: SCENARIOS_PATH },
-{ name: 'assessment-report', screen: 'AssessmentReport', params: { attemptId: 'unknown' }, path: '/assessment-attempts' },
+  { name: 'interviews-hub', screen: 'InterviewRooms', path: FORMATS_PATH },
+  {
+    name: 'interviews-lobby',
+    screen: 'InterviewLobby',
+    params: { formatId: 'group' },
+    path: FORMATS_PATH,
+  },
+  {
+    name: 'interviews-question',
+    screen: 'InterviewQuestion',
+    params: { formatId: 'competency', promptId: 'teamwork' },
+    path: FORMATS_PATH,
+  },
+  {
+    name: 'interviews-feedback-read',
+    screen: 'InterviewFeedback',
+    params: { attemptId: 'unknown' },
+    path: '/interview-attempts',
+  },
+  {
+    name: 'interviews-history',
+    screen: 'InterviewHistory',
+    path: '/interview-attempts',
+  },
+  {
+    name: 'assessment-centre',
+    screen: 'AssessmentCentre',
+    path: SCENARIOS_PATH,
+  },
+  {
+    name: 'assessment-run',
+    screen: 'AssessmentRun',
+    params: { scenarioIds: ['unknown'] },
+    path: SCENARIOS_PATH,
+  },
+  {
+    name: 'assessment-report',
+    screen: 'AssessmentReport',
+    params: { attemptId: 'unknown' },
+    path: '/assessment-attempts',
+  },
 ]);
 
 test('a report that no longer exists', async ({ page }) => {

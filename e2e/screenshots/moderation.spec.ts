@@ -31,10 +31,33 @@ async function openQueueTab(page: Page, name: string) {
 }
 
 testScreenStates([
-{ name: 'moderation-queue', screen: 'ModeratorQueue', path: '/moderation', signIn },
-{ name: 'moderation-questions', screen: 'ModeratorQueue', path: '/moderation/questions', signIn, open: page => openQueueTab(page, 'Questions') },
-{ name: 'moderation-log', screen: 'ModeratorQueue', path: '/moderation/log', signIn, open: page => openQueueTab(page, 'Log') },
-{ name: 'moderation-item', screen: 'ModerationItem', params: { itemId: randomUUID() }, path: '/moderation/items/', signIn },
+  {
+    name: 'moderation-queue',
+    screen: 'ModeratorQueue',
+    path: '/moderation',
+    signIn,
+  },
+  {
+    name: 'moderation-questions',
+    screen: 'ModeratorQueue',
+    path: '/moderation/questions',
+    signIn,
+    open: page => openQueueTab(page, 'Questions'),
+  },
+  {
+    name: 'moderation-log',
+    screen: 'ModeratorQueue',
+    path: '/moderation/log',
+    signIn,
+    open: page => openQueueTab(page, 'Log'),
+  },
+  {
+    name: 'moderation-item',
+    screen: 'ModerationItem',
+    params: { itemId: randomUUID() },
+    path: '/moderation/items/',
+    signIn,
+  },
 ]);
 
 test('empty queue', async ({ page }) => {
@@ -42,7 +65,12 @@ test('empty queue', async ({ page }) => {
     await stubRoute(page, `/moderation/${list}`, { items: [], totalCount: 0 });
   }
   await openApp(page);
-  for (const [tab, title] of [['Waiting', 'All clear'], ['Questions', 'No questions waiting'], ['Done', 'Nothing dealt with yet'], ['Log', 'Nothing logged yet']]) {
+  for (const [tab, title] of [
+    ['Waiting', 'All clear'],
+    ['Questions', 'No questions waiting'],
+    ['Done', 'Nothing dealt with yet'],
+    ['Log', 'Nothing logged yet'],
+  ]) {
     await openTab(page, tab);
     await expect(page.getByText(title)).toBeVisible();
     await captureScreen(page, `moderation-${tab.toLowerCase()}-empty`);

@@ -15,6 +15,9 @@ import type { StoreContext } from '../store/storeContext';
 import { type ApiError, createApiError, NO_RESPONSE_STATUS } from './apiError';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+/** These hash up to 60 passwords, and their response is the only copy of those passwords. */
+const PASSWORD_BATCH_ENDPOINTS = ['importRoster', 'replaceUnusedCards'];
+const PASSWORD_BATCH_TIMEOUT_MS = 60_000;
 
 type RequestResult =
   { data: unknown; error?: undefined } | { error: ApiError; data?: undefined };
@@ -32,7 +35,9 @@ async function sendRequest(
   const { services } = api.extra as StoreContext;
   const { data, error, meta } = await fetchBaseQuery({
     baseUrl: services.apiBaseUrl,
-    timeout: REQUEST_TIMEOUT_MS,
+    timeout: PASSWORD_BATCH_ENDPOINTS.includes(api.endpoint)
+      ? PASSWORD_BATCH_TIMEOUT_MS
+      : REQUEST_TIMEOUT_MS,
     prepareHeaders: headers => {
       if (accessToken) {
         headers.set('Authorization', `Bearer ${accessToken}`);

@@ -34,9 +34,15 @@ async function openSlideBuilder() {
   device.api.addRoute('GET /assessment-scenarios', {
     body: { items: [scenario], totalCount: 1, maxAnswerLength: 2000 },
   });
-  device.api.addRoute('GET /assessment-attempts', { body: { items: [], totalCount: 0 } });
+  device.api.addRoute('GET /assessment-attempts', {
+    body: { items: [], totalCount: 0 },
+  });
   device.api.addRoute('POST /assessment-attempts', { body: { reward: null } });
-  await renderApp({ device, screen: 'AssessmentRun', params: { scenarioIds: [scenario.id] } });
+  await renderApp({
+    device,
+    screen: 'AssessmentRun',
+    params: { scenarioIds: [scenario.id] },
+  });
   fireEvent.press(await screen.findByRole('button', { name: 'Begin' }));
   return device;
 }
@@ -93,7 +99,9 @@ describe('AssessmentRunScreen', () => {
     pressButton('Hand it in');
 
     await waitFor(() =>
-      expect(api.findRequests('POST', '/assessment-attempts')[0]?.body.exercises).toMatchObject([{ reply: 'Bike racks' }]),
+      expect(
+        api.findRequests('POST', '/assessment-attempts')[0]?.body.exercises,
+      ).toMatchObject([{ reply: 'Bike racks' }]),
     );
   });
 });

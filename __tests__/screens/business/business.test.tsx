@@ -91,12 +91,14 @@ describe('NewBusinessScreen', () => {
   it('does not render the screen on a keystroke', async () => {
     const getRenderCount = countScreenRenders();
     await openScreen('NewBusiness', tradingBusiness);
-await screen.findByLabelText('Name your business');
+    await screen.findByLabelText('Name your business');
     const renderCount = getRenderCount();
 
     fireEvent.changeText(screen.getByLabelText('Name your business'), 'Hello');
 
-    expect(screen.getByLabelText('Name your business')).toHaveDisplayValue('Hello');
+    expect(screen.getByLabelText('Name your business')).toHaveDisplayValue(
+      'Hello',
+    );
     expect(renderCount).toBeGreaterThan(0);
     expect(getRenderCount()).toBe(renderCount);
   });
@@ -105,8 +107,12 @@ await screen.findByLabelText('Name your business');
 describe('BrandStudioScreen', () => {
   it('does not render the screen on a keystroke', async () => {
     const getRenderCount = countScreenRenders();
-    await openScreen('BrandStudio', { ...createBrandedBusiness(3), brand: null, isBrandLaunched: false });
-fireEvent.press(await screen.findByRole('tab', { name: 'Tagline' }));
+    await openScreen('BrandStudio', {
+      ...createBrandedBusiness(3),
+      brand: null,
+      isBrandLaunched: false,
+    });
+    fireEvent.press(await screen.findByRole('tab', { name: 'Tagline' }));
     const renderCount = getRenderCount();
 
     fireEvent.changeText(screen.getByLabelText('Your tagline'), 'Hello');
@@ -115,7 +121,6 @@ fireEvent.press(await screen.findByRole('tab', { name: 'Tagline' }));
     expect(renderCount).toBeGreaterThan(0);
     expect(getRenderCount()).toBe(renderCount);
   });
-
 
   it('offers only the launch after the last test', async () => {
     await openScreen('BrandStudio', {

@@ -74,13 +74,19 @@ describe('InterviewQuestionScreen', () => {
 
     fireEvent.changeText(screen.getByLabelText('Step 2'), 'Check the cable');
 
-    expect(renderField.mock.calls.map(([{ label }]) => label)).toEqual(['Step 2']);
+    expect(renderField.mock.calls.map(([{ label }]) => label)).toEqual([
+      'Step 2',
+    ]);
   });
 
   it('restores the answer after the screen is closed', async () => {
     const device = createInterviewDevice();
     const params = { formatId: 'competency', promptId: 'one' };
-    const { unmount } = await renderApp({ device, screen: 'InterviewQuestion', params });
+    const { unmount } = await renderApp({
+      device,
+      screen: 'InterviewQuestion',
+      params,
+    });
     fireEvent.changeText(await screen.findByLabelText('Your story'), 'We made');
     await act(() => jest.advanceTimersByTimeAsync(1000));
     unmount();

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/fakeApi/FakeApi';
 import { createProfile } from '../../../dev/fakeApi/records';
 import type {
@@ -25,10 +25,22 @@ function createStudent(name: string, activityCount: number): StudentProgress {
 }
 
 function createWaitingStudent(name: string): WaitingStudent {
-  return { id: name, name, signInName: name, avatar: null, joinedOn: '2027-01-10', isConfirmed: false, isPaused: false, confirmBy: null };
+  return {
+    id: name,
+    name,
+    signInName: name,
+    avatar: null,
+    joinedOn: '2027-01-10',
+    isConfirmed: false,
+    isPaused: false,
+    confirmBy: null,
+  };
 }
 
-function renderTeacherScreen(screenName: string, overrides: Partial<ClassDetail> = {}) {
+function renderTeacherScreen(
+  screenName: string,
+  overrides: Partial<ClassDetail> = {},
+) {
   const detail: ClassDetail = {
     id: 'class-a',
     name: '9 Oak',
@@ -67,7 +79,9 @@ test('pressing a heading sorts the table', async () => {
 });
 
 test('a large class renders only the rows near the screen', async () => {
-  const students = Array.from({ length: 200 }, (_, index) => createStudent(`Student ${index}`, 1));
+  const students = Array.from({ length: 200 }, (_, index) =>
+    createStudent(`Student ${index}`, 1),
+  );
 
   await renderTeacherScreen('SchoolClass', { students });
 
@@ -76,9 +90,11 @@ test('a large class renders only the rows near the screen', async () => {
 });
 
 test('confirming everybody assigns each waiting student to the class', async () => {
-  const { api } = await renderTeacherScreen('SchoolClass', { unconfirmedStudents: ['ivy', 'sam'].map(createWaitingStudent) });
-  api.addRoute('PUT /students/{id}/class', { status: 204 });
-  fireEvent.press(await screen.findByLabelText('Confirm all 2'));
+  const { api } = await renderTeacherScreen('SchoolClass', {
+    unconfirmedStudents: ['ivy', 'sam'].map(createWaitingStudent),
+  });
+  api.addRoute('PUT /students/{id}/class', { body: null });
+  fireEvent.press(await screen.findByLabelText('Confirm all (2)'));
 
   fireEvent.press(screen.getByLabelText('Yes, confirm them'));
 
@@ -116,4 +132,33 @@ test('a list with nobody new cannot be imported', async () => {
 
   expect(await screen.findByText('Already here')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^Add/)).toBeNull();
+});
+
+test('an import that takes half a minute still shows its sign-in cards', async () => {
+  const { api } = await renderTeacherScreen('RosterImport');
+  const row = {
+    firstName: 'Ben',
+    lastName: 'Ng',
+    birthDate: '2013-11-21',
+    status: 'new',
+    username: 'ben.n',
+  };
+  const card = {
+    name: 'Ben Ng',
+    username: 'ben.n',
+    password: 'calm-otter-123',
+  };
+  const body = { schoolName: 'Oak', schoolCode: 'AB3K9X', cards: [card] };
+  api.addRoute('POST /classes/{id}/roster-preview', { body: { rows: [row] } });
+  api.addRoute(
+    'POST /classes/{id}/roster',
+    () => new Promise(resolve => setTimeout(() => resolve({ body }), 30_000)),
+  );
+  fireEvent.changeText(await screen.findByLabelText('Class list'), 'A list');
+  fireEvent.press(screen.getByLabelText('Check the list'));
+
+  fireEvent.press(await screen.findByLabelText('Add 1 student'));
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+  expect(await screen.findByText('calm-otter-123')).toBeOnTheScreen();
 });

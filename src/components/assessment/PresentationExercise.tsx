@@ -32,7 +32,9 @@ export function PresentationExercise({
     return (
       <PresentationStage
         scenario={scenario}
-        slideTexts={scenario.steps.flatMap(step => findChosenOption(submission, step)?.text ?? [])}
+        slideTexts={scenario.steps.flatMap(
+          step => findChosenOption(submission, step)?.text ?? [],
+        )}
         onFinish={() => setPhase('question')}
       />
     );
@@ -69,5 +71,12 @@ export function PresentationExercise({
     );
   }
 
-  return <SlideBuilder scenario={scenario} submission={submission} onChange={onChange} onFinish={() => setPhase('talk')} />;
+  return (
+    <SlideBuilder
+      scenario={scenario}
+      submission={submission}
+      onChange={onChange}
+      onFinish={() => setPhase('talk')}
+    />
+  );
 }

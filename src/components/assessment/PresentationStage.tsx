@@ -46,7 +46,14 @@ export function PresentationStage({
         />
       }
     >
-<StageScene isLive art={scenario.art} slideText={slideTexts[slideIndex]} slideNumber={slideIndex + 1} slideCount={slideTexts.length} style={styles.stage} />
+      <StageScene
+        isLive
+        art={scenario.art}
+        slideText={slideTexts[slideIndex]}
+        slideNumber={slideIndex + 1}
+        slideCount={slideTexts.length}
+        style={styles.stage}
+      />
       <ThemedText color={colors.textMuted} align="center">
         {t('presentation.speak')}
       </ThemedText>

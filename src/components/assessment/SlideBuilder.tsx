@@ -11,18 +11,32 @@ import { StageScene } from './StageScene';
 import { StepOptions } from './StepOptions';
 import { SurveyCard } from './SurveyCard';
 
-type SlideBuilderProps = Pick<ExerciseProps, 'scenario' | 'submission' | 'onChange' | 'onFinish'>;
+type SlideBuilderProps = Pick<
+  ExerciseProps,
+  'scenario' | 'submission' | 'onChange' | 'onFinish'
+>;
 
 /** Builds the talk one slide at a time. Each choice appears on the projector's screen. */
-export function SlideBuilder({ scenario, submission, onChange, onFinish }: SlideBuilderProps): ReactElement {
+export function SlideBuilder({
+  scenario,
+  submission,
+  onChange,
+  onFinish,
+}: SlideBuilderProps): ReactElement {
   const { t } = useTranslation('interviews');
   const slideCount = scenario.steps.length;
-  const [slideIndex, setSlideIndex] = useState(Math.min(submission.choices.length, slideCount - 1));
+  const [slideIndex, setSlideIndex] = useState(
+    Math.min(submission.choices.length, slideCount - 1),
+  );
   const step = scenario.steps[slideIndex];
   const option = findChosenOption(submission, step);
   const isLastSlide = slideIndex === slideCount - 1;
-  const position = t('presentation.slide', { number: slideIndex + 1, total: slideCount });
-  const showPreviousSlide = slideIndex > 0 ? () => setSlideIndex(slideIndex - 1) : undefined;
+  const position = t('presentation.slide', {
+    number: slideIndex + 1,
+    total: slideCount,
+  });
+  const showPreviousSlide =
+    slideIndex > 0 ? () => setSlideIndex(slideIndex - 1) : undefined;
   const { accent, backdrop } = roomPalettes.strengths;
   useHardwareBack(showPreviousSlide);
   useAnnouncement(step.text);
@@ -33,21 +47,41 @@ export function SlideBuilder({ scenario, submission, onChange, onFinish }: Slide
       leading={showPreviousSlide ? 'back' : 'close'}
       onLeadingPress={showPreviousSlide}
       backdrop={backdrop}
-      headerCenter={<ProgressBar fraction={(slideIndex + 1) / slideCount} label={position} color={accent} />}
+      headerCenter={
+        <ProgressBar
+          fraction={(slideIndex + 1) / slideCount}
+          label={position}
+          color={accent}
+        />
+      }
       footer={
         <Button
-          label={t(isLastSlide ? 'presentation.present' : 'presentation.nextSlide')}
+          label={t(
+            isLastSlide ? 'presentation.present' : 'presentation.nextSlide',
+          )}
           isDisabled={!option}
           onPress={isLastSlide ? onFinish : () => setSlideIndex(slideIndex + 1)}
         />
       }
     >
-      <StageScene art={scenario.art} slideText={option?.text} slideNumber={slideIndex + 1} slideCount={slideCount} />
+      <StageScene
+        art={scenario.art}
+        slideText={option?.text}
+        slideNumber={slideIndex + 1}
+        slideCount={slideCount}
+      />
       <StepOptions
-        title={t('presentation.slideQuestion', { number: slideIndex + 1, question: step.text })}
+        title={t('presentation.slideQuestion', {
+          number: slideIndex + 1,
+          question: step.text,
+        })}
         step={step}
         optionId={option?.id}
-        onSelect={optionId => onChange(setChoice(submission, { stepId: step.id, optionId, urgency: null }))}
+        onSelect={optionId =>
+          onChange(
+            setChoice(submission, { stepId: step.id, optionId, urgency: null }),
+          )
+        }
       />
       {scenario.chart && <SurveyCard chart={scenario.chart} />}
     </Screen>

@@ -39,8 +39,13 @@ export function findChoice(
   return submission.choices.find(choice => choice.stepId === stepId);
 }
 
-export function findChosenOption(submission: ExerciseSubmission, step: ScenarioStep): ScenarioStep['options'][number] | undefined {
-  return step.options.find(({ id }) => id === findChoice(submission, step.id)?.optionId);
+export function findChosenOption(
+  submission: ExerciseSubmission,
+  step: ScenarioStep,
+): ScenarioStep['options'][number] | undefined {
+  return step.options.find(
+    ({ id }) => id === findChoice(submission, step.id)?.optionId,
+  );
 }
 
 export function setChoice(

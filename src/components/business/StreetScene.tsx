@@ -8,7 +8,7 @@ import { useContentLayout } from '../../hooks/useContentLayout';
 import { useServices } from '../../services/ServicesContext';
 import type { ArtName } from '../../theme/art.generated';
 import { streetPalette } from '../../theme/businessPalette';
-import { spacing } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 import { SceneBackdrop } from '../arcade/SceneBackdrop';
 import { Art } from '../common/Art';
 import { PopIn } from '../common/PopIn';
@@ -34,6 +34,27 @@ const CUSTOMER_ART: ArtName[] = [
 ];
 const FIGURES_PER_WIDTH = 8.5;
 const FIGURES_PER_HEIGHT = 3.7;
+
+interface CustomerProps {
+  index: number;
+  size: number;
+  isServed: boolean;
+}
+
+function Customer({ index, size, isServed }: CustomerProps): ReactElement {
+  const { coats } = streetPalette;
+  return (
+    <View style={!isServed && styles.unserved}>
+      <Art name={CUSTOMER_ART[index]} size={size} style={styles.head} />
+      <View
+        style={[
+          styles.coat,
+          { height: size * 0.6, backgroundColor: coats[index % coats.length] },
+        ]}
+      />
+    </View>
+  );
+}
 
 interface StreetSceneProps {
   business: Business;
@@ -105,14 +126,14 @@ export function StreetScene({
             initialScale={0.4}
             style={[
               styles.customer,
-              index % 2 === 0 ? styles.frontRow : { bottom: figureSize * 0.62 },
+              index % 2 === 0 ? styles.frontRow : { bottom: figureSize * 0.5 },
               { left: index * figureSize * 0.33 },
             ]}
           >
-            <Art
-              name={art}
-              size={figureSize}
-              style={index >= servedCount && styles.unserved}
+            <Customer
+              index={index}
+              size={figureSize * 0.85}
+              isServed={index < servedCount}
             />
           </PopIn>
         ))}
@@ -134,5 +155,12 @@ const styles = StyleSheet.create({
   queue: { flex: 1 },
   customer: { position: 'absolute' },
   frontRow: { bottom: 0, zIndex: 1 },
+  head: { zIndex: 1, marginBottom: -spacing.xs - 2 },
+  coat: {
+    marginHorizontal: 2,
+    borderRadius: spacing.xs,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
   unserved: { opacity: 0.35 },
 });

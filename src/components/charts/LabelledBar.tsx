@@ -45,5 +45,10 @@ export function LabelledBar({
 
 const styles = StyleSheet.create({
   bar: { flex: 1, gap: 2 },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', paddingRight: spacing.sm },
+  label: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: '50%',
+    paddingRight: spacing.sm,
+  },
 });

@@ -18,7 +18,9 @@ export function OfflineBanner(): ReactElement | null {
   const isVisible = useAppSelector(selectIsBannerVisible);
   const writeCount = useAppSelector(selectUnsyncedWriteCount);
   // Nothing that staff read is stored on the device.
-  const hasSavedData = useAppSelector(state => state.session.profile?.role === 'student');
+  const hasSavedData = useAppSelector(
+    state => state.session.profile?.role === 'student',
+  );
   if (!isVisible) {
     return null;
   }

@@ -45,7 +45,9 @@ export function RoomDoor({
       </RoomWall>
       <Art name={objectArt} size={sizes.art - 8} style={styles.object} />
       <View style={styles.text}>
-        <ThemedText variant="subheading" maxFontSizeMultiplier={1.4}>{name}</ThemedText>
+        <ThemedText variant="subheading" maxFontSizeMultiplier={1.4}>
+          {name}
+        </ThemedText>
         <ThemedText variant="caption" color={colors.textMuted}>
           {summary}
         </ThemedText>

@@ -29,7 +29,10 @@ export function MixedList({ entries }: { entries: ListEntry[] }): ReactElement {
         ItemSeparatorComponent={null}
         renderItem={({ item: { key, layout, element } }) => (
           // The key stops a recycled cell from keeping another entry's state.
-          <View key={key} style={[styles.cell, layout !== 'row' && styles.spacedCell]}>
+          <View
+            key={key}
+            style={[styles.cell, layout !== 'row' && styles.spacedCell]}
+          >
             {element}
           </View>
         )}

@@ -61,8 +61,14 @@ export function AuthorCard({ item }: { item: QueueItemDetail }): ReactElement {
       <Row gap={spacing.md}>
         <PlayerAvatar avatar={avatar} size={56} />
         <View style={styles.text}>
-<ThemedText variant="bodyStrong">{realName ?? displayName}</ThemedText>
-{realName && <ThemedText variant="caption">{t('author.displayName', { displayName })}</ThemedText>}
+          <ThemedText variant="bodyStrong">
+            {realName ?? displayName}
+          </ThemedText>
+          {realName && (
+            <ThemedText variant="caption">
+              {t('author.displayName', { displayName })}
+            </ThemedText>
+          )}
           {accountName && (
             <ThemedText selectable variant="caption">
               {t('author.account', { accountName })}

@@ -33,7 +33,11 @@ export function ClassCard({ summary, onPress }: ClassCardProps): ReactElement {
           color={colors.success}
           size={60}
         >
-          <ThemedText aria-hidden variant="subheading" maxFontSizeMultiplier={1.2}>
+          <ThemedText
+            aria-hidden
+            variant="subheading"
+            maxFontSizeMultiplier={1.2}
+          >
             {activeStudentCount}
           </ThemedText>
         </RingGauge>

@@ -1,7 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toApiError } from '../../api/apiError';
-import { useAssignStudentMutation, type WaitingStudent } from '../../api/generated/classesApi';
+import {
+  useAssignStudentMutation,
+  type WaitingStudent,
+} from '../../api/generated/classesApi';
 import { useToast } from '../../hooks/useToast';
 import { Button } from '../common/Button';
 import { ThemedText } from '../common/ThemedText';
@@ -12,7 +15,10 @@ interface ConfirmAllButtonProps {
   classId: string;
 }
 
-export function ConfirmAllButton({ students, classId }: ConfirmAllButtonProps): ReactElement {
+export function ConfirmAllButton({
+  students,
+  classId,
+}: ConfirmAllButtonProps): ReactElement {
   const { t } = useTranslation('teacher');
   const showToast = useToast();
   const [assignStudent, { isLoading }] = useAssignStudentMutation();
@@ -25,7 +31,10 @@ export function ConfirmAllButton({ students, classId }: ConfirmAllButtonProps): 
       for (const { id } of listedStudents) {
         await assignStudent({ studentId: id, body: { classId } }).unwrap();
       }
-      showToast('success', t('waiting.allConfirmed', { count: listedStudents.length }));
+      showToast(
+        'success',
+        t('waiting.allConfirmed', { count: listedStudents.length }),
+      );
     } catch (error) {
       showToast('error', toApiError(error).message);
     }
@@ -48,7 +57,9 @@ export function ConfirmAllButton({ students, classId }: ConfirmAllButtonProps): 
         onConfirm={confirmListedStudents}
         onCancel={() => setListedStudents([])}
       >
-        <ThemedText align="center">{listedStudents.map(({ name }) => name).join(', ')}</ThemedText>
+        <ThemedText align="center">
+          {listedStudents.map(({ name }) => name).join(', ')}
+        </ThemedText>
       </ConfirmDialog>
     </>
   );

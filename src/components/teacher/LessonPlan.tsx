@@ -9,7 +9,14 @@ import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
 
-const STEP_COLORS = [colors.primary, colors.blue, colors.pink, colors.green, colors.orange, colors.lilac];
+const STEP_COLORS = [
+  colors.primary,
+  colors.blue,
+  colors.pink,
+  colors.green,
+  colors.orange,
+  colors.lilac,
+];
 
 function getStepColor(index: number): string {
   return STEP_COLORS[index % STEP_COLORS.length];
@@ -17,7 +24,11 @@ function getStepColor(index: number): string {
 
 function StepNumber({ index }: { index: number }): ReactElement {
   return (
-    <ThemedText variant="captionStrong" color={colors.textOnAccent} maxFontSizeMultiplier={1}>
+    <ThemedText
+      variant="captionStrong"
+      color={colors.textOnAccent}
+      maxFontSizeMultiplier={1}
+    >
       {index + 1}
     </ThemedText>
   );
@@ -28,18 +39,29 @@ export function LessonPlan({ steps }: { steps: LessonStep[] }): ReactElement {
   const { t } = useTranslation('teacher');
   const totalMinutes = sumNumbers(steps.map(({ minutes }) => minutes));
   return (
-    <Section title={t('lesson.plan')} note={t('lesson.minutes', { minutes: totalMinutes })}>
+    <Section
+      title={t('lesson.plan')}
+      note={t('lesson.minutes', { minutes: totalMinutes })}
+    >
       <Card style={styles.card}>
         <Row aria-hidden gap={2} style={styles.bar}>
           {steps.map(({ minutes, text }, index) => (
-            <View key={text} style={[styles.segment, { flex: minutes, backgroundColor: getStepColor(index) }]}>
+            <View
+              key={text}
+              style={[
+                styles.segment,
+                { flex: minutes, backgroundColor: getStepColor(index) },
+              ]}
+            >
               <StepNumber index={index} />
             </View>
           ))}
         </Row>
         {steps.map(({ minutes, text }, index) => (
           <Row key={text} accessible gap={spacing.md} style={styles.step}>
-            <View style={[styles.marker, { backgroundColor: getStepColor(index) }]}>
+            <View
+              style={[styles.marker, { backgroundColor: getStepColor(index) }]}
+            >
               <StepNumber index={index} />
             </View>
             <ThemedText style={styles.text}>
@@ -60,6 +82,12 @@ const styles = StyleSheet.create({
   bar: { overflow: 'hidden', borderRadius: radii.small },
   segment: { alignItems: 'center', paddingVertical: spacing.xs },
   step: { alignItems: 'flex-start' },
-  marker: { width: sizes.icon, height: sizes.icon, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  marker: {
+    width: sizes.icon,
+    height: sizes.icon,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
   text: { flex: 1 },
 });

@@ -53,7 +53,12 @@ export function MoveStudentSheet({
       return;
     }
     onClose();
-    showToast('success', t(classId === NO_CLASS ? 'move.released' : 'move.done', { name: student.name }));
+    showToast(
+      'success',
+      t(classId === NO_CLASS ? 'move.released' : 'move.done', {
+        name: student.name,
+      }),
+    );
     if (classId === NO_CLASS) {
       onReleased?.();
     }
@@ -76,7 +81,9 @@ export function MoveStudentSheet({
         </>
       }
     >
-<ThemedText color={colors.textMuted}>{t('move.student', { name: student.name })}</ThemedText>
+      <ThemedText color={colors.textMuted}>
+        {t('move.student', { name: student.name })}
+      </ThemedText>
       <QueryContent query={query} offlineMessage={t('offline')}>
         {({ classes }) =>
           classes.length === 0 ? (

@@ -18,7 +18,12 @@ export function ProgressHeader(sortProps: ProgressHeaderProps): ReactElement {
       <Row gap={0}>
         <SortHeader {...sortProps} column="name" style={styles.name} />
         {columns.map(column => (
-          <SortHeader key={column} {...sortProps} column={column} style={cellStyle} />
+          <SortHeader
+            key={column}
+            {...sortProps}
+            column={column}
+            style={cellStyle}
+          />
         ))}
       </Row>
     </TableRow>

@@ -10,16 +10,35 @@ import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Row';
 import { QuestTrail } from './QuestTrail';
 
-export function QuestBanner({ report }: { report: ClassQuestReport }): ReactElement {
+export function QuestBanner({
+  report,
+}: {
+  report: ClassQuestReport;
+}): ReactElement {
   const { t } = useTranslation('teacher');
-  const { art, title, isOpen, dueOn, finishedCount, studentCount, targetCount } = report;
-  const dateText = t(isOpen ? 'quests.due' : 'quests.ended', { date: formatShortDate(dueOn) });
+  const {
+    art,
+    title,
+    isOpen,
+    dueOn,
+    finishedCount,
+    studentCount,
+    targetCount,
+  } = report;
+  const dateText = t(isOpen ? 'quests.due' : 'quests.ended', {
+    date: formatShortDate(dueOn),
+  });
   return (
-    <GradientPanel stops={[gradients.university[0], gradients.careers[0]]} style={styles.panel}>
+    <GradientPanel
+      stops={[gradients.university[0], gradients.careers[0]]}
+      style={styles.panel}
+    >
       <Row gap={spacing.md} style={styles.heading}>
         <Art name={art} size={56} />
         <View style={styles.text}>
-          <ThemedText role="heading" variant="heading">{title}</ThemedText>
+          <ThemedText role="heading" variant="heading">
+            {title}
+          </ThemedText>
           <ThemedText variant="captionStrong" color={colors.primary}>
             {`${dateText} · ${t('quests.finishedCount', { finishedCount, studentCount })}`}
           </ThemedText>
@@ -27,7 +46,9 @@ export function QuestBanner({ report }: { report: ClassQuestReport }): ReactElem
       </Row>
       <QuestTrail report={report} />
       <ThemedText variant="caption" align="center">
-        {studentCount === 0 ? t('quests.noStudents') : t('quests.trailCaption', { count: targetCount })}
+        {studentCount === 0
+          ? t('quests.noStudents')
+          : t('quests.trailCaption', { count: targetCount })}
       </ThemedText>
     </GradientPanel>
   );

@@ -8,15 +8,27 @@ import { Notice } from '../feedback/Notice';
 import { RewardAmounts } from '../quests/RewardAmounts';
 import { LessonPlan } from './LessonPlan';
 
-export function QuestDetails({ report }: { report: ClassQuestReport }): ReactElement {
+export function QuestDetails({
+  report,
+}: {
+  report: ClassQuestReport;
+}): ReactElement {
   const { t } = useTranslation('teacher');
   return (
     <View style={styles.details}>
-      <RowCard art="bullseye" title={t('quests.goals')} subtitle={report.goalDescriptions.join('\n')}>
+      <RowCard
+        art="bullseye"
+        title={t('quests.goals')}
+        subtitle={report.goalDescriptions.join('\n')}
+      >
         <RewardAmounts xp={report.xp} coins={report.coins} />
       </RowCard>
-      {report.note !== '' && <Notice title={t('quests.note')} message={report.note} />}
-      {report.lessonSteps.length > 0 && <LessonPlan steps={report.lessonSteps} />}
+      {report.note !== '' && (
+        <Notice title={t('quests.note')} message={report.note} />
+      )}
+      {report.lessonSteps.length > 0 && (
+        <LessonPlan steps={report.lessonSteps} />
+      )}
     </View>
   );
 }

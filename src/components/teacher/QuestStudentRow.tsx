@@ -15,14 +15,23 @@ interface QuestStudentRowProps {
   targetCount: number;
 }
 
-export function QuestStudentRow({ student: { id, name, avatar, progress }, targetCount }: QuestStudentRowProps): ReactElement {
+export function QuestStudentRow({
+  student: { id, name, avatar, progress },
+  targetCount,
+}: QuestStudentRowProps): ReactElement {
   const { t } = useTranslation('teacher');
   const navigation = useNavigation();
   return (
-    <SpringPressable onPress={() => navigation.navigate('StudentRecord', { studentId: id })} style={styles.row}>
+    <SpringPressable
+      onPress={() => navigation.navigate('StudentRecord', { studentId: id })}
+      style={styles.row}
+    >
       <PlayerAvatar avatar={avatar} size={spacing.xxl} />
       <ThemedText style={styles.name}>{name}</ThemedText>
-      <ThemedText variant="captionStrong" color={STATUS_COLORS[getQuestStatus(progress, targetCount)]}>
+      <ThemedText
+        variant="captionStrong"
+        color={STATUS_COLORS[getQuestStatus(progress, targetCount)]}
+      >
         {t('quests.progress', { progress, targetCount })}
       </ThemedText>
     </SpringPressable>
@@ -30,6 +39,12 @@ export function QuestStudentRow({ student: { id, name, avatar, progress }, targe
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget + spacing.xs, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: {
+    minHeight: sizes.touchTarget + spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   name: { flex: 1 },
 });

@@ -23,7 +23,12 @@ export function StatTiles({ stats }: StatTilesProps): ReactElement {
           >
             {formatNumber(value)}
           </ThemedText>
-          <ThemedText variant="caption" color={colors.textMuted} align="center" maxFontSizeMultiplier={1.5}>
+          <ThemedText
+            variant="caption"
+            color={colors.textMuted}
+            align="center"
+            maxFontSizeMultiplier={1.5}
+          >
             {label}
           </ThemedText>
         </Card>

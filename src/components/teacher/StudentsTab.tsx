@@ -2,7 +2,10 @@ import { type ListEntry, MixedList } from '../layout/MixedList';
 import { listWaitingEntries } from './listWaitingEntries';
 import { ProgressHeader } from './ProgressHeader';
 import { ProgressRow } from './ProgressRow';
-import { sortStudents, type StudentSort } from '../../utils/teacher/sortStudents';
+import {
+  sortStudents,
+  type StudentSort,
+} from '../../utils/teacher/sortStudents';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +18,10 @@ export function StudentsTab({ detail }: { detail: ClassDetail }): ReactElement {
   const { t } = useTranslation('teacher');
   const navigation = useNavigation();
   const [isFilterOn, setIsFilterOn] = useState(false);
-  const [sort, setSort] = useState<StudentSort>({ column: 'name', isDescending: false });
+  const [sort, setSort] = useState<StudentSort>({
+    column: 'name',
+    isDescending: false,
+  });
   const { id: classId, students, unconfirmedStudents } = detail;
   const notStartedStudents = students.filter(
     ({ activityCount }) => activityCount === 0,
@@ -36,35 +42,55 @@ export function StudentsTab({ detail }: { detail: ClassDetail }): ReactElement {
     );
   }
 
-  const filterChips = (<Row role="radiogroup" isWrapping>
-            <Chip
-              role="radio"
-              label={t('students.all', { count: students.length })}
-              isSelected={!isFiltered}
-              onPress={() => setIsFilterOn(false)}
-            />
-            {notStartedStudents.length > 0 && (
-              <Chip
-                role="radio"
-                label={t('students.notStarted', {
-                  count: notStartedStudents.length,
-                })}
-                isSelected={isFiltered}
-                onPress={() => setIsFilterOn(true)}
-              />
-            )}
-          </Row>);
-  const tableStudents = sortStudents(isFiltered ? notStartedStudents : students, sort);
+  const filterChips = (
+    <Row role="radiogroup" isWrapping>
+      <Chip
+        role="radio"
+        label={t('students.all', { count: students.length })}
+        isSelected={!isFiltered}
+        onPress={() => setIsFilterOn(false)}
+      />
+      {notStartedStudents.length > 0 && (
+        <Chip
+          role="radio"
+          label={t('students.notStarted', {
+            count: notStartedStudents.length,
+          })}
+          isSelected={isFiltered}
+          onPress={() => setIsFilterOn(true)}
+        />
+      )}
+    </Row>
+  );
+  const tableStudents = sortStudents(
+    isFiltered ? notStartedStudents : students,
+    sort,
+  );
   const tableEntries: ListEntry[] = [
     { key: 'filter', layout: 'block', element: filterChips },
-    { key: 'header', layout: 'row', element: <ProgressHeader sort={sort} onSort={setSort} /> },
-    ...tableStudents.map((student, index): ListEntry => ({
-      key: student.id,
+    {
+      key: 'header',
       layout: 'row',
-      element: <ProgressRow student={student} isLast={index === tableStudents.length - 1} />,
+      element: <ProgressHeader sort={sort} onSort={setSort} />,
+    },
+    ...tableStudents.map((student, index): ListEntry => ({
+      // Keyed by index, so that a screen reader meets the rows in their sorted order.
+      key: `student:${index}`,
+      layout: 'row',
+      element: (
+        <ProgressRow
+          student={student}
+          isLast={index === tableStudents.length - 1}
+        />
+      ),
     })),
   ];
   return (
-    <MixedList entries={[...listWaitingEntries(t, unconfirmedStudents, classId), ...(students.length > 0 ? tableEntries : [])]} />
+    <MixedList
+      entries={[
+        ...listWaitingEntries(t, unconfirmedStudents, classId),
+        ...(students.length > 0 ? tableEntries : []),
+      ]}
+    />
   );
 }

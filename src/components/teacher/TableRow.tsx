@@ -9,8 +9,16 @@ interface TableRowProps {
 }
 
 /** One slice of a card, so that a virtualised list can draw a table row by row. */
-export function TableRow({ isFirst = false, isLast = false, children }: TableRowProps): ReactElement {
-  return <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>{children}</View>;
+export function TableRow({
+  isFirst = false,
+  isLast = false,
+  children,
+}: TableRowProps): ReactElement {
+  return (
+    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -21,6 +29,13 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  first: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  last: {
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
 });

@@ -4,7 +4,12 @@ import { useContentLayout } from '../useContentLayout';
 
 export type ValueColumn = Exclude<SortColumn, 'name'>;
 
-export const ALL_COLUMNS: ValueColumn[] = ['level', 'activityCount', 'weekXp', 'lastActiveOn'];
+export const ALL_COLUMNS: ValueColumn[] = [
+  'level',
+  'activityCount',
+  'weekXp',
+  'lastActiveOn',
+];
 const PHONE_COLUMNS: ValueColumn[] = ['activityCount', 'weekXp'];
 
 interface ProgressColumns {

@@ -57,7 +57,13 @@ export function AssessmentCentreScreen({
       key: scenario.id,
       layout: 'card',
       element: (
-        <RowCard art={scenario.art} accentColor={roomPalettes[EXERCISE_ROOMS[scenario.exercise]].accent} title={scenario.title} subtitle={t(`exercises.${scenario.exercise}.summary`)} onPress={() => startRun([scenario.id])} />
+        <RowCard
+          art={scenario.art}
+          accentColor={roomPalettes[EXERCISE_ROOMS[scenario.exercise]].accent}
+          title={scenario.title}
+          subtitle={t(`exercises.${scenario.exercise}.summary`)}
+          onPress={() => startRun([scenario.id])}
+        />
       ),
     };
   }
@@ -66,18 +72,41 @@ export function AssessmentCentreScreen({
     const queuedEntries = queuedWrites.map(({ body }): ListEntry => ({
       key: `queued:${body.id}`,
       layout: 'card',
-      element: <RowCard art="hourglass_not_done" title={t('report.title')} subtitle={t('awaiting.row')} onPress={() => openReport(body.id)} />,
-    }));
-    const attemptEntries = attempts.map(({ id, report, completedAt }): ListEntry => ({
-      key: id,
-      layout: 'card',
       element: (
-        <RowCard art={report.isFullRun ? 'sports_medal' : EXERCISE_ART[report.exercises[0].exercise]} title={report.isFullRun ? t('centre.fullRun') : report.exercises[0].title} subtitle={formatShortDate(completedAt)} trailing={<ScoreRing score={report.score} />} onPress={() => openReport(id)} />
+        <RowCard
+          art="hourglass_not_done"
+          title={t('report.title')}
+          subtitle={t('awaiting.row')}
+          onPress={() => openReport(body.id)}
+        />
       ),
     }));
+    const attemptEntries = attempts.map(
+      ({ id, report, completedAt }): ListEntry => ({
+        key: id,
+        layout: 'card',
+        element: (
+          <RowCard
+            art={
+              report.isFullRun
+                ? 'sports_medal'
+                : EXERCISE_ART[report.exercises[0].exercise]
+            }
+            title={
+              report.isFullRun ? t('centre.fullRun') : report.exercises[0].title
+            }
+            subtitle={formatShortDate(completedAt)}
+            trailing={<ScoreRing score={report.score} />}
+            onPress={() => openReport(id)}
+          />
+        ),
+      }),
+    );
     const entries = [...queuedEntries, ...attemptEntries];
     const heading = <Section title={t('centre.reports')} />;
-    return entries.length > 0 ? [{ key: 'reports', layout: 'block', element: heading }, ...entries] : [];
+    return entries.length > 0
+      ? [{ key: 'reports', layout: 'block', element: heading }, ...entries]
+      : [];
   }
 
   return (
@@ -94,14 +123,25 @@ export function AssessmentCentreScreen({
         )
       }
     >
-<QueryContent query={scenariosQuery} skeleton={<Skeleton blockHeights={[230, 80, 80, 80]} />}>
-{({ items }) => <MixedList entries={[
-{ key: 'fullRun', layout: 'block', element: <FullRunCard /> },
-{ key: 'practise', layout: 'block', element: <Section title={t('centre.practise')} /> },
-...items.map(createScenarioEntry),
-...listReportEntries(),
-]} />}
-</QueryContent>
+      <QueryContent
+        query={scenariosQuery}
+        skeleton={<Skeleton blockHeights={[230, 80, 80, 80]} />}
+      >
+        {({ items }) => (
+          <MixedList
+            entries={[
+              { key: 'fullRun', layout: 'block', element: <FullRunCard /> },
+              {
+                key: 'practise',
+                layout: 'block',
+                element: <Section title={t('centre.practise')} />,
+              },
+              ...items.map(createScenarioEntry),
+              ...listReportEntries(),
+            ]}
+          />
+        )}
+      </QueryContent>
     </Screen>
   );
 }

@@ -97,7 +97,12 @@ export function AssessmentReportScreen({
       title={t('report.title')}
       backdrop="careers"
       footer={
-        <Button label={t('common:actions.done')} onPress={navigation.goBack} />
+        (report || isQueued) && (
+          <Button
+            label={t('common:actions.done')}
+            onPress={navigation.goBack}
+          />
+        )
       }
     >
       {renderContent()}

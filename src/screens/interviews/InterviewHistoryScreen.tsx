@@ -37,24 +37,47 @@ export function InterviewHistoryScreen({
     formatId === undefined || answer.formatId === formatId;
   const queuedAnswers = queuedWrites.map(({ body }) => body).filter(isInFilter);
   const attempts = historyQuery.data?.items.filter(isInFilter) ?? [];
-  const answers = [...queuedAnswers.filter(answer => !attempts.some(({ id }) => id === answer.id)), ...attempts];
+  const answers = [
+    ...queuedAnswers.filter(
+      answer => !attempts.some(({ id }) => id === answer.id),
+    ),
+    ...attempts,
+  ];
   const startPractice = () =>
     formatId
       ? navigation.navigate('InterviewLobby', { formatId })
       : navigation.popTo('InterviewRooms');
 
   /** An answer without feedback is still in the write queue. */
-  function renderRow(answer: InterviewAnswer | InterviewAttemptDetail): ReactElement {
+  function renderRow(
+    answer: InterviewAnswer | InterviewAttemptDetail,
+  ): ReactElement {
     const format = formats.find(({ id }) => id === answer.formatId);
     const attempt = 'feedback' in answer ? answer : undefined;
     return (
       <RowCard
         art={format?.art}
         accentColor={roomPalettes[answer.formatId].accent}
-        title={format?.prompts.find(({ id }) => id === answer.promptId)?.text ?? t('history.retiredPrompt')}
-        subtitle={attempt ? t('history.row', { date: formatShortDate(attempt.answeredAt), verdict: t(`feedback.verdicts.${attempt.feedback.verdict}`) }) : t('awaiting.row')}
-        trailing={attempt && attempt.feedback.verdict !== 'unrated' ? <ScoreRing score={attempt.feedback.score} /> : undefined}
-        onPress={() => navigation.navigate('InterviewFeedback', { attemptId: answer.id })}
+        title={
+          format?.prompts.find(({ id }) => id === answer.promptId)?.text ??
+          t('history.retiredPrompt')
+        }
+        subtitle={
+          attempt
+            ? t('history.row', {
+                date: formatShortDate(attempt.answeredAt),
+                verdict: t(`feedback.verdicts.${attempt.feedback.verdict}`),
+              })
+            : t('awaiting.row')
+        }
+        trailing={
+          attempt && attempt.feedback.verdict !== 'unrated' ? (
+            <ScoreRing score={attempt.feedback.score} />
+          ) : undefined
+        }
+        onPress={() =>
+          navigation.navigate('InterviewFeedback', { attemptId: answer.id })
+        }
       />
     );
   }
@@ -91,9 +114,15 @@ export function InterviewHistoryScreen({
                   onPress: startPractice,
                 }}
               />
-) : (
-<VirtualList key={formatId} data={answers} keyExtractor={({ id }) => id} ListHeaderComponent={<ScoreTrend attempts={attempts} />} renderItem={({ item }) => renderRow(item)} />
-)}
+            ) : (
+              <VirtualList
+                key={formatId}
+                data={answers}
+                keyExtractor={({ id }) => id}
+                ListHeaderComponent={<ScoreTrend attempts={attempts} />}
+                renderItem={({ item }) => renderRow(item)}
+              />
+            )}
           </>
         )}
       </QueryContent>

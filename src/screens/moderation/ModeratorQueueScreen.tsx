@@ -62,7 +62,11 @@ export function ModeratorQueueScreen({
           <ThemedText variant="subheading" maxFontSizeMultiplier={1.3}>
             {school?.name ?? t('summary.allSchools')}
           </ThemedText>
-          <LiveText variant="caption" color={colors.textMuted} maxFontSizeMultiplier={1.3}>
+          <LiveText
+            variant="caption"
+            color={colors.textMuted}
+            maxFontSizeMultiplier={1.3}
+          >
             {counts.filter(Boolean).join(' · ') || t('summary.fallback')}
           </LiveText>
         </View>

@@ -37,10 +37,29 @@ export function ClassQuestScreen({
   usePolling(query.refetch);
 
   function listEntries(report: ClassQuestReport): ListEntry[] {
-    const tabs = <SegmentedTabs tabs={TAB_NAMES.map(value => ({ value, label: t(`tabs.${value}`) }))} value={tab} onChange={setTab} />;
-    const tabEntries: ListEntry[] = tab === 'progress' ? listQuestStudentEntries(t, report) : [{ key: 'details', layout: 'block', element: <QuestDetails report={report} /> }];
+    const tabs = (
+      <SegmentedTabs
+        tabs={TAB_NAMES.map(value => ({ value, label: t(`tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+    );
+    const tabEntries: ListEntry[] =
+      tab === 'progress'
+        ? listQuestStudentEntries(t, report)
+        : [
+            {
+              key: 'details',
+              layout: 'block',
+              element: <QuestDetails report={report} />,
+            },
+          ];
     return [
-      { key: 'banner', layout: 'block', element: <QuestBanner report={report} /> },
+      {
+        key: 'banner',
+        layout: 'block',
+        element: <QuestBanner report={report} />,
+      },
       { key: 'tabs', layout: 'block', element: tabs },
       ...tabEntries,
     ];
@@ -61,7 +80,13 @@ export function ClassQuestScreen({
         )
       }
     >
-<QueryContent query={query} offlineMessage={t('offline')} skeleton={<Skeleton blockHeights={[280, 48, 160]} />}>{report => <MixedList entries={listEntries(report)} />}</QueryContent>
+      <QueryContent
+        query={query}
+        offlineMessage={t('offline')}
+        skeleton={<Skeleton blockHeights={[280, 48, 160]} />}
+      >
+        {report => <MixedList entries={listEntries(report)} />}
+      </QueryContent>
       <RequestDialog
         isDestructive
         isOpen={isDeleting}

@@ -11,6 +11,7 @@ import {
 import { Button } from '../../components/common/Button';
 import { GlimPrompt } from '../../components/common/GlimPrompt';
 import { LeaveGuard } from '../../components/feedback/LeaveGuard';
+import { LiveText } from '../../components/feedback/LiveText';
 import { Notice } from '../../components/feedback/Notice';
 import { StateMessage } from '../../components/feedback/StateMessage';
 import { FormTextField } from '../../components/forms/FormTextField';
@@ -32,7 +33,8 @@ export function RosterImportScreen({
   const { control } = form;
   const hasText = form.formState.isDirty;
   const [previewRoster] = usePreviewRosterMutation();
-  const [importRoster, { data: signInCards }] = useImportRosterMutation();
+  const [importRoster, { data: signInCards, isLoading: isImporting }] =
+    useImportRosterMutation();
   const [rows, setRows] = useState<RosterPreviewRow[]>();
   const addedCount = rows?.filter(
     ({ status }) => status === 'new' || status === 'unassigned',
@@ -89,7 +91,12 @@ export function RosterImportScreen({
               onPress={submitForm}
             />
           )}
-          {rows && (
+          {isImporting && (
+            <LiveText variant="caption" align="center">
+              {t('roster.importing')}
+            </LiveText>
+          )}
+          {rows && !isImporting && (
             <Button
               label={t('roster.edit')}
               variant="link"

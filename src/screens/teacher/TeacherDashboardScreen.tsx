@@ -35,13 +35,21 @@ export function TeacherDashboardScreen({
 
   function listClassEntries(classes: ClassSummary[]): ListEntry[] {
     if (classes.length === 0) {
-      const element = <StateMessage pose="hello" title={t('dashboard.emptyTitle')} message={t('dashboard.emptyMessage')} />;
+      const element = (
+        <StateMessage
+          pose="hello"
+          title={t('dashboard.emptyTitle')}
+          message={t('dashboard.emptyMessage')}
+        />
+      );
       return [{ key: 'empty', layout: 'block', element }];
     }
     return classes.map(summary => ({
       key: summary.id,
       layout: 'card',
-      element: <ClassCard summary={summary} onPress={() => openClass(summary.id)} />,
+      element: (
+        <ClassCard summary={summary} onPress={() => openClass(summary.id)} />
+      ),
     }));
   }
 
@@ -74,11 +82,13 @@ export function TeacherDashboardScreen({
         skeleton={<Skeleton blockHeights={[88, 130, 130]} />}
       >
         {({ classes, unassignedStudents }) => (
-<MixedList entries={[
-{ key: 'school', layout: 'block', element: <SchoolBanner /> },
-...listClassEntries(classes),
-...listWaitingEntries(t, unassignedStudents),
-]} />
+          <MixedList
+            entries={[
+              { key: 'school', layout: 'block', element: <SchoolBanner /> },
+              ...listClassEntries(classes),
+              ...listWaitingEntries(t, unassignedStudents),
+            ]}
+          />
         )}
       </QueryContent>
       <ClassNameSheet
