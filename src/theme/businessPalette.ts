@@ -8,13 +8,6 @@ export const brandPalettes: Record<
   neon: { gradient: ['#B6FF3C', '#22E3FF'], text: colors.textOnAccent },
   candy: { gradient: ['#FFA6E1', '#B79CFF'], text: colors.textOnAccent },
   sunrise: { gradient: ['#FFE066', '#FF9A62'], text: colors.textOnAccent },
-  coats: [
-    colors.pink,
-    colors.blue,
-    colors.primary,
-    colors.green,
-    colors.violet,
-  ],
   sky: { gradient: ['#C9F0FF', '#62B8FF'], text: colors.textOnAccent },
   midnight: { gradient: ['#39456B', '#0A0D1F'], text: '#FFDF8A' },
   royal: { gradient: ['#7B2FBF', '#3B1170'], text: '#FFE9AE' },
@@ -27,6 +20,13 @@ export const shareholderColors = [colors.orange, colors.blue, colors.pink];
 export const streetPalette = {
   pavement: '#5A5490',
   kerb: '#7C76BD',
+  coats: [
+    colors.pink,
+    colors.blue,
+    colors.primary,
+    colors.green,
+    colors.violet,
+  ],
   skyline: '#1E1B4B',
   sky: {
     winter: ['#3A6EA5', '#4B3F9E'],

@@ -61,9 +61,6 @@ async function openQuestion() {
   return device;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('AssessmentRunScreen', () => {
   it('needs a choice before the next slide', async () => {
     await openSlideBuilder();

@@ -24,7 +24,7 @@ export function PresentationExercise({
 }: ExerciseProps): ReactElement {
   const { t } = useTranslation('interviews');
   const [phase, setPhase] = useState<Phase>(
-    replyDraft.getValue() === '' ? 'slides' : 'question',
+    replyDraft.readDraft() === '' ? 'slides' : 'question',
   );
   const { backdrop } = roomPalettes.strengths;
 

@@ -1,4 +1,4 @@
-import type { DraftHandle } from '../../hooks/useDraftHandle';
+import type { DraftStorage } from '../../hooks/useDraftStorage';
 import type {
   AssessmentScenario,
   ExerciseKind,
@@ -12,7 +12,7 @@ import type { InterviewFormatId } from '../../api/generated/interviewsApi';
 export interface ExerciseProps {
   scenario: AssessmentScenario;
   submission: ExerciseSubmission;
-  replyDraft: DraftHandle<string>;
+  replyDraft: DraftStorage<string>;
   maxReplyLength: number;
   finishLabel: string;
   onChange: (submission: ExerciseSubmission) => void;

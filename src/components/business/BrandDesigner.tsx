@@ -1,4 +1,4 @@
-import { type DraftHandle, useDraftValue } from '../../hooks/useDraftHandle';
+import { type DraftStorage, useDraftValue } from '../../hooks/useDraftStorage';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -164,7 +164,7 @@ const PART_EDITORS = {
 interface BrandDesignerProps {
   part: BrandPart;
   ideaId: IdeaId;
-  draft: DraftHandle<Brand>;
+  draft: DraftStorage<Brand>;
 }
 
 export function BrandDesigner({
@@ -183,7 +183,7 @@ export function BrandDesigner({
       <Editor
         ideaId={ideaId}
         brand={brand}
-        onChange={changes => draft.setValue({ ...brand, ...changes })}
+        onChange={changes => draft.saveDraft({ ...brand, ...changes })}
       />
     </>
   );

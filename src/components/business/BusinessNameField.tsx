@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH } from '../../games/business/business';
-import { type DraftHandle, useDraftValue } from '../../hooks/useDraftHandle';
+import { type DraftStorage, useDraftValue } from '../../hooks/useDraftStorage';
 import { TextField } from '../forms/TextField';
 
 interface BusinessNameFieldProps {
-  draft: DraftHandle<string>;
+  draft: DraftStorage<string>;
   suggestedName: string;
 }
 
@@ -22,7 +22,7 @@ export function BusinessNameField({
       autoCapitalize="words"
       value={useDraftValue(draft)}
       maxLength={MAX_NAME_LENGTH}
-      onChangeText={draft.setValue}
+      onChangeText={draft.saveDraft}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { Awning } from './Awning';
-import { type DraftHandle, useDraftValue } from '../../hooks/useDraftHandle';
+import { type DraftStorage, useDraftValue } from '../../hooks/useDraftStorage';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GROUPS } from '../../games/business/brand';
@@ -19,7 +19,7 @@ export function Shopfront({
   draft,
 }: {
   business: Business;
-  draft: DraftHandle<Brand>;
+  draft: DraftStorage<Brand>;
 }): ReactElement {
   const brand = useDraftValue(draft);
   const { height } = useWindowDimensions();

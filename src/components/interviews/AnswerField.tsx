@@ -1,4 +1,4 @@
-import { type DraftHandle, useDraftValue } from '../../hooks/useDraftHandle';
+import { type DraftStorage, useDraftValue } from '../../hooks/useDraftStorage';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countWords } from '../../utils/interviews/answerText';
@@ -7,7 +7,7 @@ import { TextField } from '../forms/TextField';
 interface AnswerFieldProps {
   label: string;
   placeholder?: string;
-  draft: DraftHandle<string>;
+  draft: DraftStorage<string>;
   maxLength: number;
 }
 
@@ -31,7 +31,7 @@ export function AnswerField({
       hint={hint}
       value={text}
       maxLength={maxLength}
-      onChangeText={draft.setValue}
+      onChangeText={draft.saveDraft}
     />
   );
 }

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { type DraftHandle, useDraftSelector } from '../../hooks/useDraftHandle';
+import {
+  type DraftStorage,
+  useDraftSelector,
+} from '../../hooks/useDraftStorage';
 import { countWords } from '../../utils/interviews/answerText';
 import { Button } from '../common/Button';
 
 interface FinishAnswerButtonProps {
   label: string;
-  draft: DraftHandle<string>;
+  draft: DraftStorage<string>;
   onPress: () => void;
 }
 

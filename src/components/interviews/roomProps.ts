@@ -1,4 +1,4 @@
-import type { DraftHandle } from '../../hooks/useDraftHandle';
+import type { DraftStorage } from '../../hooks/useDraftStorage';
 import type {
   InterviewFormat,
   InterviewPrompt,
@@ -8,7 +8,7 @@ import type {
 export interface RoomProps {
   format: InterviewFormat;
   prompt: InterviewPrompt;
-  draft: DraftHandle<string>;
+  draft: DraftStorage<string>;
   maxLength: number;
   /** True while the player rates the answer, which pauses the timer. */
   isRating: boolean;

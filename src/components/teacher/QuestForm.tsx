@@ -1,4 +1,4 @@
-import { useDraftHandle } from '../../hooks/useDraftHandle';
+import { useDraftStorage } from '../../hooks/useDraftStorage';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
@@ -42,13 +42,13 @@ export function QuestForm({
   const navigation = useNavigation();
   const showToast = useToast();
   const [createQuest] = useCreateClassQuestMutation();
-  const noteDraft = useDraftHandle(`questNote:${classId}`, '');
+  const noteDraft = useDraftStorage(`questNote:${classId}`, '');
   const form = useForm({
     defaultValues: {
       count: 1,
       dueOn: addDaysToIsoDate(options.today, DEFAULT_DAY_COUNT),
       rewardSize: ('lesson' in choice ? 'medium' : 'small') as RewardSize,
-      note: noteDraft.getValue(),
+      note: noteDraft.readDraft(),
     },
   });
   const { control } = form;
@@ -77,7 +77,7 @@ export function QuestForm({
       showFieldErrors(form, toApiError(error));
       return;
     }
-    noteDraft.clearValue();
+    noteDraft.clearDraft();
     showToast('success', t('form.done'));
     navigation.dispatch(
       StackActions.popTo('SchoolClass', { classId, tab: 'quests' }),
@@ -158,7 +158,7 @@ export function QuestForm({
         control={control}
         name="note"
         label={t('form.note')}
-        rules={{ onChange: () => noteDraft.setValue(form.getValues('note')) }}
+        rules={{ onChange: () => noteDraft.saveDraft(form.getValues('note')) }}
         multiline
       />
     </Screen>

@@ -1,4 +1,4 @@
-import { useDraftHandle } from '../../hooks/useDraftHandle';
+import { useDraftStorage } from '../../hooks/useDraftStorage';
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type {
@@ -49,7 +49,7 @@ export function AssessmentRunScreen({
   const draftKey = getAssessmentDraftKey(scenarioIds);
   const [run, setRun, clearRun] = useDraft(draftKey, EMPTY_RUN);
   // A separate draft, so that typing does not re-render the run.
-  const replyDraft = useDraftHandle(
+  const replyDraft = useDraftStorage(
     `${draftKey}:reply:${run.exerciseIndex}`,
     run.submissions[run.exerciseIndex]?.reply ?? '',
   );
@@ -106,9 +106,9 @@ export function AssessmentRunScreen({
   function finishExercise() {
     const exercises = replaceSubmission({
       ...submissions[exerciseIndex],
-      reply: replyDraft.getValue(),
+      reply: replyDraft.readDraft(),
     });
-    replyDraft.clearValue();
+    replyDraft.clearDraft();
     if (isLastExercise) {
       const id = ids.createUuid();
       submitAssessment({ body: { id, exercises } });

@@ -1,4 +1,4 @@
-import { useDraftHandle } from '../../hooks/useDraftHandle';
+import { useDraftStorage } from '../../hooks/useDraftStorage';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,7 +42,7 @@ function BrandStudio({
   onLaunched,
 }: BusinessStepProps & { onLaunched: () => void }): ReactElement {
   const { t } = useTranslation(['business', 'common']);
-  const draft = useDraftHandle(
+  const draft = useDraftStorage(
     `business:${business.id}:brand`,
     business.brand ?? INITIAL_BRAND,
   );
@@ -53,17 +53,17 @@ function BrandStudio({
   useHardwareBack(stopEditing);
 
   function testBrand() {
-    const brand = draft.getValue();
+    const brand = draft.readDraft();
     saveBusiness(
       recordBrandTest(business, { ...brand, tagline: brand.tagline.trim() }),
     );
-    draft.clearValue();
+    draft.clearDraft();
     setIsEditing(false);
   }
 
   function launchTestedBrand() {
     saveBusiness(launchBrand(business));
-    draft.clearValue();
+    draft.clearDraft();
     onLaunched();
   }
 

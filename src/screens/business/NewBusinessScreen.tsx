@@ -1,5 +1,5 @@
 import { BusinessNameField } from '../../components/business/BusinessNameField';
-import { useDraftHandle } from '../../hooks/useDraftHandle';
+import { useDraftStorage } from '../../hooks/useDraftStorage';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Art } from '../../components/common/Art';
@@ -35,7 +35,7 @@ export function NewBusinessScreen({
     'business:new:idea',
     IDEA_IDS[0],
   );
-  const nameDraft = useDraftHandle('business:new:name', '');
+  const nameDraft = useDraftStorage('business:new:name', '');
   const portfolio = query.data?.content;
   const idea = IDEAS[ideaId];
   const suggestedName = t(`ideas.${ideaId}.suggestedName`);
@@ -45,11 +45,11 @@ export function NewBusinessScreen({
       ids.createUuid(),
       createSeed(),
       ideaId,
-      nameDraft.getValue().trim() || suggestedName,
+      nameDraft.readDraft().trim() || suggestedName,
     );
     saveContent({ ...archiveBusiness(previousPortfolio), current });
     clearIdeaId();
-    nameDraft.clearValue();
+    nameDraft.clearDraft();
     navigation.replace('BrandStudio');
   }
 

@@ -1,4 +1,4 @@
-import { useDraftHandle } from '../../hooks/useDraftHandle';
+import { useDraftStorage } from '../../hooks/useDraftStorage';
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { InterviewFormatId } from '../../api/generated/interviewsApi';
@@ -44,7 +44,7 @@ export function InterviewQuestionScreen({
   const { ids } = useServices();
   const formatsQuery = useInterviewFormats();
   const submitAnswer = useWrite(submitAnswerWrite);
-  const draft = useDraftHandle(getAnswerDraftKey(formatId, promptId), '');
+  const draft = useDraftStorage(getAnswerDraftKey(formatId, promptId), '');
   const [isRating, setIsRating] = useState(false);
   useCelebrationPause();
 
@@ -62,9 +62,9 @@ export function InterviewQuestionScreen({
   const { maxAnswerLength } = formatsQuery.data;
 
   function addPhrase(phrase: string) {
-    const text = appendPhrase(draft.getValue(), phrase);
+    const text = appendPhrase(draft.readDraft(), phrase);
     if (text.length <= maxAnswerLength) {
-      draft.setValue(text);
+      draft.saveDraft(text);
     }
   }
 
@@ -81,10 +81,10 @@ export function InterviewQuestionScreen({
         formatId,
         promptId,
         selfRating,
-        text: removeEmptyLines(draft.getValue()),
+        text: removeEmptyLines(draft.readDraft()),
       },
     });
-    draft.clearValue();
+    draft.clearDraft();
     navigation.replace('InterviewFeedback', { attemptId: id });
   }
 

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  type DraftHandle,
+  type DraftStorage,
   useDraftSelector,
-} from '../../../hooks/useDraftHandle';
+} from '../../../hooks/useDraftStorage';
 import { colors, radii, spacing } from '../../../theme/tokens';
 import { joinSteps, splitSteps } from '../../../utils/interviews/answerText';
 import { Button } from '../../common/Button';
@@ -18,7 +18,7 @@ const MAX_STEP_COUNT = 5;
 const STEP_PREFIX_LENGTH = 4;
 
 interface AnswerStepsProps {
-  draft: DraftHandle<string>;
+  draft: DraftStorage<string>;
   /** The limit of the whole answer. */
   maxLength: number;
 }
@@ -41,9 +41,9 @@ function StepField({
   const step = useDraftSelector(draft, text => listSteps(text)[index] ?? '');
 
   function changeStep(changedStep: string): void {
-    const steps = listSteps(draft.getValue());
+    const steps = listSteps(draft.readDraft());
     steps[index] = changedStep;
-    draft.setValue(joinSteps(steps));
+    draft.saveDraft(joinSteps(steps));
   }
 
   return (
@@ -98,7 +98,7 @@ export function AnswerSteps({
           icon={Plus}
           label={t('technical.addStep')}
           onPress={() =>
-            draft.setValue(joinSteps([...listSteps(draft.getValue()), '']))
+            draft.saveDraft(joinSteps([...listSteps(draft.readDraft()), '']))
           }
         />
       )}

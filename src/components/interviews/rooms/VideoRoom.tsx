@@ -22,7 +22,7 @@ export function VideoRoom(props: RoomProps): ReactElement {
   const { format, prompt, draft } = props;
   // Saved notes mean that the take has already happened.
   const [phase, setPhase] = useState<Phase>(
-    draft.getValue() === '' ? 'preparation' : 'notes',
+    draft.readDraft() === '' ? 'preparation' : 'notes',
   );
   useAnnouncement(t(`video.${phase}.status`));
 
