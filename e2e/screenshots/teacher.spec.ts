@@ -5,7 +5,12 @@ import { readFileSync } from 'node:fs';
 import { createStudent, signInAsDemo } from '../support/accounts';
 import { fillFields, pressButton } from '../support/accountSteps';
 import { captureScreen } from '../support/captureScreen';
-import { createClass, openClass, selectTab } from '../support/classes';
+import {
+  createClass,
+  openClass,
+  scrollToButton,
+  selectTab,
+} from '../support/classes';
 import { openApp } from '../support/navigation';
 import { stubRoute } from '../support/network';
 import { readServiceCalls } from '../support/serviceCalls';
@@ -128,7 +133,7 @@ test('dashboard', async ({ page }) => {
   await openApp(page);
   await expect(page.getByText(DEMO_CLASS_NAME)).toBeVisible();
   await captureScreen(page, 'teacher-a-dashboard');
-  await page.getByRole('button', { name: 'Add to a class' }).first().click();
+  await (await scrollToButton(page, 'Add to a class')).click();
   await captureScreen(page, 'teacher-a-assign');
 });
 

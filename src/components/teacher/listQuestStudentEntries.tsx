@@ -38,7 +38,7 @@ export function listQuestStudentEntries(
       ...members.map((student, index): ListEntry => {
         const isLast = index === members.length - 1;
         return {
-          key: student.id,
+          key: `${status}:${index}`,
           layout: isLast ? 'block' : 'row',
           element: (
             <TableRow isFirst={index === 0} isLast={isLast}>

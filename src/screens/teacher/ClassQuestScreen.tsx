@@ -83,7 +83,7 @@ export function ClassQuestScreen({
       <QueryContent
         query={query}
         offlineMessage={t('offline')}
-        skeleton={<Skeleton blockHeights={[280, 48, 160]} />}
+        skeleton={<Skeleton blockHeights={[320, 160]} />}
       >
         {report => <MixedList entries={listEntries(report)} />}
       </QueryContent>

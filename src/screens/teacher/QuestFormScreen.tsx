@@ -20,9 +20,7 @@ export function QuestFormScreen({
   }
   return (
     <Screen title={t('quests.set')} backdrop="sky">
-      <QueryContent query={query} offlineMessage={t('offline')}>
-        {() => null}
-      </QueryContent>
+      <QueryContent query={query}>{() => null}</QueryContent>
     </Screen>
   );
 }

@@ -55,7 +55,7 @@ export function QuestPickerScreen({
         value={tab}
         onChange={setTab}
       />
-      <QueryContent query={query} offlineMessage={t('offline')}>
+      <QueryContent query={query}>
         {({ lessons, activities }) =>
           tab === 'lessons' ? (
             lessons.map(lesson => (

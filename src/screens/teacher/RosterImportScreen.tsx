@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { toApiError } from '../../api/apiError';
 import {
   type RosterPreviewRow,
@@ -22,6 +22,9 @@ import { RosterPreviewList } from '../../components/teacher/RosterPreviewList';
 import { SignInCardsView } from '../../components/teacher/SignInCardsView';
 import type { ScreenProps } from '../../navigation/types';
 
+/** Leaves room for the field's error on a short phone. */
+const INPUT_HEIGHT_FRACTION = 0.26;
+
 /** The pasted list is not stored as a draft, because it holds children's personal data. */
 export function RosterImportScreen({
   navigation,
@@ -29,6 +32,7 @@ export function RosterImportScreen({
 }: ScreenProps<'RosterImport'>): ReactElement {
   const { t } = useTranslation(['teacher', 'common']);
   const { classId } = route.params;
+  const windowHeight = useWindowDimensions().height;
   const form = useForm({ defaultValues: { text: '' } });
   const { control } = form;
   const hasText = form.formState.isDirty;
@@ -128,7 +132,7 @@ export function RosterImportScreen({
             autoCapitalize="none"
             autoCorrect={false}
             multiline
-            style={styles.input}
+            style={{ height: windowHeight * INPUT_HEIGHT_FRACTION }}
           />
         </>
       )}
@@ -140,7 +144,3 @@ export function RosterImportScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { height: 220 },
-});

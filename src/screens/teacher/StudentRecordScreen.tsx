@@ -34,7 +34,7 @@ export function StudentRecordScreen({
       <QueryContent
         query={query}
         offlineMessage={t('offline')}
-        skeleton={<Skeleton blockHeights={[72, 72, 48, 280]} />}
+        skeleton={<Skeleton blockHeights={[80, 80, 280]} />}
       >
         {student => (
           <>
