@@ -38,7 +38,7 @@ function createWaitingStudent(name: string): WaitingStudent {
 }
 
 function renderTeacherScreen(
-  screenName: string,
+  screenName: keyof RootRoutes,
   overrides: Partial<ClassDetail> = {},
 ) {
   const detail: ClassDetail = {
