@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { OnboardingChoices } from '../../api/generated/onboardingApi';
 import type { Avatar } from '../../api/generated/profileApi';
-import { spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { PlayerIdentity } from '../account/PlayerIdentity';
 import { SignOutButton } from '../account/SignOutButton';
 import { Button } from '../common/Button';
@@ -49,7 +49,9 @@ export function AvatarStep({
       <ThemedText role="heading" variant="title" align="center">
         {t('avatar.title')}
       </ThemedText>
-      <PlayerIdentity avatar={avatar} />
+      <View style={styles.identity}>
+        <PlayerIdentity avatar={avatar} />
+      </View>
       <ScrollRow>
         {CATEGORIES.map(name => (
           <Chip
@@ -78,5 +80,10 @@ export function AvatarStep({
 }
 
 const styles = StyleSheet.create({
+  identity: {
+    width: '100%',
+    maxWidth: sizes.maxDialogWidth,
+    alignSelf: 'center',
+  },
   options: { gap: spacing.md },
 });
