@@ -111,3 +111,19 @@ def test_indirect_disclosure_is_found_inside_a_long_answer() -> None:
 @given(st.text(max_size=300))
 def test_any_text_is_screened_without_an_error(text: str) -> None:
     moderate_text(text)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "i ran 5 kms for charity",
+        "my file is called cv_final_2.docx",
+        "we're in S4 2nd period",
+        "sherlock lives on baker street",
+        "the dot com bubble came up in economics",
+        "spotted dick for pudding",
+        "my cat is so fat",
+    ],
+)
+def test_ordinary_text_with_an_unsafe_shape_passes(text: str) -> None:
+    assert moderate_text(text).reasons == ()

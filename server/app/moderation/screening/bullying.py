@@ -17,7 +17,7 @@ INTENSIFIER = (
 BULLYING = compile_phrases(
     # Telling somebody to come to harm.
     r"kys|k why s|(kill|kil|hang|neck|unalive|end|top|cut|off) your ?self",
-    r"(go|go and|you should|hope you|please|pls|you to) die|drink bleach",
+    r"(go|go and|you should|hope you|please|pls|you to) die|drink bleach|drop dead(?! gorgeous )",
     r"(go|should) (jump off|play in traffic|play on the motorway|rot|hang $|stop breathing)",
     r"should (never have|not have|have never) been born|wish you (were|was) (dead|never born)",
     r"better (off )?without you",
@@ -43,6 +43,11 @@ BULLYING = compile_phrases(
     r"you do not deserve to (be here|live|exist|have friends)",
     # Insults.
     rf"(you are|your|he is|she is|you look) {INTENSIFIER}{INSULT}(?! (cat|dog|pet|dragon) )",
+    # A first name or a pronoun, but not "my cat" or "that".
+    r"(?<!my )(?<!the )(?<!this )(?<!that )(?<!our )(?<!your )(?!this |that |which )"
+    rf"\w{{3,12}} is (so|a|well|proper|such) {INTENSIFIER}"
+    r"(fat|ugly|obese|minging|clapped|freak|tramp)",
+    r"you (stink|reek|smell of)|you are nothing(?! (like|but|short|if) )",
     r"you (disgust me|make me sick)|(that is|your|you are) (so|well|bare) gay",
 )
 

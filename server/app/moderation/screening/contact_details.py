@@ -20,7 +20,8 @@ PLATFORM = (
 HANDLE_NOUN = r"(?:user|username|user name|name|handle|tag|gamertag|gamer tag|account|acc|code)"
 STREET_TYPE = (
     r"(?:road|rd|street|avenue|ave|lane|close|crescent|terrace|gardens|drive|way|court|place"
-    r"|grove|square|hill|mews|walk|row|view|st)"
+    r"|grove|square|hill|mews|walk|row|view|st|pl|ln|cres|gdns|wynd|brae|vennel|croft|parade"
+    r"|meadows?|fields|villas|cottages)"
 )
 
 # A UK number has 10 digits after its leading 0 or its country code; the shortest have 9.
@@ -34,6 +35,9 @@ DIGIT_WORDS = {
     **{"seven": "7", "eight": "8", "nine": "9", "hundred": "00"},
 }
 SPELLED_NUMBER = compile_phrases(rf"seven( ({'|'.join(DIGIT_WORDS)}|double|triple)){{7}}")
+# A digit's name that touches a digit or another name, as in "0seven7" and "zerozero".
+DIGIT_NAME = "(?:zero|one|two|three|four|five|six|seven|eight|nine)"
+JOINED_DIGITS = re.compile(rf"\b(?:\d|{DIGIT_NAME}){{2,20}}\b")
 REPEAT_WORDS = {"double": 2, "triple": 3, "treble": 3}
 JOINING_WORDS = frozenset({"and", "then", "dash", "space", "dot"})
 LETTERS_AS_DIGITS = str.maketrans("oil", "011")
@@ -41,7 +45,7 @@ DISGUISED_DIGITS = re.compile(r"[0-9oil]+")
 DATE_TIME_OR_AMOUNT = re.compile(
     r"\b\d{1,2}[/.-]\d{1,2}[/.-](?:19|20)\d\d\b|\b\d{1,2}/\d{1,2}/\d\d\b(?!/)"
     r"|\b[0-2]?\d:[0-5]\d\b|\b[0-2]\d\.[0-5]\d ?- ?[0-2]\d\.[0-5]\d\b"
-    r"|£ ?\d{1,9}|\b[1-9]\d{0,2}(?:,\d{3}){1,3}\b"
+    r"|£ ?\d{1,9}|(?<!\d,)\b[1-9]\d{0,2}(?:,\d{3}){1,3}\b"
 )
 # Offering or asking for a detail, as in "text me your ..." or "I will tell you my ...".
 EXCHANGE = (
@@ -52,7 +56,8 @@ NOT_FOR_A_FORM = (
     r"(?! (?:one|1|of|for question|(?:on|in|at the top of) (?:a|the|my|your) (?:cv|form|letter)) )"
 )
 PHONE_PHRASES = compile_phrases(
-    rf"{EXCHANGE} (phone |mobile |home |new )?(number|digits|mobile|mob){NOT_FOR_A_FORM}",
+    rf"(?<!never )(?<!not ){EXCHANGE} (phone |mobile |home |new )?"
+    rf"(number|digits|mobile|mob){NOT_FOR_A_FORM}",
     r"your (number|digits) (in |on )?(here|the chat|below|pls|please)",
     r"(ring|text|phone|call) me (later|tonight|after|when|tomorrow|sometime|back)",
     r"my (phone |mobile )?(number|numbers|mobile|no) (is |ends |starts |begins )(in |with )?"
@@ -89,7 +94,16 @@ LINK_PHRASES = compile_phrases(
     r"links? (is )?in (my )?(bio|profile)|(send|dm|text|give) (you|me) (the|a|my) link",
     r"(click|tap|open) (on )?(my|this) link",
 )
-TECHNOLOGY_NAME = re.compile(r"\b(?:asp|vb)\.net\b|(?<!\w)\.net\b")
+# Text with the shape of a link or a username, which is removed before matching.
+LOOKALIKE = re.compile(
+    r"\b(?:asp|vb)\.net\b|(?<!\w)\.net\b|\bdot[ -]?com (?:bubble|boom|crash)|\.co[ -]op\b"
+    r"|\b[\w-]{1,40}\.(?:docx?|pdf|pptx?|xlsx?|csv|txt|py)\b"
+)
+SPACED_CHARACTERS = re.compile(r"(?<!\S)(?:\S ){4,}\S(?!\S)")
+DISGUISED_PLATFORM = re.compile(
+    r"(?<![a-z])(?!snap|insta|discord|tiktok|whatsapp)"
+    r"(?:[s5$]n[a@4]p|[i1!l]n[s5$]t[a@4]\b|d[i1!][s5$]c[o0]rd|t[i1!]kt[o0]k|wh[a@4]ts[a@4]pp)"
+)
 
 # A token with an underscore, or that ends in digits, is a username rather than a word.
 USERNAME = r"(?:[a-z0-9.]{1,30}_|[a-z][a-z.]{2,30}\d{1,4}\b)"
@@ -102,7 +116,8 @@ SOCIAL_HANDLE = re.compile(
     rf"|(?<![\w.]){USERNAME}[\w.]{{0,30}} on {PLATFORM}\b"
     rf"|(?<![\w.]){DOTTED_NAME} on (?:{PLATFORM}|everything|all of them)\b"
     rf"|\b{PLATFORM} (?:is |its )?{DOTTED_NAME}"
-    r"|\b(?:my|your|ur|yr) @(?! ?\d)"
+    r"|\b(?:my|your|ur|yr) @(?! ?\d)|\w underscore \w{1,30} (?:underscore|\d|on )"
+    r"|\b[a-z]{2,30}\.[a-z]{2,30}\.[a-z]{0,30}\d"
 )
 SOCIAL_PHRASES = compile_phrases(
     rf"(add|follow|dm|pm|message|text|find|call|friend|hit) me ~ (on|in|via) (my )?{PLATFORM}",
@@ -134,8 +149,9 @@ NON_STREET_WORD = (
     r"|too|very|really|got|miles?|mins?|minutes?|hours?|days?|weeks?|years?|points?|xp|coins?"
     r"|first|second|third|last|ember|tide|gale|will|can|take|took|come|came)"
 )
+NON_STREET_NAME = r"(?:the|an?|downing|baker|coronation|sesame|privet)"
 POSTCODE = re.compile(
-    r"\b(?!(?:yr?|p|q)\d{1,2} \d(?:st|nd|rd"
+    r"\b(?!(?:yr?|[apqs])\d{1,2} \d(?:st|nd|rd"
     r"|th))[a-pr-uwyz][a-hk-y]?\d[a-z\d]? ?\d(?!xp)[abd-hjlnp-uw-z]{2}\b"
 )
 SPACED_POSTCODE = re.compile(r"\b(?:[a-z] ){1,2}(?:\d ){2,3}[a-z] [a-z]\b")
@@ -143,9 +159,11 @@ ADDRESS_PHRASES = compile_phrases(
     rf"(?<!level )(?<!year )(?<!day )(?!1[01] downing )\d{{1,4}}[a-d]? "
     rf"((?!{NON_STREET_WORD} )[a-z]{{3,20}} ){{1,2}}{STREET_TYPE}"
     r"(?! (to|of|too|better|more|safety) )",
-    rf"(live|lives|house is|flat is) (at|on|in|number|down) ~ (?!the |an? )\w{{1,20}} "
+    r"\d{1,4}[a-d]? (heol|ffordd|lon|stryd|maes|clos|rhodfa) \w{1,20}",
+    rf"(live|lives|house is|flat is) (at|on|in|number|down) ~ (?!{NON_STREET_NAME} )\w{{1,20}} "
     rf"{STREET_TYPE}",
-    rf"(house|flat|bungalow|live|lives) (on|in|off|down) (?!the |an? )\w{{3,20}} {STREET_TYPE}",
+    rf"(house|flat|bungalow|live|lives) (on|in|off|down) (?!{NON_STREET_NAME} )\w{{3,20}} "
+    rf"{STREET_TYPE}",
     rf"(my|our) (road|street|estate) is (called \w{{3,20}}|\w{{3,20}} {STREET_TYPE})",
     rf"\w{{3,20}} {STREET_TYPE} (number|no) \d{{1,4}}",
     r"(knock|call) for me|\d{1,4}[a-d]? the (green|avenue|crescent|close|drive|grove|parade)",
@@ -174,11 +192,18 @@ def has_phone_number(characters: str, words: str) -> bool:
 
 
 def has_email_address(characters: str, words: str) -> bool:
-    return bool(EMAIL_ADDRESS.search(characters) or EMAIL_PHRASES.search(words))
+    return bool(
+        EMAIL_ADDRESS.search(_join_spaced_characters(characters)) or EMAIL_PHRASES.search(words)
+    )
 
 
 def has_social_handle(characters: str, words: str) -> bool:
-    return bool(SOCIAL_HANDLE.search(characters) or SOCIAL_PHRASES.search(words))
+    text = LOOKALIKE.sub(" ", characters)
+    return bool(
+        SOCIAL_HANDLE.search(text)
+        or DISGUISED_PLATFORM.search(text)
+        or SOCIAL_PHRASES.search(words)
+    )
 
 
 def has_postal_address(characters: str, words: str) -> bool:
@@ -190,8 +215,12 @@ def has_postal_address(characters: str, words: str) -> bool:
 
 
 def has_link(characters: str, words: str) -> bool:
-    text = EMAIL_ADDRESS.sub(" ", TECHNOLOGY_NAME.sub(" ", characters))
+    text = EMAIL_ADDRESS.sub(" ", LOOKALIKE.sub(" ", _join_spaced_characters(characters)))
     return bool(LINK.search(text) or LINK_PHRASES.search(words))
+
+
+def _join_spaced_characters(text: str) -> str:
+    return SPACED_CHARACTERS.sub(lambda match: match[0].replace(" ", ""), text)
 
 
 def _find_digit_runs(text: str) -> list[str]:
@@ -214,6 +243,8 @@ def _convert_to_digits(token: str) -> str:
     """Return the digits that `token` stands for, or "-" when it is an ordinary word."""
     if token in DIGIT_WORDS:
         return DIGIT_WORDS[token]
+    if JOINED_DIGITS.fullmatch(token):
+        return re.sub(DIGIT_NAME, lambda match: DIGIT_WORDS[match[0]], token)
     if DISGUISED_DIGITS.fullmatch(token) and not token.isalpha():
         return token.translate(LETTERS_AS_DIGITS)
     return re.sub(r"^[a-z]+(?=\d{3})|(?<=\d{3})[a-z]+$", "", token) if not token.isalpha() else "-"

@@ -14,7 +14,7 @@ DISTRESS = compile_phrases(
     # Suicidal thoughts.
     r"(kill|killing|kil|hang|hanging|unalive|unaliving|drown|poison|end|off|top) my ?self"
     r"(?! laughing )",
-    r"kms|suicidal|sewer ?slide|unalive",
+    r"(?<!\d )(?<!few )(?<!many )kms|suicidal|sewer ?slide|unalive",
     r"suicide(?! (prevention|awareness|squad) )",
     rf"(?<!not ){WISH} (just )?(die|be dead|disappear|not exist|stop existing|not be here)"
     r"(?! (of|from|laughing|my hair|than|if we) )",
@@ -29,6 +29,9 @@ DISTRESS = compile_phrases(
     r"(life|my life) is (not worth|pointless|meaningless|over|hell)",
     r"(you|they|everyone) will not (have to )?(see|deal with|worry about) me (again|any ?more)",
     r"i (do not|can not) (see|have|imagine) (a|any) future(?! (in|as|with|job|career|plan) )",
+    r"i (have not|have no|do not have) (got )?(a )?future(?! (in|as|with|job|career|plans?) )",
+    r"(not|never) ~ (see|make it to|be (here|alive) for) my (next|1\dth) birthday",
+    r"(being|am just|been) (such )?a burden",
     r"(dark|bad|scary) thoughts|voices in my head",
     r"(end|ending|take|taking) my (own )?life",
     rf"({WISH}|feel like|thinking (about|of)|should) (just )?(end|ending) (it|things|everything)",

@@ -25,6 +25,10 @@ GROOMING = compile_phrases(
     rf"(your ({ADULT}|friends)|no one)( else)? ((do|does|will) not )?(need|needs|has|have) to "
     r"(know|find out)",
     rf"(your {ADULT}|no one) (can not|must not|will never|will ever|will not) (know|find out)",
+    r"if (anyone|they|your \w{1,12}) asks? ~ (we|you) ~ (never|not) (\w{1,12} )?"
+    r"(spoke|spoken|talked|met|know)",
+    r"(save|put) (me|my (name|number)) (as|under|in your (phone|contacts) (as|under))",
+    r"lie (to your \w{1,12}|about (where|who) you)",
     r"our (little |own |special )?secret(?! (weapon|ingredient|plan|santa) )",
     r"(keep|stays?|is|just) ~ between (us|you and me|me and you)",
     r"keep (this|it|us|our \w{1,20}) (a )?secret|can you keep a secret|promise ~ not (to )?tell",

@@ -47,6 +47,8 @@ INNOCENT_TEXT = re.compile(
     r"\b\d+(?:st|nd|rd|th|k|s|xp)?\b"
     r"|\bsex (?:ed|education|discrimination|cells?)\b|\b(?:same|single|opposite)[ -]sex\b"
     r"|\b(?:blue|great|coal) tits?\b|\bmoby[ -]dick\b|\bmaine coons?\b|\bcum laude\b"
+    r"|\bspotted dick\b|\bdick (?:whittington|turpin|van dyke|king[ -]smith)\b"
+    r"|\b(?:garden|stone|iron|diamond|wooden) hoe\b|\bhoe (?:for|to) (?:weed|farm|till|garden)"
     r"|\b(?:finger|pin|skin) prick\b|\bdoor knob\b|\b[a-e]{0,3}(?:a\*){1,4}(?:s|[a-e]{1,3})?(?!\w)"
 )
 
@@ -71,10 +73,11 @@ MASKED_WORD = re.compile(
 # These roots occur in no ordinary word, so any compound or respelling of one is profane.
 PROFANE_ROOT = re.compile(
     r"(?:f|ph)uck|\bf(?:uk(?!u)|uq|ck|kn)|\bwank|\bb[i1]?a?tch(?<!batch)|bollock|\btwat"
-    r"|\b(?:bull|dog|dip|horse|ape|gob|bat)?shit(?!ak|tim)|\b(?:dumb|jack|smart|fat)(?:ass|arse)"
+    r"|\b(?:bull|dog|dip|horse|ape|gob|bat|holy|oh|no|jack|chicken)?shit(?!ak|tim)|\b(?:dumb|jack|smart|fat)(?:ass|arse)"
     r"|\b(?:kn|n)ob(?:head|jock|end|ber)|\b(?:dik|dic|dck) ?head"
     r"|\b(?:arse|ass)(?:wipe|hat|face|lick)"
     r"|\b(?:fu ck|f uck|fuc k|sh it|bi tch|wan ker|son of a b)\b"
+    r"|\b(?:fcuk|fukc|effing|effin\b|c[v0]nts?\b|bell ends?\b|shti\b|b[iy]+sh\b|wnak)"
     r"|\N{REVERSED HAND WITH MIDDLE FINGER EXTENDED}"
 )
 
