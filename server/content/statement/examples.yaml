@@ -43,7 +43,7 @@
 - id: law
   subject: Law
   art: balance_scale
-  background: Scottish Highers, and translates for family at home
+  background: Scottish Highers, with experience of translating for family
   answers:
     motivation:
       - text: When our landlord kept our deposit, I read the tenancy agreement aloud to my mum, translating as I went. The whole dispute turned on four words, "fair wear and tear", and nobody could tell me exactly what they meant.

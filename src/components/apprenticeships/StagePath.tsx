@@ -89,11 +89,7 @@ export function StagePath({
               <Art name={art} size={DISC_SIZE * 0.62} />
               <CountBadge count={counts?.[index] ?? 0} style={styles.count} />
             </View>
-            <ThemedText
-              variant="captionStrong"
-              maxFontSizeMultiplier={1.2}
-              color={isCurrent ? colors.text : colors.textMuted}
-            >
+            <ThemedText variant="captionStrong" maxFontSizeMultiplier={1.2}>
               {t(`stages.${stage}`)}
             </ThemedText>
           </>
