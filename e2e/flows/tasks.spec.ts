@@ -125,6 +125,6 @@ test('a logged placement is listed and pays', async ({ page }) => {
 
   await expect(page.getByText(/\+80 XP/)).toBeVisible();
   await expect(
-    page.getByText('Shadowing a nurse · 6 July 2025 · 5 days'),
+    page.getByText('Shadowing a nurse 5 days from 6 July 2025'),
   ).toBeVisible();
 });
