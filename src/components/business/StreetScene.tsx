@@ -103,11 +103,7 @@ export function StreetScene({
           initialScale={0.6}
           style={styles.megaphone}
         >
-          <Art
-            name="megaphone"
-            size={figureSize * 0.8}
-            style={styles.mirrored}
-          />
+          <Art name="megaphone" size={figureSize * 0.8} />
         </PopIn>
       )}
       {business.brand && (
@@ -151,7 +147,6 @@ const styles = StyleSheet.create({
   },
   season: { position: 'absolute', top: spacing.sm, right: spacing.md },
   megaphone: { position: 'absolute', top: spacing.lg, left: '52%' },
-  mirrored: { transform: [{ scaleX: -1 }] },
   queue: { flex: 1 },
   customer: { position: 'absolute' },
   frontRow: { bottom: 0, zIndex: 1 },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '../../theme/tokens';
+import { colors, sizes, spacing, type TextVariant } from '../../theme/tokens';
 import { Art, type ArtReference } from '../common/Art';
 import { ProgressBar } from '../common/ProgressBar';
 import { ThemedText } from '../common/ThemedText';
@@ -15,6 +15,17 @@ interface Meter {
   color: string;
   /** Draws the value and the bar in the error colour. */
   isLow?: boolean;
+}
+
+const MAX_FULL_SIZE_LENGTH = 6;
+
+function getValueVariant(valueText: string, isLarge: boolean): TextVariant {
+  if (isLarge) {
+    return 'heading';
+  }
+  return valueText.length > MAX_FULL_SIZE_LENGTH
+    ? 'captionStrong'
+    : 'subheading';
 }
 
 interface MeterRowProps {
@@ -41,7 +52,7 @@ export function MeterRow({
             <Row gap={spacing.xs}>
               <Art name={art} size={isLarge ? spacing.xxl : sizes.icon} />
               <ThemedText
-                variant={isLarge ? 'heading' : 'subheading'}
+                variant={getValueVariant(valueText, isLarge)}
                 color={isLow ? colors.error : colors.text}
                 maxFontSizeMultiplier={1.1}
                 numberOfLines={1}

@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
     borderColor: colors.primaryEdge,
     backgroundColor: colors.primary,
   },
-  stampPosition: { position: 'absolute', top: '44%', left: '64%' },
+  stampPosition: { position: 'absolute', top: '44%', left: '60%' },
   stamp: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
