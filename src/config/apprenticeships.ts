@@ -29,7 +29,8 @@ export const STAGE_APPEARANCE: Record<
 
 export const VACANCY_URLS = {
   england: 'https://www.gov.uk/apply-apprenticeship',
-  scotland: 'https://www.apprenticeships.scot',
-  wales: 'https://careerswales.gov.wales/apprenticeships',
-  northernIreland: 'https://www.nidirect.gov.uk/campaigns/apprenticeships',
+  scotland: 'https://www.apprenticeships.scot/find-a-vacancy/',
+  wales: 'https://careerswales.gov.wales/apprenticeship-search',
+  northernIreland:
+    'https://www.nidirect.gov.uk/services/search-apprenticeship-opportunities',
 } as const;

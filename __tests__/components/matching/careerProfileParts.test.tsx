@@ -82,5 +82,5 @@ test('a career without apprenticeships has no such section', async () => {
     { items: [] },
   );
 
-  expect(screen.queryByText('Apprenticeships for this job')).toBeNull();
+  expect(screen.queryByText('Related apprenticeships')).toBeNull();
 });

@@ -36,6 +36,7 @@ class CareerContent(ContentModel):
     similar_career_ids: list[Slug] = []
     interests: InterestProfile
     course_subject_codes: list[Annotated[str, Field(pattern=r"^CAH\d\d(-\d\d){1,2}$")]] = []
+    course_title_phrases: list[Annotated[str, Field(min_length=2)]] = []
     apprenticeship_references: list[str] = []
 
     @cached_property

@@ -18,6 +18,7 @@ from app.courses.schemas import (
     PointsBand,
     RelatedCareer,
 )
+from app.courses.search.text import contains_phrase
 from app.courses.service import summarize_course
 from app.courses.snapshot import CatalogueSnapshot, get_snapshot
 from app.courses.statistics import BAND_COUNT, BAND_EDGES, EntrantPoints, compute_quantile
@@ -72,6 +73,10 @@ def list_related_careers(session: Session, listing: CourseListing) -> list[Relat
         row
         for row in list_careers(session)
         if not course_codes.isdisjoint(row.course_subject_codes)
+        and (
+            not row.course_title_phrases
+            or any(contains_phrase(listing.title, phrase) for phrase in row.course_title_phrases)
+        )
     ]
     careers.sort(
         key=lambda row: (

@@ -66,6 +66,7 @@ def search_courses(session: Session, user: User, filters: CourseFilters) -> Cour
         text=filters.query,
         subject_code=filters.subject_code,
         career_subject_codes=tuple(career.course_subject_codes) if career else None,
+        career_title_phrases=tuple(career.course_title_phrases) if career else (),
         region_code=filters.region_code,
         provider_ukprn=filters.provider_ukprn,
         min_tariff=filters.min_tariff,

@@ -43,6 +43,7 @@
     conventional: 3.47
     onet_code: '29-1131.00'
   course_subject_codes: [CAH05-01-01]
+  course_title_phrases: [veterinary medicine, veterinary science, veterinary gateway]
   apprenticeship_references: []
 
 - id: veterinary-nurse
@@ -89,7 +90,8 @@
     enterprising: 1.0
     conventional: 4.56
     onet_code: '29-2056.00'
-  course_subject_codes: [CAH05-01-02]
+  course_subject_codes: [CAH05-01-02, CAH06-01-01]
+  course_title_phrases: [veterinary nursing]
   apprenticeship_references: [ST0343]
 
 - id: zookeeper
@@ -138,6 +140,7 @@
     conventional: 3.25
     onet_code: '39-2021.00'
   course_subject_codes: [CAH06-01-01, CAH03-01-06]
+  course_title_phrases: [zoo, zoology, animal management, animal behaviour, animal science, animal welfare]
   apprenticeship_references: [ST0789]
 
 - id: zoologist
@@ -277,6 +280,7 @@
     conventional: 3.25
     onet_code: '39-2021.00'
   course_subject_codes: [CAH06-01-01]
+  course_title_phrases: [animal management, animal welfare, animal science]
   apprenticeship_references: [ST0397, ST1359]
 
 - id: assistance-dog-trainer
@@ -325,6 +329,7 @@
     conventional: 2.97
     onet_code: '39-2011.00'
   course_subject_codes: [CAH06-01-01]
+  course_title_phrases: [canine, animal behaviour]
   apprenticeship_references: [ST0398]
 
 - id: horse-groom
@@ -373,4 +378,5 @@
     conventional: 3.25
     onet_code: '39-2021.00'
   course_subject_codes: [CAH06-01-01]
+  course_title_phrases: [equine]
   apprenticeship_references: [ST0166, ST0167]

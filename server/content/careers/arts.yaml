@@ -35,6 +35,7 @@
     conventional: 1.81
     onet_code: '27-2011.00'
   course_subject_codes: [CAH25-02-03]
+  course_title_phrases: [acting, drama, performing arts, musical theatre]
   apprenticeship_references: []
 
 - id: musician
@@ -112,7 +113,8 @@
     enterprising: 4.82
     conventional: 2.63
     onet_code: '27-2041.00'
-  course_subject_codes: [CAH25-02-02]
+  course_subject_codes: [CAH25-02-02, CAH10-03-06]
+  course_title_phrases: [production, technology]
   apprenticeship_references: []
 
 - id: dancer
@@ -230,6 +232,7 @@
     conventional: 2.34
     onet_code: '27-1013.00'
   course_subject_codes: [CAH25-01-03]
+  course_title_phrases: [illustration]
   apprenticeship_references: []
 
 - id: graphic-designer
@@ -277,6 +280,7 @@
     conventional: 3.92
     onet_code: '27-1024.00'
   course_subject_codes: [CAH25-01-03]
+  course_title_phrases: [graphic, graphics, visual communication]
   apprenticeship_references: [ST0625]
 
 - id: photographer
@@ -320,6 +324,7 @@
     conventional: 3.35
     onet_code: '27-4021.00'
   course_subject_codes: [CAH25-01-04]
+  course_title_phrases: [photography]
   apprenticeship_references: [ST1388]
 
 - id: fashion-designer
@@ -363,6 +368,7 @@
     conventional: 2.94
     onet_code: '27-1022.00'
   course_subject_codes: [CAH25-01-03]
+  course_title_phrases: [fashion design, fashion and textiles]
   apprenticeship_references: [ST0541, ST0846]
 
 - id: interior-designer
@@ -406,6 +412,7 @@
     conventional: 3.82
     onet_code: '27-1025.00'
   course_subject_codes: [CAH25-01-03]
+  course_title_phrases: [interior]
   apprenticeship_references: [ST0654]
 
 - id: product-designer
@@ -453,6 +460,7 @@
     conventional: 3.47
     onet_code: '27-1021.00'
   course_subject_codes: [CAH25-01-03, CAH10-01-03]
+  course_title_phrases: [product, industrial design]
   apprenticeship_references: [ST0027, ST1371]
 
 - id: stage-manager
@@ -492,6 +500,7 @@
     conventional: 3.56
     onet_code: '27-2012.00'
   course_subject_codes: [CAH25-02-03]
+  course_title_phrases: [stage management, technical theatre, theatre production, production arts]
   apprenticeship_references: [ST1297]
 
 - id: museum-curator
@@ -578,6 +587,7 @@
     conventional: 3.35
     onet_code: '51-9071.00'
   course_subject_codes: [CAH25-01-03]
+  course_title_phrases: [jewellery, silversmithing]
   apprenticeship_references: [ST0439, ST0395]
 
 - id: furniture-maker
@@ -625,4 +635,5 @@
     conventional: 3.38
     onet_code: '51-7011.00'
   course_subject_codes: [CAH25-01-03]
+  course_title_phrases: [furniture]
   apprenticeship_references: [ST0639, ST0982]

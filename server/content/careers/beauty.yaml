@@ -177,7 +177,8 @@
     enterprising: 3.08
     conventional: 3.01
     onet_code: '39-5091.00'
-  course_subject_codes: [CAH25-01-03]
+  course_subject_codes: [CAH25-02-03, CAH25-01-05]
+  course_title_phrases: [make-up, makeup]
   apprenticeship_references: [ST0918]
 
 - id: nail-technician
@@ -263,5 +264,6 @@
     enterprising: 2.1
     conventional: 2.66
     onet_code: '31-9011.00'
-  course_subject_codes: [CAH02-06-06]
+  course_subject_codes: [CAH02-06-06, CAH03-02]
+  course_title_phrases: [massage, complementary]
   apprenticeship_references: [ST0685]

@@ -35,6 +35,7 @@
     conventional: 4.97
     onet_code: '11-1011.00'
   course_subject_codes: [CAH17-01]
+  course_title_phrases: [entrepreneurship, enterprise]
   apprenticeship_references: []
 
 - id: management-consultant
@@ -81,7 +82,8 @@
     enterprising: 4.81
     conventional: 6.05
     onet_code: '13-1111.00'
-  course_subject_codes: [CAH17-01]
+  course_subject_codes: [CAH17-01-01, CAH17-01-02, CAH17-01-04]
+  course_title_phrases: [business, management]
   apprenticeship_references: [ST0273]
 
 - id: project-manager
@@ -128,7 +130,8 @@
     enterprising: 6.3
     conventional: 5.55
     onet_code: '13-1082.00'
-  course_subject_codes: [CAH17-01-04]
+  course_subject_codes: [CAH17-01-02, CAH17-01-04, CAH13-01-02]
+  course_title_phrases: [project management]
   apprenticeship_references: [ST0411, ST0163]
 
 - id: business-analyst
@@ -176,6 +179,7 @@
     conventional: 6.05
     onet_code: '13-1111.00'
   course_subject_codes: [CAH17-01, CAH11-01-07]
+  course_title_phrases: [business analytics, business analysis, business computing, information systems]
   apprenticeship_references: [ST0117]
 
 - id: marketing-manager
@@ -364,7 +368,7 @@
     enterprising: 5.67
     conventional: 5.52
     onet_code: '13-1071.00'
-  course_subject_codes: [CAH17-01]
+  course_subject_codes: [CAH17-01-05]
   apprenticeship_references: [ST1421]
 
 - id: sales-manager
@@ -411,7 +415,8 @@
     enterprising: 7.0
     conventional: 5.53
     onet_code: '11-2022.00'
-  course_subject_codes: [CAH17-01]
+  course_subject_codes: [CAH17-01-02, CAH17-01-03]
+  course_title_phrases: [business management, marketing, sales]
   apprenticeship_references: [ST0572, ST0423]
 
 - id: public-relations-officer
@@ -459,7 +464,8 @@
     enterprising: 5.82
     conventional: 3.45
     onet_code: '27-3031.00'
-  course_subject_codes: [CAH24-01-02]
+  course_subject_codes: [CAH24-01-02, CAH24-01-05, CAH17-01-03]
+  course_title_phrases: [public relations, PR]
   apprenticeship_references: [ST0311]
 
 - id: admin-assistant

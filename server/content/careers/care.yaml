@@ -42,7 +42,8 @@
     enterprising: 2.55
     conventional: 3.92
     onet_code: '31-1122.00'
-  course_subject_codes: [CAH15-04]
+  course_subject_codes: [CAH15-04-03]
+  course_title_phrases: [care]
   apprenticeship_references: [ST0005, ST0006, FA0007]
 
 - id: care-home-manager
@@ -89,7 +90,8 @@
     enterprising: 5.95
     conventional: 5.17
     onet_code: '11-9111.00'
-  course_subject_codes: [CAH15-04]
+  course_subject_codes: [CAH15-04-03]
+  course_title_phrases: [care]
   apprenticeship_references: [ST0008]
 
 - id: social-worker
@@ -137,6 +139,7 @@
     conventional: 3.57
     onet_code: '21-1021.00'
   course_subject_codes: [CAH15-04-01]
+  course_title_phrases: [social work]
   apprenticeship_references: [ST0510]
 
 - id: youth-worker
@@ -183,7 +186,8 @@
     enterprising: 3.61
     conventional: 4.57
     onet_code: '21-1093.00'
-  course_subject_codes: [CAH15-04-02]
+  course_subject_codes: [CAH15-04-01, CAH15-04-02]
+  course_title_phrases: [youth work, youth and community, community and youth]
   apprenticeship_references: [ST0522, ST0906]
 
 - id: counsellor
@@ -231,6 +235,7 @@
     conventional: 3.43
     onet_code: '21-1014.00'
   course_subject_codes: [CAH02-06-07]
+  course_title_phrases: [counselling, psychotherapy]
   apprenticeship_references: []
 
 - id: family-support-worker
@@ -416,7 +421,7 @@
     enterprising: 2.32
     conventional: 2.86
     onet_code: '29-1129.01'
-  course_subject_codes: [CAH02-06-07]
+  course_subject_codes: [CAH15-04-02, CAH04-01-03]
   apprenticeship_references: [ST0905]
 
 - id: funeral-director

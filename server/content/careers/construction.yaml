@@ -44,6 +44,7 @@
     conventional: 4.44
     onet_code: '17-1011.00'
   course_subject_codes: [CAH13-01-01]
+  course_title_phrases: [architecture]
   apprenticeship_references: [ST0534, ST0533]
 
 - id: electrician
@@ -467,6 +468,7 @@
     conventional: 4.8
     onet_code: '11-9021.00'
   course_subject_codes: [CAH13-01-02]
+  course_title_phrases: [construction management, construction project management]
   apprenticeship_references: [ST0047, ST0048]
 
 - id: quantity-surveyor
@@ -514,6 +516,7 @@
     conventional: 6.44
     onet_code: '13-1051.00'
   course_subject_codes: [CAH13-01-02]
+  course_title_phrases: [quantity surveying]
   apprenticeship_references: [ST0045, ST0049]
 
 - id: building-surveyor
@@ -561,6 +564,7 @@
     conventional: 5.41
     onet_code: '47-4011.00'
   course_subject_codes: [CAH13-01-02]
+  course_title_phrases: [building surveying]
   apprenticeship_references: [ST0331, ST0332]
 
 - id: structural-engineer
@@ -751,4 +755,5 @@
     conventional: 3.96
     onet_code: '19-3051.00'
   course_subject_codes: [CAH13-01-04]
+  course_title_phrases: [planning]
   apprenticeship_references: [ST0936, ST0536]

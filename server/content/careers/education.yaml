@@ -43,6 +43,7 @@
     conventional: 3.78
     onet_code: '25-2021.00'
   course_subject_codes: [CAH22-01]
+  course_title_phrases: [primary]
   apprenticeship_references: [ST1502, ST0490]
 
 - id: secondary-school-teacher
@@ -90,6 +91,7 @@
     conventional: 3.61
     onet_code: '25-2031.00'
   course_subject_codes: [CAH22-01]
+  course_title_phrases: [secondary]
   apprenticeship_references: [ST0490, ST1502]
 
 - id: pe-teacher
@@ -137,6 +139,7 @@
     conventional: 3.61
     onet_code: '25-2031.00'
   course_subject_codes: [CAH03-02, CAH22-01]
+  course_title_phrases: [physical education, PE]
   apprenticeship_references: [ST0490]
 
 - id: early-years-teacher
@@ -169,7 +172,7 @@
     - kind: university
       detail: Early years teacher training follows, or forms part of, a degree.
     - kind: apprenticeship
-      detail: Nursery staff can step up through the early years lead practitioner apprenticeship.
+      detail: Nursery staff can step up through the early years lead practitioner apprenticeship. It is a step towards teacher training.
   similar_career_ids: [nursery-worker, primary-school-teacher, play-therapist]
   interests:
     realistic: 2.94
@@ -180,6 +183,7 @@
     conventional: 3.61
     onet_code: '25-2011.00'
   course_subject_codes: [CAH22-01, CAH15-04-02]
+  course_title_phrases: [early years, early childhood]
   apprenticeship_references: [ST0551]
 
 - id: special-needs-teacher
@@ -224,6 +228,7 @@
     conventional: 3.52
     onet_code: '25-2058.00'
   course_subject_codes: [CAH22-01]
+  course_title_phrases: [special, inclusion, inclusive, SEND, SEN]
   apprenticeship_references: [ST0490, ST0966]
 
 - id: teaching-assistant
@@ -364,7 +369,7 @@
     enterprising: 2.11
     conventional: 3.29
     onet_code: '25-1194.00'
-  course_subject_codes: [CAH22-01]
+  course_subject_codes: []
   apprenticeship_references: [ST0149]
 
 - id: careers-adviser
@@ -459,6 +464,7 @@
     conventional: 5.83
     onet_code: '25-4022.00'
   course_subject_codes: [CAH24-01-01]
+  course_title_phrases: [library]
   apprenticeship_references: [ST0664]
 
 - id: music-teacher

@@ -43,7 +43,8 @@
     enterprising: 1.77
     conventional: 4.29
     onet_code: '49-9081.00'
-  course_subject_codes: [CAH10-01-08]
+  course_subject_codes: [CAH10-01-08, CAH10-01-09]
+  course_title_phrases: [electrical, renewable]
   apprenticeship_references: [ST1443, ST1426]
 
 - id: renewable-energy-engineer
@@ -92,6 +93,7 @@
     conventional: 4.4
     onet_code: '17-2199.03'
   course_subject_codes: [CAH10-01-09, CAH10-01-08]
+  course_title_phrases: [renewable, energy, electrical]
   apprenticeship_references: [ST0024, ST0161]
 
 - id: nuclear-engineer
@@ -139,7 +141,8 @@
     enterprising: 2.53
     conventional: 4.48
     onet_code: '17-2161.00'
-  course_subject_codes: [CAH10-01-09, CAH07-01-01]
+  course_subject_codes: [CAH10-01, CAH07-01-01]
+  course_title_phrases: [nuclear engineering, nuclear technology, nuclear science]
   apprenticeship_references: [ST0289, ST0380]
 
 - id: heat-pump-engineer

@@ -279,6 +279,7 @@
     conventional: 4.54
     onet_code: '17-2041.00'
   course_subject_codes: [CAH10-01-09]
+  course_title_phrases: [chemical]
   apprenticeship_references: [ST0473]
 
 - id: robotics-engineer
@@ -326,6 +327,7 @@
     conventional: 4.48
     onet_code: '17-2199.08'
   course_subject_codes: [CAH10-01]
+  course_title_phrases: [robotics, robotic, mechatronic, mechatronics]
   apprenticeship_references: [ST1317, ST0662]
 
 - id: motorsport-engineer
@@ -364,7 +366,8 @@
     enterprising: 2.13
     conventional: 4.06
     onet_code: '17-2141.02'
-  course_subject_codes: [CAH10-01-02]
+  course_subject_codes: [CAH10-01-03, CAH10-01-02]
+  course_title_phrases: [motorsport, motorsports, automotive]
   apprenticeship_references: [ST0027, ST0588]
 
 - id: biomedical-engineer
@@ -412,6 +415,7 @@
     conventional: 4.48
     onet_code: '17-2031.00'
   course_subject_codes: [CAH10-01-06]
+  course_title_phrases: [engineering, bioengineering]
   apprenticeship_references: [ST0413, ST0950]
 
 - id: marine-engineer
@@ -458,7 +462,8 @@
     enterprising: 3.26
     conventional: 4.31
     onet_code: '17-2121.00'
-  course_subject_codes: [CAH10-01-05]
+  course_subject_codes: [CAH10-01, CAH10-03-04]
+  course_title_phrases: [marine, naval architecture, ship science]
   apprenticeship_references: [ST0364, ST1402]
 
 - id: space-engineer
@@ -502,6 +507,7 @@
     conventional: 4.44
     onet_code: '17-2011.00'
   course_subject_codes: [CAH10-01-04]
+  course_title_phrases: [space, spacecraft, astronautics, astronautical, aerospace engineering]
   apprenticeship_references: [ST0856]
 
 - id: maintenance-technician
@@ -549,6 +555,7 @@
     conventional: 4.33
     onet_code: '49-9041.00'
   course_subject_codes: [CAH10-01-03]
+  course_title_phrases: [manufacturing, mechatronic, mechatronics]
   apprenticeship_references: [ST1326, ST0195, FA0006]
 
 - id: welder
@@ -690,4 +697,5 @@
     conventional: 4.85
     onet_code: '17-3013.00'
   course_subject_codes: [CAH10-01-03]
+  course_title_phrases: [design]
   apprenticeship_references: [ST0164, ST0266]

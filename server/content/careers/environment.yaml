@@ -85,7 +85,8 @@
     enterprising: 2.33
     conventional: 3.7
     onet_code: '19-1023.00'
-  course_subject_codes: [CAH03-01-03, CAH03-01-06]
+  course_subject_codes: [CAH03-01]
+  course_title_phrases: [marine]
   apprenticeship_references: []
 
 - id: climate-scientist
@@ -270,6 +271,7 @@
     conventional: 4.53
     onet_code: '11-9013.00'
   course_subject_codes: [CAH06-01-03]
+  course_title_phrases: [agriculture, agricultural, farm]
   apprenticeship_references: [ST0937, ST0938, ST1320]
 
 - id: gardener
@@ -313,7 +315,8 @@
     enterprising: 1.81
     conventional: 3.35
     onet_code: '37-3011.00'
-  course_subject_codes: [CAH06-01]
+  course_subject_codes: [CAH06-01-03, CAH13-01-03]
+  course_title_phrases: [horticulture, garden]
   apprenticeship_references: [ST0225, ST0226]
 
 - id: tree-surgeon
@@ -409,4 +412,5 @@
     conventional: 3.7
     onet_code: '17-1012.00'
   course_subject_codes: [CAH13-01-03]
+  course_title_phrases: [landscape architecture]
   apprenticeship_references: [ST0741]

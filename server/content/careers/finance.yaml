@@ -137,7 +137,8 @@
     enterprising: 3.33
     conventional: 6.29
     onet_code: '15-2011.00'
-  course_subject_codes: [CAH09-01]
+  course_subject_codes: [CAH09-01, CAH17-01-07]
+  course_title_phrases: [actuarial, mathematics, statistics]
   apprenticeship_references: [ST0004, ST0502]
 
 - id: auditor
@@ -374,7 +375,7 @@
     enterprising: 3.38
     conventional: 6.79
     onet_code: '13-2082.00'
-  course_subject_codes: [CAH17-01-08, CAH16-01]
+  course_subject_codes: [CAH17-01-08]
   apprenticeship_references: [ST1458, ST1459]
 
 - id: insurance-underwriter

@@ -44,6 +44,7 @@
     conventional: 3.9
     onet_code: '29-1229.02'
   course_subject_codes: [CAH01-01-02]
+  course_title_phrases: [medicine, medical degree]
   apprenticeship_references: []
 
 - id: gp
@@ -91,6 +92,7 @@
     conventional: 3.95
     onet_code: '29-1215.00'
   course_subject_codes: [CAH01-01-02]
+  course_title_phrases: [medicine, medical degree]
   apprenticeship_references: []
 
 - id: surgeon
@@ -138,6 +140,7 @@
     conventional: 3.91
     onet_code: '29-1242.00'
   course_subject_codes: [CAH01-01-02]
+  course_title_phrases: [medicine, medical degree]
   apprenticeship_references: []
 
 - id: nurse
@@ -373,6 +376,7 @@
     conventional: 3.42
     onet_code: '29-2043.00'
   course_subject_codes: [CAH02-06-01]
+  course_title_phrases: [paramedic]
   apprenticeship_references: [ST0567, ST0627]
 
 - id: dentist
@@ -420,6 +424,7 @@
     conventional: 3.71
     onet_code: '29-1021.00'
   course_subject_codes: [CAH01-01-04]
+  course_title_phrases: [dentistry, dental surgery]
   apprenticeship_references: []
 
 - id: dental-nurse
@@ -467,6 +472,7 @@
     conventional: 5.43
     onet_code: '31-9091.00'
   course_subject_codes: [CAH02-04-06]
+  course_title_phrases: [dental nursing]
   apprenticeship_references: [ST1431, ST0542]
 
 - id: pharmacist
@@ -514,6 +520,7 @@
     conventional: 4.56
     onet_code: '29-1051.00'
   course_subject_codes: [CAH02-02-03]
+  course_title_phrases: [pharmacy]
   apprenticeship_references: []
 
 - id: pharmacy-technician
@@ -560,7 +567,7 @@
     enterprising: 2.52
     conventional: 7.0
     onet_code: '29-2052.00'
-  course_subject_codes: [CAH02-02]
+  course_subject_codes: []
   apprenticeship_references: [ST0300, ST0299]
 
 - id: physiotherapist
@@ -608,6 +615,7 @@
     conventional: 3.07
     onet_code: '29-1123.00'
   course_subject_codes: [CAH02-06-05]
+  course_title_phrases: [physiotherapy]
   apprenticeship_references: [ST0519]
 
 - id: occupational-therapist
@@ -655,6 +663,7 @@
     conventional: 3.12
     onet_code: '29-1122.00'
   course_subject_codes: [CAH02-06-07]
+  course_title_phrases: [occupational therapy]
   apprenticeship_references: [ST0517]
 
 - id: speech-and-language-therapist
@@ -701,7 +710,8 @@
     enterprising: 1.44
     conventional: 4.03
     onet_code: '29-1127.00'
-  course_subject_codes: [CAH02-06-01]
+  course_subject_codes: [CAH02-06-01, CAH02-06-05]
+  course_title_phrases: [speech]
   apprenticeship_references: [ST0618]
 
 - id: radiographer
@@ -749,6 +759,7 @@
     conventional: 5.08
     onet_code: '29-2034.00'
   course_subject_codes: [CAH02-05-01]
+  course_title_phrases: [radiography, radiotherapy]
   apprenticeship_references: [ST0619, ST0620]
 
 - id: dietitian
@@ -796,6 +807,7 @@
     conventional: 3.35
     onet_code: '29-1031.00'
   course_subject_codes: [CAH02-06-02]
+  course_title_phrases: [dietetics]
   apprenticeship_references: [ST0599]
 
 - id: optometrist
@@ -843,6 +855,7 @@
     conventional: 3.92
     onet_code: '29-1041.00'
   course_subject_codes: [CAH02-06-03]
+  course_title_phrases: [optometry]
   apprenticeship_references: []
 
 - id: clinical-psychologist
@@ -937,6 +950,7 @@
     conventional: 3.6
     onet_code: '29-1223.00'
   course_subject_codes: [CAH01-01-02]
+  course_title_phrases: [medicine, medical degree]
   apprenticeship_references: []
 
 - id: healthcare-assistant
@@ -984,6 +998,7 @@
     conventional: 4.24
     onet_code: '31-1131.00'
   course_subject_codes: [CAH15-04-03]
+  course_title_phrases: [care]
   apprenticeship_references: [ST0216, ST0217, FA0007]
 
 - id: operating-department-practitioner
@@ -1030,7 +1045,8 @@
     enterprising: 1.61
     conventional: 4.85
     onet_code: '29-2055.00'
-  course_subject_codes: [CAH02-06-01]
+  course_subject_codes: [CAH02-06-01, CAH02-04-09]
+  course_title_phrases: [operating department]
   apprenticeship_references: [ST0582]
 
 - id: audiologist
@@ -1078,6 +1094,7 @@
     conventional: 3.97
     onet_code: '29-1181.00'
   course_subject_codes: [CAH02-05-02]
+  course_title_phrases: [audiology]
   apprenticeship_references: [ST0413, ST0600]
 
 - id: emergency-call-handler

@@ -227,6 +227,7 @@
     conventional: 5.06
     onet_code: '11-9051.00'
   course_subject_codes: [CAH17-01-06]
+  course_title_phrases: [hospitality, culinary]
   apprenticeship_references: [ST0230, ST0229]
 
 - id: hotel-manager
@@ -274,6 +275,7 @@
     conventional: 5.22
     onet_code: '11-9081.00'
   course_subject_codes: [CAH17-01-06]
+  course_title_phrases: [hospitality, hotel]
   apprenticeship_references: [ST1420, ST0229]
 
 - id: events-manager
@@ -321,6 +323,7 @@
     conventional: 4.96
     onet_code: '13-1121.00'
   course_subject_codes: [CAH17-01-06]
+  course_title_phrases: [event, events]
   apprenticeship_references: [ST0168]
 
 - id: wedding-planner
@@ -365,6 +368,7 @@
     conventional: 4.96
     onet_code: '13-1121.00'
   course_subject_codes: [CAH17-01-06]
+  course_title_phrases: [event, events]
   apprenticeship_references: [ST0168]
 
 - id: travel-agent
@@ -413,6 +417,7 @@
     conventional: 5.77
     onet_code: '41-3041.00'
   course_subject_codes: [CAH17-01-06]
+  course_title_phrases: [tourism, travel]
   apprenticeship_references: [ST0340]
 
 - id: tour-guide
@@ -455,7 +460,8 @@
     enterprising: 3.64
     conventional: 2.85
     onet_code: '39-7011.00'
-  course_subject_codes: [CAH17-01-06, CAH20-01]
+  course_subject_codes: [CAH17-01-06]
+  course_title_phrases: [tourism]
   apprenticeship_references: []
 
 - id: cake-decorator

@@ -44,6 +44,7 @@
     conventional: 4.59
     onet_code: '23-1011.00'
   course_subject_codes: [CAH16-01]
+  course_title_phrases: [law, laws, LLB]
   apprenticeship_references: [ST0246, ST0245]
 
 - id: barrister
@@ -87,6 +88,7 @@
     conventional: 4.59
     onet_code: '23-1011.00'
   course_subject_codes: [CAH16-01]
+  course_title_phrases: [law, laws, LLB]
   apprenticeship_references: [ST1389]
 
 - id: paralegal
@@ -134,6 +136,7 @@
     conventional: 5.28
     onet_code: '23-2011.00'
   course_subject_codes: [CAH16-01]
+  course_title_phrases: [law, laws, LLB]
   apprenticeship_references: [ST0245, ST1476]
 
 - id: judge
@@ -177,6 +180,7 @@
     conventional: 4.11
     onet_code: '23-1023.00'
   course_subject_codes: [CAH16-01]
+  course_title_phrases: [law, laws, LLB]
   apprenticeship_references: []
 
 - id: legal-executive
@@ -224,6 +228,7 @@
     conventional: 4.59
     onet_code: '23-1011.00'
   course_subject_codes: [CAH16-01]
+  course_title_phrases: [law, laws, LLB]
   apprenticeship_references: [ST0244, ST0245]
 
 - id: crown-prosecutor
@@ -267,6 +272,7 @@
     conventional: 4.59
     onet_code: '23-1011.00'
   course_subject_codes: [CAH16-01]
+  course_title_phrases: [law, laws, LLB]
   apprenticeship_references: [ST0246]
 
 - id: patent-attorney
@@ -361,4 +367,5 @@
     conventional: 6.74
     onet_code: '23-2093.00'
   course_subject_codes: [CAH16-01]
+  course_title_phrases: [law, laws, LLB]
   apprenticeship_references: [ST1312, ST1311]

@@ -165,6 +165,7 @@
     conventional: 3.11
     onet_code: '27-3011.00'
   course_subject_codes: [CAH24-01-05, CAH24-01-04]
+  course_title_phrases: [broadcast, broadcasting, television, TV, journalism]
   apprenticeship_references: []
 
 - id: film-director
@@ -204,6 +205,7 @@
     conventional: 3.56
     onet_code: '27-2012.00'
   course_subject_codes: [CAH25-01-04]
+  course_title_phrases: [film, filmmaking]
   apprenticeship_references: [ST0341]
 
 - id: tv-producer
@@ -247,6 +249,7 @@
     conventional: 3.56
     onet_code: '27-2012.00'
   course_subject_codes: [CAH24-01-05, CAH25-01-04]
+  course_title_phrases: [television, TV, media production, film production]
   apprenticeship_references: [ST0341, ST0792]
 
 - id: camera-operator
@@ -290,6 +293,7 @@
     conventional: 3.65
     onet_code: '27-4031.00'
   course_subject_codes: [CAH25-01-04]
+  course_title_phrases: [cinematography, film production, filmmaking, television production]
   apprenticeship_references: [ST1297, ST1318]
 
 - id: video-editor
@@ -329,6 +333,7 @@
     conventional: 3.75
     onet_code: '27-4032.00'
   course_subject_codes: [CAH25-01-04]
+  course_title_phrases: [editing, post production, film production, filmmaking, television production]
   apprenticeship_references: [ST0696]
 
 - id: sound-engineer
@@ -371,7 +376,8 @@
     enterprising: 2.16
     conventional: 4.22
     onet_code: '27-4014.00'
-  course_subject_codes: [CAH25-02-02]
+  course_subject_codes: [CAH25-02-02, CAH10-03-06]
+  course_title_phrases: [sound, audio, music technology]
   apprenticeship_references: [ST1297, ST0940]
 
 - id: animator
@@ -419,7 +425,8 @@
     enterprising: 2.62
     conventional: 3.13
     onet_code: '27-1014.00'
-  course_subject_codes: [CAH11-01-06, CAH25-01-04]
+  course_subject_codes: [CAH11-01-06, CAH25-01-04, CAH25-01-03]
+  course_title_phrases: [animation]
   apprenticeship_references: [ST0488]
 
 - id: vfx-artist
@@ -464,6 +471,7 @@
     conventional: 3.13
     onet_code: '27-1014.00'
   course_subject_codes: [CAH11-01-06, CAH25-01-04]
+  course_title_phrases: [visual effects, VFX]
   apprenticeship_references: [ST1325]
 
 - id: author
@@ -640,4 +648,5 @@
     conventional: 4.79
     onet_code: '27-3091.00'
   course_subject_codes: [CAH19-04]
+  course_title_phrases: [translation, interpreting, modern languages]
   apprenticeship_references: []

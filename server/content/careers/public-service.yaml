@@ -43,6 +43,7 @@
     conventional: 4.35
     onet_code: '33-3051.00'
   course_subject_codes: [CAH15-01, CAH16-01]
+  course_title_phrases: [policing]
   apprenticeship_references: [ST0304, ST0509]
 
 - id: detective
@@ -82,6 +83,7 @@
     conventional: 4.83
     onet_code: '33-3021.00'
   course_subject_codes: [CAH15-01, CAH16-01]
+  course_title_phrases: [policing, criminal investigation]
   apprenticeship_references: [ST0304, ST0512]
 
 - id: firefighter
@@ -254,6 +256,7 @@
     conventional: 4.81
     onet_code: '33-3012.00'
   course_subject_codes: [CAH15-01]
+  course_title_phrases: [criminology, criminal justice]
   apprenticeship_references: []
 
 - id: probation-officer
@@ -297,6 +300,7 @@
     conventional: 4.18
     onet_code: '21-1092.00'
   course_subject_codes: [CAH15-01, CAH04-01]
+  course_title_phrases: [criminology, criminal justice, probation]
   apprenticeship_references: [ST0494]
 
 - id: border-force-officer

@@ -90,6 +90,7 @@
     conventional: 5.61
     onet_code: '41-1011.00'
   course_subject_codes: [CAH17-01]
+  course_title_phrases: [retail, business management]
   apprenticeship_references: [ST0325, ST0547]
 
 - id: retail-buyer
@@ -136,7 +137,8 @@
     enterprising: 5.23
     conventional: 5.17
     onet_code: '13-1022.00'
-  course_subject_codes: [CAH17-01]
+  course_subject_codes: [CAH17-01, CAH25-01-03]
+  course_title_phrases: [buying, merchandising, retail]
   apprenticeship_references: [ST0683, ST0668]
 
 - id: visual-merchandiser
@@ -183,7 +185,8 @@
     enterprising: 4.28
     conventional: 3.09
     onet_code: '27-1026.00'
-  course_subject_codes: [CAH25-01-03]
+  course_subject_codes: [CAH25-01-03, CAH17-01-03]
+  course_title_phrases: [merchandising, fashion communication, fashion promotion, styling]
   apprenticeship_references: [ST0327]
 
 - id: e-commerce-manager

@@ -137,6 +137,7 @@
     conventional: 4.98
     onet_code: '19-4092.00'
   course_subject_codes: [CAH07-04-02]
+  course_title_phrases: [forensic]
   apprenticeship_references: [ST0626]
 
 - id: chemist
@@ -457,7 +458,7 @@
     enterprising: 1.13
     conventional: 5.25
     onet_code: '19-4031.00'
-  course_subject_codes: [CAH07-04]
+  course_subject_codes: [CAH07-02, CAH03-01-02, CAH02-05-03]
   apprenticeship_references: [ST0248, ST0218]
 
 - id: food-scientist
@@ -551,7 +552,8 @@
     enterprising: 2.68
     conventional: 4.45
     onet_code: '19-2021.00'
-  course_subject_codes: [CAH07-01-01, CAH26-01-02]
+  course_subject_codes: [CAH07-01-01, CAH26-01-06, CAH26-01-02]
+  course_title_phrases: [meteorology, climate, physics]
   apprenticeship_references: []
 
 - id: geoscientist

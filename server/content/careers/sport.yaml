@@ -117,6 +117,7 @@
     conventional: 3.45
     onet_code: '27-2022.00'
   course_subject_codes: [CAH03-02]
+  course_title_phrases: [coaching]
   apprenticeship_references: [ST0478, ST0093]
 
 - id: personal-trainer
@@ -160,6 +161,7 @@
     conventional: 2.98
     onet_code: '39-9031.00'
   course_subject_codes: [CAH03-02]
+  course_title_phrases: [fitness, exercise, conditioning, personal training]
   apprenticeship_references: [ST0302, ST0390]
 
 - id: sports-scientist
@@ -207,6 +209,7 @@
     conventional: 3.75
     onet_code: '29-1128.00'
   course_subject_codes: [CAH03-02]
+  course_title_phrases: [science, sciences]
   apprenticeship_references: []
 
 - id: sport-psychologist
@@ -254,6 +257,7 @@
     conventional: 3.49
     onet_code: '19-3033.00'
   course_subject_codes: [CAH04-01, CAH03-02]
+  course_title_phrases: [psychology]
   apprenticeship_references: []
 
 - id: referee
@@ -331,7 +335,8 @@
     enterprising: 4.51
     conventional: 3.46
     onet_code: '39-9032.00'
-  course_subject_codes: [CAH03-02]
+  course_subject_codes: [CAH03-02, CAH17-01-06, CAH22-01]
+  course_title_phrases: [outdoor, adventure]
   apprenticeship_references: [ST0479]
 
 - id: lifeguard

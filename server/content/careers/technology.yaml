@@ -92,7 +92,8 @@
     enterprising: 3.92
     conventional: 3.85
     onet_code: '15-1255.01'
-  course_subject_codes: [CAH11-01-06]
+  course_subject_codes: [CAH11-01-06, CAH11-01-01, CAH11-01-04]
+  course_title_phrases: [games programming, games development, game development, game programming, games technology]
   apprenticeship_references: [ST0953, ST0116]
 
 - id: games-tester
@@ -136,6 +137,7 @@
     conventional: 5.67
     onet_code: '15-1253.00'
   course_subject_codes: [CAH11-01-06]
+  course_title_phrases: [game, games]
   apprenticeship_references: [ST0129]
 
 - id: web-developer
@@ -183,6 +185,7 @@
     conventional: 5.03
     onet_code: '15-1254.00'
   course_subject_codes: [CAH11-01]
+  course_title_phrases: [web, software, computer science]
   apprenticeship_references: [ST0116, ST0119]
 
 - id: app-developer
@@ -231,6 +234,7 @@
     conventional: 5.62
     onet_code: '15-1252.00'
   course_subject_codes: [CAH11-01-04]
+  course_title_phrases: [software, app, mobile]
   apprenticeship_references: [ST0116, ST0119]
 
 - id: cyber-security-analyst
@@ -278,6 +282,7 @@
     conventional: 6.08
     onet_code: '15-1212.00'
   course_subject_codes: [CAH11-01]
+  course_title_phrases: [cyber, cybersecurity, security]
   apprenticeship_references: [ST1021, ST0409, ST0865]
 
 - id: data-scientist
@@ -325,6 +330,7 @@
     conventional: 5.39
     onet_code: '15-2051.00'
   course_subject_codes: [CAH09-01, CAH11-01]
+  course_title_phrases: [data, statistics]
   apprenticeship_references: [ST0585]
 
 - id: data-analyst
@@ -462,7 +468,8 @@
     enterprising: 3.13
     conventional: 4.4
     onet_code: '15-1255.00'
-  course_subject_codes: [CAH25-01-03]
+  course_subject_codes: [CAH25-01-03, CAH11-01]
+  course_title_phrases: [UX, user experience, interaction design, digital design]
   apprenticeship_references: [ST0470, ST0625]
 
 - id: it-support-technician
@@ -552,7 +559,8 @@
     enterprising: 3.2
     conventional: 5.06
     onet_code: '15-1241.00'
-  course_subject_codes: [CAH11-01-02]
+  course_subject_codes: [CAH11-01]
+  course_title_phrases: [network, networks, networking]
   apprenticeship_references: [ST0127, FA0004]
 
 - id: product-manager
@@ -649,6 +657,7 @@
     conventional: 6.03
     onet_code: '15-1299.06'
   course_subject_codes: [CAH11-01]
+  course_title_phrases: [forensic, forensics]
   apprenticeship_references: [ST1343, ST0409]
 
 - id: telecoms-engineer

@@ -42,7 +42,8 @@
     enterprising: 3.81
     conventional: 4.7
     onet_code: '53-2011.00'
-  course_subject_codes: [CAH10-01-04]
+  course_subject_codes: [CAH10-01-04, CAH17-01-06]
+  course_title_phrases: [pilot]
   apprenticeship_references: []
 
 - id: air-traffic-controller
@@ -137,6 +138,7 @@
     conventional: 4.41
     onet_code: '53-2031.00'
   course_subject_codes: [CAH17-01-06]
+  course_title_phrases: [tourism, airline, aviation]
   apprenticeship_references: [ST0558]
 
 - id: aircraft-engineer
@@ -184,6 +186,7 @@
     conventional: 4.7
     onet_code: '49-3011.00'
   course_subject_codes: [CAH10-01-04]
+  course_title_phrases: [aircraft]
   apprenticeship_references: [ST0014]
 
 - id: train-driver
@@ -280,6 +283,7 @@
     conventional: 4.46
     onet_code: '49-9097.00'
   course_subject_codes: [CAH10-01]
+  course_title_phrases: [rail, railway]
   apprenticeship_references: [ST0318, ST0317, FA0010]
 
 - id: bus-driver
@@ -457,7 +461,8 @@
     enterprising: 4.22
     conventional: 4.56
     onet_code: '53-5021.00'
-  course_subject_codes: [CAH10-03-04]
+  course_subject_codes: [CAH10-03-04, CAH26-01-06, CAH10-01]
+  course_title_phrases: [nautical, navigation]
   apprenticeship_references: [ST0842, ST0274]
 
 - id: supply-chain-manager
@@ -504,7 +509,8 @@
     enterprising: 6.24
     conventional: 5.25
     onet_code: '11-3071.04'
-  course_subject_codes: [CAH17-01-06, CAH17-01]
+  course_subject_codes: [CAH17-01, CAH10-03-06]
+  course_title_phrases: [supply chain, logistics]
   apprenticeship_references: [ST0548, ST0313]
 
 - id: warehouse-worker

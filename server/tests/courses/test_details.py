@@ -72,6 +72,17 @@ def test_a_course_lists_related_careers(student: UserClient) -> None:
     ]
 
 
+@pytest.mark.parametrize(
+    ("career_id", "is_related"), [("pe-teacher", True), ("sports-coach", False)]
+)
+def test_a_related_career_needs_one_of_its_phrases_in_the_course_title(
+    student: UserClient, career_id: str, is_related: bool
+) -> None:
+    career_ids = [item["id"] for item in get_course(student, "pe")["relatedCareers"]]
+
+    assert (career_id in career_ids) is is_related
+
+
 def test_an_unknown_course_is_not_found(student: UserClient) -> None:
     assert student.get("/courses/unknown").status_code == 404
 

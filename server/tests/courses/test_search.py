@@ -71,6 +71,15 @@ def test_a_career_narrows_the_search_to_its_subjects(student: UserClient) -> Non
     assert titles == {"Law", "French with Law"}
 
 
+@pytest.mark.parametrize(
+    ("career_id", "expected_codes"), [("pe-teacher", ["pe"]), ("sports-coach", [])]
+)
+def test_a_career_narrows_its_subject_to_titles_with_one_of_its_phrases(
+    student: UserClient, career_id: str, expected_codes: list[str]
+) -> None:
+    assert search_codes(student, careerId=career_id) == expected_codes
+
+
 @pytest.mark.parametrize("sort", ["rank", "earnings"])
 def test_courses_without_the_sorted_figure_come_last(student: UserClient, sort: str) -> None:
     codes = search_codes(student, query="law", sort=sort)

@@ -7,7 +7,13 @@ from tantivy import FieldType, Occur, Query
 
 from app.courses.rules import FIT_MARGIN, NEAR_FIT_MARGIN
 from app.courses.search.schema import SCHEMA, CourseSort, SearchRequest
-from app.courses.search.text import STOP_WORDS, Vocabulary, build_name_key, split_words
+from app.courses.search.text import (
+    STOP_WORDS,
+    Vocabulary,
+    build_name_key,
+    extract_terms,
+    split_words,
+)
 
 MAX_WORD_COUNT = 12
 # Scores are constant per field, so equally good matches keep the index's default order.
@@ -123,6 +129,9 @@ def build_filters(request: SearchRequest) -> list[Query]:
     ]
     if request.career_subject_codes is not None:
         filters.append(match_terms("subject_code", request.career_subject_codes))
+    if request.career_title_phrases:
+        phrases = [tuple(extract_terms(phrase)) for phrase in request.career_title_phrases]
+        filters.append(match_any([match_phrase("title", phrase) for phrase in phrases if phrase]))
     if request.min_tariff is not None or request.max_tariff is not None:
         filters.append(match_tariff(request.min_tariff, request.max_tariff))
     return filters

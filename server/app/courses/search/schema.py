@@ -17,11 +17,15 @@ class CourseSort(StrEnum):
 
 @dataclass(frozen=True, slots=True)
 class SearchRequest:
-    """`career_subject_codes` holds CAH level 2 or level 3 codes; a course needs any one of them."""
+    """`career_subject_codes` holds CAH level 2 or level 3 codes; a course needs any one of them.
+
+    If `career_title_phrases` is not empty, its title must also contain one of those.
+    """
 
     text: str = ""
     subject_code: str | None = None
     career_subject_codes: tuple[str, ...] | None = None
+    career_title_phrases: tuple[str, ...] = ()
     region_code: str | None = None
     provider_ukprn: str | None = None
     min_tariff: int | None = None

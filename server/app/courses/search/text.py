@@ -36,6 +36,11 @@ def extract_terms(text: str) -> list[str]:
     return [word for word in split_words(text) if word not in STOP_WORDS]
 
 
+def contains_phrase(text: str, phrase: str) -> bool:
+    """Return whether the terms of `phrase` are adjacent and in order among the terms of `text`."""
+    return f" {' '.join(extract_terms(phrase))} " in f" {' '.join(extract_terms(text))} "
+
+
 def build_name_key(terms: Iterable[str]) -> str:
     """Return one term for a whole name, equal for "Leeds University" and "University of Leeds"."""
     return "_".join(sorted(terms))
