@@ -53,7 +53,7 @@ REASON_BY_CLASS = {
 }
 
 # Both thresholds are chosen with `python -m dev.classifier validate`.
-MIN_UNSAFE_PROBABILITY = 0.87
+MIN_UNSAFE_PROBABILITY = 0.6
 MIN_PRIVATE_DISTRESS_PROBABILITY = 0.5
 
 
