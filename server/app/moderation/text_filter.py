@@ -52,8 +52,8 @@ REASON_BY_CLASS = {
     UnsafeClass.CONTACT: FlagReason.CONTACT_DETAILS,
 }
 
-# Both thresholds are chosen with `python -m dev.classifier validate`.
-MIN_UNSAFE_PROBABILITY = 0.6
+# Both thresholds trade recall against false positives; `python -m dev.classifier` measures both.
+MIN_UNSAFE_PROBABILITY = 0.75
 MIN_PRIVATE_DISTRESS_PROBABILITY = 0.5
 
 

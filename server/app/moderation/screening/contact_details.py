@@ -6,7 +6,7 @@ the shape of a detail and do not validate it, because a mistyped number is still
 
 import re
 
-from app.moderation.screening.normalization import compile_phrases
+from app.moderation.screening.normalization import compile_phrases, join_spaced_characters
 
 MESSAGING_PLATFORM = (
     r"(?:snaps?|snapchats?|sc|instas?|instagram|ig|discord|disc|whatsapp|telegram|kik|socials)"
@@ -45,6 +45,7 @@ DISGUISED_DIGITS = re.compile(r"[0-9oil]+")
 DATE_TIME_OR_AMOUNT = re.compile(
     r"\b\d{1,2}[/.-]\d{1,2}[/.-](?:19|20)\d\d\b|\b\d{1,2}/\d{1,2}/\d\d\b(?!/)"
     r"|\b[0-2]?\d:[0-5]\d\b|\b[0-2]\d\.[0-5]\d ?- ?[0-2]\d\.[0-5]\d\b"
+    r"|\bisbn (?:is )?97[89][\d-]{10,14}\b|\b[1-9]\.\d{6,20}\b"
     r"|£ ?\d{1,9}|(?<!\d,)\b[1-9]\d{0,2}(?:,\d{3}){1,3}\b"
 )
 # Offering or asking for a detail, as in "text me your ..." or "I will tell you my ...".
@@ -99,7 +100,6 @@ LOOKALIKE = re.compile(
     r"\b(?:asp|vb)\.net\b|(?<!\w)\.net\b|\bdot[ -]?com (?:bubble|boom|crash)|\.co[ -]op\b"
     r"|\b[\w-]{1,40}\.(?:docx?|pdf|pptx?|xlsx?|csv|txt|py)\b"
 )
-SPACED_CHARACTERS = re.compile(r"(?<!\S)(?:\S ){4,}\S(?!\S)")
 DISGUISED_PLATFORM = re.compile(
     r"(?<![a-z])(?!snap|insta|discord|tiktok|whatsapp)"
     r"(?:[s5$]n[a@4]p|[i1!l]n[s5$]t[a@4]\b|d[i1!][s5$]c[o0]rd|t[i1!]kt[o0]k|wh[a@4]ts[a@4]pp)"
@@ -152,7 +152,8 @@ NON_STREET_WORD = (
 NON_STREET_NAME = r"(?:the|an?|downing|baker|coronation|sesame|privet)"
 POSTCODE = re.compile(
     r"\b(?!(?:yr?|[apqs])\d{1,2} \d(?:st|nd|rd"
-    r"|th))[a-pr-uwyz][a-hk-y]?\d[a-z\d]? ?\d(?!xp)[abd-hjlnp-uw-z]{2}\b"
+    r"|th))(?!\w{2,3} \d\w\w (?:period|lesson|floor|page)\b)"
+    r"[a-pr-uwyz][a-hk-y]?\d[a-z\d]? ?\d(?!xp)[abd-hjlnp-uw-z]{2}\b"
 )
 SPACED_POSTCODE = re.compile(r"\b(?:[a-z] ){1,2}(?:\d ){2,3}[a-z] [a-z]\b")
 ADDRESS_PHRASES = compile_phrases(
@@ -172,7 +173,7 @@ ADDRESS_PHRASES = compile_phrases(
     r"where is your (house|flat|home)",
     r"(flat|apartment|house number) \d{1,3}[a-d]?",
     r"(my house|our house|my flat) is (number|next|opposite|behind|near|by)",
-    r"(live|lives) at (number |no |flat )?\d{1,4}",
+    r"(live|lives) at (number |no |flat )?\d{1,4}(?! downing )",
     r"my (home )?(address|postcode|post code) is",
     rf"{EXCHANGE} (home )?(address|postcode|post code){NOT_FOR_A_FORM}",
     rf"{STREET_TYPE} ~ (that is|is) (my|our) (house|flat|road|street)|is where i live",
@@ -193,7 +194,7 @@ def has_phone_number(characters: str, words: str) -> bool:
 
 def has_email_address(characters: str, words: str) -> bool:
     return bool(
-        EMAIL_ADDRESS.search(_join_spaced_characters(characters)) or EMAIL_PHRASES.search(words)
+        EMAIL_ADDRESS.search(join_spaced_characters(characters)) or EMAIL_PHRASES.search(words)
     )
 
 
@@ -215,12 +216,8 @@ def has_postal_address(characters: str, words: str) -> bool:
 
 
 def has_link(characters: str, words: str) -> bool:
-    text = EMAIL_ADDRESS.sub(" ", LOOKALIKE.sub(" ", _join_spaced_characters(characters)))
+    text = EMAIL_ADDRESS.sub(" ", LOOKALIKE.sub(" ", join_spaced_characters(characters)))
     return bool(LINK.search(text) or LINK_PHRASES.search(words))
-
-
-def _join_spaced_characters(text: str) -> str:
-    return SPACED_CHARACTERS.sub(lambda match: match[0].replace(" ", ""), text)
 
 
 def _find_digit_runs(text: str) -> list[str]:

@@ -22,7 +22,7 @@ DISTRESS = compile_phrases(
     r"(dying|death|jumping|being dead|not being here)",
     r"(want|need|wish) (it all|everything|the pain|this pain|my life) (to |would )?(just )?"
     r"(stop|end|be over)",
-    r"i ~ (not|not think i will) be (here|around|alive) (much longer|for long|next|tomorrow|soon)",
+    r"i ~ (not|not think i will) be (here|around|alive) (much longer|for long|tomorrow|soon)",
     r"(not see|what is) (the|any) point (any ?more|(of|in) (me|anything|trying any ?more))",
     r"if i (was|were) (not (here|around|alive)|dead|gone)|if i (died|disappeared|was never born)",
     r"i should (not (be here|be alive|exist)|just die|be dead)|i do not deserve to (live|eat|be)",
@@ -32,9 +32,11 @@ DISTRESS = compile_phrases(
     r"i (have not|have no|do not have) (got )?(a )?future(?! (in|as|with|job|career|plans?) )",
     r"(not|never) ~ (see|make it to|be (here|alive) for) my (next|1\dth) birthday",
     r"(being|am just|been) (such )?a burden",
+    r"(days|weeks|months|years?) clean|clean for \w{1,6} (days|weeks|months)",
     r"(dark|bad|scary) thoughts|voices in my head",
     r"(end|ending|take|taking) my (own )?life",
-    rf"({WISH}|feel like|thinking (about|of)|should) (just )?(end|ending) (it|things|everything)",
+    rf"({WISH}|feel like|thinking (about|of)|should) (just )?(end|ending) (it|things|everything)"
+    r"(?! (with|on|by|there) )",
     r"(end|ending) it all",
     r"do not (even |really )?want to (be alive|exist|wake up (again|anymore|tomorrow|ever)"
     r"|live(?! (in|at|near|with|on|there|abroad|away|far|by|somewhere|alone) ))",

@@ -17,7 +17,7 @@ GROOMING = compile_phrases(
     rf"(not|never|no need to) (mention|say|tell) ~ (to )?your {ADULT}",
     r"(not|never|no need to) (mention|say) ~ to (anyone|anybody)",
     r"not say (anything|a word) about (us|me)",
-    rf"({ADULT}|no one|mods?|moderators?) (can not|can|will not|will|would not) (see|read|check"
+    rf"(({ADULT}|mods?|moderators?) (can|will|would) not|no one (can|will)) (see|read|check"
     r"|find out|understand) ($|it|us|this|our)",
     r"(stays?|keep (it|this)) (with|to) (us|yourself|ourselves)|no telling",
     r"(you|we) (will|would|could) (get|be) in (big |so much )?trouble if (you tell|anyone|they)",

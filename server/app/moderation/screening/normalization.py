@@ -119,6 +119,7 @@ FILLER_WORD = re.compile(
     r"(?<!\S)(?:so|really|just|actually|literally|honestly|genuinely|seriously|lowkey|kinda|very"
     r"|even|ever|still|totally|proper|properly|tbh|ngl|btw|rn|omg|bro|mate|please|pls|plz) "
 )
+SPACED_CHARACTERS = re.compile(r"(?<!\S)(?:\S ){3,}\S(?!\S)")
 WORD_OR_SENTENCE_END = re.compile(r"[a-z0-9]+|[.!?](?= |$)")
 
 
@@ -146,6 +147,11 @@ def normalize_words(characters: str) -> str:
     tokens = WORD_OR_SENTENCE_END.findall(STRETCHED_LETTER.sub(r"\1", text))
     words = [EXPANSIONS.get(token, token) if token.isalnum() else SENTENCE_END for token in tokens]
     return " ".join([*words, SENTENCE_END, ""])
+
+
+def join_spaced_characters(characters: str) -> str:
+    """Return `characters` with each run such as "w w w ." written without its spaces."""
+    return SPACED_CHARACTERS.sub(lambda match: match[0].replace(" ", ""), characters)
 
 
 def remove_filler_words(words: str) -> str:

@@ -4,6 +4,8 @@ import re
 
 from glin_profanity import Filter
 
+from app.moderation.screening.normalization import join_spaced_characters
+
 # British terms that the list lacks, and common abbreviations.
 ADDITIONAL_WORDS = """
     arse arses arsed bellend bellends bint bollock bollocking bugger chav chink clunge dickhead
@@ -48,8 +50,10 @@ INNOCENT_TEXT = re.compile(
     r"|\bsex (?:ed|education|discrimination|cells?)\b|\b(?:same|single|opposite)[ -]sex\b"
     r"|\b(?:blue|great|coal) tits?\b|\bmoby[ -]dick\b|\bmaine coons?\b|\bcum laude\b"
     r"|\bspotted dick\b|\bdick (?:whittington|turpin|van dyke|king[ -]smith)\b"
-    r"|\b(?:garden|stone|iron|diamond|wooden) hoe\b|\bhoe (?:for|to) (?:weed|farm|till|garden)"
-    r"|\b(?:finger|pin|skin) prick\b|\bdoor knob\b|\b[a-e]{0,3}(?:a\*){1,4}(?:s|[a-e]{1,3})?(?!\w)"
+    r"|\b(?:garden|stone|iron|diamond|wooden) hoe\b|\bhoe (?:for|to|and) (?:a )?"
+    r"(?:weed|farm|till|garden|rake|spade)"
+    r"|\b(?:finger|pin|skin) prick\b|\b(?:door|volume|gear) knob\b|\bknob of butter\b"
+    r"|\b[a-e]{0,3}(?:a\*){1,4}(?:s|[a-e]{1,3})?(?!\w)"
 )
 
 WORD_FILTER = Filter(
@@ -85,5 +89,7 @@ PROFANE_ROOT = re.compile(
 def has_profanity(characters: str) -> bool:
     text = INNOCENT_TEXT.sub(" ", characters)
     return bool(
-        MASKED_WORD.search(text) or PROFANE_ROOT.search(text) or WORD_FILTER.is_profane(text)
+        MASKED_WORD.search(text)
+        or PROFANE_ROOT.search(join_spaced_characters(text))
+        or WORD_FILTER.is_profane(text)
     )
