@@ -31,13 +31,14 @@ async def suggest_wording(
     # An empty section gives a model nothing but room to invent, and references name other people.
     uses_provider = bool(prompt.user_text) and request.kind != CvSectionKind.REFERENCES
     text = await provider.generate_text(prompt) if uses_provider else prompt.library_text
-    if (
+    is_model_text = text != prompt.library_text
+    if is_model_text and (
         rules.has_new_number(text, prompt.instructions + prompt.user_text)
         or moderate_text(text).is_flagged
     ):
-        text = prompt.library_text
+        text, is_model_text = prompt.library_text, False
 
-    is_safe = not moderate_text(text).is_flagged
+    is_safe = is_model_text or not moderate_text(text).is_flagged
     text = "\n".join([text, *contact_lines])
     is_useful = text != request.text.strip() and len(text) <= MAX_TEXT_LENGTH
     return CvSuggestion(
