@@ -30,5 +30,7 @@ def list_assessment_attempts(
 
 @router.post("/assessment-attempts")
 def submit_assessment(body: AssessmentSubmission, write: QueuedWrite) -> AssessmentResult:
-    result = service.submit_assessment(write.session, write.user, body, write.occurred_at)
+    result = service.submit_assessment(
+        write.session, write.user, body, write.occurred_at, write.now
+    )
     return write.respond(result)

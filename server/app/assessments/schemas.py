@@ -56,6 +56,8 @@ class AssessmentReport(ApiModel):
     # Strongest first.
     skills: list[SkillScore]
     exercises: list[ExerciseReport]
+    # True when a typed reply suggested distress and was queued for a moderator.
+    is_support_offered: bool = False
 
 
 class AssessmentAttemptDetail(ApiModel):

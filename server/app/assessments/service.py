@@ -15,6 +15,7 @@ from app.assessments.schemas import (
 )
 from app.core.errors import ConflictError, InvalidInputError, NotFoundError
 from app.core.pagination import Page, PageRange, fetch_page
+from app.interviews.service import screen_answer
 from app.progression.rules import ActivityKind
 from app.progression.schemas import Reward
 from app.progression.service import combine_rewards, record_activity
@@ -42,7 +43,11 @@ def list_attempts(
 
 
 def submit_assessment(
-    session: Session, user: User, submission: AssessmentSubmission, occurred_at: datetime
+    session: Session,
+    user: User,
+    submission: AssessmentSubmission,
+    occurred_at: datetime,
+    now: datetime,
 ) -> AssessmentResult:
     if session.get(AssessmentAttempt, submission.id) is not None:
         raise ConflictError("attempt_exists", "That assessment has already been sent.")
@@ -50,10 +55,15 @@ def submit_assessment(
     if len({scenario.exercise for scenario, _ in exercises}) < len(exercises):
         raise InvalidInputError("exercise_repeated", "Each exercise can be handed in only once.")
 
+    report = rules.build_report(exercises)
+    for exercise in submission.exercises:
+        if exercise.reply and screen_answer(session, user, exercise.reply, now):
+            report.is_support_offered = True
+
     attempt = AssessmentAttempt(
         id=submission.id,
         user_id=user.id,
-        report=rules.build_report(exercises),
+        report=report,
         completed_at=occurred_at,
     )
     session.add(attempt)

@@ -54,6 +54,14 @@ def get_history(session: Session, user: User, page_range: PageRange) -> Intervie
     )
 
 
+def screen_answer(session: Session, user: User, text: str, now: datetime) -> bool:
+    """Return whether `text` suggests distress. If it does, queue it for a moderator."""
+    screening = moderate_private_text(text)
+    if screening.is_distress:
+        open_flagged_item(session, ItemSource.INTERVIEW, user, text, screening, now)
+    return screening.is_distress
+
+
 def submit_answer(
     session: Session, user: User, answer: InterviewAnswer, occurred_at: datetime, now: datetime
 ) -> InterviewAnswerResult:
@@ -62,9 +70,7 @@ def submit_answer(
         raise ConflictError("attempt_exists", "That answer has already been sent.")
     format_, prompt = _get_prompt(session, answer)
     feedback = review_interview_answer(answer.text, format_, prompt)
-    screening = moderate_private_text(answer.text)
-    if screening.is_distress:
-        open_flagged_item(session, ItemSource.INTERVIEW, user, answer.text, screening, now)
+    is_distress = screen_answer(session, user, answer.text, now)
 
     reward = None
     if feedback.verdict is not AnswerVerdict.UNRATED and not _is_repeated(session, user, answer):
@@ -86,7 +92,7 @@ def submit_answer(
         user_id=user.id,
         score=feedback.score,
         feedback=feedback,
-        is_support_offered=screening.is_distress,
+        is_support_offered=is_distress,
         answered_at=occurred_at,
     )
     session.add(attempt)

@@ -11,7 +11,9 @@ from app.assessments.content import load_scenarios
 from app.catalogue.reader import ContentReader
 from app.core.settings import CONTENT_DIRECTORY
 from app.progression.models import PassportEntry
+from tests.chat.factories import DISTRESS_TEXT, ChatSchool
 from tests.support.client import SignIn, UserClient
+from tests.support.mail import get_queued_mail
 from tests.users.factories import create_student
 
 URL = "/assessment-attempts"
@@ -85,6 +87,39 @@ def test_wrong_urgency_is_rated_by_its_harm(
 
 def test_nonsense_reply_loses_its_mark(student: UserClient) -> None:
     assert get_report(student, build_exercise("travel-to-school", reply="asdf"))["score"] == 75
+
+
+@pytest.mark.parametrize(("reply", "is_expected"), [(DISTRESS_TEXT, True), (REPLY, False)])
+def test_support_is_offered_for_distress(
+    student: UserClient, reply: str, is_expected: bool
+) -> None:
+    submit_exercises(student, build_exercise("travel-to-school", reply=reply))
+
+    assert student.get(URL).json()["items"][0]["report"]["isSupportOffered"] is is_expected
+
+
+def test_distressed_reply_is_an_urgent_moderation_item(chat_school: ChatSchool) -> None:
+    exercises = [build_exercise(scenario_id, reply=DISTRESS_TEXT) for scenario_id in FULL_RUN_IDS]
+
+    submit_exercises(chat_school.sender, *exercises)
+
+    item = chat_school.get_open_item()
+    assert (item["source"], item["text"], item["isUrgent"]) == ("interview", DISTRESS_TEXT, True)
+
+
+def test_distressed_reply_emails_the_moderator(chat_school: ChatSchool) -> None:
+    submit_exercises(chat_school.sender, build_exercise("travel-to-school", reply=DISTRESS_TEXT))
+
+    assert [mail.recipient for mail in get_queued_mail()] == [chat_school.moderator.user.email]
+
+
+@pytest.mark.parametrize("scenario_id", [item.id for item in SCENARIOS.values() if item.question])
+def test_model_answer_reaches_no_moderator(chat_school: ChatSchool, scenario_id: str) -> None:
+    exercise = build_exercise(scenario_id, reply=SCENARIOS[scenario_id].model_answer)
+
+    submit_exercises(chat_school.sender, exercise).raise_for_status()
+
+    assert chat_school.moderator.get("/moderation/items").json()["items"] == []
 
 
 def test_skills_are_reported_strongest_first(student: UserClient) -> None:

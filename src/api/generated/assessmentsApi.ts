@@ -151,6 +151,7 @@ export type AssessmentReport = {
   isFullRun: boolean;
   skills: SkillScore[];
   exercises: ExerciseReport[];
+  isSupportOffered: boolean;
 };
 export type AssessmentAttemptDetail = {
   id: string;

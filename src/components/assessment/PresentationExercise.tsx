@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { roomPalettes } from '../../theme/interviewPalette';
 import { Art } from '../common/Art';
+import { Footnote } from '../common/Footnote';
 import { SpeechBubble } from '../common/SpeechBubble';
 import { AnswerField } from '../interviews/AnswerField';
 import { Screen } from '../layout/Screen';
@@ -66,6 +67,7 @@ export function PresentationExercise({
           draft={replyDraft}
           maxLength={maxReplyLength}
         />
+        <Footnote>{t('presentation.replyPrivacy')}</Footnote>
         {scenario.chart && <SurveyCard chart={scenario.chart} />}
       </Screen>
     );

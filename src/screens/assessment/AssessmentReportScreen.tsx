@@ -9,6 +9,7 @@ import { QueryContent } from '../../components/feedback/QueryContent';
 import { AnswerComparison } from '../../components/interviews/AnswerComparison';
 import { AwaitingFeedback } from '../../components/interviews/AwaitingFeedback';
 import { FindingCard } from '../../components/interviews/FindingCard';
+import { SupportOffer } from '../../components/interviews/SupportOffer';
 import { UnavailableMessage } from '../../components/interviews/UnavailableMessage';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
@@ -78,6 +79,7 @@ export function AssessmentReportScreen({
     }
     return (
       <>
+        {report.isSupportOffered && <SupportOffer />}
         <SkillReport report={report} />
         {report.isFullRun && (
           <RowCard

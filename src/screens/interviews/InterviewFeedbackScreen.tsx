@@ -9,10 +9,10 @@ import { AnswerComparison } from '../../components/interviews/AnswerComparison';
 import { AwaitingFeedback } from '../../components/interviews/AwaitingFeedback';
 import { FeedbackSummary } from '../../components/interviews/FeedbackSummary';
 import { FindingCard } from '../../components/interviews/FindingCard';
+import { SupportOffer } from '../../components/interviews/SupportOffer';
 import { UnavailableMessage } from '../../components/interviews/UnavailableMessage';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
-import { HelpLines } from '../../components/safety/HelpLines';
 import {
   useInterviewFormats,
   useInterviewHistory,
@@ -94,16 +94,7 @@ export function InterviewFeedbackScreen({
         </Row>
       }
     >
-      {attempt?.isSupportOffered && (
-        <>
-          <Notice
-            tone="warning"
-            title={t('feedback.supportTitle')}
-            message={t('feedback.supportMessage')}
-          />
-          <HelpLines />
-        </>
-      )}
+      {attempt?.isSupportOffered && <SupportOffer />}
       {attempt ? (
         <FeedbackSummary attempt={attempt} interviewer={format.interviewer} />
       ) : (
