@@ -9,7 +9,10 @@ import {
 } from '../api/endpointTypes';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { responseCached } from '../store/readCacheSlice';
-import { selectPendingPatches } from '../store/writeQueue/pendingPatches';
+import {
+  applyPatches,
+  selectPendingPatches,
+} from '../store/writeQueue/pendingPatches';
 import type { QueryState } from './queryState';
 import { useEndpointQuery } from './useEndpointQuery';
 
@@ -53,13 +56,7 @@ export function useCachedQuery<Target extends Endpoint>(
     shallowEqual,
   );
   const data = useMemo(
-    () =>
-      cachedData === undefined
-        ? undefined
-        : patches.reduce<unknown>(
-            (result, patch) => patch.apply(result),
-            cachedData,
-          ),
+    () => applyPatches(cachedData, patches),
     [cachedData, patches],
   );
 

@@ -1,6 +1,12 @@
+import { useStore } from 'react-redux';
 import { type EndpointResult, getCacheKey } from '../api/endpointTypes';
 import { selectIsOffline } from '../store/connectionSlice';
+import type { RootState } from '../store/createStore';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import {
+  applyPatches,
+  selectPendingPatches,
+} from '../store/writeQueue/pendingPatches';
 import type {
   DocumentDefinition,
   DocumentEndpoint,
@@ -25,10 +31,14 @@ export interface DocumentConflict<Content> {
   keepServer: () => void;
 }
 
+type ContentUpdate<Content> = (content: Content) => Content;
+
 export interface EditableDocument<Result extends { content: unknown }> {
   /** `query.data.content` already has every local edit. */
   query: QueryState<Result>;
   saveContent: (content: Result['content']) => void;
+  /** Saves the result of `update` on the latest content, even if the caller has unmounted. */
+  updateContent: (update: ContentUpdate<Result['content']>) => void;
   status: DocumentSaveStatus;
   conflict: DocumentConflict<Result['content']> | undefined;
 }
@@ -52,6 +62,8 @@ export function useDocument<Query extends DocumentEndpoint>(
 ): EditableDocument<EndpointResult<Query>> {
   const { endpointName } = definition.write;
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
+  const key = getCacheKey(definition.query, undefined);
   const query = useCachedQuery<Query>(definition.query, undefined);
   const queueSave = useWrite(definition.write);
   const isOffline = useAppSelector(selectIsOffline);
@@ -61,9 +73,7 @@ export function useDocument<Query extends DocumentEndpoint>(
       .at(-1),
   );
   const serverVersion = useAppSelector(
-    state =>
-      state.readCache[getCacheKey(definition.query, undefined)]?.data as
-        EndpointResult<Query> | undefined,
+    state => state.readCache[key]?.data as EndpointResult<Query> | undefined,
   );
   const localVersion = query.data;
 
@@ -74,14 +84,29 @@ export function useDocument<Query extends DocumentEndpoint>(
     serverVersion &&
     serverVersion.revision !== localVersion.revision;
 
+  function updateContent(
+    update: ContentUpdate<EndpointResult<Query>['content']>,
+  ): void {
+    const state = store.getState();
+    const latestVersion = applyPatches(
+      state.readCache[key]?.data,
+      selectPendingPatches(state, key),
+    ) as EndpointResult<Query> | undefined;
+    if (latestVersion) {
+      queueSave({
+        body: {
+          content: update(latestVersion.content),
+          baseRevision: latestVersion.revision,
+        },
+      });
+    }
+  }
+
   return {
     query,
     status: getSaveStatus(latestSave, isOffline),
-    saveContent: content => {
-      if (localVersion) {
-        queueSave({ body: { content, baseRevision: localVersion.revision } });
-      }
-    },
+    saveContent: content => updateContent(() => content),
+    updateContent,
     conflict: hasConflict
       ? {
           localContent: localVersion.content,

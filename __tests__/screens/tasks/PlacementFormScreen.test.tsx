@@ -1,4 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  countScreenRenders,
+  recordFieldRenders,
+} from '../../support/countRenders';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
 
@@ -28,6 +32,14 @@ async function renderPlacements() {
 
 async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Waits for the refetch on focus, which renders the whole form. */
+async function openOrganisationField() {
+  await renderPlacements();
+  await pressButton(/Mill Lane Vets/);
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  return screen.getByLabelText('Where did you go?');
 }
 
 test('an edit is saved under the same id', async () => {
@@ -69,4 +81,25 @@ test('typed text is still there after leaving the form', async () => {
   await pressButton('Log a placement');
 
   expect(screen.getByDisplayValue('The library')).toBeOnTheScreen();
+});
+
+test('a keystroke renders no other field', async () => {
+  const takeRenderedLabels = recordFieldRenders();
+  const field = await openOrganisationField();
+  takeRenderedLabels();
+
+  await act(async () => fireEvent.changeText(field, 'The library'));
+
+  expect(new Set(takeRenderedLabels())).toEqual(new Set(['Where did you go?']));
+});
+
+test('a keystroke does not render the screen', async () => {
+  const getRenderCount = countScreenRenders();
+  const field = await openOrganisationField();
+  const renderCount = getRenderCount();
+
+  await act(async () => fireEvent.changeText(field, 'The library'));
+
+  expect(renderCount).toBeGreaterThan(0);
+  expect(getRenderCount()).toBe(renderCount);
 });

@@ -5,6 +5,7 @@ import {
   createActivity,
   createActivityState,
 } from '../../support/activityRecords';
+import { countScreenRenders } from '../../support/countRenders';
 import { createTestDevice } from '../../support/createTestDevice';
 import { renderApp } from '../../support/renderApp';
 
@@ -145,6 +146,20 @@ test('the model answer is hidden until the player has written theirs', async () 
   pressButtons('Compare answers');
 
   expect(screen.getByText('Pool shuts for repairs')).toBeOnTheScreen();
+});
+
+test('a keystroke in a started answer does not render the step', async () => {
+  const getRenderCount = countScreenRenders();
+  await renderPlayer([WRITE]);
+  const field = screen.getByLabelText('Your answer');
+  fireEvent.changeText(field, 'Rust closes pool');
+  const renderCount = getRenderCount();
+
+  fireEvent.changeText(field, 'Rust closes pools');
+
+  expect(field).toHaveDisplayValue('Rust closes pools');
+  expect(renderCount).toBeGreaterThan(0);
+  expect(getRenderCount()).toBe(renderCount);
 });
 
 test('the player resumes after the saved answers', async () => {

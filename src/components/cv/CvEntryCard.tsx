@@ -1,6 +1,6 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type {
@@ -12,7 +12,7 @@ import { spacing } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { ThemedText } from '../common/ThemedText';
-import { TextField } from '../forms/TextField';
+import { BufferedTextField } from '../forms/BufferedTextField';
 import { Row } from '../layout/Row';
 import { CvTextField } from './CvTextField';
 
@@ -21,12 +21,12 @@ interface CvEntryCardProps {
   entry: CvEntry;
   index: number;
   limits: CvLimits;
-  onChange: (entry: CvEntry) => void;
-  onMoveUp: (index: number) => void;
-  onRemove: (entryId: string) => void;
+  onChange: (changes: Partial<CvEntry>) => void;
+  onMoveUp: () => void;
+  onRemove: () => void;
 }
 
-export const CvEntryCard = memo(function EntryFields({
+export function CvEntryCard({
   kind,
   entry,
   index,
@@ -48,37 +48,37 @@ export const CvEntryCard = memo(function EntryFields({
           <IconButton
             icon={ArrowUp}
             label={t('moveUp', { name })}
-            onPress={() => onMoveUp(index)}
+            onPress={onMoveUp}
           />
         )}
         <IconButton
           icon={Trash}
           label={t('remove', { name })}
-          onPress={() => onRemove(entry.id)}
+          onPress={onRemove}
         />
       </Row>
-      <TextField
+      <BufferedTextField
         label={t(kind === 'education' ? 'entry.school' : 'entry.role')}
         maxLength={limits.maxLineLength}
-        value={entry.title}
-        onChangeText={title => onChange({ ...entry, title })}
+        savedText={entry.title}
+        onCommit={title => onChange({ title })}
       />
-      <TextField
+      <BufferedTextField
         label={t('entry.dates')}
         placeholder={t('entry.datesExample')}
         maxLength={limits.maxLineLength}
-        value={entry.dates}
-        onChangeText={dates => onChange({ ...entry, dates })}
+        savedText={entry.dates}
+        onCommit={dates => onChange({ dates })}
       />
       <CvTextField
         kind={kind}
-        text={entry.details}
+        savedText={entry.details}
         maxLength={limits.maxTextLength}
-        onChange={details => onChange({ ...entry, details })}
+        onCommit={details => onChange({ details })}
       />
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   entry: { gap: spacing.md },

@@ -2,7 +2,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CvEntry, CvLimits, CvSection } from '../../api/generated/cvApi';
-import { useStableCallback } from '../../hooks/useStableCallback';
 import { useServices } from '../../services/ServicesContext';
 import { moveItemUp, SECTION_ART } from '../../utils/cv/cvSections';
 import { Button } from '../common/Button';
@@ -13,31 +12,31 @@ import { CvEntryCard } from './CvEntryCard';
 interface CvEntryListProps {
   section: CvSection;
   limits: CvLimits;
-  onChange: (entries: CvEntry[]) => void;
+  onUpdate: (update: (entries: CvEntry[]) => CvEntry[]) => void;
 }
 
 export function CvEntryList({
   section: { kind, entries },
   limits,
-  onChange,
+  onUpdate,
 }: CvEntryListProps): ReactElement {
   const { t } = useTranslation(['cv', 'common']);
   const { ids } = useServices();
   const [removedId, setRemovedId] = useState<string>();
-  const updateEntry = useStableCallback((entry: CvEntry) =>
-    onChange(entries.map(item => (item.id === entry.id ? entry : item))),
-  );
-  const moveEntryUp = useStableCallback((index: number) =>
-    onChange(moveItemUp(entries, index)),
-  );
   const addAction = {
     label: t(kind === 'education' ? 'entry.addSchool' : 'entry.addExperience'),
     onPress: () =>
-      onChange([
-        ...entries,
+      onUpdate(items => [
+        ...items,
         { id: ids.createUuid(), title: '', dates: '', details: '' },
       ]),
   };
+
+  function updateEntry(id: string, changes: Partial<CvEntry>): void {
+    onUpdate(items =>
+      items.map(item => (item.id === id ? { ...item, ...changes } : item)),
+    );
+  }
 
   return (
     <>
@@ -48,9 +47,9 @@ export function CvEntryList({
           entry={entry}
           index={index}
           limits={limits}
-          onChange={updateEntry}
-          onMoveUp={moveEntryUp}
-          onRemove={setRemovedId}
+          onChange={changes => updateEntry(entry.id, changes)}
+          onMoveUp={() => onUpdate(items => moveItemUp(items, index))}
+          onRemove={() => setRemovedId(entry.id)}
         />
       ))}
       {entries.length === 0 && (
@@ -70,7 +69,7 @@ export function CvEntryList({
         confirmLabel={t('common:actions.remove')}
         isDestructive
         onConfirm={() => {
-          onChange(entries.filter(entry => entry.id !== removedId));
+          onUpdate(items => items.filter(item => item.id !== removedId));
           setRemovedId(undefined);
         }}
         onCancel={() => setRemovedId(undefined)}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CvSectionKind } from '../../api/generated/cvApi';
+import type { CvSection, CvSectionKind } from '../../api/generated/cvApi';
 import { useDocument } from '../../hooks/useDocument';
 import { cvDocument } from '../../store/writes/cvWrites';
 import {
@@ -20,15 +20,6 @@ import { CvEntryList } from './CvEntryList';
 import { CvPaperSection } from './CvPaperSection';
 import { CvTextField } from './CvTextField';
 
-const SectionAdvice = memo(function Advice({
-  kind,
-}: {
-  kind: CvSectionKind;
-}): ReactElement {
-  const { t } = useTranslation('cv');
-  return <GlimPrompt text={t(`sections.${kind}.advice`)} />;
-});
-
 export function CvSectionEditor({
   kind,
 }: {
@@ -36,8 +27,12 @@ export function CvSectionEditor({
 }): ReactElement {
   const { t } = useTranslation(['cv', 'common']);
   const navigation = useNavigation();
-  const { query, saveContent } = useDocument(cvDocument);
+  const { query, saveContent, updateContent } = useDocument(cvDocument);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+
+  function updateSection(update: (section: CvSection) => CvSection): void {
+    updateContent(cv => saveSection(cv, update(findSection(cv, kind))));
+  }
 
   return (
     <QueryContent query={query}>
@@ -45,22 +40,25 @@ export function CvSectionEditor({
         const section = findSection(content, kind);
         return (
           <>
-            <SectionAdvice kind={kind} />
+            <GlimPrompt text={t(`sections.${kind}.advice`)} />
             {usesEntries(kind) ? (
               <CvEntryList
                 section={section}
                 limits={limits}
-                onChange={entries =>
-                  saveContent(saveSection(content, { ...section, entries }))
+                onUpdate={update =>
+                  updateSection(latest => ({
+                    ...latest,
+                    entries: update(latest.entries),
+                  }))
                 }
               />
             ) : (
               <CvTextField
                 kind={kind}
-                text={section.text}
+                savedText={section.text}
                 maxLength={limits.maxTextLength}
-                onChange={text =>
-                  saveContent(saveSection(content, { ...section, text }))
+                onCommit={text =>
+                  updateSection(latest => ({ ...latest, text }))
                 }
               />
             )}

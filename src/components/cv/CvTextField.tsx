@@ -6,6 +6,7 @@ import {
   type CvSectionKind,
   useSuggestCvWordingMutation,
 } from '../../api/generated/cvApi';
+import { useBufferedText } from '../../hooks/useBufferedText';
 import { useAppSelector } from '../../store/hooks';
 import { Button } from '../common/Button';
 import { Notice } from '../feedback/Notice';
@@ -14,19 +15,21 @@ import { CvSuggestionSheet } from './CvSuggestionSheet';
 
 interface CvTextFieldProps {
   kind: CvSectionKind;
-  text: string;
+  savedText: string;
   maxLength: number;
-  onChange: (text: string) => void;
+  onCommit: (text: string) => void;
 }
 
 /** A section's text, with Glim's suggestion for it. */
 export function CvTextField({
   kind,
-  text,
+  savedText,
   maxLength,
-  onChange,
+  onCommit,
 }: CvTextFieldProps): ReactElement {
   const { t } = useTranslation(['cv', 'guide']);
+  const bufferedText = useBufferedText(savedText, onCommit);
+  const text = bufferedText.value;
   const isNetworkAvailable = useAppSelector(
     state => state.connection.isNetworkAvailable,
   );
@@ -45,8 +48,7 @@ export function CvTextField({
         placeholder={t(`sections.${kind}.example`)}
         multiline
         maxLength={maxLength}
-        value={text}
-        onChangeText={onChange}
+        {...bufferedText}
       />
       {apiError && (
         <Notice
@@ -70,7 +72,7 @@ export function CvTextField({
           suggestion={suggestion}
           maxLength={maxLength}
           onAccept={acceptedText => {
-            onChange(acceptedText);
+            bufferedText.onChangeText(acceptedText);
             closeSuggestion();
           }}
           onDismiss={closeSuggestion}

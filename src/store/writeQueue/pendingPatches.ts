@@ -26,3 +26,16 @@ export function selectPendingPatches(
     .flatMap(getPendingPatches)
     .filter(patch => patch.key === key);
 }
+
+/** Returns `cachedData` with `patches` applied, or undefined when nothing is cached. */
+export function applyPatches(
+  cachedData: unknown,
+  patches: QueryPatch[],
+): unknown {
+  return cachedData === undefined
+    ? undefined
+    : patches.reduce<unknown>(
+        (result, patch) => patch.apply(result),
+        cachedData,
+      );
+}
