@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPet, openDorm } from '../../support/dormRecords';
+import { pressModalBack } from '../../support/pressModalBack';
 
 async function submitAdoption(name: string) {
   fireEvent.press(screen.getByText('Adopt a pet'));
@@ -21,6 +22,17 @@ test('an adoption needs a name', async () => {
   await submitAdoption('  ');
 
   expect(await screen.findByText('Give your pet a name.')).toBeOnTheScreen();
+});
+
+test('the back button keeps an unsaved new name', async () => {
+  await openDorm({ pet: createPet() });
+  fireEvent.press(screen.getByLabelText(/Rename$/));
+  fireEvent.changeText(await screen.findByLabelText("Pet's name"), 'Mochi');
+
+  pressModalBack();
+  fireEvent.press(await screen.findByLabelText(/Rename$/));
+
+  expect(await screen.findByDisplayValue('Mochi')).toBeOnTheScreen();
 });
 
 test('a meal shows the pet eating and raises its happiness', async () => {

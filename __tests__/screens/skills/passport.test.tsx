@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestDevice } from '../../support/createTestDevice';
+import { pressModalBack } from '../../support/pressModalBack';
 import { renderApp } from '../../support/renderApp';
 
 const STAMPS = [
@@ -78,4 +79,18 @@ test('a saved entry leaves no draft', async () => {
   expect(await screen.findByLabelText('What do you do?')).toHaveDisplayValue(
     '',
   );
+});
+
+test('the back button keeps the name for the PDF', async () => {
+  await openPassport();
+  await pressControl('Export as PDF');
+  fireEvent.changeText(
+    await screen.findByLabelText(/^Name to print/),
+    'Siân Price',
+  );
+
+  pressModalBack();
+  await pressControl('Export as PDF');
+
+  expect(await screen.findByDisplayValue('Siân Price')).toBeOnTheScreen();
 });

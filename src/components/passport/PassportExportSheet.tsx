@@ -1,10 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PassportStamp } from '../../api/generated/passportApi';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { usePdfExport } from '../../hooks/usePdfExport';
 import { buildPassportHtml } from '../../utils/passport/buildPassportHtml';
 import { Button } from '../common/Button';
-import { TextField } from '../forms/TextField';
+import { FormTextField } from '../forms/FormTextField';
 import { Sheet } from '../layout/Sheet';
 
 interface PassportExportSheetProps {
@@ -19,13 +20,13 @@ export function PassportExportSheet({
 }: PassportExportSheetProps): ReactElement {
   const { t } = useTranslation('skills');
   const { exportPdf, isExporting } = usePdfExport();
-  const [holderName, setHolderName] = useState('');
+  const { form } = useDraftForm('passport:export', { holderName: '' });
 
   async function sharePassport(): Promise<void> {
     await exportPdf({
       title: t('passport.title'),
       fileName: 'career-passport',
-      html: buildPassportHtml(holderName, stamps),
+      html: buildPassportHtml(form.getValues('holderName'), stamps),
     });
     onClose();
   }
@@ -43,12 +44,12 @@ export function PassportExportSheet({
         />
       }
     >
-      <TextField
+      <FormTextField
+        control={form.control}
+        name="holderName"
         label={t('passport.holderName')}
         hint={t('passport.holderNameHint')}
         autoComplete="name"
-        value={holderName}
-        onChangeText={setHolderName}
       />
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { PetSummary } from '../../api/generated/petsApi';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWrite } from '../../hooks/useWrite';
 import { renamePetWrite } from '../../store/writes/dormWrites';
 import { Button } from '../common/Button';
@@ -21,11 +21,12 @@ export function RenamePetSheet({
 }: RenamePetSheetProps): ReactElement {
   const { t } = useTranslation(['dorm', 'common']);
   const renamePet = useWrite(renamePetWrite);
-  const { control, handleSubmit } = useForm<PetNameValues>({
-    defaultValues: { name: pet.name },
+  const { form, clearDraft } = useDraftForm<PetNameValues>('pet:rename', {
+    name: pet.name,
   });
-  const submitName = handleSubmit(({ name }) => {
+  const submitName = form.handleSubmit(({ name }) => {
     renamePet({ body: { name: name.trim() } });
+    clearDraft();
     onClose();
   });
 
@@ -37,7 +38,7 @@ export function RenamePetSheet({
       footer={<Button label={t('common:actions.save')} onPress={submitName} />}
     >
       <PetNameField
-        control={control}
+        control={form.control}
         maxLength={maxLength}
         onSubmit={submitName}
       />
