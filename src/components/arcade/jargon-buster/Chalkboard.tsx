@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { ArcadeCareer } from '../../../api/generated/arcadeApi';
 import {
   getSpelling,
   isWordFull,
@@ -17,7 +18,7 @@ import {
   sizes,
   spacing,
 } from '../../../theme/tokens';
-import { Art, type ArtReference } from '../../common/Art';
+import { Art } from '../../common/Art';
 import { PopIn } from '../../common/PopIn';
 import { ThemedText } from '../../common/ThemedText';
 import { Row } from '../../layout/Row';
@@ -27,10 +28,10 @@ const ART_SIZE = 120;
 
 interface ChalkboardProps {
   puzzle: WordPuzzle;
-  art: ArtReference;
+  career: ArcadeCareer;
 }
 
-export function Chalkboard({ puzzle, art }: ChalkboardProps): ReactElement {
+export function Chalkboard({ puzzle, career }: ChalkboardProps): ReactElement {
   const { t } = useTranslation('games');
   const { sceneScale, isShortScreen } = useSceneLayout();
   const { panel, accent } = gamePalettes['jargon-buster'];
@@ -40,7 +41,12 @@ export function Chalkboard({ puzzle, art }: ChalkboardProps): ReactElement {
 
   return (
     <GradientPanel stops={panel} style={styles.board}>
-      <Art name={art} size={ART_SIZE * sceneScale} />
+      <View style={styles.career}>
+        <Art name={career.art} size={ART_SIZE * sceneScale} />
+        <ThemedText variant="caption" align="center">
+          {t('jargonBuster.job', { title: career.title })}
+        </ThemedText>
+      </View>
       <ThemedText
         variant={isShortScreen ? 'subheading' : 'heading'}
         align="center"
@@ -96,6 +102,7 @@ const styles = StyleSheet.create({
     borderWidth: spacing.sm,
     borderColor: sceneColors.woodEdge,
   },
+  career: { alignItems: 'center' },
   word: { alignSelf: 'stretch', justifyContent: 'center' },
   slot: {
     flex: 1,

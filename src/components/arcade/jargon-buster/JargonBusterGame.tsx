@@ -108,7 +108,7 @@ export function JargonBusterGame({
         )
       }
     >
-      <Chalkboard key={roundIndex} puzzle={puzzle} art={career.art} />
+      <Chalkboard key={roundIndex} puzzle={puzzle} career={career} />
     </GameLayout>
   );
 }
