@@ -14,6 +14,7 @@ import {
 } from '../../games/business/brand';
 import { IDEAS } from '../../games/business/ideas';
 import type { Brand, IdeaId } from '../../games/business/types';
+import { useContentLayout } from '../../hooks/useContentLayout';
 import { useServices } from '../../services/ServicesContext';
 import { brandPalettes } from '../../theme/businessPalette';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
@@ -65,10 +66,20 @@ function AudiencePicker({
   );
 }
 
+/** Lays out eight options in two full rows. Grid adds a column on a tablet. */
+function useTileLayout(): { columnCount: number; pictureSize: number } {
+  const { isTablet, isTall } = useContentLayout();
+  return {
+    columnCount: isTablet ? 3 : 4,
+    pictureSize: isTall ? 2 * sizes.art : sizes.art,
+  };
+}
+
 function MarkPicker({ brand, onChange }: BrandPartProps): ReactElement {
   const { t } = useTranslation('business');
+  const { columnCount, pictureSize } = useTileLayout();
   return (
-    <Grid columnCount={4} gap={spacing.sm}>
+    <Grid columnCount={columnCount} gap={spacing.sm}>
       {MARK_IDS.map(markId => {
         const style = t(`brand.styles.${MARKS[markId].style}`);
         return (
@@ -78,7 +89,7 @@ function MarkPicker({ brand, onChange }: BrandPartProps): ReactElement {
             isSelected={brand.markId === markId}
             onPress={() => onChange({ markId })}
           >
-            <Art name={MARKS[markId].art} size={sizes.art} />
+            <Art name={MARKS[markId].art} size={pictureSize} />
             <ThemedText variant="caption" maxFontSizeMultiplier={1.1}>
               {style}
             </ThemedText>
@@ -92,8 +103,9 @@ function MarkPicker({ brand, onChange }: BrandPartProps): ReactElement {
 function PalettePicker({ brand, onChange }: BrandPartProps): ReactElement {
   const { t } = useTranslation('business');
   const { Gradient } = useServices();
+  const { columnCount, pictureSize } = useTileLayout();
   return (
-    <Grid columnCount={4} gap={spacing.sm}>
+    <Grid columnCount={columnCount} gap={spacing.sm}>
       {PALETTE_IDS.map(paletteId => {
         const style = t(`brand.styles.${PALETTE_STYLES[paletteId]}`);
         return (
@@ -105,7 +117,10 @@ function PalettePicker({ brand, onChange }: BrandPartProps): ReactElement {
           >
             <Gradient
               colors={brandPalettes[paletteId].gradient}
-              style={styles.swatch}
+              style={[
+                styles.swatch,
+                { width: pictureSize, height: pictureSize },
+              ]}
             />
             <ThemedText variant="caption" maxFontSizeMultiplier={1.1}>
               {style}
@@ -190,5 +205,5 @@ export function BrandDesigner({
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: sizes.art, height: sizes.art, borderRadius: radii.pill },
+  swatch: { borderRadius: radii.pill },
 });

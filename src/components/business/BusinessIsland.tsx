@@ -10,6 +10,7 @@ import { Floating } from '../common/Floating';
 import { Island } from '../world/Island';
 
 const MAX_WIDTH = 420;
+const TALL_MAX_WIDTH = 520;
 const CONTENT_WIDTH_FRACTION = 0.78;
 const DELIVERY_VAN_AWARENESS = 35;
 export const STAFF: Landmark[] = [
@@ -58,12 +59,15 @@ export function BusinessIsland({
 }: {
   business: Business | null;
 }): ReactElement {
-  const { contentWidth } = useContentLayout();
+  const { contentWidth, isTall } = useContentLayout();
+  // Once trading starts, the accounts need the height.
+  const maxWidth =
+    isTall && !business?.months.length ? TALL_MAX_WIDTH : MAX_WIDTH;
   return (
     <Floating style={business ? styles.islandBehindSign : styles.island}>
       <Island
         districtId="startup"
-        width={Math.min(MAX_WIDTH, contentWidth * CONTENT_WIDTH_FRACTION)}
+        width={Math.min(maxWidth, contentWidth * CONTENT_WIDTH_FRACTION)}
         landmarks={business ? listLandmarks(business) : undefined}
       />
     </Floating>

@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { INVESTORS } from '../../games/business/investors';
 import type { InvestorId } from '../../games/business/types';
+import { useContentLayout } from '../../hooks/useContentLayout';
 import { colors, spacing } from '../../theme/tokens';
 import { ThemedText } from '../common/ThemedText';
 import { DeskScene } from '../interviews/DeskScene';
+
+const TALL_SCENE = { height: 380, personScale: 2.3 };
 
 interface InvestorPanelProps {
   investorIds: InvestorId[];
@@ -17,6 +20,8 @@ export function InvestorPanel({
   speakerId,
 }: InvestorPanelProps): ReactElement {
   const { t } = useTranslation('business');
+  const { isTall } = useContentLayout();
+  const sceneSize = isTall ? TALL_SCENE : { height: speakerId ? 144 : 124 };
   const people = investorIds.map(id => ({
     name: t(`investors.${id}.name`),
     art: INVESTORS[id].art,
@@ -28,7 +33,7 @@ export function InvestorPanel({
         formatId="technical"
         people={people}
         speakerName={speakerId && t(`investors.${speakerId}.name`)}
-        height={speakerId ? 144 : 124}
+        {...sceneSize}
       />
       <View style={styles.priorities}>
         {investorIds.map(id => (

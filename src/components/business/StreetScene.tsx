@@ -34,6 +34,7 @@ const CUSTOMER_ART: ArtName[] = [
 ];
 const FIGURES_PER_WIDTH = 8.5;
 const FIGURES_PER_HEIGHT = 3.7;
+const TALL_FIGURES_PER_HEIGHT = 5.6;
 
 interface CustomerProps {
   index: number;
@@ -69,7 +70,10 @@ export function StreetScene({
   plan,
 }: StreetSceneProps): ReactElement {
   const { Gradient } = useServices();
-  const figureSize = useContentLayout().contentWidth / FIGURES_PER_WIDTH;
+  const { contentWidth, isTall } = useContentLayout();
+  const figureSize = contentWidth / FIGURES_PER_WIDTH;
+  const height =
+    figureSize * (isTall ? TALL_FIGURES_PER_HEIGHT : FIGURES_PER_HEIGHT);
   // December to February is winter, and every business opens in January.
   const season = SEASONS[Math.floor(((business.months.length + 1) % 12) / 3)];
   const { demand, stock, capacity } = getForecastFractions(plan);
@@ -79,10 +83,7 @@ export function StreetScene({
   );
 
   return (
-    <View
-      aria-hidden
-      style={[styles.scene, { height: figureSize * FIGURES_PER_HEIGHT }]}
-    >
+    <View aria-hidden style={[styles.scene, { height }]}>
       <Gradient
         colors={[...streetPalette.sky[season.name]]}
         style={StyleSheet.absoluteFill}

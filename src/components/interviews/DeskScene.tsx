@@ -50,6 +50,8 @@ interface DeskSceneProps {
   /** Draws this person larger than the others. */
   speakerName?: string;
   height?: number;
+  /** Multiplies the size of each person in a group. */
+  personScale?: number;
 }
 
 export function DeskScene({
@@ -57,11 +59,14 @@ export function DeskScene({
   people,
   speakerName,
   height = 170,
+  personScale = 1,
 }: DeskSceneProps): ReactElement {
   const decorations = DECORATIONS[formatId];
   const isAlone = people.length === 1;
   const getPersonSize = (person: InterviewPerson) =>
-    isAlone ? height - 50 : person.name === speakerName ? 96 : 76;
+    isAlone
+      ? height - 50
+      : (person.name === speakerName ? 96 : 76) * personScale;
 
   return (
     <RoomWall formatId={formatId} style={[styles.scene, { height }]}>

@@ -11,7 +11,9 @@ import { GlimPrompt } from '../../components/common/GlimPrompt';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
+import { IslandOrnament } from '../../components/world/IslandOrnament';
 import { useSessionForm } from '../../hooks/account/useSessionForm';
+import { useContentLayout } from '../../hooks/useContentLayout';
 import type { ScreenProps } from '../../navigation/types';
 
 type EmailSignUpValues = Record<'email' | 'parentEmail' | 'password', string>;
@@ -20,6 +22,7 @@ export function EmailSignUpScreen({
   route,
 }: ScreenProps<'EmailSignUp'>): ReactElement {
   const { t } = useTranslation('account');
+  const { isTall } = useContentLayout();
   const { birthDate, needsConsent } = route.params;
   const [createAccount] = useCreateAccountMutation();
   const { form, submitForm } = useSessionForm<EmailSignUpValues>(
@@ -82,6 +85,7 @@ export function EmailSignUpScreen({
         onSubmitEditing={submitForm}
         {...NEW_PASSWORD_INPUT}
       />
+      {isTall && <IslandOrnament districtId="arcade" />}
       <SignUpLeaveGuard control={control} />
     </Screen>
   );

@@ -12,7 +12,9 @@ import { GlimPrompt } from '../../components/common/GlimPrompt';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
+import { IslandOrnament } from '../../components/world/IslandOrnament';
 import { useSessionForm } from '../../hooks/account/useSessionForm';
+import { useContentLayout } from '../../hooks/useContentLayout';
 import type { ScreenProps } from '../../navigation/types';
 
 type SchoolSignUpValues = Record<
@@ -24,6 +26,7 @@ export function SchoolSignUpScreen({
   route,
 }: ScreenProps<'SchoolSignUp'>): ReactElement {
   const { t } = useTranslation('account');
+  const { isTall } = useContentLayout();
   const [createAccount] = useCreateAccountMutation();
   const { form, submitForm } = useSessionForm<SchoolSignUpValues>(
     { schoolCode: '', username: '', password: '' },
@@ -77,6 +80,7 @@ export function SchoolSignUpScreen({
         onSubmitEditing={submitForm}
         {...NEW_PASSWORD_INPUT}
       />
+      {isTall && <IslandOrnament districtId="university" />}
       <SignUpLeaveGuard control={control} />
     </Screen>
   );

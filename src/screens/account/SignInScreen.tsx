@@ -17,7 +17,9 @@ import { Notice } from '../../components/feedback/Notice';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
+import { IslandOrnament } from '../../components/world/IslandOrnament';
 import { useSessionForm } from '../../hooks/account/useSessionForm';
+import { useContentLayout } from '../../hooks/useContentLayout';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
 
@@ -25,6 +27,7 @@ export function SignInScreen({
   navigation,
 }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('account');
+  const { isTall } = useContentLayout();
   const services = useServices();
   const [method, setMethod] = useState<'email' | 'school'>('email');
   const [signInWithEmail] = useSignInWithEmailMutation();
@@ -129,6 +132,7 @@ export function SignInScreen({
       ) : (
         <Notice message={t('signIn.schoolForgot')} />
       )}
+      {isTall && <IslandOrnament districtId="careers" />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { BusinessIsland } from '../../components/business/BusinessIsland';
 import { BusinessOverview } from '../../components/business/BusinessOverview';
 import { JourneyPath } from '../../components/business/JourneyPath';
@@ -18,9 +19,11 @@ import { Screen } from '../../components/layout/Screen';
 import { getStage, STARTING_CASH } from '../../games/business/business';
 import { archiveBusiness, getBestValue } from '../../games/business/portfolio';
 import type { BusinessPortfolio } from '../../games/business/types';
+import { useContentLayout } from '../../hooks/useContentLayout';
 import { useDocument } from '../../hooks/useDocument';
 import type { ScreenProps } from '../../navigation/types';
 import { businessDocument } from '../../store/writes/businessWrites';
+import { spacing } from '../../theme/tokens';
 import { formatSignedPounds } from '../../utils/business/formatBusiness';
 import { formatPounds } from '../../utils/format';
 
@@ -28,6 +31,7 @@ export function BusinessScreen({
   navigation,
 }: ScreenProps<'Business'>): ReactElement {
   const { t } = useTranslation('business');
+  const { isTall } = useContentLayout();
   const { query, saveContent, status, conflict } =
     useDocument(businessDocument);
   const [isConfirmingClosure, setIsConfirmingClosure] = useState(false);
@@ -85,6 +89,7 @@ export function BusinessScreen({
       backdrop="startup"
       headerRight={business && <DocumentStatus status={status} />}
       footer={renderFooter()}
+      contentStyle={isTall && query.data && styles.tallContent}
     >
       <QueryContent
         query={query}
@@ -140,3 +145,7 @@ export function BusinessScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tallContent: { justifyContent: 'center', gap: spacing.lg },
+});

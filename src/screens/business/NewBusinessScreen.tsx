@@ -12,11 +12,13 @@ import { QueryContent } from '../../components/feedback/QueryContent';
 import { Grid } from '../../components/layout/Grid';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
+import { IslandOrnament } from '../../components/world/IslandOrnament';
 import { createBusiness } from '../../games/business/business';
 import { IDEA_IDS, IDEAS } from '../../games/business/ideas';
 import { archiveBusiness } from '../../games/business/portfolio';
 import type { BusinessPortfolio, IdeaId } from '../../games/business/types';
 import { createSeed } from '../../games/random';
+import { useContentLayout } from '../../hooks/useContentLayout';
 import { useDocument } from '../../hooks/useDocument';
 import { useDraft } from '../../hooks/useDraft';
 import type { ScreenProps } from '../../navigation/types';
@@ -30,6 +32,7 @@ export function NewBusinessScreen({
 }: ScreenProps<'NewBusiness'>): ReactElement {
   const { t } = useTranslation('business');
   const { ids } = useServices();
+  const { isTablet, isTall } = useContentLayout();
   const { query, saveContent } = useDocument(businessDocument);
   const [ideaId, setIdeaId, clearIdeaId] = useDraft<IdeaId>(
     'business:new:idea',
@@ -69,7 +72,8 @@ export function NewBusinessScreen({
       <QueryContent query={query}>
         {() => (
           <>
-            <Grid columnCount={3} gap={spacing.sm}>
+            {/* Grid adds a column on a tablet; three columns make two full rows. */}
+            <Grid columnCount={isTablet ? 2 : 3} gap={spacing.sm}>
               {IDEA_IDS.map(id => (
                 <OptionTile
                   key={id}
@@ -77,7 +81,7 @@ export function NewBusinessScreen({
                   isSelected={id === ideaId}
                   onPress={() => setIdeaId(id)}
                 >
-                  <Art name={IDEAS[id].art} size={64} />
+                  <Art name={IDEAS[id].art} size={isTall ? 112 : 64} />
                   <ThemedText
                     variant="captionStrong"
                     align="center"
@@ -119,6 +123,7 @@ export function NewBusinessScreen({
               draft={nameDraft}
               suggestedName={suggestedName}
             />
+            {isTall && <IslandOrnament districtId="startup" />}
           </>
         )}
       </QueryContent>
