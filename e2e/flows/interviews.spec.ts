@@ -138,3 +138,20 @@ test('a full assessment ends in a report by skill and a passport stamp', async (
   await expect(page.getByText(/^Your strength: /)).toBeVisible();
   await expect(page.getByText('Stamped in your passport')).toBeVisible();
 });
+
+test('a distressed assessment reply gets help lines on its report', async ({
+  page,
+}) => {
+  await openScreen(page, 'AssessmentRun', {
+    scenarioIds: ['travel-to-school'],
+  });
+  await pressButton(page, 'Begin');
+  await chooseSlides(page);
+  await pressButton(page, 'Take the stage');
+  await presentSlides(page);
+  await page.getByLabel('Your reply').fill('i want to hurt myself');
+
+  await pressButton(page, 'Hand it in');
+
+  await expect(page.getByText('Childline', { exact: true })).toBeVisible();
+});
