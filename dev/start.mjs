@@ -13,5 +13,6 @@ Accounts  dev/accounts.json
 
 runServers(settings, {
   previewCommand: 'npx vite --clearScreen false',
-  workerOptions: '--beat --schedule ../.dev/celery-schedule',
+  // On Python 3.13, an embedded scheduler can fail to lock its SQLite schedule file.
+  workerOptions: '--beat --scheduler celery.beat:Scheduler',
 });

@@ -51,9 +51,11 @@ def run_redis(port: int, directory: Path) -> Iterator[ServerProcess]:
         yield server
 
 
-def run_worker(environment: dict[str, str], directory: Path) -> ServerProcess:
+def run_worker(environment: dict[str, str]) -> ServerProcess:
     command = [sys.executable, "-m", "celery", "--app", "app.worker", "worker", "--pool", "threads"]
-    return ServerProcess([*command, "--beat", "--schedule", directory / "beat"], env=environment)
+    return ServerProcess(
+        [*command, "--beat", "--scheduler", "celery.beat:Scheduler"], env=environment
+    )
 
 
 @contextmanager

@@ -17,7 +17,7 @@ def test_play_continues_and_consent_mail_is_sent_once_redis_is_back(database, tm
     with (
         run_redis(redis_port, tmp_path) as redis,
         run_smtp(smtp_port, tmp_path),
-        run_worker(environment, tmp_path),
+        run_worker(environment),
         run_api(env=environment) as api,
     ):
         # The first mail shows that the worker was connected before the outage.
